@@ -1,0 +1,14 @@
+export interface Position {
+  latitude: number;
+  longitude: number;
+  accuracyMeters: number | null;
+}
+
+/** `unavailable` covers a timeout and location services that are turned off. */
+export type PositionResult =
+  | { status: 'located'; position: Position }
+  | { status: 'denied' }
+  | { status: 'unavailable' };
+
+/** Requests the permission if necessary; `timeoutMs` starts after that. Never rejects. */
+export type GetPosition = (timeoutMs: number) => Promise<PositionResult>;

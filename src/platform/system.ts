@@ -1,0 +1,31 @@
+export type Unsubscribe = () => void;
+
+/** Has no timeout of its own: pass a `signal`. */
+export type Fetch = (input: Request | string, init?: RequestInit) => Promise<Response>;
+
+/** The system's opinion, which can be wrong in both directions. It must never prevent a request. */
+export interface NetworkMonitor {
+  getIsOnline: () => Promise<boolean>;
+  /** Repeated values are not reported. */
+  addListener: (listener: (isOnline: boolean) => void) => Unsubscribe;
+}
+
+export interface AppLifecycle {
+  addListener: (listener: (isForeground: boolean) => void) => Unsubscribe;
+}
+
+export interface Links {
+  /** Rejects when no installed app handles `url`. */
+  openUrl: (url: string) => Promise<void>;
+  openMap: (address: string) => Promise<void>;
+  /** Opens the app's page in the system settings. */
+  openSettings: () => Promise<void>;
+}
+
+/** Schedules the sync task that the entry point defines. It runs every 15 minutes at best. */
+export interface BackgroundSync {
+  registerTask: () => Promise<void>;
+  unregisterTask: () => Promise<void>;
+}
+
+export type HapticKind = 'selection' | 'success' | 'error';
