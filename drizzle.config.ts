@@ -1,0 +1,9 @@
+import { defineConfig } from 'drizzle-kit';
+
+export default defineConfig({
+  dialect: 'sqlite',
+  schema: './src/database/schema/*.ts',
+  out: './src/database/migrations',
+  casing: 'snake_case',
+  breakpoints: false,
+});

@@ -1,0 +1,81 @@
+import { Mutex } from 'async-mutex';
+import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
+
+import type { OpenSqlite, SqliteConnection, Unsubscribe } from '@/platform';
+
+import { migrateDatabase } from './migrate';
+import migrationScripts from './migrations/scripts.json';
+import { runImmediateTransaction } from './transaction';
+
+/** Drizzle's own `transaction` and `batch` take no lock, so they are hidden. */
+export type Transaction = Omit<SqliteRemoteDatabase, 'transaction' | 'batch'>;
+
+/** What a query function takes: `Database.reader` or a `Transaction`. */
+export type Executor = Transaction;
+
+export interface Database {
+  /** Waits for the open transaction, so using it inside `runTransaction` deadlocks. */
+  reader: Executor;
+  /** Holds the only connection until `callback` settles, so it must not await the network. */
+  runTransaction: <Result>(
+    callback: (transaction: Transaction) => Promise<Result>,
+  ) => Promise<Result>;
+  /** `listener` runs after each transaction that changed a row. */
+  addCommitListener: (listener: () => void) => Unsubscribe;
+  close: () => Promise<void>;
+}
+
+function createExecutor(executeStatement: SqliteConnection['executeStatement']): Executor {
+  return drizzle(
+    async (sql, parameters, method) => {
+      const rows = await executeStatement(sql, parameters);
+      // For `get`, sqlite-proxy expects the first row itself, or undefined when there is none.
+      return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };
+    },
+    { casing: 'snake_case' },
+  );
+}
+
+export async function openDatabase(openSqlite: OpenSqlite, name: string): Promise<Database> {
+  const connection = await openSqlite(name);
+  try {
+    await connection.executeScript('PRAGMA busy_timeout = 5000; PRAGMA journal_mode = WAL');
+    await migrateDatabase(connection, migrationScripts);
+    // Migrations rebuild tables, which would cascade deletes if foreign keys were already on.
+    await connection.executeScript('PRAGMA foreign_keys = ON');
+  } catch (error) {
+    await connection.close();
+    throw error;
+  }
+
+  const mutex = new Mutex();
+  const commitListeners = new Set<() => void>();
+  const transaction = createExecutor(connection.executeStatement);
+  let notifiedChangeCount = 0;
+
+  async function notifyIfChanged(): Promise<void> {
+    const [row] = await connection.executeStatement('SELECT total_changes()', []);
+    const changeCount = Number(row?.[0]);
+    if (changeCount === notifiedChangeCount) return;
+    notifiedChangeCount = changeCount;
+    commitListeners.forEach((listener) => listener());
+  }
+
+  return {
+    reader: createExecutor((sql, parameters) =>
+      mutex.runExclusive(() => connection.executeStatement(sql, parameters)),
+    ),
+    runTransaction: (callback) => {
+      return mutex.runExclusive(async () => {
+        const result = await runImmediateTransaction(connection, () => callback(transaction));
+        await notifyIfChanged();
+        return result;
+      });
+    },
+    addCommitListener: (listener) => {
+      commitListeners.add(listener);
+      return () => commitListeners.delete(listener);
+    },
+    close: () => mutex.runExclusive(connection.close),
+  };
+}
