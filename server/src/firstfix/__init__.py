@@ -1,0 +1,1 @@
+"""FirstFix server: the HTTP API and the tracker gateway."""

@@ -1,0 +1,72 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID, uuid4
+
+from sqlalchemy import ForeignKey
+from sqlalchemy.orm import Mapped, mapped_column
+
+from firstfix.database import Base
+
+
+class UserRole(StrEnum):
+    TECHNICIAN = "technician"
+    SELF_INSTALLER = "self_installer"
+
+
+class Account(Base):
+    __abstract__ = True
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    email: Mapped[str] = mapped_column(unique=True)
+    display_name: Mapped[str]
+    password_hash: Mapped[str]
+
+
+class User(Account):
+    __tablename__ = "users"
+
+    role: Mapped[UserRole]
+    company_id: Mapped[UUID | None] = mapped_column(ForeignKey("companies.id"))
+    feature_self_install: Mapped[bool] = mapped_column(default=False)
+
+    @property
+    def is_self_installer(self) -> bool:
+        return self.role == UserRole.SELF_INSTALLER
+
+
+class AdminUser(Account):
+    """A back-office account. It has its own table, so it can never sign in to the app's API."""
+
+    __tablename__ = "admin_users"
+
+
+class AuthSession(Base):
+    """One sign-in on one phone. Deleting it revokes all of its tokens."""
+
+    __tablename__ = "auth_sessions"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
+    expires_at: Mapped[datetime]
+
+
+class TokenPair(Base):
+    __tablename__ = "token_pairs"
+
+    access_token_hash: Mapped[bytes] = mapped_column(primary_key=True)
+    access_expires_at: Mapped[datetime]
+    refresh_token_hash: Mapped[bytes] = mapped_column(unique=True)
+    predecessor_refresh_token_hash: Mapped[bytes | None]
+    auth_session_id: Mapped[UUID] = mapped_column(
+        ForeignKey("auth_sessions.id", ondelete="CASCADE"), index=True
+    )
+
+
+class LoginThrottle(Base):
+    """Password attempts in the current window. A row holds across API processes."""
+
+    __tablename__ = "login_throttles"
+
+    key: Mapped[str] = mapped_column(primary_key=True)
+    attempt_count: Mapped[int]
+    expires_at: Mapped[datetime] = mapped_column(index=True)

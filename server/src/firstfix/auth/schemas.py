@@ -1,0 +1,57 @@
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import AfterValidator, Field, StringConstraints
+
+from firstfix.auth.models import UserRole
+from firstfix.schemas import MAX_SHORT_TEXT_LENGTH, RequiredText, Schema, ShortText
+
+MIN_PASSWORD_LENGTH = 10
+
+Email = Annotated[RequiredText, AfterValidator(str.lower)]
+NewPassword = Annotated[
+    str, StringConstraints(min_length=MIN_PASSWORD_LENGTH, max_length=MAX_SHORT_TEXT_LENGTH)
+]
+Password = Annotated[str, StringConstraints(max_length=MAX_SHORT_TEXT_LENGTH)]
+
+
+class UserSchema(Schema):
+    id: UUID
+    email: str
+    display_name: str
+    role: UserRole
+    company_id: UUID | None
+    feature_self_install: bool
+
+
+class AccountPayload(Schema):
+    email: Annotated[Email, Field(pattern=r"^[^@\s]+@[^@\s]+$")]
+    display_name: RequiredText
+    password: NewPassword
+
+
+class UserPayload(AccountPayload):
+    role: UserRole
+    company_id: UUID | None = None
+    feature_self_install: bool = False
+
+
+class TokensSchema(Schema):
+    access_token: str
+    access_token_expires_in_seconds: int
+    refresh_token: str
+    user: UserSchema
+
+
+class LoginRequest(Schema):
+    email: Email
+    password: Password
+
+
+class RefreshTokenRequest(Schema):
+    refresh_token: ShortText
+
+
+class PasswordChangeRequest(Schema):
+    current_password: Password
+    new_password: NewPassword

@@ -1,0 +1,83 @@
+"""The ORM base class, the engine and the session of a request."""
+
+import enum
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from datetime import datetime
+from typing import Annotated
+
+from fastapi import Depends, Request
+from sqlalchemy import URL, DateTime, Enum, MetaData, Text, make_url
+from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker, create_async_engine
+from sqlalchemy.orm import DeclarativeBase, registry
+
+POOL_SIZE = 15
+
+SessionFactory = async_sessionmaker[AsyncSession]
+
+
+def _list_enum_values(enum_class: type[enum.StrEnum]) -> list[str]:
+    return [member.value for member in enum_class]
+
+
+class Base(DeclarativeBase):
+    registry = registry(
+        metadata=MetaData(
+            naming_convention={
+                "pk": "pk_%(table_name)s",
+                "fk": "fk_%(table_name)s_%(column_0_N_name)s",
+                "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+                "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+                "ck": "ck_%(table_name)s_%(constraint_name)s",
+            }
+        ),
+        type_annotation_map={
+            str: Text,
+            datetime: DateTime(timezone=True),
+            # Stored as text, so that a new member needs no migration.
+            enum.StrEnum: Enum(
+                enum.StrEnum, native_enum=False, length=40, values_callable=_list_enum_values
+            ),
+        },
+    )
+
+
+def build_engine_url(database_url: str) -> URL:
+    return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+@asynccontextmanager
+async def open_database(database_url: str) -> AsyncIterator[SessionFactory]:
+    """Yield a session factory, and close its connection pool on exit."""
+    engine = create_async_engine(
+        build_engine_url(database_url),
+        pool_size=POOL_SIZE,
+        max_overflow=0,
+        # Keeps password hashes and customers' data out of logged exceptions.
+        hide_parameters=True,
+        connect_args={"options": "-c timezone=UTC"},
+    )
+    try:
+        yield async_sessionmaker(engine, expire_on_commit=False)
+    finally:
+        await engine.dispose()
+
+
+async def get_session_factory(request: Request) -> SessionFactory:
+    session_factory: SessionFactory = request.app.state.session_factory
+    return session_factory
+
+
+SessionFactoryDependency = Annotated[SessionFactory, Depends(get_session_factory)]
+
+
+async def open_request_session(
+    session_factory: SessionFactoryDependency,
+) -> AsyncIterator[AsyncSession]:
+    async with session_factory() as session:
+        yield session
+        await session.commit()
+
+
+# With the default scope, FastAPI sends the response first, and would acknowledge a failed commit.
+DatabaseSession = Annotated[AsyncSession, Depends(open_request_session, scope="function")]

@@ -1,0 +1,51 @@
+"""The one place where an exception becomes an HTTP response."""
+
+from collections.abc import Sequence
+from http import HTTPStatus
+
+import structlog
+from fastapi import FastAPI, Request
+from fastapi.exceptions import RequestValidationError
+from fastapi.responses import JSONResponse
+from pydantic_core import ErrorDetails
+from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
+from starlette.exceptions import HTTPException
+
+from firstfix.errors import ApiError, DatabaseUnavailableError, InvalidRequestError
+
+logger = structlog.get_logger()
+
+
+def format_validation_errors(errors: Sequence[ErrorDetails]) -> str:
+    """Name the first invalid fields without their values, which can be passwords."""
+    return "; ".join(f"{'.'.join(map(str, error['loc']))}: {error['msg']}" for error in errors[:5])
+
+
+async def _handle_api_error(_request: Request, error: ApiError) -> JSONResponse:
+    body = {"code": error.code, "message": error.message}
+    return JSONResponse(body, error.status_code, error.get_headers())
+
+
+async def _handle_validation_error(request: Request, error: RequestValidationError) -> JSONResponse:
+    message = format_validation_errors(error.errors())
+    return await _handle_api_error(request, InvalidRequestError(message))
+
+
+async def _handle_database_error(request: Request, error: Exception) -> JSONResponse:
+    logger.error("database_unavailable", path=request.url.path, error=str(error))
+    message = "the database did not complete the request; retry later"
+    return await _handle_api_error(request, DatabaseUnavailableError(message))
+
+
+async def _handle_framework_error(_request: Request, error: HTTPException) -> JSONResponse:
+    body = {"code": HTTPStatus(error.status_code).name.lower(), "message": error.detail}
+    return JSONResponse(body, error.status_code, error.headers)
+
+
+def register_error_handlers(app: FastAPI) -> None:
+    app.exception_handler(ApiError)(_handle_api_error)
+    app.exception_handler(RequestValidationError)(_handle_validation_error)
+    app.exception_handler(OperationalError)(_handle_database_error)
+    app.exception_handler(PoolTimeoutError)(_handle_database_error)
+    app.exception_handler(HTTPException)(_handle_framework_error)

@@ -1,0 +1,53 @@
+"""Which work orders a user may read and write. Every query on orders starts here."""
+
+from uuid import UUID
+
+from sqlalchemy import Select, or_, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from firstfix.auth.models import User
+from firstfix.errors import NotFoundError
+from firstfix.orders.models import OrderAssignment, WorkOrder
+
+
+def select_visible_orders(user: User) -> Select[WorkOrder]:
+    return select(WorkOrder).where(
+        or_(WorkOrder.assignee_id == user.id, WorkOrder.completed_by_id == user.id)
+    )
+
+
+def select_visible_order_ids(user: User) -> Select[UUID]:
+    return select_visible_orders(user).with_only_columns(WorkOrder.id)
+
+
+def select_writable_order_ids(user: User) -> Select[UUID]:
+    """Include orders that were reassigned, because work done offline is never discarded."""
+    return select(OrderAssignment.work_order_id).where(OrderAssignment.user_id == user.id)
+
+
+async def get_visible_order(session: AsyncSession, user: User, order_id: UUID) -> WorkOrder:
+    return await _get_order(session, select_visible_orders(user), order_id)
+
+
+async def lock_order(session: AsyncSession, order_id: UUID) -> WorkOrder:
+    """Lock an order for a write by the office or the server, with no check of a caller."""
+    return await _get_order(session, _select_for_update(), order_id)
+
+
+async def lock_writable_order(session: AsyncSession, user: User, order_id: UUID) -> WorkOrder:
+    query = _select_for_update().where(WorkOrder.id.in_(select_writable_order_ids(user)))
+    return await _get_order(session, query, order_id)
+
+
+def _select_for_update() -> Select[WorkOrder]:
+    # FOR NO KEY UPDATE lets other transactions insert rows that refer to the order.
+    return (
+        select(WorkOrder).with_for_update(key_share=True).execution_options(populate_existing=True)
+    )
+
+
+async def _get_order(session: AsyncSession, query: Select[WorkOrder], order_id: UUID) -> WorkOrder:
+    order = await session.scalar(query.where(WorkOrder.id == order_id))
+    if order is None:
+        raise NotFoundError(f"work order {order_id} not found")
+    return order

@@ -1,0 +1,148 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID, uuid4
+
+from sqlalchemy import ForeignKey, Sequence, UniqueConstraint
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.orm import Mapped, mapped_column
+
+from firstfix.clock import get_current_time
+from firstfix.database import Base
+
+ORDER_NUMBER_SEQUENCE = Sequence("work_order_numbers", start=1001, metadata=Base.metadata)
+
+
+class OrderProgress(StrEnum):
+    OPEN = "open"
+    IN_PROGRESS = "in_progress"
+    COMPLETED = "completed"
+
+
+class WorkOrder(Base):
+    __tablename__ = "work_orders"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+
+    # `version` increases only when a field of this group, the header, changes.
+    version: Mapped[int] = mapped_column(default=1)
+    number: Mapped[str] = mapped_column(unique=True)
+    vehicle_id: Mapped[UUID] = mapped_column(ForeignKey("vehicles.id"), index=True)
+    company_id: Mapped[UUID] = mapped_column(ForeignKey("companies.id"))
+    carrier_id: Mapped[UUID | None] = mapped_column(ForeignKey("companies.id"))
+    template_id: Mapped[UUID] = mapped_column(ForeignKey("guide_templates.id"))
+    assignee_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
+    scheduled_at: Mapped[datetime | None]
+    site_address: Mapped[str | None]
+    instructions: Mapped[str | None]
+
+    progress: Mapped[OrderProgress] = mapped_column(default=OrderProgress.OPEN)
+    started_at: Mapped[datetime | None]
+    pinned_template_id: Mapped[UUID | None] = mapped_column(ForeignKey("guide_templates.id"))
+    cancelled_at: Mapped[datetime | None]
+
+    completed_at: Mapped[datetime | None]
+    completed_by_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"), index=True)
+    completed_lat: Mapped[float | None]
+    completed_lng: Mapped[float | None]
+    completed_accuracy_meters: Mapped[float | None]
+    customer_contact_name: Mapped[str | None]
+    customer_contact_phone: Mapped[str | None]
+    signature_media_id: Mapped[UUID | None]
+    unsigned_reason: Mapped[str | None]
+    synced_at: Mapped[datetime | None]
+
+    @property
+    def is_completed(self) -> bool:
+        return self.progress == OrderProgress.COMPLETED
+
+
+class OrderAssignment(Base):
+    """A current or former assignee. A former one can still deliver work that was done offline."""
+
+    __tablename__ = "order_assignments"
+
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
+    work_order_id: Mapped[UUID] = mapped_column(ForeignKey("work_orders.id"), primary_key=True)
+
+
+class StepResult(Base):
+    __tablename__ = "step_results"
+    __table_args__ = (UniqueConstraint("work_order_id", "step_id"),)
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    work_order_id: Mapped[UUID] = mapped_column(ForeignKey("work_orders.id"))
+    step_id: Mapped[str]
+    values: Mapped[dict[str, str | bool | None]] = mapped_column(JSONB)
+    completed_at: Mapped[datetime | None]
+
+
+class NoteKind(StrEnum):
+    FREE = "free"
+    RELINK = "relink"
+    FIRMWARE_OVERRIDE = "firmware_override"
+
+
+class OrderNote(Base):
+    __tablename__ = "order_notes"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    work_order_id: Mapped[UUID] = mapped_column(ForeignKey("work_orders.id"), index=True)
+    kind: Mapped[NoteKind]
+    device_id: Mapped[UUID | None] = mapped_column(ForeignKey("devices.id"))
+    text: Mapped[str]
+    created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+    created_by_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
+
+
+class AttachmentKind(StrEnum):
+    PHOTO = "photo"
+    DOCUMENT = "document"
+    MANUAL = "manual"
+    SIGNATURE = "signature"
+    REPORT = "report"
+
+
+class Attachment(Base):
+    """A file's metadata. `remote_key` is null until the file is in the media store."""
+
+    __tablename__ = "attachments"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    work_order_id: Mapped[UUID] = mapped_column(ForeignKey("work_orders.id"), index=True)
+    kind: Mapped[AttachmentKind]
+    file_name: Mapped[str]
+    mime: Mapped[str]
+    size_bytes: Mapped[int]
+    sha256: Mapped[str]
+    remote_key: Mapped[str | None] = mapped_column(index=True)
+    step_id: Mapped[str | None]
+    requirement_id: Mapped[str | None]
+    library_document_id: Mapped[UUID | None] = mapped_column(ForeignKey("library_documents.id"))
+    created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+    created_by_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
+
+
+class ReviewFlagKind(StrEnum):
+    REASSIGNED = "reassigned"
+    CANCELLED = "cancelled"
+    VEHICLE_CHANGED = "vehicle_changed"
+    TEMPLATE_CHANGED = "template_changed"
+    LINK_CONFLICT = "link_conflict"
+    DEVICE_FROM_OTHER_COMPANY = "device_from_other_company"
+    EVIDENCE_CHANGED = "evidence_changed"
+    WORK_AFTER_COMPLETION = "work_after_completion"
+    CLOCK_MISMATCH = "clock_mismatch"
+    FIRMWARE_OVERRIDE = "firmware_override"
+    NO_LOCATION = "no_location"
+    UNSIGNED = "unsigned"
+
+
+class ReviewFlag(Base):
+    __tablename__ = "review_flags"
+    __table_args__ = (UniqueConstraint("work_order_id", "kind"),)
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    work_order_id: Mapped[UUID] = mapped_column(ForeignKey("work_orders.id"))
+    kind: Mapped[ReviewFlagKind]
+    created_at: Mapped[datetime] = mapped_column(default=get_current_time)
