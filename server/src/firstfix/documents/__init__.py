@@ -1,0 +1,1 @@
+"""The library of manuals that technicians attach to work orders."""

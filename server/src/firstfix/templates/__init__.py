@@ -1,0 +1,1 @@
+"""Installation guides: their file format, revisions and pictures."""

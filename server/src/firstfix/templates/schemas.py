@@ -1,0 +1,71 @@
+from typing import Literal
+from uuid import UUID
+
+from firstfix.schemas import Schema
+
+RequirementType = Literal["photo", "serial", "check", "number", "note", "choice"]
+RequirementPrefill = Literal["device_serial"]
+StepAction = Literal["link_device", "test_device"]
+SensorName = Literal["supply_voltage", "battery_voltage"]
+# Font Awesome solid icon names.
+GuideIcon = Literal["plug", "car", "truck", "temperature-half", "gas-pump", "id-badge"]
+
+
+class RequirementSchema(Schema):
+    id: str
+    type: RequirementType
+    label: str
+    required: bool
+    min: float | None
+    max: float | None
+    unit: str | None
+    options: list[str]
+    internal: bool
+    prefill: RequirementPrefill | None
+
+
+class StepSchema(Schema):
+    id: str
+    order: int
+    title: str
+    body: str
+    warning: str | None
+    image_urls: list[str]
+    requirements: list[RequirementSchema]
+    self_install_visible: bool
+    action: StepAction | None
+
+
+class SensorRangeSchema(Schema):
+    """Several ranges for one sensor are alternative bands, such as 12 V and 24 V."""
+
+    sensor: SensorName
+    min: float
+    max: float
+
+
+class RecommendedParametersSchema(Schema):
+    reporting_interval_seconds: int | None
+    overspeed_threshold_kmh: int | None
+
+
+class GuideContentSchema(Schema):
+    """The fields whose change creates a new revision."""
+
+    name: str
+    icon: GuideIcon
+    estimated_minutes: int
+    applies_to_models: list[str]
+    min_firmware: str
+    self_install_allowed: bool
+    steps: list[StepSchema]
+    sensor_ranges: list[SensorRangeSchema]
+    recommended_parameters: RecommendedParametersSchema
+
+
+class GuideTemplateSchema(GuideContentSchema):
+    """One immutable revision. The highest revision of a slug is the current one."""
+
+    id: UUID
+    slug: str
+    revision: int
