@@ -1,0 +1,54 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { radii, spacing, type Tone, useTheme } from '@/theme';
+
+import { Icon, type IconName } from './Icon';
+import { Column, Row } from './Layout';
+import { Text } from './Text';
+import { TextButton, type TextButtonProps } from './TextButton';
+
+const BORDER_ALPHA_HEX = '55';
+
+interface BannerProps {
+  message: string;
+  tone: Tone;
+  icon?: IconName;
+  action?: TextButtonProps;
+  /** Details under the message. */
+  children?: ReactNode;
+}
+
+export function Banner({
+  message,
+  tone,
+  icon = 'triangle-exclamation',
+  action,
+  children,
+}: BannerProps): ReactElement {
+  const { colors, tints } = useTheme();
+  const toneStyle = { backgroundColor: tints[tone], borderColor: colors[tone] + BORDER_ALPHA_HEX };
+  return (
+    <Column role="alert" aria-live="polite" gap="sm" style={[styles.banner, toneStyle]}>
+      <Row>
+        <Icon name={icon} size={15} color={tone} />
+        <Column fill>
+          <Text variant="link" color={tone}>
+            {message}
+          </Text>
+        </Column>
+        {action && <TextButton color="text" {...action} />}
+      </Row>
+      {children}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    paddingHorizontal: 14,
+    paddingVertical: spacing.md,
+    borderRadius: radii.input,
+    borderWidth: 1,
+  },
+});

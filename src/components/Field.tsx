@@ -1,0 +1,59 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { Icon } from './Icon';
+import { Column, Row } from './Layout';
+import { Text } from './Text';
+import { TextButton, type TextButtonProps } from './TextButton';
+
+export interface FieldProps {
+  label?: string;
+  /** A link at the end of the label's line. */
+  action?: TextButtonProps;
+  error?: string;
+  /** A problem that does not prevent saving. */
+  warning?: string;
+  hint?: string;
+}
+
+/** The label and messages around any input. */
+export function Field({
+  label,
+  action,
+  error,
+  warning,
+  hint,
+  children,
+}: FieldProps & { children: ReactNode }): ReactElement {
+  const problem = error ?? warning;
+  const problemColor = error ? 'danger' : 'accent';
+  return (
+    <Column gap="xs">
+      {label !== undefined && (
+        <Row>
+          <Column fill>
+            <Text variant="label" color="muted">
+              {label}
+            </Text>
+          </Column>
+          {action && <TextButton {...action} />}
+        </Row>
+      )}
+      {children}
+      {problem !== undefined && (
+        <Row role="alert" aria-live="polite" gap="sm">
+          <Icon name="circle-exclamation" size={13} color={problemColor} />
+          <Column fill>
+            <Text variant="caption" color={problemColor}>
+              {problem}
+            </Text>
+          </Column>
+        </Row>
+      )}
+      {problem === undefined && hint !== undefined && (
+        <Text variant="caption" color="muted">
+          {hint}
+        </Text>
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { type ColorName, radii, sizes, useTheme } from '@/theme';
+
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+
+interface IconButtonProps {
+  icon: IconName;
+  accessibilityLabel: string;
+  onPress: () => void;
+  color?: ColorName;
+  backgroundColor?: ColorName;
+}
+
+export function IconButton({
+  icon,
+  accessibilityLabel,
+  onPress,
+  color = 'text',
+  backgroundColor,
+}: IconButtonProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Touchable
+      aria-label={accessibilityLabel}
+      onPress={onPress}
+      style={[styles.button, backgroundColor && { backgroundColor: colors[backgroundColor] }]}
+    >
+      <Icon name={icon} size={18} color={color} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    borderRadius: radii.button,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '@/theme';
+
+import { IconButton } from './IconButton';
+import { Column, Row } from './Layout';
+import { Text } from './Text';
+
+interface ScreenHeaderProps {
+  title: string;
+  subtitle?: string;
+  trailing?: ReactNode;
+  /** Replaces the default, which is to go back. */
+  onBack?: () => void;
+}
+
+/** The header of a screen on the stack. */
+export function ScreenHeader({
+  title,
+  subtitle,
+  trailing,
+  onBack,
+}: ScreenHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Row gap="xs" style={styles.header}>
+      <IconButton
+        icon="arrow-left"
+        accessibilityLabel={t('common.goBack')}
+        onPress={onBack ?? (() => navigation.goBack())}
+      />
+      <Column fill gap="none">
+        <Text role="heading" variant="cardTitle" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+          {title}
+        </Text>
+        {subtitle !== undefined && (
+          <Text variant="caption" color="muted" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+            {subtitle}
+          </Text>
+        )}
+      </Column>
+      {trailing}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { minHeight: 64, paddingLeft: 2, paddingRight: spacing.lg },
+});

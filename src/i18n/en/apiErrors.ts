@@ -1,0 +1,3 @@
+export const apiErrors = {
+  unreachable: 'The server cannot be reached. Check your connection and try again.',
+} as const;
