@@ -1,0 +1,1 @@
+"""Commands for trackers, and the state that trackers report in response."""

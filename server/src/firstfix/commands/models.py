@@ -1,0 +1,97 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from pydantic import JsonValue
+from sqlalchemy import ForeignKey, Index
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.orm import Mapped, mapped_column
+
+from firstfix.clock import get_current_time
+from firstfix.database import Base
+
+
+class CommandKind(StrEnum):
+    SET_PARAM = "set_param"
+    FIRMWARE_CHECK = "firmware_check"
+    CALIBRATE = "calibrate"
+
+
+class CommandStatus(StrEnum):
+    """A command is `queued` only on the phone. It is `sent` once the server has it."""
+
+    SENT = "sent"
+    ACKNOWLEDGED = "acknowledged"
+    FAILED = "failed"
+
+
+class CommandErrorCode(StrEnum):
+    NO_RESPONSE = "no_response"
+    NOT_APPLIED = "not_applied"
+    NOT_SUPPORTED = "not_supported"
+
+
+ERROR_MESSAGES = {
+    CommandErrorCode.NO_RESPONSE: "Device did not respond",
+    CommandErrorCode.NOT_APPLIED: "Device did not accept the value",
+    CommandErrorCode.NOT_SUPPORTED: "Device does not support this command",
+}
+
+
+class ConfigCommand(Base):
+    """Its status is derived when read, so it fails at the deadline with no process running."""
+
+    __tablename__ = "config_commands"
+    __table_args__ = (Index(None, "device_id", "deadline_at"),)
+
+    id: Mapped[UUID] = mapped_column(primary_key=True)
+    work_order_id: Mapped[UUID] = mapped_column(ForeignKey("work_orders.id"), index=True)
+    device_id: Mapped[UUID] = mapped_column(ForeignKey("devices.id"))
+    kind: Mapped[CommandKind]
+    payload: Mapped[dict[str, JsonValue]] = mapped_column(JSONB)
+    created_at: Mapped[datetime]
+    deadline_at: Mapped[datetime]
+    responded_at: Mapped[datetime | None]
+    response_error_code: Mapped[CommandErrorCode | None]
+
+    @property
+    def changes_apn(self) -> bool:
+        return self.payload.get("parameter") == "apn"
+
+    @property
+    def is_expired(self) -> bool:
+        return self.responded_at is None and self.deadline_at <= get_current_time()
+
+    @property
+    def finished_at(self) -> datetime | None:
+        return self.deadline_at if self.is_expired else self.responded_at
+
+    @property
+    def error_code(self) -> CommandErrorCode | None:
+        return CommandErrorCode.NO_RESPONSE if self.is_expired else self.response_error_code
+
+    @property
+    def error(self) -> str | None:
+        return ERROR_MESSAGES[self.error_code] if self.error_code else None
+
+    @property
+    def status(self) -> CommandStatus:
+        if self.error_code:
+            return CommandStatus.FAILED
+        return CommandStatus.ACKNOWLEDGED if self.responded_at else CommandStatus.SENT
+
+
+class DeviceState(Base):
+    """A tracker's connection and its last responses. It changes too often to be in the pull."""
+
+    __tablename__ = "device_states"
+
+    device_id: Mapped[UUID] = mapped_column(ForeignKey("devices.id"), primary_key=True)
+    # The newest open connection. Only it delivers commands, since an older one can be half-open.
+    connection_id: Mapped[UUID | None]
+    peer_address: Mapped[str | None]
+    last_seen_at: Mapped[datetime | None]
+    firmware: Mapped[str | None]
+    parameters: Mapped[dict[str, JsonValue]] = mapped_column(JSONB, server_default="{}")
+    # Set until the gateway has read the firmware, the parameters and a new record.
+    refresh_requested_at: Mapped[datetime | None]

@@ -1,0 +1,87 @@
+from datetime import datetime
+from typing import Annotated, Literal
+from uuid import UUID
+
+from pydantic import Field, RootModel
+
+from firstfix.commands.models import CommandErrorCode, CommandKind, CommandStatus
+from firstfix.commands.parameters import DeviceParametersSchema, ParameterPayload
+from firstfix.schemas import Schema
+
+
+class TrackerRequest(Schema):
+    """The phone generates `id`, so a repeated request returns the first result."""
+
+    id: UUID
+    work_order_id: UUID
+    device_id: UUID
+
+
+class FirmwareCheckPayload(Schema):
+    pass
+
+
+class CalibratePayload(Schema):
+    sensor: Literal["accelerometer"]
+
+
+class SetParamRequest(TrackerRequest):
+    kind: Literal[CommandKind.SET_PARAM]
+    payload: ParameterPayload
+
+
+class FirmwareCheckRequest(TrackerRequest):
+    kind: Literal[CommandKind.FIRMWARE_CHECK]
+    payload: FirmwareCheckPayload
+
+
+class CalibrateRequest(TrackerRequest):
+    kind: Literal[CommandKind.CALIBRATE]
+    payload: CalibratePayload
+
+
+CommandRequest = Annotated[
+    SetParamRequest | FirmwareCheckRequest | CalibrateRequest, Field(discriminator="kind")
+]
+
+
+class CommandProgressSchema(Schema):
+    status: CommandStatus
+    error: str | None
+    error_code: CommandErrorCode | None
+    created_at: datetime
+    deadline_at: datetime
+    finished_at: datetime | None
+
+
+class SetParamCommandSchema(CommandProgressSchema, SetParamRequest):
+    pass
+
+
+class FirmwareCheckCommandSchema(CommandProgressSchema, FirmwareCheckRequest):
+    pass
+
+
+class CalibrateCommandSchema(CommandProgressSchema, CalibrateRequest):
+    pass
+
+
+class ConfigCommandSchema(
+    RootModel[SetParamCommandSchema | FirmwareCheckCommandSchema | CalibrateCommandSchema]
+):
+    root: SetParamCommandSchema | FirmwareCheckCommandSchema | CalibrateCommandSchema = Field(
+        discriminator="kind"
+    )
+
+
+class DeviceStateSchema(Schema):
+    connection: Literal["online", "offline", "never_connected"]
+    last_seen_at: datetime | None
+    firmware: str | None
+    parameters: DeviceParametersSchema
+
+
+class CommandResponse(Schema):
+    command: ConfigCommandSchema
+    device_state: DeviceStateSchema
+    server_time: datetime

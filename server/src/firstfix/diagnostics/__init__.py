@@ -1,0 +1,1 @@
+"""Tracker status records, and the checks that are evaluated on them."""

@@ -1,0 +1,1 @@
+"""TCP gateway that trackers connect to."""

@@ -1,0 +1,1 @@
+"""The Teltonika FMB protocol, as pure functions over bytes and text."""
