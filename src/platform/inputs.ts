@@ -1,7 +1,9 @@
 import type { Ref } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
-/** A modal picker for a date and a time. It is open while it is mounted. */
+import type { TemporaryFile } from './files';
+
+/** A modal date picker, open while it is mounted. The result keeps the time of `initialValue`. */
 export interface DatePickerProps {
   initialValue: Date;
   colorScheme: 'light' | 'dark';

@@ -6,9 +6,7 @@ export interface Position {
 
 /** `unavailable` covers a timeout and location services that are turned off. */
 export type PositionResult =
-  | { status: 'located'; position: Position }
-  | { status: 'denied' }
-  | { status: 'unavailable' };
+  { status: 'located'; position: Position } | { status: 'denied' } | { status: 'unavailable' };
 
 /** Requests the permission if necessary; `timeoutMs` starts after that. Never rejects. */
 export type GetPosition = (timeoutMs: number) => Promise<PositionResult>;

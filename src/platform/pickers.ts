@@ -1,9 +1,7 @@
 import type { TemporaryFile } from './files';
 
 export type PhotoPickResult =
-  | { status: 'picked'; uri: string }
-  | { status: 'cancelled' }
-  | { status: 'denied' };
+  { status: 'picked'; uri: string } | { status: 'cancelled' } | { status: 'denied' };
 
 export interface PhotoService {
   /** Opens the system camera, after requesting the camera permission if necessary. */

@@ -1,0 +1,83 @@
+import type {
+  Fetch,
+  FileStore,
+  TransferRequest,
+  TransferResponse,
+  UploadRequest,
+} from '@/platform';
+
+export type Bytes = Uint8Array<ArrayBuffer>;
+
+export interface ByteStorage {
+  get: (path: string) => Promise<Bytes | undefined>;
+  set: (path: string, bytes: Bytes) => Promise<unknown>;
+  delete: (path: string) => Promise<unknown>;
+  listPaths: () => Promise<string[]>;
+}
+
+interface ByteFileStoreOptions {
+  storage: ByteStorage;
+  fetch: Fetch;
+  readTemporaryFile: (uri: string) => Promise<Bytes>;
+  createDisplayUri: (path: string, bytes: Bytes) => string;
+}
+
+/** A `FileStore` on web-standard APIs only, so that Node and browsers share it. */
+export function createByteFileStore(options: ByteFileStoreOptions): FileStore {
+  const { storage, fetch, readTemporaryFile, createDisplayUri } = options;
+
+  async function readBytes(path: string): Promise<Bytes> {
+    const bytes = await storage.get(path);
+    if (!bytes) throw new Error(`No file exists at path "${path}"`);
+    return bytes;
+  }
+
+  async function writeFile(path: string, content: string | Uint8Array): Promise<void> {
+    const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
+    await storage.set(path, new Uint8Array(bytes));
+  }
+
+  async function computeSha256(path: string): Promise<string> {
+    const digest = new Uint8Array(await crypto.subtle.digest('SHA-256', await readBytes(path)));
+    return Array.from(digest, (byte) => byte.toString(16).padStart(2, '0')).join('');
+  }
+
+  async function getDirectorySizeBytes(directory: string): Promise<number> {
+    const paths = (await storage.listPaths()).filter((path) => path.startsWith(`${directory}/`));
+    const contents = await Promise.all(paths.map(readBytes));
+    return contents.reduce((total, bytes) => total + bytes.length, 0);
+  }
+
+  async function uploadFile(request: UploadRequest): Promise<TransferResponse> {
+    const { url, path, headers, signal } = request;
+    const bytes = await readBytes(path);
+    const body = new FormData();
+    Object.entries(request.fields).forEach(([name, value]) => body.append(name, value));
+    const fileName = path.slice(path.lastIndexOf('/') + 1);
+    body.append(request.fieldName, new Blob([bytes], { type: request.mime }), fileName);
+    const response = await fetch(url, { method: 'POST', headers, body, signal });
+    request.onProgress?.(bytes.length, bytes.length);
+    return { status: response.status, body: await response.text() };
+  }
+
+  async function downloadFile(request: TransferRequest): Promise<TransferResponse> {
+    const response = await fetch(request.url, { headers: request.headers, signal: request.signal });
+    const bytes = new Uint8Array(await response.arrayBuffer());
+    if (response.ok) await writeFile(request.path, bytes);
+    return { status: response.status, body: '' };
+  }
+
+  return {
+    importFile: async (sourceUri, path) => writeFile(path, await readTemporaryFile(sourceUri)),
+    writeFile,
+    readText: async (path) => new TextDecoder().decode(await readBytes(path)),
+    hasFile: async (path) => (await storage.get(path)) !== undefined,
+    getDisplayUri: async (path) => createDisplayUri(path, await readBytes(path)),
+    getSizeBytes: async (path) => (await readBytes(path)).length,
+    computeSha256,
+    deleteFile: async (path) => void (await storage.delete(path)),
+    getDirectorySizeBytes,
+    uploadFile,
+    downloadFile,
+  };
+}
