@@ -1,5 +1,6 @@
-from datetime import datetime
+from datetime import datetime, timedelta
 from enum import StrEnum
+from typing import Literal
 from uuid import UUID
 
 from pydantic import JsonValue
@@ -9,6 +10,11 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from firstfix.clock import get_current_time
 from firstfix.database import Base
+
+# With factory settings, a parked tracker sends one record an hour.
+CONNECTION_IDLE_TIMEOUT = timedelta(minutes=70)
+
+ConnectionStatus = Literal["online", "offline", "never_connected"]
 
 
 class CommandKind(StrEnum):
@@ -95,3 +101,11 @@ class DeviceState(Base):
     parameters: Mapped[dict[str, JsonValue]] = mapped_column(JSONB, server_default="{}")
     # Set until the gateway has read the firmware, the parameters and a new record.
     refresh_requested_at: Mapped[datetime | None]
+
+    @property
+    def connection(self) -> ConnectionStatus:
+        if self.last_seen_at is None:
+            return "never_connected"
+        # A gateway that is killed leaves connection_id set.
+        is_idle = get_current_time() - self.last_seen_at > CONNECTION_IDLE_TIMEOUT
+        return "offline" if self.connection_id is None or is_idle else "online"

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from pydantic import Field, RootModel
 
-from firstfix.commands.models import CommandErrorCode, CommandKind, CommandStatus
+from firstfix.commands.models import CommandErrorCode, CommandKind, CommandStatus, ConnectionStatus
 from firstfix.commands.parameters import DeviceParametersSchema, ParameterPayload
 from firstfix.schemas import Schema
 
@@ -75,7 +75,7 @@ class ConfigCommandSchema(
 
 
 class DeviceStateSchema(Schema):
-    connection: Literal["online", "offline", "never_connected"]
+    connection: ConnectionStatus
     last_seen_at: datetime | None
     firmware: str | None
     parameters: DeviceParametersSchema

@@ -8,6 +8,8 @@ from pydantic import Field
 from firstfix.schemas import Schema
 from firstfix.templates.schemas import SensorName
 
+NOT_REPORTED_TEXT = "Not reported"
+
 CheckName = Literal["last_report", "gps_fix", "gsm_signal", SensorName]
 Unit = Literal["s", "V"]
 

@@ -1,0 +1,79 @@
+"""A tracker's connection, firmware and parameters, as stored or read on request."""
+
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import select, update
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from firstfix.clock import get_current_time
+from firstfix.commands.models import DeviceState
+from firstfix.commands.notifications import Channel, DeviceListener, send_notification
+from firstfix.commands.schemas import DeviceStateSchema
+from firstfix.devices.models import Device
+
+REFRESH_TIMEOUT = timedelta(seconds=15)
+# An offline tracker may be just reconnecting, so a refresh waits briefly for that too.
+OFFLINE_REFRESH_TIMEOUT = timedelta(seconds=3)
+
+
+async def get_device_state(session: AsyncSession, device_id: UUID) -> DeviceStateSchema:
+    state = await session.get(DeviceState, device_id)
+    return DeviceStateSchema.model_validate(state or DeviceState(parameters={}))
+
+
+async def refresh_device_state(
+    session: AsyncSession, listener: DeviceListener, device_id: UUID
+) -> DeviceStateSchema:
+    """Request a new record, the firmware and the parameters, and wait until read or timed out.
+
+    Commits before each wait, which returns the session's connection to the pool.
+    """
+    requested_at = get_current_time()
+    with listener.subscribe_to_device(device_id) as subscription:
+        await _upsert_state(session, device_id, refresh_requested_at=requested_at)
+        await send_notification(session, Channel.DEVICE_REQUESTS, device_id)
+        while True:
+            state = await session.get_one(DeviceState, device_id, populate_existing=True)
+            timeout = REFRESH_TIMEOUT if state.connection == "online" else OFFLINE_REFRESH_TIMEOUT
+            remaining_seconds = (requested_at + timeout - get_current_time()).total_seconds()
+            if state.refresh_requested_at is None or remaining_seconds <= 0:
+                return DeviceStateSchema.model_validate(state)
+            await session.commit()
+            await subscription.wait_for_notification(remaining_seconds)
+
+
+async def record_connection(
+    session: AsyncSession, imei: str, connection_id: UUID, peer_address: str
+) -> UUID | None:
+    """Return the id of the device with `imei`, or None if there is none."""
+    device_id = await session.scalar(select(Device.id).where(Device.imei == imei))
+    if device_id is None:
+        return None
+    await _upsert_state(
+        session,
+        device_id,
+        connection_id=connection_id,
+        peer_address=peer_address,
+        last_seen_at=get_current_time(),
+    )
+    # The gateway that holds the device's previous connection closes it on this notification.
+    await send_notification(session, Channel.DEVICE_REQUESTS, device_id)
+    return device_id
+
+
+async def record_disconnection(session: AsyncSession, device_id: UUID, connection_id: UUID) -> None:
+    await session.execute(
+        update(DeviceState)
+        .where(DeviceState.device_id == device_id, DeviceState.connection_id == connection_id)
+        .values(connection_id=None)
+    )
+
+
+async def _upsert_state(session: AsyncSession, device_id: UUID, **values: object) -> None:
+    await session.execute(
+        insert(DeviceState)
+        .values(device_id=device_id, **values)
+        .on_conflict_do_update(index_elements=[DeviceState.device_id], set_=values)
+    )

@@ -1,0 +1,77 @@
+"""Stores only the records that diagnostics need: each tracker's last few minutes."""
+
+from collections.abc import Sequence
+from datetime import UTC, datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy import bindparam, delete, func, select, update
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from firstfix.clock import get_current_time
+from firstfix.commands.models import DeviceState
+from firstfix.diagnostics.models import DeviceStatus
+from firstfix.diagnostics.schemas import DeviceStatusSchema
+
+MAX_REPORT_AGE = timedelta(minutes=5)
+MAX_CLOCK_SKEW = timedelta(seconds=30)
+# A tracker whose clock is not set dates its records in 1970 or 2004.
+MIN_TIMESTAMP = datetime(2010, 1, 1, tzinfo=UTC)
+
+# These run for every frame, so they are built once and executed without the ORM.
+_IS_OF_DEVICE = DeviceStatus.device_id == bindparam("id")
+_NEWEST_TIMESTAMP = select(func.max(DeviceStatus.timestamp)).where(_IS_OF_DEVICE).scalar_subquery()
+_INSERT_STATUS = insert(DeviceStatus).on_conflict_do_nothing()
+_DELETE_OLD_STATUSES = delete(DeviceStatus).where(
+    _IS_OF_DEVICE, DeviceStatus.timestamp < _NEWEST_TIMESTAMP - MAX_REPORT_AGE
+)
+_UPDATE_STATE = update(DeviceState).where(DeviceState.device_id == bindparam("id"))
+
+
+async def record_device_statuses(
+    session: AsyncSession, device_id: UUID, statuses: Sequence[DeviceStatusSchema]
+) -> None:
+    """Ignore duplicates, undated records and records that are dated in the future."""
+    now = get_current_time()
+    rows = [
+        {"device_id": device_id, **status.model_dump()}
+        for status in statuses
+        if status.timestamp and MIN_TIMESTAMP <= status.timestamp <= now + MAX_CLOCK_SKEW
+    ]
+    connection = await session.connection()
+    await connection.execute(_UPDATE_STATE, {"id": device_id, "last_seen_at": now})
+    if rows:
+        await connection.execute(_INSERT_STATUS, rows)
+        await connection.execute(_DELETE_OLD_STATUSES, {"id": device_id})
+
+
+async def get_latest_status(
+    session: AsyncSession, device_id: UUID, now: datetime
+) -> DeviceStatusSchema | None:
+    """Return the newest record, with the values that it lacks taken from other recent records.
+
+    An event record can lack the HDOP, the signal level and sensor readings.
+    """
+    records = await session.scalars(
+        select(DeviceStatus)
+        .where(DeviceStatus.device_id == device_id)
+        .order_by(DeviceStatus.timestamp.desc())
+    )
+    newest_record = next(records, None)
+    if newest_record is None:
+        return None
+    status = DeviceStatusSchema.model_validate(newest_record)
+    for record in records:
+        if now - record.timestamp <= MAX_REPORT_AGE:
+            _fill_missing_values(status, record)
+    return status
+
+
+def _fill_missing_values(status: DeviceStatusSchema, older_record: DeviceStatus) -> None:
+    # A sentinel is not a missing value, so an older valid value never hides a current fault.
+    if status.hdop is None:
+        status.hdop = older_record.hdop
+    if status.signal_level is None:
+        status.signal_level = older_record.signal_level
+        status.max_signal_level = older_record.max_signal_level
+    status.readings = older_record.readings | status.readings
