@@ -54,11 +54,17 @@ def convert_record(record: Record) -> DeviceStatusSchema:
         longitude=record.longitude / COORDINATE_DIVISOR if has_fix else None,
         satellite_count=record.satellite_count,
         hdop=None if hdop is None else hdop / HDOP_DIVISOR,
-        signal_level=_get_integer(record, SIGNAL_LEVEL_IO_ID),
+        signal_level=_get_byte(record, SIGNAL_LEVEL_IO_ID),
         max_signal_level=MAX_SIGNAL_LEVEL,
-        sleep_mode=_get_integer(record, SLEEP_MODE_IO_ID),
+        sleep_mode=_get_byte(record, SLEEP_MODE_IO_ID),
         readings=_convert_readings(record),
     )
+
+
+def _get_byte(record: Record, io_id: int) -> int | None:
+    # Other Teltonika platforms use some of these ids for wider values with another meaning.
+    value = record.io_elements.get(io_id, b"")
+    return value[0] if len(value) == 1 else None
 
 
 def _get_integer(record: Record, io_id: int, *, signed: bool = False) -> int | None:
@@ -82,7 +88,7 @@ def _has_fix(record: Record) -> bool:
         and (record.latitude, record.longitude) != (0, 0)
         and abs(record.latitude) <= 90 * COORDINATE_DIVISOR
         and abs(record.longitude) <= 180 * COORDINATE_DIVISOR
-        and _get_integer(record, GNSS_STATUS_IO_ID) not in GNSS_STATUSES_WITHOUT_FIX
+        and _get_byte(record, GNSS_STATUS_IO_ID) not in GNSS_STATUSES_WITHOUT_FIX
     )
 
 

@@ -1,0 +1,67 @@
+"""The `run-gateway` and `decode-frame` commands."""
+
+import asyncio
+import json
+import signal
+from ipaddress import ip_network
+from typing import Annotated, Literal
+
+import structlog
+import typer
+
+from firstfix.gateway.errors import ProtocolError
+from firstfix.gateway.options import GatewayOptions
+from firstfix.gateway.server import open_gateway
+from firstfix.gateway.teltonika import frames
+from firstfix.gateway.teltonika.status import convert_record
+from firstfix.settings import DatabaseSettings
+
+logger = structlog.get_logger()
+
+
+def run_gateway(
+    host: str = "127.0.0.1",
+    port: int = 5027,
+    allowed_networks: Annotated[
+        list[str] | None,
+        typer.Option(
+            "--allowed-network",
+            help="Accept trackers only from this network, such as 10.64.0.0/16. Repeatable.",
+        ),
+    ] = None,
+) -> None:
+    """Accept TCP connections from Teltonika trackers."""
+    try:
+        networks = [ip_network(network) for network in allowed_networks or []]
+    except ValueError as error:
+        raise typer.BadParameter(str(error), param_hint="--allowed-network") from error
+    settings = DatabaseSettings()
+    asyncio.run(_serve_until_signal(settings.database_url, GatewayOptions(host, port, networks)))
+
+
+def decode_frame(
+    _protocol: Annotated[Literal["teltonika"], typer.Argument(metavar="PROTOCOL")],
+    frame_hex: Annotated[str, typer.Argument(metavar="HEX")],
+) -> None:
+    """Print a captured frame as JSON. PROTOCOL is teltonika."""
+    try:
+        frame = frames.decode_frame(bytes.fromhex(frame_hex))
+    except (ValueError, ProtocolError) as error:
+        raise typer.BadParameter(str(error), param_hint="HEX") from error
+    typer.echo(json.dumps(_serialize_frame(frame), indent=2))
+
+
+def _serialize_frame(frame: frames.DataFrame | frames.MessageFrame) -> dict[str, object]:
+    if isinstance(frame, frames.MessageFrame):
+        return {"records": [], "text": frame.text}
+    statuses = map(convert_record, frame.records)
+    return {"records": [status.model_dump(mode="json", by_alias=True) for status in statuses]}
+
+
+async def _serve_until_signal(database_url: str, options: GatewayOptions) -> None:
+    stop_requested = asyncio.Event()
+    for signal_number in (signal.SIGINT, signal.SIGTERM):
+        asyncio.get_running_loop().add_signal_handler(signal_number, stop_requested.set)
+    async with open_gateway(database_url, options) as port:
+        logger.info("gateway_started", host=options.host, port=port)
+        await stop_requested.wait()

@@ -1,0 +1,109 @@
+"""Accepts tracker connections. A failure closes only the connection that it occurred on."""
+
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager, closing
+from functools import partial
+from uuid import UUID
+
+import structlog
+
+from firstfix.commands.delivery import get_pending_device_ids
+from firstfix.commands.device_state import record_connection, record_disconnection
+from firstfix.commands.notifications import Channel, DeviceListener, open_listener
+from firstfix.database import SessionFactory, open_database
+from firstfix.diagnostics.schemas import DeviceStatusSchema
+from firstfix.diagnostics.statuses import record_device_statuses
+from firstfix.gateway.connection import TrackerConnection
+from firstfix.gateway.dispatcher import dispatch_requests
+from firstfix.gateway.errors import ProtocolError
+from firstfix.gateway.options import GatewayOptions
+from firstfix.gateway.transactions import run_transaction
+
+# A whole fleet reconnects at once after a restart.
+LISTEN_BACKLOG = 4096
+
+logger = structlog.get_logger()
+
+
+class Gateway:
+    def __init__(
+        self, session_factory: SessionFactory, listener: DeviceListener, options: GatewayOptions
+    ) -> None:
+        self._session_factory = session_factory
+        self._listener = listener
+        self._options = options
+        self._tasks: set[asyncio.Task[None]] = set()
+
+    def accept_connection(self, reader: asyncio.StreamReader, writer: asyncio.StreamWriter) -> None:
+        # There is no peer name if the peer has already reset the connection.
+        peer_name = writer.get_extra_info("peername")
+        if peer_name is None or not self._options.is_address_allowed(peer_name[0]):
+            logger.info("connection_refused", peer_name=peer_name)
+            writer.close()
+            return
+        connection = TrackerConnection(reader, writer, self._options)
+        task = asyncio.create_task(self._handle_connection(connection, peer_name[0]))
+        self._tasks.add(task)
+        task.add_done_callback(self._tasks.discard)
+        task.add_done_callback(lambda _task: writer.transport.abort())
+
+    async def close_connections(self) -> None:
+        for task in self._tasks:
+            task.cancel()
+        await asyncio.gather(*self._tasks, return_exceptions=True)
+
+    async def _handle_connection(self, connection: TrackerConnection, peer_address: str) -> None:
+        structlog.contextvars.bind_contextvars(peer_address=peer_address)
+        try:
+            device_id = await self._identify_tracker(connection, peer_address)
+            await self._serve_tracker(connection, device_id)
+        except* (EOFError, OSError) as errors:
+            logger.info("connection_closed", reason=repr(errors.exceptions[0]))
+        except* ProtocolError as errors:
+            logger.warning("protocol_error", reason=str(errors.exceptions[0]))
+        except* Exception:
+            logger.exception("connection_failed")
+
+    async def _identify_tracker(self, connection: TrackerConnection, peer_address: str) -> UUID:
+        imei = await connection.read_handshake()
+        structlog.contextvars.bind_contextvars(imei=imei)
+        device_id = await run_transaction(
+            self._session_factory, record_connection, imei, connection.id, peer_address
+        )
+        connection.send_handshake_response(is_accepted=device_id is not None)
+        if device_id is None:
+            raise ConnectionRefusedError(f"no device has IMEI {imei}")
+        return device_id
+
+    async def _serve_tracker(self, connection: TrackerConnection, device_id: UUID) -> None:
+        session_factory = self._session_factory
+
+        async def store_statuses(statuses: list[DeviceStatusSchema]) -> None:
+            await run_transaction(session_factory, record_device_statuses, device_id, statuses)
+
+        try:
+            async with asyncio.TaskGroup() as task_group:
+                task_group.create_task(connection.receive_frames(store_statuses))
+                task_group.create_task(
+                    dispatch_requests(session_factory, self._listener, connection, device_id)
+                )
+        finally:
+            await run_transaction(session_factory, record_disconnection, device_id, connection.id)
+
+
+@asynccontextmanager
+async def open_gateway(database_url: str, options: GatewayOptions) -> AsyncIterator[int]:
+    """Serve trackers for the duration of the context, and yield the bound port."""
+    async with open_database(database_url) as session_factory:
+        get_device_ids = partial(run_transaction, session_factory, get_pending_device_ids)
+        async with open_listener(database_url, Channel.DEVICE_REQUESTS, get_device_ids) as listener:
+            gateway = Gateway(session_factory, listener, options)
+            server = await asyncio.start_server(
+                gateway.accept_connection, options.host, options.port, backlog=LISTEN_BACKLOG
+            )
+            try:
+                with closing(server):
+                    yield server.sockets[0].getsockname()[1]
+            finally:
+                await gateway.close_connections()
