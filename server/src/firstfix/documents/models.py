@@ -1,4 +1,4 @@
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from sqlalchemy import Text
 from sqlalchemy.dialects.postgresql import ARRAY
@@ -10,7 +10,7 @@ from firstfix.database import Base
 class LibraryDocument(Base):
     __tablename__ = "library_documents"
 
-    id: Mapped[UUID] = mapped_column(primary_key=True)
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     title: Mapped[str]
     device_models: Mapped[list[str]] = mapped_column(ARRAY(Text))
     file_name: Mapped[str]

@@ -1,0 +1,1 @@
+"""File storage, uploads and downloads."""

@@ -1,0 +1,53 @@
+from fastapi import APIRouter, Request
+from fastapi.responses import StreamingResponse
+
+from firstfix.auth.dependencies import AUTH_ERRORS, CurrentUser
+from firstfix.database import DatabaseSession
+from firstfix.errors import InvalidRequestError, NotFoundError, describe_errors
+from firstfix.media.errors import ChecksumMismatchError, FileTooLargeError, UnsupportedFileTypeError
+from firstfix.media.responses import build_download_response
+from firstfix.media.schemas import ContentKey, UploadResultSchema
+from firstfix.media.service import get_visible_file_record, upload_attachment_file
+from firstfix.media.storage import MediaStoreDependency
+from firstfix.media.upload_form import UPLOAD_FORM_OPENAPI, open_upload_form
+
+router = APIRouter(prefix="/media", tags=["media"])
+
+
+@router.post(
+    "",
+    openapi_extra=UPLOAD_FORM_OPENAPI,
+    responses=describe_errors(
+        *AUTH_ERRORS,
+        NotFoundError,
+        FileTooLargeError,
+        UnsupportedFileTypeError,
+        InvalidRequestError,
+        ChecksumMismatchError,
+    ),
+)
+async def upload_media(
+    request: Request, session: DatabaseSession, media_store: MediaStoreDependency, user: CurrentUser
+) -> UploadResultSchema:
+    # Returns the connection to the pool, because a body can take minutes to arrive.
+    await session.commit()
+    async with open_upload_form(request) as form:
+        remote_key = await upload_attachment_file(
+            session, media_store, user, form.attachment_id, form.file.file
+        )
+    return UploadResultSchema(remote_key=remote_key)
+
+
+@router.get(
+    "/{key}",
+    response_class=StreamingResponse,
+    responses=describe_errors(*AUTH_ERRORS, NotFoundError),
+)
+async def download_media(
+    key: ContentKey,
+    session: DatabaseSession,
+    media_store: MediaStoreDependency,
+    user: CurrentUser,
+) -> StreamingResponse:
+    record = await get_visible_file_record(session, user, key)
+    return await build_download_response(media_store, record)

@@ -1,0 +1,47 @@
+"""One storage API for a directory and for an S3-compatible bucket."""
+
+from collections.abc import AsyncIterable
+from datetime import timedelta
+from typing import Annotated, BinaryIO
+
+from fastapi import Depends, Request
+from obstore.store import LocalStore, S3Store
+
+_STREAM_CHUNK_BYTES = 256 * 1024
+# The timeout covers a whole download, which proceeds at the speed of the phone's connection.
+_S3_TIMEOUT = timedelta(minutes=15)
+
+
+class MediaStore:
+    """Reads raise FileNotFoundError for a key that is not in the store."""
+
+    def __init__(self, object_store: LocalStore | S3Store) -> None:
+        self._object_store = object_store
+
+    async def save_file(self, key: str, file: BinaryIO) -> None:
+        await self._object_store.put_async(key, file)
+
+    async def read_file(self, key: str) -> bytes:
+        result = await self._object_store.get_async(key)
+        return bytes(await result.bytes_async())
+
+    async def stream_file(self, key: str) -> AsyncIterable[bytes]:
+        result = await self._object_store.get_async(key)
+        return result.stream(min_chunk_size=_STREAM_CHUNK_BYTES)
+
+
+def create_media_store(url: str) -> MediaStore:
+    """An S3 store takes its endpoint and credentials from the AWS_* environment variables."""
+    if url.startswith("file:///"):
+        return MediaStore(LocalStore.from_url(url, mkdir=True))
+    if url.startswith("s3://"):
+        return MediaStore(S3Store.from_url(url, client_options={"timeout": _S3_TIMEOUT}))
+    raise ValueError("MEDIA_STORAGE_URL must start with file:/// or s3://")
+
+
+async def get_media_store(request: Request) -> MediaStore:
+    media_store: MediaStore = request.app.state.media_store
+    return media_store
+
+
+MediaStoreDependency = Annotated[MediaStore, Depends(get_media_store)]
