@@ -1,0 +1,1 @@
+"""The installation certificate, rendered as a PDF."""

@@ -1,0 +1,1 @@
+"""The layout of the certificate, in ReportLab. Lengths are in points."""

@@ -1,0 +1,83 @@
+import threading
+from io import BytesIO
+
+from reportlab import rl_config
+from reportlab.platypus import BaseDocTemplate, Flowable, Frame, PageBreak, PageTemplate
+
+from firstfix.orders.models import NoteKind
+from firstfix.reports.data import ReportData
+from firstfix.reports.images import ReportImages
+from firstfix.reports.pdf import page, theme
+from firstfix.reports.pdf.device_sections import build_device_sections
+from firstfix.reports.pdf.order_sections import (
+    build_document_section,
+    build_note_section,
+    build_step_section,
+)
+from firstfix.reports.pdf.photo_section import build_photo_section
+from firstfix.reports.pdf.summary import build_summary
+
+# ASCII85 encoding of the photos would take seconds and add a quarter to their size.
+rl_config.useA85 = 0
+
+# Documents share each font's parser, whose read position moves while a subset is embedded.
+_FONT_LOCK = threading.Lock()
+
+
+def render_pdf(data: ReportData, images: ReportImages) -> bytes:
+    output = BytesIO()
+    document = BaseDocTemplate(
+        output,
+        pagesize=(theme.PAGE_WIDTH, theme.PAGE_HEIGHT),
+        pageTemplates=_build_page_templates(data),
+        initialFontName=theme.REGULAR_FONT,
+        title=f"Installation certificate {data.order.number}",
+        subject=data.vehicle.plate,
+        author=data.installer_name or data.completed_by.display_name,
+        creator="FirstFix",
+        lang="en",
+    )
+    with _FONT_LOCK:
+        document.build(_build_sections(data, images), canvasmaker=page.NumberedCanvas)
+    return output.getvalue()
+
+
+def _build_sections(data: ReportData, images: ReportImages) -> list[Flowable]:
+    return [
+        *build_summary(data, images),
+        PageBreak(),
+        *(item for installed in data.devices for item in build_device_sections(data, installed)),
+        *build_note_section(data, "Firmware overrides", {NoteKind.FIRMWARE_OVERRIDE}),
+        *build_step_section(data),
+        *build_note_section(data, "Notes", {NoteKind.FREE, NoteKind.RELINK}),
+        *build_photo_section(data, images),
+        *build_document_section(data),
+    ]
+
+
+def _build_page_templates(data: ReportData) -> list[PageTemplate]:
+    return [
+        PageTemplate(
+            "first",
+            [_build_frame(page.FIRST_HEADER_HEIGHT)],
+            onPage=lambda canvas, _document: page.draw_first_page(canvas, data),
+            autoNextPageTemplate="later",
+        ),
+        PageTemplate(
+            "later",
+            [_build_frame(page.LATER_HEADER_HEIGHT)],
+            onPage=lambda canvas, _document: page.draw_later_page(canvas, data),
+        ),
+    ]
+
+
+def _build_frame(header_height: float) -> Frame:
+    return Frame(
+        theme.MARGIN,
+        page.FOOTER_HEIGHT,
+        theme.CONTENT_WIDTH,
+        theme.PAGE_HEIGHT - header_height - page.FOOTER_HEIGHT,
+        leftPadding=0,
+        rightPadding=0,
+        topPadding=22,
+    )

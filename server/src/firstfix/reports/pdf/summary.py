@@ -1,0 +1,116 @@
+"""Page one, which serves as the certificate without the pages after it."""
+
+from reportlab.lib.styles import ParagraphStyle
+from reportlab.platypus import Flowable, Spacer
+
+from firstfix.orders.models import WorkOrder
+from firstfix.reports.data import InstalledDevice, ReportData
+from firstfix.reports.images import ReportImages
+from firstfix.reports.pdf import theme
+from firstfix.reports.pdf.elements import (
+    Cell,
+    build_grid,
+    build_heading,
+    build_image,
+    build_result,
+    build_table_section,
+    build_text,
+    format_time,
+)
+from firstfix.reports.pdf.result_banner import build_result_banner
+
+_DEVICE_COLUMNS = {
+    "Model": 0.25,
+    "IMEI": 0.22,
+    "Serial number": 0.2,
+    "Firmware": 0.2,
+    "Diagnostics": 0.13,
+}
+
+
+def build_summary(data: ReportData, images: ReportImages) -> list[Flowable]:
+    device_rows = [_build_device_row(installed) for installed in data.devices]
+    return [
+        Spacer(0, 8),
+        build_result_banner(data),
+        *_build_field_section("Vehicle and customer", _list_vehicle_fields(data)),
+        *build_table_section("Equipment fitted", _DEVICE_COLUMNS, device_rows),
+        *_build_field_section("Installation", _list_installation_fields(data)),
+        *_build_field_section("Customer's acceptance", _list_acceptance_fields(data, images)),
+    ]
+
+
+def _build_field_section(title: str, rows: list[list[Cell]]) -> list[Flowable]:
+    return [*build_heading(title), build_grid(rows, [0.47, 0.53])]
+
+
+def _build_field(
+    label: str, value: str | None, detail: str | None = None, style: ParagraphStyle = theme.STRONG
+) -> list[Flowable]:
+    return [
+        build_text(label, theme.CAPTION),
+        build_text(value, style) if value else build_text("Not recorded", theme.MUTED),
+        *([build_text(detail, theme.MUTED)] if detail else []),
+    ]
+
+
+def _list_vehicle_fields(data: ReportData) -> list[list[Cell]]:
+    vehicle = data.vehicle
+    return [
+        [
+            _build_field("Registration plate", vehicle.plate, style=theme.LARGE),
+            _build_field("Customer", data.customer.name, style=theme.LARGE),
+        ],
+        [
+            _build_field("Make and model", f"{vehicle.make} {vehicle.model}".strip()),
+            _build_field("Carrier", data.carrier.name if data.carrier else "None"),
+        ],
+        [_build_field("VIN", vehicle.vin), _build_field("Site", data.order.site_address)],
+    ]
+
+
+def _build_device_row(installed: InstalledDevice) -> list[Cell]:
+    device = installed.device
+    firmware = installed.run.firmware if installed.run else device.firmware
+    return [
+        build_text(device.model, theme.STRONG),
+        device.imei,
+        device.serial,
+        firmware or "Not reported",
+        build_result(installed.passed),
+    ]
+
+
+def _list_installation_fields(data: ReportData) -> list[list[Cell]]:
+    role = "Customer, self-install" if data.completed_by.is_self_installer else "Technician"
+    completion_time = format_time(data.order.completed_at, data.time_zone)
+    return [
+        [
+            _build_field("Installed by", data.completed_by.display_name, role),
+            _build_field("Guide", data.template.name, f"Revision {data.template.revision}"),
+        ],
+        [
+            _build_field("Completed", completion_time, f"Time zone {data.time_zone.key}"),
+            _build_location_field(data.order),
+        ],
+    ]
+
+
+def _build_location_field(order: WorkOrder) -> Cell:
+    if order.completed_lat is None or order.completed_lng is None:
+        return _build_field("Location", "No location")
+    accuracy = order.completed_accuracy_meters
+    return _build_field(
+        "Location",
+        f"{order.completed_lat:.5f}, {order.completed_lng:.5f}",
+        None if accuracy is None else f"From the phone, accurate to {accuracy:.0f} m",
+    )
+
+
+def _list_acceptance_fields(data: ReportData, images: ReportImages) -> list[list[Cell]]:
+    order = data.order
+    contact = _build_field("Contact", order.customer_contact_name, order.customer_contact_phone)
+    if data.signature is None:
+        return [[contact, _build_field("Signature", "Nobody signed", order.unsigned_reason)]]
+    signature = build_image(images[data.signature.id], max_width=220, max_height=70)
+    return [[contact, [build_text("Signature", theme.CAPTION), Spacer(0, 4), signature]]]
