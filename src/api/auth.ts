@@ -1,6 +1,6 @@
 import type { ApiClient } from './client';
 import type { Transport } from './transport';
-import type { Credentials, LoginResponse, Tokens, User } from './types';
+import type { Credentials, LoginResponse, PasswordChange, Tokens, User } from './types';
 
 export function logIn(transport: Transport, credentials: Credentials): Promise<LoginResponse> {
   return transport.sendRequest({
@@ -9,12 +9,12 @@ export function logIn(transport: Transport, credentials: Credentials): Promise<L
   });
 }
 
-export async function refreshTokens(transport: Transport, token: string): Promise<Tokens> {
-  const { accessToken, refreshToken } = await transport.sendRequest({
-    call: (http, init) => http.POST('/auth/refresh', { ...init, body: { refreshToken: token } }),
+export async function refreshTokens(transport: Transport, refreshToken: string): Promise<Tokens> {
+  const response = await transport.sendRequest({
+    call: (http, init) => http.POST('/auth/refresh', { ...init, body: { refreshToken } }),
     expectedKey: 'accessToken',
   });
-  return { accessToken, refreshToken };
+  return { accessToken: response.accessToken, refreshToken: response.refreshToken };
 }
 
 export async function logOut(transport: Transport, { refreshToken }: Tokens): Promise<void> {
@@ -28,5 +28,12 @@ export function fetchCurrentUser(api: ApiClient): Promise<User> {
   return api.sendRequest({
     call: (http, init) => http.GET('/auth/me', init),
     expectedKey: 'featureSelfInstall',
+  });
+}
+
+export async function changePassword(api: ApiClient, body: PasswordChange): Promise<void> {
+  await api.sendRequest({
+    call: (http, init) => http.POST('/auth/password', { ...init, body }),
+    expectedKey: null,
   });
 }

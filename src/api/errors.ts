@@ -1,27 +1,28 @@
-import type { ServerErrorCode } from './types';
-
-/** `unreachable` covers a network error, a timeout, and a body that is not the API's JSON. */
-export type ApiErrorCode = ServerErrorCode | 'unreachable' | 'session_expired';
+import type { ErrorBody } from './types';
 
 interface ErrorResponse {
   status: number;
-  body: object;
+  body: ErrorBody;
 }
 
 export class ApiError extends Error {
   override readonly name = 'ApiError';
-  readonly code: ApiErrorCode;
+  /**
+   * The API's code, `session_expired`, or `unreachable`, which covers a network error, a timeout
+   * and a body that is not the API's JSON.
+   */
+  readonly code: string;
   /** Null unless the API itself answered. */
   readonly response: ErrorResponse | null;
 
-  constructor(code: ApiErrorCode, message: string, response: ErrorResponse | null = null) {
+  constructor(code: string, message: string, response: ErrorResponse | null = null) {
     super(message);
     this.code = code;
     this.response = response;
   }
 }
 
-export function getErrorCode(error: unknown): ApiErrorCode | 'unexpected' {
+export function getErrorCode(error: unknown): string {
   return error instanceof ApiError ? error.code : 'unexpected';
 }
 

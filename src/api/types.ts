@@ -13,3 +13,27 @@ export type ReviewFlagKind = Schemas['ReviewFlagKind'];
 export type ServerCommand = Schemas['ConfigCommandSchema'];
 export type ServerDiagnosticRun = Schemas['DiagnosticRunSchema'];
 export type DeviceSearchResponse = Schemas['DeviceSearchSchema'];
+export type WorkOrderAggregate = Schemas['WorkOrderAggregateSchema'];
+export type WorkOrderHeader = Schemas['WorkOrderHeaderSchema'];
+export type HeaderField = keyof Schemas['WorkOrderPayload'];
+
+export type ErrorBody = Schemas['ErrorSchema'];
+export type Credentials = Schemas['LoginRequest'];
+export type LoginResponse = Schemas['TokensSchema'];
+export type Tokens = Pick<LoginResponse, 'accessToken' | 'refreshToken'>;
+export type PasswordChange = Schemas['PasswordChangeRequest'];
+
+export type PullPage = Schemas['PullPageSchema'];
+export type PushRequest = Schemas['PushRequest'];
+export type PushItem = PushRequest['items'][number];
+export type PushResult = Schemas['PushResultSchema'];
+export type PushErrorBody = Schemas['PushErrorSchema'];
+
+export type TrackerRequest = Schemas['TrackerRequest'];
+export type CommandRequest = Schemas[
+  'SetParamRequest' | 'FirmwareCheckRequest' | 'CalibrateRequest'];
+export type CommandResponse = Schemas['CommandResponse'];
+export type ServerDeviceState = Schemas['DeviceStateSchema'];
+export type DiagnosticCheck = Schemas['DiagnosticCheckSchema'];
+export type DiagnosticRunResponse = Schemas['DiagnosticRunResponse'];
+export type UploadResult = Schemas['UploadResultSchema'];

@@ -27,7 +27,7 @@ export const INITIAL_RETRY_STATE = {
 
 /** A step result carries only changed values; every other payload is the whole record. */
 function mergePayloads(earlier: Change['payload'], later: Change['payload']): Change['payload'] {
-  if (earlier && later && 'values' in earlier && 'values' in later) {
+  if ('values' in earlier && 'values' in later) {
     return { ...later, values: { ...earlier.values, ...later.values } };
   }
   return later;
@@ -51,7 +51,10 @@ export async function supersedeOutboxItem(
     .where(eq(outboxItems.sequence, item.sequence));
 }
 
-/** Call it in the transaction that writes the record. Successive edits coalesce until sent. */
+/**
+ * Call it in the transaction that writes the record. `item` supersedes a rejected item of the same
+ * record, and the keystrokes of one step result coalesce until they are sent.
+ */
 export async function enqueueOutboxItem(
   transaction: Transaction,
   item: NewOutboxItem,
@@ -69,7 +72,7 @@ export async function enqueueOutboxItem(
     .orderBy(desc(outboxItems.sequence))
     .limit(1);
 
-  if (latest && (latest.state === 'rejected' || (!latest.isSent && latest.op === item.op))) {
+  if (latest && (latest.state === 'rejected' || (item.entity === 'stepResult' && !latest.isSent))) {
     await supersedeOutboxItem(transaction, latest, item);
   } else {
     await transaction.insert(outboxItems).values(item);

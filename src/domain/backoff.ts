@@ -10,8 +10,8 @@ export function getRetryDelayMs(attemptCount: number): number {
   return RETRY_DELAYS_MS[Math.max(attemptCount - 1, 0)] ?? MAX_RETRY_DELAY_MS;
 }
 
-export function getRemainingDelayMs(nextAttemptAt: string | null, now: Date): number {
+export function isAttemptDue(nextAttemptAt: string | null, now: Date): boolean {
   const remainingMs = nextAttemptAt === null ? 0 : Date.parse(nextAttemptAt) - now.getTime();
   // More than the longest delay means that the clock was set back after the failure.
-  return remainingMs > MAX_RETRY_DELAY_MS ? 0 : Math.max(remainingMs, 0);
+  return remainingMs <= 0 || remainingMs > MAX_RETRY_DELAY_MS;
 }

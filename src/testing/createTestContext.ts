@@ -4,6 +4,8 @@ import type { Tokens, User } from '@/api/types';
 import { openDatabase } from '@/database/connection';
 import type { Fetch } from '@/platform';
 import type { ServiceContext } from '@/services/context';
+import { createSyncEngine } from '@/services/sync/engine';
+import type { UpdateSyncStatus } from '@/services/sync/status';
 
 import { createFakeClock, type FakeClock } from './fakeClock';
 import { createFakePlatform, type FakePlatform } from './platform';
@@ -19,6 +21,7 @@ interface TestContextOptions {
   user?: Partial<User>;
   /** By default the server is unreachable. */
   fetch?: Fetch;
+  updateStatus?: UpdateSyncStatus;
 }
 
 export function buildUser(overrides: Partial<User> = {}): User {
@@ -48,5 +51,9 @@ export async function createTestContext(options: TestContextOptions = {}): Promi
   });
   const database = await openDatabase(platform.openSqlite, 'test.db');
   const resources = { database, mediaDirectory: 'media/test', api, platform, clock };
-  return { ...resources, user: buildUser(options.user) };
+  const sync = createSyncEngine(resources, {
+    updateStatus: options.updateStatus ?? (() => {}),
+    refreshUser: async () => {},
+  });
+  return { ...resources, sync, user: buildUser(options.user) };
 }

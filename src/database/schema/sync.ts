@@ -2,6 +2,8 @@ import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlit
 
 import type { HeaderField, PushItem } from '@/api/types';
 
+import { workOrders } from './workOrders';
+
 export interface FilePayload {
   localUri: string;
   mime: string;
@@ -19,7 +21,7 @@ export const outboxItems = sqliteTable(
     entityId: text().notNull(),
     op: text({ enum: ['upsert', 'delete'] }).notNull(),
     version: integer(),
-    payload: text({ mode: 'json' }).$type<PushItem['payload'] | FilePayload>(),
+    payload: text({ mode: 'json' }).$type<PushItem['payload'] | FilePayload>().notNull(),
     state: text({ enum: ['pending', 'rejected', 'acknowledged'] })
       .notNull()
       .default('pending'),
@@ -33,6 +35,7 @@ export const outboxItems = sqliteTable(
   (table) => [
     index('outbox_items_state_index').on(table.state, table.workOrderId),
     index('outbox_items_entity_index').on(table.entity, table.entityId),
+    index('outbox_items_acknowledged_at_index').on(table.acknowledgedAt),
   ],
 );
 
@@ -40,7 +43,9 @@ export const outboxItems = sqliteTable(
 export const syncConflicts = sqliteTable(
   'sync_conflicts',
   {
-    workOrderId: text().notNull(),
+    workOrderId: text()
+      .notNull()
+      .references(() => workOrders.id, { onDelete: 'cascade' }),
     field: text().$type<HeaderField>().notNull(),
     oldValue: text(),
     newValue: text(),
@@ -67,13 +72,12 @@ export const orderTombstones = sqliteTable('order_tombstones', {
 /** At most one row, written with each pulled page. */
 export const syncState = sqliteTable('sync_state', {
   id: integer().primaryKey(),
-  cursor: text(),
+  cursor: text().notNull(),
   epoch: text().notNull(),
   /** When a pull last reached the final page. Null during the first sync. */
   lastPulledAt: text(),
 });
 
 export type OutboxItem = typeof outboxItems.$inferSelect;
-export type SyncConflict = typeof syncConflicts.$inferSelect;
 export type SyncNotice = typeof syncNotices.$inferSelect;
 export type SyncState = typeof syncState.$inferSelect;

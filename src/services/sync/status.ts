@@ -1,12 +1,10 @@
-import type { ApiErrorCode } from '@/api/errors';
-
 /** The engine's transient state. What is waiting or has failed comes from the outbox instead. */
 export interface SyncStatus {
   /** For display only: it can be wrong, so it must not prevent a request. */
   isOnline: boolean;
   /** True during a full sync: at start, on reconnect, on foreground and for "Sync now". */
   isSyncing: boolean;
-  pullErrorCode: ApiErrorCode | 'unexpected' | null;
+  pullErrorCode: string | null;
   /** Set while a pull has more pages. A first sync receives the user's orders first. */
   pullProgress: { pulledCount: number; remainingCount: number } | null;
   /** The sent fraction, from 0 to 1, of each running upload by attachment id. */

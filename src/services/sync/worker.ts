@@ -2,6 +2,7 @@ import { Mutex } from 'async-mutex';
 
 import type { CancelTimer, Clock } from '@/domain/clock';
 
+export const SYNC_INTERVAL_MS = 60_000;
 const UNEXPECTED_ERROR_DELAY_MS = 30_000;
 
 export interface RunOptions {
@@ -18,7 +19,11 @@ export interface SyncWorker {
   stop: () => Promise<void>;
 }
 
-export function createSyncWorker(clock: Clock, task: SyncTask): SyncWorker {
+export interface SingleTaskWorker extends SyncWorker {
+  waitUntilIdle: () => Promise<void>;
+}
+
+export function createSyncWorker(clock: Clock, task: SyncTask): SingleTaskWorker {
   const mutex = new Mutex();
   let waitingRun: Promise<void> | null = null;
   let skipBackoff = false;
@@ -53,5 +58,5 @@ export function createSyncWorker(clock: Clock, task: SyncTask): SyncWorker {
     return mutex.waitForUnlock();
   }
 
-  return { runTask, stop };
+  return { runTask, waitUntilIdle: () => mutex.waitForUnlock(), stop };
 }

@@ -1,0 +1,72 @@
+import { and, eq, ne } from 'drizzle-orm';
+
+import type { PushItem, PushRequest } from '@/api/types';
+
+import type { Transaction } from '../connection';
+import { attachments } from '../schema/evidence';
+import type { OutboxItem } from '../schema/sync';
+import { listPushQueues, listQueueItems, updatePendingItems } from './queues';
+import { getSyncState } from '../queries/syncState';
+
+const MAX_BATCH_ITEM_COUNT = 100;
+
+/** Their results can change the ids or the version in later items, so they end a batch. */
+const BATCH_ENDING_ENTITIES = ['vehicle', 'device', 'workOrder'];
+
+/** `items` can be sent as `request`, or must wait for the queue `dependencyId`. */
+export type PushBatch = { items: OutboxItem[] } & (
+  { request: PushRequest } | { dependencyId: string }
+);
+
+function selectBatchItems(queue: OutboxItem[]): OutboxItem[] {
+  // The completion waits for every other item and file, also for those queued after it.
+  const sendable = queue.every((item) => item.entity === 'completion')
+    ? queue
+    : queue.filter((item) => item.entity !== 'completion' && item.entity !== 'file');
+  if (sendable.some((item) => item.state === 'rejected')) return [];
+
+  const items = sendable.slice(0, MAX_BATCH_ITEM_COUNT);
+  const lastIndex = items.findIndex((item) => BATCH_ENDING_ENTITIES.includes(item.entity));
+  return lastIndex === -1 ? items : items.slice(0, lastIndex + 1);
+}
+
+function getReferencedIds({ payload }: OutboxItem): string[] {
+  return Object.entries(payload).flatMap(([key, value]) =>
+    key.endsWith('Id') && typeof value === 'string' ? [value] : [],
+  );
+}
+
+async function buildPushItem(transaction: Transaction, item: OutboxItem): Promise<PushItem> {
+  const { id, entity, entityId, op, version, payload } = item;
+  const pushItem = { id, entity, entityId, op, version, payload } as PushItem;
+  if (pushItem.entity !== 'completion') return pushItem;
+
+  // A refused file can be replaced after completion, so the list is read when it is sent.
+  const rows = await transaction
+    .select({ id: attachments.id, kind: attachments.kind })
+    .from(attachments)
+    .where(and(eq(attachments.workOrderId, entityId), ne(attachments.kind, 'report')));
+  const attachmentIds = rows.map((row) => row.id);
+  let { signatureMediaId } = pushItem.payload;
+  if (signatureMediaId && !attachmentIds.includes(signatureMediaId)) {
+    signatureMediaId = rows.find((row) => row.kind === 'signature')?.id ?? null;
+  }
+  return { ...pushItem, payload: { ...pushItem.payload, attachmentIds, signatureMediaId } };
+}
+
+/** Marks the items of a request as sent, so that no later edit coalesces into them. */
+export async function claimPushBatch(
+  transaction: Transaction,
+  queueId: string,
+): Promise<PushBatch | null> {
+  const items = selectBatchItems(await listQueueItems(transaction, queueId));
+  if (items.length === 0) return null;
+
+  const [dependency] = await listPushQueues(transaction, items.flatMap(getReferencedIds));
+  if (dependency) return { items, dependencyId: dependency.id };
+
+  await updatePendingItems(transaction, items, { isSent: true });
+  const state = await getSyncState(transaction);
+  const pushItems = await Promise.all(items.map((item) => buildPushItem(transaction, item)));
+  return { items, request: { epoch: state?.epoch ?? null, items: pushItems } };
+}

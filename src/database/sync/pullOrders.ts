@@ -1,0 +1,124 @@
+import { and, isNotNull } from 'drizzle-orm';
+
+import type { ServerCommand, WorkOrderAggregate } from '@/api/types';
+
+import { inJsonArray, upsertRows } from '../bulk';
+import type { Transaction } from '../connection';
+import { attachments, deviceLinks, orderNotes, reviewFlags, stepResults } from '../schema/evidence';
+import type { OutboxItem } from '../schema/sync';
+import { commands, diagnosticRuns } from '../schema/tracker';
+import { type WorkOrder, workOrders } from '../schema/workOrders';
+import { HEADER_FIELDS, recordConflicts, recordNotices } from './conflicts';
+import { getStepKey, type HasUnsentChange } from './unsentChanges';
+
+/** The columns of an order that each entity writes. */
+const ORDER_COLUMNS: [OutboxItem['entity'], (keyof WorkOrder)[]][] = [
+  ['workOrder', ['version', ...HEADER_FIELDS]],
+  ['intervention', ['progress', 'startedAt', 'pinnedTemplateId']],
+  [
+    'completion',
+    [
+      'progress',
+      'completedAt',
+      'completedById',
+      'completedLat',
+      'completedLng',
+      'completedAccuracyMeters',
+      'customerContactName',
+      'customerContactPhone',
+      'signatureMediaId',
+      'unsignedReason',
+    ],
+  ],
+];
+
+function keepUnsentColumns(
+  order: WorkOrderAggregate,
+  localOrder: WorkOrder,
+  hasUnsentChange: HasUnsentChange,
+): WorkOrderAggregate {
+  const entries = ORDER_COLUMNS.filter(([entity]) => hasUnsentChange(entity, order.id)).flatMap(
+    ([, columns]) => columns.map((column) => [column, localOrder[column]] as const),
+  );
+  return { ...order, ...Object.fromEntries(entries) };
+}
+
+async function reportOfficeChanges(
+  transaction: Transaction,
+  localOrder: WorkOrder,
+  order: WorkOrderAggregate,
+): Promise<void> {
+  if (order.cancelledAt !== null && localOrder.cancelledAt === null) {
+    await recordNotices(transaction, 'cancelled', [localOrder]);
+  }
+  if (localOrder.progress !== 'open') {
+    await recordConflicts(transaction, localOrder, order, ['vehicleId', 'templateId']);
+  }
+}
+
+async function saveOrderRows(
+  transaction: Transaction,
+  orders: WorkOrderAggregate[],
+  hasUnsentChange: HasUnsentChange,
+): Promise<void> {
+  const rowsById = new Map(orders.map((order) => [order.id, order]));
+  const localOrders = await transaction
+    .select()
+    .from(workOrders)
+    .where(inJsonArray(workOrders.id, [...rowsById.keys()]));
+  for (const localOrder of localOrders) {
+    const order = rowsById.get(localOrder.id) as WorkOrderAggregate;
+    const row = keepUnsentColumns(order, localOrder, hasUnsentChange);
+    rowsById.set(row.id, row);
+    await reportOfficeChanges(transaction, localOrder, row);
+  }
+  await upsertRows(transaction, workOrders, [...rowsById.values()]);
+}
+
+/** A page can be older than the result that the phone got by polling the command. */
+async function saveCommands(transaction: Transaction, rows: ServerCommand[]): Promise<void> {
+  const sentIds = rows.filter((row) => row.status === 'sent').map((row) => row.id);
+  const finishedRows = await transaction
+    .select({ id: commands.id })
+    .from(commands)
+    .where(and(inJsonArray(commands.id, sentIds), isNotNull(commands.finishedAt)));
+  const finishedIds = new Set(finishedRows.map((row) => row.id));
+  await upsertRows(
+    transaction,
+    commands,
+    rows.filter((row) => !finishedIds.has(row.id)),
+  );
+}
+
+export async function savePulledOrders(
+  transaction: Transaction,
+  orders: WorkOrderAggregate[],
+  hasUnsentChange: HasUnsentChange,
+): Promise<void> {
+  if (orders.length === 0) return;
+  const linkRows = orders
+    .flatMap((order) => order.deviceLinks)
+    .filter((row) => !hasUnsentChange('deviceLink', row.id));
+  const stepRows = orders
+    .flatMap((order) => order.stepResults)
+    .filter((row) => !hasUnsentChange('stepResult', getStepKey(row)));
+  const noteRows = orders
+    .flatMap((order) => order.notes)
+    .filter((row) => !hasUnsentChange('orderNote', row.id));
+  const attachmentRows = orders
+    .flatMap((order) => order.attachments)
+    .filter((row) => !hasUnsentChange('attachment', row.id))
+    .map((row) => ({ ...row, uploadState: row.remoteKey ? 'uploaded' : 'pending' }) as const);
+  const commandRows = orders.flatMap((order) => order.commands);
+  const runRows = orders.flatMap((order) => order.diagnosticRuns);
+  const flagRows = orders.flatMap((order) => order.reviewFlags);
+
+  await saveOrderRows(transaction, orders, hasUnsentChange);
+  await upsertRows(transaction, deviceLinks, linkRows);
+  await upsertRows(transaction, stepResults, stepRows);
+  await upsertRows(transaction, orderNotes, noteRows);
+  await upsertRows(transaction, attachments, attachmentRows);
+  await saveCommands(transaction, commandRows);
+  await upsertRows(transaction, diagnosticRuns, runRows);
+  await upsertRows(transaction, reviewFlags, flagRows);
+}

@@ -1,0 +1,48 @@
+import { eq, sql } from 'drizzle-orm';
+
+import type { Transaction } from '../connection';
+import { deviceLinks, orderNotes } from '../schema/evidence';
+import { devices, vehicles } from '../schema/fleet';
+import { outboxItems } from '../schema/sync';
+import { commands } from '../schema/tracker';
+import { workOrders } from '../schema/workOrders';
+
+/** Moves a record created on the phone to the id under which the server already knew it. */
+export async function remapRecordId(
+  transaction: Transaction,
+  entity: 'vehicle' | 'device',
+  { localId, serverId }: { localId: string; serverId: string },
+): Promise<void> {
+  const recordTable = entity === 'vehicle' ? vehicles : devices;
+  // If the server's row has already been pulled, the update is ignored and the duplicate deleted.
+  await transaction.run(
+    sql`update or ignore ${recordTable} set id = ${serverId} where id = ${localId}`,
+  );
+  await transaction.delete(recordTable).where(eq(recordTable.id, localId));
+
+  if (entity === 'vehicle') {
+    for (const table of [workOrders, devices, deviceLinks]) {
+      await transaction
+        .update(table)
+        .set({ vehicleId: serverId })
+        .where(eq(table.vehicleId, localId));
+    }
+  } else {
+    for (const table of [deviceLinks, orderNotes, commands]) {
+      await transaction
+        .update(table)
+        .set({ deviceId: serverId })
+        .where(eq(table.deviceId, localId));
+    }
+  }
+
+  await transaction
+    .update(outboxItems)
+    .set({ entityId: serverId })
+    .where(eq(outboxItems.entityId, localId));
+  // A UUID occurs in a payload only as a reference, so replacing the text is exact.
+  await transaction
+    .update(outboxItems)
+    .set({ payload: sql`replace(${outboxItems.payload}, ${localId}, ${serverId})` })
+    .where(sql`instr(${outboxItems.payload}, ${localId})`);
+}

@@ -1,0 +1,63 @@
+import { getErrorCode } from '@/api/errors';
+import { pullPage } from '@/api/sync';
+import type { PullPage } from '@/api/types';
+import { applyPullPage, getReportAwaitedSince } from '@/database/sync/pull';
+import { getSyncState } from '@/database/queries/syncState';
+import { takeOutboxSnapshot } from '@/database/sync/unsentChanges';
+
+import type { SyncContext } from '../context';
+import type { UpdateSyncStatus } from './status';
+import { SYNC_INTERVAL_MS } from './worker';
+
+const PULL_RETRY_DELAY_MS = 30_000;
+const MIN_REPORT_POLL_DELAY_MS = 200;
+
+async function pullNextPage({ api, database, platform, clock }: SyncContext): Promise<PullPage> {
+  const state = await getSyncState(database.reader);
+  const snapshot = await takeOutboxSnapshot(database.reader);
+  const page = await pullPage(api, state?.cursor);
+  const obsoletePaths = await database.runTransaction((transaction) =>
+    applyPullPage(transaction, page, snapshot, clock.now()),
+  );
+  await Promise.all(obsoletePaths.map((path) => platform.files.deleteFile(path)));
+  return page;
+}
+
+function countRecords(page: PullPage): number {
+  const { companies, vehicles, devices, templates, libraryDocuments, workOrders } = page;
+  return [companies, vehicles, devices, templates, libraryDocuments, workOrders].flat().length;
+}
+
+/** The server renders a report moments after the completion, so the first pulls follow quickly. */
+async function getNextPullDelayMs({ database, clock }: SyncContext): Promise<number> {
+  const awaitedSince = await getReportAwaitedSince(database.reader);
+  if (awaitedSince === null) return SYNC_INTERVAL_MS;
+  const elapsedMs = Math.abs(clock.now().getTime() - Date.parse(awaitedSince));
+  return Math.min(Math.max(elapsedMs / 4, MIN_REPORT_POLL_DELAY_MS), SYNC_INTERVAL_MS);
+}
+
+/** Pulls every page, and resolves to the delay before the next pull. */
+export async function pullChanges(
+  context: SyncContext,
+  updateStatus: UpdateSyncStatus,
+  requestPrefetch: () => void,
+): Promise<number> {
+  let pulledCount = 0;
+  try {
+    for (;;) {
+      const page = await pullNextPage(context);
+      const { hasMore, remainingCount } = page;
+      pulledCount += countRecords(page);
+      const pullProgress = hasMore ? { pulledCount, remainingCount } : null;
+      updateStatus({ isOnline: true, pullErrorCode: null, pullProgress });
+      if (page.templates.length > 0 || page.workOrders.length > 0) requestPrefetch();
+      if (!hasMore) return await getNextPullDelayMs(context);
+    }
+  } catch (error) {
+    const pullErrorCode = getErrorCode(error);
+    updateStatus({ pullErrorCode, pullProgress: null });
+    if (pullErrorCode === 'unreachable') updateStatus({ isOnline: false });
+    if (pullErrorCode === 'unexpected') throw error;
+    return PULL_RETRY_DELAY_MS;
+  }
+}

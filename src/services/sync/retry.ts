@@ -1,0 +1,34 @@
+import { getErrorCode, getErrorStatus } from '@/api/errors';
+import { updatePendingItems } from '@/database/sync/queues';
+import type { OutboxItem } from '@/database/schema/sync';
+import { getRetryDelayMs } from '@/domain/backoff';
+
+import type { SyncContext } from '../context';
+
+const RETRYABLE_STATUSES = [401, 408, 429];
+
+/** These concern the account or the server, so they say nothing about the item. */
+const PAUSE_CODES = ['session_expired', 'self_install_disabled', 'stale_epoch'];
+
+export function isRejection(error: unknown): boolean {
+  const status = getErrorStatus(error);
+  if (status === null || status >= 500 || RETRYABLE_STATUSES.includes(status)) return false;
+  return !PAUSE_CODES.includes(getErrorCode(error));
+}
+
+export async function postponeItems(
+  { database, platform, clock }: SyncContext,
+  items: OutboxItem[],
+  error: unknown,
+): Promise<void> {
+  const lastError = getErrorCode(error);
+  if (lastError === 'unexpected') console.error('An outbox item failed unexpectedly', error);
+
+  const isOffline = lastError === 'unreachable' && !(await platform.network.getIsOnline());
+  const isCounted = !isOffline && !PAUSE_CODES.includes(lastError);
+  const attempts = Math.max(...items.map((item) => item.attempts)) + (isCounted ? 1 : 0);
+  const nextAttemptAt = new Date(clock.now().getTime() + getRetryDelayMs(attempts)).toISOString();
+  await database.runTransaction((transaction) =>
+    updatePendingItems(transaction, items, { attempts, lastError, nextAttemptAt }),
+  );
+}
