@@ -1,6 +1,6 @@
-import ruleCases from '../../rule-cases.json';
 import { getCompletionBlockers } from './completion';
 import { getVisibleSteps } from './steps';
+import ruleCases from '../../rule-cases.json';
 
 const { base, cases } = ruleCases.completion;
 

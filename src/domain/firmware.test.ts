@@ -1,5 +1,5 @@
-import ruleCases from '../../rule-cases.json';
 import { isFirmwareSufficient } from './firmware';
+import ruleCases from '../../rule-cases.json';
 
 test.each(ruleCases.firmware)(
   'judges $firmware against minimum $minimum as $expected',

@@ -1,4 +1,3 @@
-import ruleCases from '../../rule-cases.json';
 import {
   formatPlate,
   isStandardVin,
@@ -6,6 +5,7 @@ import {
   validatePlate,
   validateSerial,
 } from './identifiers';
+import ruleCases from '../../rule-cases.json';
 
 test.each(ruleCases.identifiers)('normalises "$input" to $expected', ({ input, expected }) => {
   expect(normalizeIdentifier(input)).toBe(expected);

@@ -1,7 +1,7 @@
 import { assert, property, stringMatching } from 'fast-check';
 
-import ruleCases from '../../rule-cases.json';
 import { formatImei, validateImei } from './imei';
+import ruleCases from '../../rule-cases.json';
 
 test.each(ruleCases.imeis)('validates IMEI "$input" as $expected', ({ input, expected }) => {
   expect(validateImei(input)).toBe(expected);

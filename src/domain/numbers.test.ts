@@ -1,5 +1,5 @@
-import ruleCases from '../../rule-cases.json';
 import { parseNumberInput } from './numbers';
+import ruleCases from '../../rule-cases.json';
 
 test.each(ruleCases.numbers)('parses "$input" as $expected', ({ input, expected }) => {
   expect(parseNumberInput(input)).toBe(expected);

@@ -1,15 +1,17 @@
 export type OrderProgress = 'open' | 'in_progress' | 'completed';
 export type OrderStatus = OrderProgress | 'synced' | 'sync_error';
 
-export interface OrderState {
-  progress: OrderProgress;
-  syncedAt: string | null;
-  hasPendingChanges: boolean;
-  hasSyncError: boolean;
+export function getOrderStatus(
+  order: { progress: OrderProgress; syncedAt: string | null },
+  outboxState: 'clean' | 'pending' | 'error',
+): OrderStatus {
+  if (outboxState === 'error') return 'sync_error';
+  return order.syncedAt !== null && outboxState === 'clean' ? 'synced' : order.progress;
 }
 
-export function getOrderStatus(order: OrderState): OrderStatus {
-  if (order.hasSyncError) return 'sync_error';
-  const isAccepted = order.syncedAt !== null && !order.hasPendingChanges;
-  return order.progress === 'completed' && isAccepted ? 'synced' : order.progress;
+export function isOrderReadOnly(order: {
+  progress: OrderProgress;
+  cancelledAt: string | null;
+}): boolean {
+  return order.progress === 'completed' || order.cancelledAt !== null;
 }

@@ -1,0 +1,143 @@
+import { eq, getTableColumns, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/sqlite-core';
+
+import type { Company, Device, GuideTemplate, Vehicle } from '@/api/types';
+
+import type { Executor } from '../connection';
+import { type OrderSyncState, selectOrderSyncState } from './syncState';
+import {
+  type Attachment,
+  attachments,
+  deviceLinks,
+  type OrderNote,
+  orderNotes,
+  type ReviewFlag,
+  reviewFlags,
+  type StepResult,
+  stepResults,
+} from '../schema/evidence';
+import { companies, devices, vehicles } from '../schema/fleet';
+import { templates } from '../schema/library';
+import {
+  commands,
+  type ConfigCommand,
+  type DiagnosticRun,
+  diagnosticRuns,
+} from '../schema/tracker';
+import {
+  type CompletionDraft,
+  completionDrafts,
+  type WorkOrder,
+  workOrders,
+} from '../schema/workOrders';
+
+export interface OrderWithReferences {
+  order: WorkOrder;
+  vehicle: Vehicle;
+  company: Company;
+  carrier: Company | null;
+  /** The pinned revision once the intervention has started. */
+  template: GuideTemplate;
+  draft: CompletionDraft | null;
+  syncState: OrderSyncState;
+}
+
+export interface DeviceWithLink extends Device {
+  deviceLinkId: string;
+  unlinkedAt: string | null;
+}
+
+/** Each list is in chronological order. */
+export interface OrderChildren {
+  devices: DeviceWithLink[];
+  stepResults: StepResult[];
+  notes: OrderNote[];
+  attachments: Attachment[];
+  commands: ConfigCommand[];
+  diagnosticRuns: DiagnosticRun[];
+  reviewFlags: ReviewFlag[];
+}
+
+const carriers = alias(companies, 'carriers');
+const insertionOrder = sql`rowid`;
+
+export async function findOrderWithReferences(
+  executor: Executor,
+  workOrderId: string,
+): Promise<OrderWithReferences | undefined> {
+  return executor
+    .select({
+      order: workOrders,
+      vehicle: vehicles,
+      company: companies,
+      carrier: carriers,
+      template: templates,
+      draft: completionDrafts,
+      syncState: selectOrderSyncState(workOrders.id),
+    })
+    .from(workOrders)
+    .innerJoin(vehicles, eq(vehicles.id, workOrders.vehicleId))
+    .innerJoin(companies, eq(companies.id, workOrders.companyId))
+    .leftJoin(carriers, eq(carriers.id, workOrders.carrierId))
+    .innerJoin(
+      templates,
+      eq(templates.id, sql`coalesce(${workOrders.pinnedTemplateId}, ${workOrders.templateId})`),
+    )
+    .leftJoin(completionDrafts, eq(completionDrafts.workOrderId, workOrders.id))
+    .where(eq(workOrders.id, workOrderId))
+    .get();
+}
+
+export async function listOrderDevices(
+  executor: Executor,
+  workOrderId: string,
+): Promise<DeviceWithLink[]> {
+  return executor
+    .select({
+      ...getTableColumns(devices),
+      deviceLinkId: deviceLinks.id,
+      unlinkedAt: deviceLinks.unlinkedAt,
+    })
+    .from(deviceLinks)
+    .innerJoin(devices, eq(devices.id, deviceLinks.deviceId))
+    .where(eq(deviceLinks.workOrderId, workOrderId))
+    .orderBy(deviceLinks.linkedAt);
+}
+
+export async function listOrderChildren(
+  executor: Executor,
+  workOrderId: string,
+): Promise<OrderChildren> {
+  return {
+    devices: await listOrderDevices(executor, workOrderId),
+    stepResults: await executor
+      .select()
+      .from(stepResults)
+      .where(eq(stepResults.workOrderId, workOrderId)),
+    notes: await executor
+      .select()
+      .from(orderNotes)
+      .where(eq(orderNotes.workOrderId, workOrderId))
+      .orderBy(orderNotes.createdAt, insertionOrder),
+    attachments: await executor
+      .select()
+      .from(attachments)
+      .where(eq(attachments.workOrderId, workOrderId))
+      .orderBy(attachments.createdAt, insertionOrder),
+    commands: await executor
+      .select()
+      .from(commands)
+      .where(eq(commands.workOrderId, workOrderId))
+      .orderBy(commands.createdAt, insertionOrder),
+    diagnosticRuns: await executor
+      .select()
+      .from(diagnosticRuns)
+      .where(eq(diagnosticRuns.workOrderId, workOrderId))
+      .orderBy(diagnosticRuns.ranAt),
+    reviewFlags: await executor
+      .select()
+      .from(reviewFlags)
+      .where(eq(reviewFlags.workOrderId, workOrderId))
+      .orderBy(reviewFlags.createdAt),
+  };
+}

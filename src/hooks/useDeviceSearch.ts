@@ -1,0 +1,57 @@
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+
+import {
+  type DeviceSummary,
+  findDevice,
+  searchLocalDevices,
+} from '@/database/queries/deviceSearch';
+import { normalizeIdentifier } from '@/domain/identifiers';
+import { cacheServerDevices } from '@/services/devices/serverSearch';
+
+import { useDatabaseQuery } from './useDatabaseQuery';
+import { useServiceContext } from './useServiceContext';
+
+const SERVER_SEARCH_DEBOUNCE_MS = 300;
+const MIN_SERVER_SEARCH_LENGTH = 3;
+
+export interface DeviceSearch {
+  /** The phone's matches at once, joined by the server's when they arrive. */
+  query: UseQueryResult<DeviceSummary[]>;
+  isSearchingServer: boolean;
+  serverError: Error | null;
+}
+
+export function useDeviceSearch(searchText: string): DeviceSearch {
+  const context = useServiceContext();
+  const key = normalizeIdentifier(searchText);
+  const [debouncedKey, setDebouncedKey] = useState(key);
+  useEffect(() => {
+    const timer = setTimeout(() => setDebouncedKey(key), SERVER_SEARCH_DEBOUNCE_MS);
+    return () => clearTimeout(timer);
+  }, [key]);
+
+  const query = useDatabaseQuery(
+    ['deviceSearch', key],
+    ({ database }) => searchLocalDevices(database.reader, key),
+    { placeholderData: keepPreviousData },
+  );
+  const isServerSearchable = key.length >= MIN_SERVER_SEARCH_LENGTH;
+  const serverQuery = useQuery({
+    queryKey: ['serverDeviceSearch', key],
+    queryFn: () => cacheServerDevices(context, key),
+    enabled: isServerSearchable && key === debouncedKey,
+    gcTime: 0,
+  });
+  return {
+    query,
+    isSearchingServer: isServerSearchable && serverQuery.isPending,
+    serverError: serverQuery.error,
+  };
+}
+
+export function useDevice(deviceId: string): UseQueryResult<DeviceSummary | null> {
+  return useDatabaseQuery(['device', deviceId], ({ database }) =>
+    findDevice(database.reader, deviceId),
+  );
+}

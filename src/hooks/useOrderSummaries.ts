@@ -1,0 +1,27 @@
+import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
+
+import {
+  countOrders,
+  listOrderSummaries,
+  type OrderCounts,
+  type OrderListOptions,
+  type OrderSummary,
+} from '@/database/queries/orderSummaries';
+
+import { useDatabaseQuery } from './useDatabaseQuery';
+
+export function useOrderSummaries(options: OrderListOptions): UseQueryResult<OrderSummary[]> {
+  return useDatabaseQuery(
+    ['orderSummaries', options],
+    ({ database }) => listOrderSummaries(database.reader, options),
+    { placeholderData: keepPreviousData },
+  );
+}
+
+export function useOrderCounts(searchText: string): UseQueryResult<OrderCounts> {
+  return useDatabaseQuery(
+    ['orderCounts', searchText],
+    ({ database }) => countOrders(database.reader, searchText),
+    { placeholderData: keepPreviousData },
+  );
+}
