@@ -1,6 +1,7 @@
 import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
+import { MAX_LONG_TEXT_LENGTH, MAX_SHORT_TEXT_LENGTH } from '@/domain/textLimits';
 import { createThemedStyles, fonts, radii, sizes, spacing, useTheme } from '@/theme';
 
 import { Field, type FieldProps } from './Field';
@@ -53,6 +54,7 @@ export function TextField({
           aria-label={label}
           keyboardAppearance={colorScheme}
           maxFontSizeMultiplier={2}
+          maxLength={inputProps.multiline ? MAX_LONG_TEXT_LENGTH : MAX_SHORT_TEXT_LENGTH}
           placeholderTextColor={colors.muted}
           cursorColor={colors.primary}
           onFocus={(event) => {

@@ -1,0 +1,5 @@
+import { useServiceContext } from './useServiceContext';
+
+export function useIsTechnician(): boolean {
+  return useServiceContext().user.role === 'technician';
+}

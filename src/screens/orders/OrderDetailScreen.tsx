@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FallbackScreen } from '@/components/FallbackScreen';
+import { PhotoGrid } from '@/components/photos/PhotoGrid';
+import { Screen } from '@/components/Screen';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { SectionHeader } from '@/components/SectionHeader';
+import { StatusBadge } from '@/components/StatusBadge';
+import { useWorkOrder } from '@/hooks/useWorkOrder';
+import { joinDetails } from '@/i18n/format';
+import type { RootScreenProps } from '@/navigation/routes';
+
+import { CompletionSummary } from './detail/CompletionSummary';
+import { DevicesSection } from './detail/DevicesSection';
+import { DocumentsSection } from './detail/DocumentsSection';
+import { InterventionButton } from './detail/InterventionButton';
+import { NotesSection } from './detail/NotesSection';
+import { OrderAlerts } from './detail/OrderAlerts';
+import { OrderHero } from './detail/OrderHero';
+import { OrderStages } from './detail/OrderStages';
+import { formatSchedule } from './formatSchedule';
+
+export function OrderDetailScreen({ route }: RootScreenProps<'OrderDetail'>): ReactElement {
+  const { t } = useTranslation();
+  const query = useWorkOrder(route.params.workOrderId);
+  const detail = query.data;
+  if (!detail) return <FallbackScreen title={t('orders.detail.title')} query={query} />;
+
+  const { order, template, photos, isReadOnly } = detail;
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title={order.number ?? t('orders.detail.title')}
+          subtitle={joinDetails(formatSchedule(order.scheduledAt), template.name)}
+          trailing={<StatusBadge status={detail.status} />}
+        />
+      }
+      footer={!isReadOnly && <InterventionButton detail={detail} />}
+    >
+      <OrderAlerts detail={detail} />
+      <OrderHero detail={detail} />
+      <CompletionSummary order={order} />
+      <OrderStages detail={detail} />
+      <DevicesSection detail={detail} />
+      <DocumentsSection detail={detail} />
+      {(photos.length > 0 || !isReadOnly) && (
+        <>
+          <SectionHeader title={t('orders.detail.photos')} />
+          <PhotoGrid detail={detail} />
+        </>
+      )}
+      <NotesSection detail={detail} />
+    </Screen>
+  );
+}

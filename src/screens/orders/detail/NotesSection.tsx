@@ -1,0 +1,122 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { DiscardGuard } from '@/components/DiscardGuard';
+import { IconButton } from '@/components/IconButton';
+import { ListCard } from '@/components/ListCard';
+import { ListRow } from '@/components/ListRow';
+import { SectionHeader } from '@/components/SectionHeader';
+import { TextField } from '@/components/TextField';
+import type { OrderNote } from '@/database/schema/evidence';
+import { useServiceMutation } from '@/hooks/useServiceMutation';
+import { formatDateTime, joinDetails } from '@/i18n/format';
+import { addNote, deleteNote } from '@/services/orders/notes';
+import type { OrderDetail } from '@/services/orders/orderDetail';
+
+function NoteRow({ note, isReadOnly }: { note: OrderNote; isReadOnly: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const deletion = useServiceMutation(deleteNote);
+  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+  const isDeletable = note.kind === 'free' && !isReadOnly;
+  return (
+    <>
+      <ListRow
+        icon="note-sticky"
+        tone="completed"
+        title={note.text}
+        subtitle={joinDetails(t(`orders.notes.kind.${note.kind}`), formatDateTime(note.createdAt))}
+        trailing={
+          isDeletable && (
+            <IconButton
+              icon="xmark"
+              color="muted"
+              accessibilityLabel={t('orders.notes.delete')}
+              onPress={() => setIsConfirmingDeletion(true)}
+            />
+          )
+        }
+      />
+      <ConfirmSheet
+        isVisible={isConfirmingDeletion}
+        isDestructive
+        title={t('orders.notes.deleteTitle')}
+        message={note.text}
+        confirmLabel={t('common.delete')}
+        isLoading={deletion.isPending}
+        error={deletion.error}
+        onClose={() => setIsConfirmingDeletion(false)}
+        onConfirm={() => deletion.mutate({ workOrderId: note.workOrderId, noteId: note.id })}
+      />
+    </>
+  );
+}
+
+export function NotesSection({ detail }: { detail: OrderDetail }): ReactElement | null {
+  const { t } = useTranslation();
+  const addition = useServiceMutation(addNote);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const [text, setText] = useState('');
+  const { order, notes, isReadOnly } = detail;
+  if (isReadOnly && notes.length === 0) return null;
+
+  function openSheet(): void {
+    addition.reset();
+    setIsSheetVisible(true);
+  }
+
+  function resetSheet(): void {
+    setText('');
+    setIsSheetVisible(false);
+  }
+
+  return (
+    <>
+      <SectionHeader
+        title={t('orders.notes.title')}
+        action={
+          isReadOnly
+            ? undefined
+            : { icon: 'plus', label: t('orders.notes.add'), onPress: openSheet }
+        }
+      />
+      <ListCard>
+        {notes.map((note) => (
+          <NoteRow key={note.id} note={note} isReadOnly={isReadOnly} />
+        ))}
+        {notes.length === 0 && (
+          <ListRow
+            icon="note-sticky"
+            tone="neutral"
+            title={t('orders.notes.emptyTitle')}
+            subtitle={t('orders.notes.hint')}
+            onPress={openSheet}
+          />
+        )}
+      </ListCard>
+      <ConfirmSheet
+        isVisible={isSheetVisible}
+        icon="note-sticky"
+        title={t('orders.notes.add')}
+        confirmLabel={t('common.save')}
+        isLoading={addition.isPending}
+        error={addition.error}
+        onClose={() => setIsSheetVisible(false)}
+        onConfirm={() =>
+          addition.mutate({ workOrderId: order.id, text }, { onSuccess: resetSheet })
+        }
+      >
+        <TextField
+          label={t('orders.notes.kind.free')}
+          hint={t('orders.notes.hint')}
+          variant="inset"
+          value={text}
+          onChangeText={setText}
+          multiline
+          autoFocus
+        />
+      </ConfirmSheet>
+      <DiscardGuard hasChanges={text.trim() !== ''} />
+    </>
+  );
+}

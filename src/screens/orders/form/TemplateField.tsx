@@ -1,0 +1,88 @@
+import { type ReactElement, useState } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import type { GuideTemplate } from '@/api/types';
+import { BottomSheet } from '@/components/BottomSheet';
+import { Field } from '@/components/Field';
+import { Icon, type IconName, isIconName } from '@/components/Icon';
+import { ListCard } from '@/components/ListCard';
+import { ListRow } from '@/components/ListRow';
+
+import type { OrderFormValues } from './orderForm';
+
+interface TemplateRowProps {
+  template: GuideTemplate;
+  trailingIcon: IconName;
+  onPress: () => void;
+}
+
+function TemplateRow({ template, trailingIcon, onPress }: TemplateRowProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ListRow
+      icon={isIconName(template.icon) ? template.icon : 'toolbox'}
+      title={template.name}
+      subtitle={t('orders.form.kitSummary', {
+        count: template.steps.length,
+        minutes: template.estimatedMinutes,
+      })}
+      trailing={
+        <Icon name={trailingIcon} size={14} color={trailingIcon === 'check' ? 'accent' : 'muted'} />
+      }
+      onPress={onPress}
+    />
+  );
+}
+
+export function TemplateField({ templates }: { templates: GuideTemplate[] }): ReactElement {
+  const { t } = useTranslation();
+  const { field, fieldState } = useController<OrderFormValues, 'templateId'>({
+    name: 'templateId',
+  });
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const selectedTemplate = templates.find(({ id }) => id === field.value);
+
+  function selectTemplate(templateId: string): void {
+    field.onChange(templateId);
+    setIsSheetVisible(false);
+  }
+
+  return (
+    <Field error={fieldState.error?.message}>
+      <ListCard>
+        {selectedTemplate ? (
+          <TemplateRow
+            template={selectedTemplate}
+            trailingIcon="chevron-down"
+            onPress={() => setIsSheetVisible(true)}
+          />
+        ) : (
+          <ListRow
+            icon="toolbox"
+            title={t('orders.form.chooseKit')}
+            subtitle={templates.length === 0 && t('orders.form.noKits')}
+            isDisabled={templates.length === 0}
+            onPress={() => setIsSheetVisible(true)}
+          />
+        )}
+      </ListCard>
+      <BottomSheet
+        isVisible={isSheetVisible}
+        title={t('orders.form.chooseKit')}
+        onClose={() => setIsSheetVisible(false)}
+      >
+        <ListCard>
+          {templates.map((template) => (
+            <TemplateRow
+              key={template.id}
+              template={template}
+              trailingIcon={template === selectedTemplate ? 'check' : 'chevron-right'}
+              onPress={() => selectTemplate(template.id)}
+            />
+          ))}
+        </ListCard>
+      </BottomSheet>
+    </Field>
+  );
+}

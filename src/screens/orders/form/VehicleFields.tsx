@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/Card';
+import { FormTextField } from '@/components/FormTextField';
+import { Column, Row } from '@/components/Layout';
+import { ScanButton } from '@/components/scanner/ScanButton';
+import { isStandardVin } from '@/domain/identifiers';
+
+import type { VehicleFormValues } from './orderForm';
+import { useVehicleAutofill } from './useVehicleAutofill';
+
+const IDENTIFIER_INPUT_PROPS = {
+  variant: 'inset',
+  isMonospace: true,
+  autoCapitalize: 'characters',
+  autoCorrect: false,
+} as const;
+
+export function VehicleFields({ companyId }: { companyId: string | null }): ReactElement {
+  const { t } = useTranslation();
+  const { control, setValue } = useFormContext<VehicleFormValues>();
+  const vin = useWatch({ control, name: 'vehicle.vin' });
+  const isKnownVehicle = useVehicleAutofill(companyId);
+  return (
+    <Card>
+      <FormTextField
+        control={control}
+        name="vehicle.plate"
+        label={t('orders.form.plate')}
+        hint={isKnownVehicle ? t('orders.form.knownVehicle') : undefined}
+        {...IDENTIFIER_INPUT_PROPS}
+      />
+      <FormTextField
+        control={control}
+        name="vehicle.vin"
+        label={t('orders.form.vin')}
+        placeholder={t('orders.form.vinPlaceholder')}
+        warning={vin.trim() === '' || isStandardVin(vin) ? undefined : t('orders.form.vinWarning')}
+        trailing={
+          <ScanButton
+            kind="vin"
+            onScanned={(value) => setValue('vehicle.vin', value, { shouldDirty: true })}
+          />
+        }
+        {...IDENTIFIER_INPUT_PROPS}
+      />
+      <Row align="flex-start">
+        {(['make', 'model'] as const).map((field) => (
+          <Column key={field} fill>
+            <FormTextField
+              control={control}
+              name={`vehicle.${field}`}
+              label={t(`orders.form.${field}`)}
+              variant="inset"
+              autoCapitalize="words"
+            />
+          </Column>
+        ))}
+      </Row>
+    </Card>
+  );
+}

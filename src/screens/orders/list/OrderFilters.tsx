@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { Chip } from '@/components/Chip';
+import { SearchField } from '@/components/SearchField';
+import type { OrderFilter } from '@/database/queries/orderSummaries';
+import { useOrderCounts } from '@/hooks/useOrderSummaries';
+import { spacing } from '@/theme';
+
+const FILTERS: OrderFilter[] = ['all', 'open', 'in_progress', 'completed', 'synced'];
+
+export interface OrderCriteria {
+  filter: OrderFilter;
+  searchText: string;
+}
+
+interface OrderFiltersProps {
+  criteria: OrderCriteria;
+  onChange: (criteria: OrderCriteria) => void;
+}
+
+export function OrderFilters({ criteria, onChange }: OrderFiltersProps): ReactElement {
+  const { t } = useTranslation();
+  const counts = useOrderCounts(criteria.searchText).data;
+  return (
+    <View>
+      <View style={styles.search}>
+        <SearchField
+          placeholder={t('orders.list.searchPlaceholder')}
+          value={criteria.searchText}
+          onChangeText={(searchText) => onChange({ ...criteria, searchText })}
+        />
+      </View>
+      <ScrollView
+        horizontal
+        role="radiogroup"
+        keyboardShouldPersistTaps="handled"
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.chips}
+      >
+        {FILTERS.map((filter) => (
+          <Chip
+            key={filter}
+            label={filter === 'all' ? t('orders.list.all') : t(`common.status.${filter}`)}
+            count={counts?.[filter]}
+            isSelected={filter === criteria.filter}
+            onPress={() => onChange({ ...criteria, filter })}
+          />
+        ))}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: spacing.lg },
+  chips: { gap: 6, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+});
