@@ -45,15 +45,14 @@ async def upload_attachment_file(
 async def get_visible_file_record(
     session: AsyncSession, user: User, key: str
 ) -> Attachment | LibraryDocument:
-    attachment = await session.scalar(
+    record: Attachment | LibraryDocument | None = await session.scalar(
         select(Attachment)
         .where(Attachment.remote_key == key)
         .where(Attachment.work_order_id.in_(select_visible_order_ids(user)))
         .limit(1)
     )
-    record = attachment or await session.scalar(
-        select(LibraryDocument).where(LibraryDocument.remote_key == key)
-    )
+    if record is None and not user.is_self_installer:
+        record = await session.scalar(select(LibraryDocument).filter_by(remote_key=key))
     if record is None:
         raise NotFoundError(f"media key {key} not found")
     return record

@@ -57,7 +57,7 @@ steps:
       - id: plugged-in-photo
         type: photo
         label: Photo of the tracker in the socket
-      - id: installation-note
+      - id: socket-note
         type: note
         label: Where is the socket?
 

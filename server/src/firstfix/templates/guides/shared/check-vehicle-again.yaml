@@ -7,7 +7,7 @@ images: [check-vehicle-again.svg]
 requirements:
   - id: vehicle-works
     type: check
-    label: Controls move freely and no new warning light is on
+    label: Controls are free, with no new warning light
   - id: dashboard-photo
     type: photo
     label: Photo of the dashboard, engine running
