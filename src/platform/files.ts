@@ -35,6 +35,8 @@ export interface TransferResponse {
 export interface FileStore {
   importFile: (sourceUri: string, path: string) => Promise<void>;
   writeFile: (path: string, content: string | Uint8Array) => Promise<void>;
+  appendFile: (path: string, bytes: Uint8Array) => Promise<void>;
+  readBytes: (path: string) => Promise<Uint8Array<ArrayBuffer>>;
   readText: (path: string) => Promise<string>;
   hasFile: (path: string) => Promise<boolean>;
   /** A URI for an image component. It is valid until the app exits, so it must not be stored. */
@@ -44,6 +46,8 @@ export interface FileStore {
   computeSha256: (path: string) => Promise<string>;
   /** Does nothing for a missing file. */
   deleteFile: (path: string) => Promise<void>;
+  /** Deletes its contents too. Does nothing for a missing directory. */
+  deleteDirectory: (path: string) => Promise<void>;
   /** Includes subdirectories. Resolves to 0 for a missing directory. */
   getDirectorySizeBytes: (path: string) => Promise<number>;
   /** Sends a multipart POST. Resolves for every HTTP status; rejects on network error or abort. */

@@ -15,7 +15,7 @@ export interface DatePickerProps {
 
 export interface SignaturePadHandle {
   clearStrokes: () => void;
-  /** Resolves to a PNG, or to null when nothing is drawn. */
+  /** Resolves to a PNG cropped to the strokes, or to null when nothing is drawn. */
   exportImage: () => Promise<TemporaryFile | null>;
 }
 

@@ -1,6 +1,6 @@
 export type Unsubscribe = () => void;
 
-/** Has no timeout of its own: pass a `signal`. */
+/** For text responses; files go through `FileStore`. It has no timeout, so pass a `signal`. */
 export type Fetch = (input: Request | string, init?: RequestInit) => Promise<Response>;
 
 /** The system's opinion, which can be wrong in both directions. It must never prevent a request. */

@@ -5,6 +5,7 @@ import type {
   TransferResponse,
   UploadRequest,
 } from '@/platform';
+import { encodeHex } from '@/platform/hex';
 
 export type Bytes = Uint8Array<ArrayBuffer>;
 
@@ -37,14 +38,28 @@ export function createByteFileStore(options: ByteFileStoreOptions): FileStore {
     await storage.set(path, new Uint8Array(bytes));
   }
 
+  async function appendFile(path: string, bytes: Uint8Array): Promise<void> {
+    const existingBytes = (await storage.get(path)) ?? new Uint8Array();
+    const content = new Uint8Array(existingBytes.length + bytes.length);
+    content.set(existingBytes);
+    content.set(bytes, existingBytes.length);
+    await storage.set(path, content);
+  }
+
   async function computeSha256(path: string): Promise<string> {
-    const digest = new Uint8Array(await crypto.subtle.digest('SHA-256', await readBytes(path)));
-    return Array.from(digest, (byte) => byte.toString(16).padStart(2, '0')).join('');
+    return encodeHex(await crypto.subtle.digest('SHA-256', await readBytes(path)));
+  }
+
+  async function listDirectory(directory: string): Promise<string[]> {
+    return (await storage.listPaths()).filter((path) => path.startsWith(`${directory}/`));
+  }
+
+  async function deleteDirectory(directory: string): Promise<void> {
+    await Promise.all((await listDirectory(directory)).map((path) => storage.delete(path)));
   }
 
   async function getDirectorySizeBytes(directory: string): Promise<number> {
-    const paths = (await storage.listPaths()).filter((path) => path.startsWith(`${directory}/`));
-    const contents = await Promise.all(paths.map(readBytes));
+    const contents = await Promise.all((await listDirectory(directory)).map(readBytes));
     return contents.reduce((total, bytes) => total + bytes.length, 0);
   }
 
@@ -70,12 +85,15 @@ export function createByteFileStore(options: ByteFileStoreOptions): FileStore {
   return {
     importFile: async (sourceUri, path) => writeFile(path, await readTemporaryFile(sourceUri)),
     writeFile,
+    appendFile,
+    readBytes,
     readText: async (path) => new TextDecoder().decode(await readBytes(path)),
     hasFile: async (path) => (await storage.get(path)) !== undefined,
     getDisplayUri: async (path) => createDisplayUri(path, await readBytes(path)),
     getSizeBytes: async (path) => (await readBytes(path)).length,
     computeSha256,
     deleteFile: async (path) => void (await storage.delete(path)),
+    deleteDirectory,
     getDirectorySizeBytes,
     uploadFile,
     downloadFile,

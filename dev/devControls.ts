@@ -1,0 +1,28 @@
+import type { KeyValueStore } from '@/platform';
+import { create } from 'zustand';
+
+import testData from './test-data.json';
+
+const STORAGE_KEY = 'dev.controls';
+
+interface DevControls {
+  isAirplaneModeOn: boolean;
+  isCameraDenied: boolean;
+  isLocationDenied: boolean;
+  /** The IMEI on the label that the browser's scanner shows. */
+  labelImei: string;
+}
+
+export const useDevControls = create<DevControls>()(() => ({
+  isAirplaneModeOn: false,
+  isCameraDenied: false,
+  isLocationDenied: false,
+  labelImei: testData.spareImeis[0] ?? testData.selfInstallImei,
+}));
+
+/** Loads the saved controls, and saves every later change. */
+export async function restoreDevControls(store: KeyValueStore): Promise<void> {
+  const savedJson = await store.getItem(STORAGE_KEY);
+  if (savedJson) useDevControls.setState(JSON.parse(savedJson) as DevControls);
+  useDevControls.subscribe((controls) => void store.setItem(STORAGE_KEY, JSON.stringify(controls)));
+}

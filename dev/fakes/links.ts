@@ -1,0 +1,10 @@
+import type { Links } from '@/platform';
+
+import { useIsPanelOpen } from '../toolbar/panelState';
+
+export const links: Links = {
+  openUrl: async (url) => window.alert(`A phone would open ${url}`),
+  openMap: async (address) => window.alert(`A phone would open its map at ${address}`),
+  // The toolbar holds the browser's permission switches.
+  openSettings: async () => useIsPanelOpen.setState(true),
+};

@@ -1,0 +1,76 @@
+import { spawnSync } from 'node:child_process';
+import { existsSync, mkdirSync, rmSync } from 'node:fs';
+import { join } from 'node:path';
+import { pathToFileURL } from 'node:url';
+
+import { SetupError } from './errors';
+import { getBrowserUrl, LOOPBACK_HOST, ROOT_DIRECTORY, type StackSettings } from './settings';
+
+const PYTHON = 'server/.venv/bin/python';
+const FIRSTFIX = 'server/.venv/bin/firstfix';
+const DATABASE_SCRIPT = 'dev/stack/manage_database.py';
+const INSTALL_INSTRUCTION = 'Run "poetry -C server install".';
+
+export interface StackCommand {
+  name: string;
+  command: string;
+  env: Record<string, string>;
+}
+
+function getServerEnvironment(settings: StackSettings): Record<string, string> {
+  const origins = [getBrowserUrl(settings), `http://${LOOPBACK_HOST}:${settings.ports.app.number}`];
+  return {
+    DATABASE_URL: settings.databaseUrl,
+    MEDIA_STORAGE_URL: pathToFileURL(settings.mediaDirectory).href,
+    CORS_ORIGINS: JSON.stringify(origins),
+    PYTHONUNBUFFERED: '1',
+  };
+}
+
+/** Returns the program's standard output. */
+function runServerProgram(settings: StackSettings, program: string, ...args: string[]): string {
+  if (!existsSync(join(ROOT_DIRECTORY, FIRSTFIX))) {
+    throw new SetupError(`The server's packages are not installed. ${INSTALL_INSTRUCTION}`);
+  }
+  const result = spawnSync(program, args, {
+    cwd: ROOT_DIRECTORY,
+    env: { ...process.env, ...getServerEnvironment(settings) },
+    encoding: 'utf8',
+  });
+  if (result.error) throw result.error;
+  if (result.status === 0) return result.stdout.trim();
+
+  const moduleName = /No module named '(.+)'/.exec(result.stderr)?.[1];
+  if (moduleName) {
+    throw new SetupError(`The server's package "${moduleName}" is missing. ${INSTALL_INSTRUCTION}`);
+  }
+  throw new SetupError(result.stderr.trim());
+}
+
+/** Creates, migrates and seeds the database as needed. Returns its PostgreSQL object id. */
+export function prepareData(settings: StackSettings): string {
+  const databaseId = runServerProgram(settings, PYTHON, DATABASE_SCRIPT, 'create');
+  mkdirSync(settings.mediaDirectory, { recursive: true });
+  runServerProgram(settings, FIRSTFIX, 'migrate-database');
+  runServerProgram(settings, PYTHON, 'dev/seed');
+  return databaseId;
+}
+
+export function deleteData(settings: StackSettings): void {
+  runServerProgram(settings, PYTHON, DATABASE_SCRIPT, 'drop');
+  rmSync(settings.mediaDirectory, { recursive: true, force: true });
+}
+
+export function getServerCommands(settings: StackSettings): StackCommand[] {
+  const { api, gateway, simulator } = settings.ports;
+  const host = settings.lanAddress ? '0.0.0.0' : LOOPBACK_HOST;
+  const commands = {
+    api: `${FIRSTFIX} run-api --host ${host} --port ${api.number}`,
+    gateway: `${FIRSTFIX} run-gateway --host ${LOOPBACK_HOST} --port ${gateway.number}`,
+    simulator:
+      `${PYTHON} dev/tracker-simulator --gateway-port ${gateway.number} ` +
+      `--control-host ${host} --control-port ${simulator.number}`,
+  };
+  const env = getServerEnvironment(settings);
+  return Object.entries(commands).map(([name, command]) => ({ name, command, env }));
+}
