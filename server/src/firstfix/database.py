@@ -4,6 +4,8 @@ import enum
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from datetime import datetime
+from importlib import import_module
+from pathlib import Path
 from typing import Annotated
 
 from fastapi import Depends, Request
@@ -42,6 +44,12 @@ class Base(DeclarativeBase):
     )
 
 
+def import_models() -> None:
+    """Register every table, since foreign keys refer to other packages' tables by name."""
+    for path in sorted(Path(__file__).parent.glob("*/models.py")):
+        import_module(f"firstfix.{path.parent.name}.models")
+
+
 def build_engine_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
@@ -49,6 +57,7 @@ def build_engine_url(database_url: str) -> URL:
 @asynccontextmanager
 async def open_database(database_url: str) -> AsyncIterator[SessionFactory]:
     """Yield a session factory, and close its connection pool on exit."""
+    import_models()
     engine = create_async_engine(
         build_engine_url(database_url),
         pool_size=POOL_SIZE,

@@ -1,25 +1,21 @@
 """The one place where an exception becomes an HTTP response."""
 
-from collections.abc import Sequence
-from http import HTTPStatus
-
 import structlog
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
-from pydantic_core import ErrorDetails
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
-from firstfix.errors import ApiError, DatabaseUnavailableError, InvalidRequestError
+from firstfix.errors import (
+    ApiError,
+    DatabaseUnavailableError,
+    InvalidRequestError,
+    format_validation_errors,
+)
 
 logger = structlog.get_logger()
-
-
-def format_validation_errors(errors: Sequence[ErrorDetails]) -> str:
-    """Name the first invalid fields without their values, which can be passwords."""
-    return "; ".join(f"{'.'.join(map(str, error['loc']))}: {error['msg']}" for error in errors[:5])
 
 
 async def _handle_api_error(_request: Request, error: ApiError) -> JSONResponse:
@@ -39,7 +35,7 @@ async def _handle_database_error(request: Request, error: Exception) -> JSONResp
 
 
 async def _handle_framework_error(_request: Request, error: HTTPException) -> JSONResponse:
-    body = {"code": HTTPStatus(error.status_code).name.lower(), "message": error.detail}
+    body = {"code": "http_error", "message": error.detail}
     return JSONResponse(body, error.status_code, error.headers)
 
 

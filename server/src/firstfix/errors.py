@@ -1,8 +1,11 @@
 """Typed errors. Services raise them, and `error_handlers` turns them into responses."""
 
 from collections import defaultdict
+from collections.abc import Sequence
 from http import HTTPStatus
 from typing import Any, ClassVar
+
+from pydantic_core import ErrorDetails
 
 from firstfix.schemas import Schema
 
@@ -67,3 +70,8 @@ def describe_errors(
         status_code: {"model": model, "description": ", ".join(codes)}
         for status_code, codes in codes_by_status.items()
     }
+
+
+def format_validation_errors(errors: Sequence[ErrorDetails]) -> str:
+    """Name the first invalid fields without their values, which can be passwords."""
+    return "; ".join(f"{'.'.join(map(str, error['loc']))}: {error['msg']}" for error in errors[:5])

@@ -1,8 +1,10 @@
-"""Checks of ids in a payload, so that a wrong one is a clear 422 and no constraint violation."""
+"""Resolves the ids by which a payload or a record refers to other records."""
 
+from collections.abc import Iterable
 from typing import TypeVar
 from uuid import UUID
 
+from sqlalchemy import ARRAY, Uuid, any_, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from firstfix.database import Base
@@ -32,3 +34,18 @@ async def get_referenced_record(
 async def check_reference(session: AsyncSession, model: type[Base], record_id: UUID | None) -> None:
     if record_id is not None:
         await get_referenced_record(session, model, record_id)
+
+
+async def load_rows(
+    session: AsyncSession, model: type[Base], record_ids: Iterable[UUID | None]
+) -> list[dict[str, object]]:
+    """Load records as plain rows, sorted by id. A pull page has too many for ORM instances."""
+    ids = [record_id for record_id in record_ids if record_id is not None]
+    if not ids:
+        return []
+    table = model.__table__
+    result = await session.execute(
+        select(table).where(table.c.id == any_(literal(ids, ARRAY(Uuid)))).order_by(table.c.id)
+    )
+    column_names = list(result.keys())
+    return [dict(zip(column_names, row, strict=True)) for row in result]

@@ -1,20 +1,16 @@
 """Settings from environment variables. Each command loads only the class that it needs."""
 
-from pydantic import field_validator
-from pydantic_settings import BaseSettings
+from pydantic import Field
+from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
 class DatabaseSettings(BaseSettings):
-    database_url: str
+    # A URL can contain a password.
+    model_config = SettingsConfigDict(hide_input_in_errors=True)
 
-    @field_validator("database_url")
-    @classmethod
-    def check_scheme(cls, database_url: str) -> str:
-        if not database_url.startswith(("postgresql://", "postgres://")):
-            raise ValueError("expected a URL that starts with postgresql://")
-        return database_url
+    database_url: str = Field(pattern=r"^postgres(ql)?://")
 
 
 class ApiSettings(DatabaseSettings):
-    media_storage_url: str
+    media_storage_url: str = Field(pattern=r"^(file:///|s3://)")
     cors_origins: list[str] = []

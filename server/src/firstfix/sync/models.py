@@ -78,6 +78,7 @@ class PushReceipt(Base):
 
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), primary_key=True)
     item_id: Mapped[UUID] = mapped_column(primary_key=True)
+    work_order_id: Mapped[UUID | None] = mapped_column(ForeignKey("work_orders.id"), index=True)
     item: Mapped[dict[str, JsonValue]] = mapped_column(JSONB)
     result: Mapped[dict[str, JsonValue]] = mapped_column(JSONB)
     received_at: Mapped[datetime] = mapped_column(default=get_current_time)

@@ -1,0 +1,85 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from importlib.metadata import version
+
+from fastapi import FastAPI
+from fastapi.middleware.cors import CORSMiddleware
+from starlette.middleware.gzip import DEFAULT_EXCLUDED_CONTENT_TYPES, GZipMiddleware
+
+from firstfix.auth.router import router as auth_router
+from firstfix.commands.notifications import Channel, open_listener
+from firstfix.commands.router import router as commands_router
+from firstfix.database import open_database
+from firstfix.devices.router import router as devices_router
+from firstfix.diagnostics.router import router as diagnostics_router
+from firstfix.error_handlers import register_error_handlers
+from firstfix.errors import DatabaseUnavailableError, InvalidRequestError, describe_errors
+from firstfix.health import router as health_router
+from firstfix.media.router import router as media_router
+from firstfix.media.storage import create_media_store
+from firstfix.reports.router import router as reports_router
+from firstfix.settings import ApiSettings
+from firstfix.sync.router import router as sync_router
+from firstfix.templates.router import router as templates_router
+
+MAX_JSON_BODY_BYTES = 4 * 1024 * 1024
+GZIP_LEVEL = 4
+ROUTERS = (
+    auth_router,
+    sync_router,
+    devices_router,
+    commands_router,
+    diagnostics_router,
+    templates_router,
+    reports_router,
+    health_router,
+)
+
+
+def create_app(settings: ApiSettings) -> FastAPI:
+    app = create_unconfigured_app()
+    app.state.database_url = settings.database_url
+    app.state.media_store = create_media_store(settings.media_storage_url)
+    app.add_middleware(
+        GZipMiddleware,
+        compresslevel=GZIP_LEVEL,
+        exclude_content_types=(*DEFAULT_EXCLUDED_CONTENT_TYPES, "application/pdf"),
+    )
+    app.add_middleware(
+        CORSMiddleware,
+        allow_origins=settings.cors_origins,
+        allow_methods=["*"],
+        allow_headers=["*"],
+    )
+    return app
+
+
+def create_unconfigured_app() -> FastAPI:
+    """Build the routes without settings, which is enough to generate the OpenAPI document."""
+    app = FastAPI(
+        title="FirstFix API",
+        version=version("firstfix"),
+        lifespan=_open_connections,
+        responses=describe_errors(InvalidRequestError, DatabaseUnavailableError),
+        generate_unique_id_function=lambda route: route.name,
+        # These pages load their scripts from a CDN.
+        docs_url=None,
+        redoc_url=None,
+    )
+    register_error_handlers(app)
+    for router in ROUTERS:
+        app.include_router(router, max_body_size=MAX_JSON_BODY_BYTES)
+    # It streams uploads, and enforces its own limit.
+    app.include_router(media_router)
+    return app
+
+
+@asynccontextmanager
+async def _open_connections(app: FastAPI) -> AsyncIterator[None]:
+    async with (
+        open_database(app.state.database_url) as session_factory,
+        open_listener(app.state.database_url, Channel.DEVICE_UPDATES) as device_listener,
+    ):
+        app.state.session_factory = session_factory
+        app.state.device_listener = device_listener
+        yield

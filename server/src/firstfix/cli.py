@@ -1,0 +1,60 @@
+import json
+
+import typer
+import uvicorn
+
+from firstfix.app import create_app, create_unconfigured_app
+from firstfix.auth import cli as auth_cli
+from firstfix.cli_support import configure_logging, load_settings, report_errors, run_in_transaction
+from firstfix.gateway import cli as gateway_cli
+from firstfix.migrations.runner import upgrade_database
+from firstfix.settings import ApiSettings, DatabaseSettings
+from firstfix.sync.changes import reset_epoch
+from firstfix.templates.service import publish_shipped_guides
+
+SHUTDOWN_TIMEOUT_SECONDS = 10
+
+app = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
+app.command()(gateway_cli.run_gateway)
+app.command()(gateway_cli.decode_frame)
+app.command()(auth_cli.create_user)
+
+
+@app.callback()
+def prepare_command(context: typer.Context) -> None:
+    """FirstFix server. Settings come from environment variables."""
+    configure_logging()
+    context.with_resource(report_errors())
+
+
+@app.command()
+def run_api(host: str = "127.0.0.1", port: int = 8000) -> None:
+    """Serve the HTTP API."""
+    uvicorn.run(
+        create_app(load_settings(ApiSettings)),
+        host=host,
+        port=port,
+        access_log=False,
+        timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
+    )
+
+
+@app.command()
+def migrate_database() -> None:
+    """Upgrade the database schema and publish the shipped guides."""
+    database_url = load_settings(DatabaseSettings).database_url
+    upgrade_database(database_url)
+    run_in_transaction(database_url, publish_shipped_guides)
+
+
+@app.command()
+def reset_sync_epoch() -> None:
+    """Run after restoring a backup. Phones then resend their work and pull from the start."""
+    epoch = run_in_transaction(load_settings(DatabaseSettings).database_url, reset_epoch)
+    typer.echo(f"The sync epoch is now {epoch}")
+
+
+@app.command()
+def export_openapi() -> None:
+    """Print the API's OpenAPI document."""
+    typer.echo(json.dumps(create_unconfigured_app().openapi(), indent=2))

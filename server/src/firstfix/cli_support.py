@@ -1,0 +1,75 @@
+"""Set-up and error reporting that every command shares."""
+
+import asyncio
+import sys
+from collections.abc import Awaitable, Callable, Iterator
+from contextlib import contextmanager
+from typing import NoReturn, TypeVar
+
+import structlog
+import typer
+from pydantic import ValidationError
+from pydantic_settings import BaseSettings, SettingsError
+from sqlalchemy.exc import OperationalError
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from firstfix.database import open_database
+from firstfix.errors import ApiError, format_validation_errors
+
+SettingsT = TypeVar("SettingsT", bound=BaseSettings)
+ResultT = TypeVar("ResultT")
+
+
+def exit_with_error(message: str) -> NoReturn:
+    typer.echo(f"Error: {message}", err=True)
+    raise typer.Exit(code=1)
+
+
+def load_settings(settings_class: type[SettingsT]) -> SettingsT:
+    try:
+        return settings_class()
+    except SettingsError as error:
+        exit_with_error(str(error))
+    except ValidationError as error:
+        exit_with_error(
+            "; ".join(
+                f"environment variable {str(detail['loc'][0]).upper()}: {detail['msg']}"
+                for detail in error.errors()
+            )
+        )
+
+
+def run_in_transaction(
+    database_url: str, operation: Callable[[AsyncSession], Awaitable[ResultT]]
+) -> ResultT:
+    async def run_operation() -> ResultT:
+        async with open_database(database_url) as factory, factory.begin() as session:
+            return await operation(session)
+
+    return asyncio.run(run_operation())
+
+
+@contextmanager
+def report_errors() -> Iterator[None]:
+    """Print an error that the operator can correct as one line, without a traceback."""
+    try:
+        yield
+    except ApiError as error:
+        exit_with_error(error.message)
+    except ValidationError as error:
+        exit_with_error(format_validation_errors(error.errors()))
+    except OperationalError as error:
+        exit_with_error(f"DATABASE_URL: {str(error.orig).splitlines()[0]}")
+
+
+def configure_logging() -> None:
+    """Log readable lines to a terminal, and JSON lines to anything else."""
+    if not sys.stdout.isatty():
+        structlog.configure(
+            processors=[
+                structlog.processors.add_log_level,
+                structlog.processors.TimeStamper(fmt="iso"),
+                structlog.processors.format_exc_info,
+                structlog.processors.JSONRenderer(),
+            ]
+        )

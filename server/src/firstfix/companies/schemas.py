@@ -1,0 +1,21 @@
+from datetime import datetime
+from uuid import UUID
+
+from firstfix.companies.models import CompanyType
+from firstfix.schemas import RequiredText, Schema, ShortText
+
+
+class CompanyPayload(Schema):
+    name: RequiredText
+    type: CompanyType
+    contact_name: ShortText
+    contact_phone: ShortText
+
+
+class CompanySchema(Schema):
+    id: UUID
+    name: str
+    type: CompanyType
+    contact_name: str
+    contact_phone: str
+    updated_at: datetime

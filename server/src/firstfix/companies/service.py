@@ -1,0 +1,22 @@
+from uuid import UUID, uuid4
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from firstfix.companies.models import Company
+from firstfix.companies.schemas import CompanyPayload
+from firstfix.sync.changes import record_change
+from firstfix.sync.models import SyncEntity
+
+
+async def create_company(
+    session: AsyncSession, payload: CompanyPayload, company_id: UUID | None = None
+) -> Company:
+    """Create a company. If `company_id` exists, return that company unchanged."""
+    company_id = company_id or uuid4()
+    company = await session.get(Company, company_id)
+    if company is None:
+        company = Company(id=company_id, **payload.model_dump())
+        session.add(company)
+        await session.flush()
+    record_change(session, SyncEntity.COMPANY, company.id)
+    return company

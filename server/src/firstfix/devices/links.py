@@ -1,0 +1,132 @@
+"""Links devices to vehicles. The lock on a device's row guards all of its links."""
+
+from uuid import UUID
+
+from sqlalchemy import select, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from firstfix.auth.models import User
+from firstfix.auth.service import require_technician
+from firstfix.clock import get_current_time
+from firstfix.devices.models import Device, DeviceLink
+from firstfix.devices.schemas import DeviceLinkPayload
+from firstfix.orders.children import add_tombstone, get_child, is_child_deleted
+from firstfix.orders.intervention import lock_order_for_work
+from firstfix.orders.models import ReviewFlagKind, WorkOrder
+from firstfix.orders.review_flags import add_review_flag
+from firstfix.references import get_referenced_record
+from firstfix.sync.changes import record_change
+from firstfix.sync.models import SyncEntity, TombstoneEntity
+
+
+async def link_device(
+    session: AsyncSession, user: User, link_id: UUID, payload: DeviceLinkPayload
+) -> None:
+    """Make this link the device's active one. The link that it replaces stays on its order."""
+    order = await lock_order_for_work(session, user, payload.work_order_id)
+    if await is_child_deleted(session, order, link_id):
+        return
+    if await get_child(session, order, DeviceLink, link_id):
+        return
+    device = await get_referenced_record(session, Device, payload.device_id, lock=True)
+    is_own_device = user.company_id is not None and device.company_id == user.company_id
+    if not is_own_device or device.vehicle_id not in (None, order.vehicle_id):
+        require_technician(user, "link a device of another company or vehicle")
+
+    duplicate_link = await session.scalar(
+        select(DeviceLink).filter_by(work_order_id=order.id, device_id=device.id)
+    )
+    if duplicate_link is not None:
+        await revert_link(session, duplicate_link)
+        await add_tombstone(session, order, TombstoneEntity.DEVICE_LINK, duplicate_link.id)
+    if device.vehicle_id is not None and device.company_id != order.company_id:
+        await add_review_flag(session, order.id, ReviewFlagKind.DEVICE_FROM_OTHER_COMPANY)
+
+    link = DeviceLink(
+        id=link_id,
+        work_order_id=order.id,
+        device_id=device.id,
+        linked_at=payload.linked_at,
+        created_by_id=user.id,
+        previous_link_id=await _end_active_link(session, order, payload),
+        previous_vehicle_id=device.vehicle_id,
+        previous_company_id=device.company_id,
+        previous_carrier_id=device.carrier_id,
+    )
+    _copy_order_references(session, order, link, device)
+    session.add(link)
+
+
+async def revert_link(session: AsyncSession, link: DeviceLink) -> None:
+    """Delete a mistaken link, and leave the device as if it had never been made."""
+    device = await get_referenced_record(session, Device, link.device_id, lock=True)
+    await session.refresh(link)
+    await session.delete(link)
+    await session.flush()
+    if link.unlinked_at is not None:
+        await _bypass_link(session, link)
+        return
+
+    device.vehicle_id = link.previous_vehicle_id
+    device.company_id = link.previous_company_id
+    device.carrier_id = link.previous_carrier_id
+    record_change(session, SyncEntity.DEVICE, device.id)
+    if link.previous_link_id is not None:
+        previous_link = await session.get_one(DeviceLink, link.previous_link_id)
+        previous_link.unlinked_at = None
+        record_change(session, SyncEntity.WORK_ORDER, previous_link.work_order_id)
+
+
+async def update_active_links(session: AsyncSession, order: WorkOrder) -> None:
+    """Apply a changed vehicle, company or carrier of the order to its linked devices."""
+    rows = await session.execute(
+        select(Device, DeviceLink)
+        .join(DeviceLink)
+        .where(DeviceLink.work_order_id == order.id, DeviceLink.unlinked_at.is_(None))
+        .with_for_update(key_share=True)
+    )
+    for device, link in rows:
+        _copy_order_references(session, order, link, device)
+
+
+def _copy_order_references(
+    session: AsyncSession, order: WorkOrder, link: DeviceLink, device: Device
+) -> None:
+    link.vehicle_id = order.vehicle_id
+    device.vehicle_id = order.vehicle_id
+    device.company_id = order.company_id
+    device.carrier_id = order.carrier_id
+    record_change(session, SyncEntity.DEVICE, device.id)
+
+
+async def _end_active_link(
+    session: AsyncSession, order: WorkOrder, payload: DeviceLinkPayload
+) -> UUID | None:
+    link = await session.scalar(
+        select(DeviceLink).filter_by(device_id=payload.device_id, unlinked_at=None)
+    )
+    if link is None:
+        return None
+    link.unlinked_at = get_current_time()
+    record_change(session, SyncEntity.WORK_ORDER, link.work_order_id)
+
+    previous_order = await session.get_one(WorkOrder, link.work_order_id)
+    is_confirmed_relink = link.vehicle_id == payload.previous_vehicle_id
+    if not (is_confirmed_relink and previous_order.is_completed):
+        await add_review_flag(session, previous_order.id, ReviewFlagKind.LINK_CONFLICT)
+        await add_review_flag(session, order.id, ReviewFlagKind.LINK_CONFLICT)
+    return link.id
+
+
+async def _bypass_link(session: AsyncSession, link: DeviceLink) -> None:
+    """Make the successor of a deleted link revert to the state before that link."""
+    await session.execute(
+        update(DeviceLink)
+        .filter_by(device_id=link.device_id, previous_link_id=link.id)
+        .values(
+            previous_link_id=link.previous_link_id,
+            previous_vehicle_id=link.previous_vehicle_id,
+            previous_company_id=link.previous_company_id,
+            previous_carrier_id=link.previous_carrier_id,
+        )
+    )

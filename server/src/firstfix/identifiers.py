@@ -1,0 +1,60 @@
+"""IMEIs, serials, plates and VINs. The app applies the same rules, from `rule-cases.json`."""
+
+import re
+import unicodedata
+from typing import Annotated
+
+from pydantic import AfterValidator
+from pydantic_core import PydanticCustomError
+from stdnum import luhn
+
+from firstfix.schemas import ShortText
+
+IMEI_LENGTH = 15
+MIN_SERIAL_LENGTH = 4
+MAX_SERIAL_LENGTH = 30
+MAX_PLATE_LENGTH = 20
+
+_SEPARATOR_PATTERN = re.compile(r"[\s\ufeff./\-\u2010-\u2015\u2212]")
+
+
+def normalize_identifier(text: str) -> str:
+    """Return the form in which identifiers are compared: upper case, without separators."""
+    return _SEPARATOR_PATTERN.sub("", unicodedata.normalize("NFKC", text).upper())
+
+
+def parse_imei(text: str) -> str:
+    imei = normalize_identifier(text)
+    if not re.fullmatch(r"[0-9]*", imei):
+        raise PydanticCustomError("imei_characters", "imei must contain only digits")
+    if len(imei) != IMEI_LENGTH:
+        raise PydanticCustomError("imei_length", f"imei has {len(imei)} digits, not {IMEI_LENGTH}")
+    if not luhn.is_valid(imei):
+        raise PydanticCustomError("imei_check_digit", f"imei {imei} has an invalid check digit")
+    return imei
+
+
+def parse_serial(text: str) -> str:
+    serial = normalize_identifier(text)
+    if not re.fullmatch(r"[A-Z0-9]*", serial):
+        raise PydanticCustomError("serial_characters", "serial must be alphanumeric")
+    if not MIN_SERIAL_LENGTH <= len(serial) <= MAX_SERIAL_LENGTH:
+        raise PydanticCustomError(
+            "serial_length",
+            f"serial has {len(serial)} characters, not {MIN_SERIAL_LENGTH} to {MAX_SERIAL_LENGTH}",
+        )
+    return serial
+
+
+def parse_plate(text: str) -> str:
+    """Return the plate as it is displayed: as typed, in upper case."""
+    plate = text.strip().upper()
+    if not normalize_identifier(plate) or len(plate) > MAX_PLATE_LENGTH:
+        raise ValueError(f"plate must have 1 to {MAX_PLATE_LENGTH} characters")
+    return plate
+
+
+Imei = Annotated[ShortText, AfterValidator(parse_imei)]
+Serial = Annotated[ShortText, AfterValidator(parse_serial)]
+Plate = Annotated[ShortText, AfterValidator(parse_plate)]
+Vin = Annotated[ShortText, AfterValidator(normalize_identifier)]

@@ -1,0 +1,117 @@
+from uuid import UUID
+
+from sqlalchemy import exists, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from firstfix.auth.models import User
+from firstfix.clock import get_current_time
+from firstfix.orders.aggregates import load_aggregates
+from firstfix.orders.children import is_child_deleted
+from firstfix.orders.completion_evidence import collect_evidence
+from firstfix.orders.completion_rules import CompletionEvidence, find_completion_blockers
+from firstfix.orders.errors import CompletionRefusedError, FilesMissingError
+from firstfix.orders.intervention import get_permitted_template, lock_order_for_work
+from firstfix.orders.models import OrderProgress, ReviewFlagKind, WorkOrder
+from firstfix.orders.payloads import CompletionPayload
+from firstfix.orders.review_flags import add_review_flag, flag_template_change
+from firstfix.orders.schemas import WorkOrderAggregateSchema
+from firstfix.sync.models import PushReceipt
+from firstfix.templates.schemas import GuideTemplateSchema
+
+# Another assignee can cause these by overwriting a value or deleting a record.
+_SHARED_EVIDENCE_BLOCKER_CODES = {"step_incomplete", "signature_missing", "firmware_too_old"}
+_EVIDENCE_FIELD_NAMES = {"device_link_ids", "diagnostic_run_ids", "attachment_ids"}
+
+
+async def complete_order(
+    session: AsyncSession, user: User, order_id: UUID, payload: CompletionPayload
+) -> None:
+    """Judge a completion on the evidence that it names, as of `completed_at`. The first one wins.
+
+    What the phone could not have known adds a review flag and refuses nothing.
+    """
+    order = await lock_order_for_work(session, user, order_id)
+    if order.is_completed:
+        return
+    template = await get_permitted_template(session, user, payload.pinned_template_id)
+    [aggregate] = await load_aggregates(session, [order])
+    await _check_files(session, order, aggregate, payload)
+    evidence = await collect_evidence(
+        session, aggregate, payload, GuideTemplateSchema.model_validate(template), user.role
+    )
+    await _check_rules(session, user, order, evidence)
+
+    for field_name, value in payload.model_dump(exclude=_EVIDENCE_FIELD_NAMES).items():
+        setattr(order, field_name, value)
+    if not evidence.has_signature:
+        order.signature_media_id = None
+    order.progress = OrderProgress.COMPLETED
+    order.completed_by_id = user.id
+    order.synced_at = get_current_time()
+
+    await flag_template_change(session, order)
+    for kind in _get_review_flag_kinds(aggregate, payload, evidence):
+        await add_review_flag(session, order.id, kind)
+
+
+async def _check_files(
+    session: AsyncSession,
+    order: WorkOrder,
+    aggregate: WorkOrderAggregateSchema,
+    payload: CompletionPayload,
+) -> None:
+    named_ids = set(payload.attachment_ids)
+    if payload.signature_media_id is not None:
+        named_ids.add(payload.signature_media_id)
+    uploaded_ids = {attachment.id for attachment in aggregate.attachments if attachment.remote_key}
+    missing_ids = [
+        attachment_id
+        for attachment_id in sorted(named_ids - uploaded_ids)
+        if not await is_child_deleted(session, order, attachment_id)
+    ]
+    if missing_ids:
+        raise FilesMissingError(missing_ids)
+
+
+async def _check_rules(
+    session: AsyncSession, user: User, order: WorkOrder, evidence: CompletionEvidence
+) -> None:
+    blockers = list(find_completion_blockers(evidence))
+    if not blockers:
+        return
+    has_other_writer = await session.scalar(
+        select(
+            exists().where(PushReceipt.work_order_id == order.id, PushReceipt.user_id != user.id)
+        )
+    )
+    codes = {blocker.code for blocker in blockers}
+    if not (has_other_writer and codes <= _SHARED_EVIDENCE_BLOCKER_CODES):
+        raise CompletionRefusedError(f"completion is blocked by {', '.join(map(str, blockers))}")
+    await add_review_flag(session, order.id, ReviewFlagKind.EVIDENCE_CHANGED)
+
+
+def _get_review_flag_kinds(
+    aggregate: WorkOrderAggregateSchema, payload: CompletionPayload, evidence: CompletionEvidence
+) -> list[ReviewFlagKind]:
+    ran_at = max(run.ran_at for run in evidence.diagnostic_runs)
+    conditions = {
+        ReviewFlagKind.CLOCK_MISMATCH: not ran_at <= payload.completed_at <= get_current_time(),
+        ReviewFlagKind.NO_LOCATION: None in (payload.completed_lat, payload.completed_lng),
+        ReviewFlagKind.UNSIGNED: not evidence.has_signature,
+        ReviewFlagKind.FIRMWARE_OVERRIDE: any(
+            device.has_firmware_override for device in evidence.devices
+        ),
+        ReviewFlagKind.EVIDENCE_CHANGED: _has_evidence_changed(aggregate, payload),
+    }
+    return [kind for kind, applies in conditions.items() if applies]
+
+
+def _has_evidence_changed(aggregate: WorkOrderAggregateSchema, payload: CompletionPayload) -> bool:
+    link_ids = {link.id for link in aggregate.device_links}
+    attachment_ids = {attachment.id for attachment in aggregate.attachments}
+    latest_runs = {run.device_link_id: run for run in aggregate.diagnostic_runs}.values()
+    return (
+        link_ids != set(payload.device_link_ids)
+        or not attachment_ids.issuperset(payload.attachment_ids)
+        or any(not run.passed for run in latest_runs if run.device_link_id in link_ids)
+    )

@@ -1,0 +1,114 @@
+"""Step results, notes and attachments. On a completed order they can be added but not changed."""
+
+from uuid import UUID, uuid4
+
+from sqlalchemy import func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from firstfix.auth.models import User
+from firstfix.auth.service import require_technician
+from firstfix.devices.models import Device
+from firstfix.documents.models import LibraryDocument
+from firstfix.errors import InvalidRequestError
+from firstfix.orders.children import get_child, is_child_deleted
+from firstfix.orders.intervention import lock_order_for_work
+from firstfix.orders.models import (
+    Attachment,
+    AttachmentKind,
+    NoteKind,
+    OrderNote,
+    StepResult,
+    WorkOrder,
+)
+from firstfix.orders.payloads import (
+    MAX_ATTACHMENT_COUNT,
+    AttachmentPayload,
+    OrderNotePayload,
+    StepResultPayload,
+)
+from firstfix.references import check_reference, get_referenced_record
+from firstfix.templates.models import GuideTemplate
+from firstfix.templates.schemas import GuideTemplateSchema
+
+
+async def merge_step_result(
+    session: AsyncSession, user: User, result_id: UUID, payload: StepResultPayload
+) -> StepResult:
+    """Results are keyed by order and step, so the returned id can differ from `result_id`."""
+    order = await lock_order_for_work(session, user, payload.work_order_id)
+    if user.is_self_installer and await _is_technician_step(session, order, payload.step_id):
+        require_technician(user, f"fill in step {payload.step_id}")
+
+    result = await session.scalar(
+        select(StepResult).filter_by(work_order_id=order.id, step_id=payload.step_id)
+    )
+    if result is None:
+        is_id_taken = await session.get(StepResult, result_id) is not None
+        result = StepResult(id=uuid4() if is_id_taken else result_id, **payload.model_dump())
+        session.add(result)
+    elif order.is_completed:
+        result.values = payload.values | result.values
+    else:
+        result.values = result.values | payload.values
+        result.completed_at = payload.completed_at or result.completed_at
+    return result
+
+
+async def save_note(
+    session: AsyncSession, user: User, note_id: UUID, payload: OrderNotePayload
+) -> None:
+    order = await lock_order_for_work(session, user, payload.work_order_id)
+    if payload.kind == NoteKind.FIRMWARE_OVERRIDE:
+        require_technician(user, "override the minimum firmware")
+    if await is_child_deleted(session, order, note_id):
+        return
+
+    note = await get_child(session, order, OrderNote, note_id)
+    if note is None:
+        await check_reference(session, Device, payload.device_id)
+        session.add(OrderNote(id=note_id, created_by_id=user.id, **payload.model_dump()))
+    elif note.created_by_id == user.id and not order.is_completed:
+        note.text = payload.text
+
+
+async def add_attachment(
+    session: AsyncSession, user: User, attachment_id: UUID, payload: AttachmentPayload
+) -> None:
+    """Store the metadata, which never changes afterwards. The file follows by POST /media."""
+    order = await lock_order_for_work(session, user, payload.work_order_id)
+    if await is_child_deleted(session, order, attachment_id):
+        return
+    if await get_child(session, order, Attachment, attachment_id):
+        return
+    await _check_attachment_count(session, order)
+
+    attachment = Attachment(
+        id=attachment_id,
+        kind=AttachmentKind(payload.kind),
+        created_by_id=user.id,
+        **payload.model_dump(exclude={"kind"}),
+    )
+    if payload.library_document_id is not None:
+        require_technician(user, "attach a library document")
+        document = await get_referenced_record(
+            session, LibraryDocument, payload.library_document_id
+        )
+        attachment.remote_key = document.remote_key
+        attachment.mime = document.mime
+        attachment.size_bytes = document.size_bytes
+        attachment.sha256 = document.sha256
+    session.add(attachment)
+
+
+async def _is_technician_step(session: AsyncSession, order: WorkOrder, step_id: str) -> bool:
+    template = await session.get_one(GuideTemplate, order.pinned_template_id or order.template_id)
+    steps = GuideTemplateSchema.model_validate(template).steps
+    return any(step.id == step_id and not step.self_install_visible for step in steps)
+
+
+async def _check_attachment_count(session: AsyncSession, order: WorkOrder) -> None:
+    result = await session.execute(select(func.count()).where(Attachment.work_order_id == order.id))
+    if result.scalar_one() >= MAX_ATTACHMENT_COUNT:
+        raise InvalidRequestError(
+            f"work order {order.id} has reached MAX_ATTACHMENT_COUNT {MAX_ATTACHMENT_COUNT}"
+        )

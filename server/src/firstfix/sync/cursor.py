@@ -1,0 +1,37 @@
+import re
+from dataclasses import dataclass
+from uuid import UUID
+
+from firstfix.errors import InvalidRequestError
+from firstfix.sync.models import SyncCounter
+
+_CURSOR_PATTERN = re.compile(r"([0-9a-f]{32})\.([0-9]{1,18})\.([0-9]{1,18})\.([0-9]{1,18})")
+
+
+@dataclass(frozen=True)
+class Cursor:
+    epoch: UUID
+    # The change numbers up to which each stream has been delivered.
+    order_position: int = 0
+    reference_position: int = 0
+    # Carried from page to page, so that a long pull counts its rows only once.
+    remaining_count: int = 0
+
+
+def encode_cursor(cursor: Cursor) -> str:
+    return (
+        f"{cursor.epoch.hex}.{cursor.order_position}.{cursor.reference_position}"
+        f".{cursor.remaining_count}"
+    )
+
+
+def decode_cursor(text: str | None, counter: SyncCounter) -> Cursor:
+    """A cursor that this database cannot have issued, as after a restore, starts over."""
+    if not text:
+        return Cursor(counter.epoch)
+    match = _CURSOR_PATTERN.fullmatch(text)
+    if match is None:
+        raise InvalidRequestError(f"since {text!r} is not a cursor")
+    cursor = Cursor(UUID(match[1]), int(match[2]), int(match[3]), int(match[4]))
+    is_ahead = max(cursor.order_position, cursor.reference_position) > counter.last_number
+    return Cursor(counter.epoch) if cursor.epoch != counter.epoch or is_ahead else cursor

@@ -1,0 +1,61 @@
+"""Routes each kind of outbox item to its service function."""
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from firstfix.auth.models import User
+from firstfix.auth.service import require_technician
+from firstfix.companies.service import create_company
+from firstfix.devices.links import link_device
+from firstfix.devices.service import create_device
+from firstfix.orders.completion import complete_order
+from firstfix.orders.deletion import delete_child
+from firstfix.orders.evidence import add_attachment, merge_step_result, save_note
+from firstfix.orders.intervention import start_intervention
+from firstfix.orders.service import save_pushed_header
+from firstfix.sync import push_schemas as schemas
+from firstfix.sync.aliases import update_alias
+from firstfix.sync.models import TombstoneEntity
+from firstfix.vehicles.corrections import save_pushed_vehicle
+
+
+async def dispatch_item(  # noqa: C901 - one flat case for each entity
+    session: AsyncSession, user: User, item: schemas.PushItem
+) -> schemas.PushResultSchema:
+    result = schemas.PushResultSchema(id=item.id, entity_id=item.entity_id)
+    match item:
+        case schemas.CompanyItem():
+            require_technician(user, "create a company")
+            await create_company(session, item.payload, item.entity_id)
+        case schemas.VehicleItem():
+            require_technician(user, "create or edit a vehicle")
+            vehicle = await save_pushed_vehicle(session, user, item.entity_id, item.payload)
+            await update_alias(session, user, item.entity_id, vehicle)
+            result.entity_id = vehicle.id
+        case schemas.DeviceItem():
+            require_technician(user, "create a device")
+            device = await create_device(session, item.payload, item.entity_id)
+            await update_alias(session, user, item.entity_id, device)
+            result.entity_id = device.id
+        case schemas.WorkOrderItem():
+            order = await save_pushed_header(
+                session, user, item.entity_id, item.payload, item.version
+            )
+            result.version = order.version
+            result.number = order.number
+        case schemas.InterventionItem():
+            await start_intervention(session, user, item.entity_id, item.payload)
+        case schemas.DeviceLinkItem():
+            await link_device(session, user, item.entity_id, item.payload)
+        case schemas.StepResultItem():
+            step_result = await merge_step_result(session, user, item.entity_id, item.payload)
+            result.entity_id = step_result.id
+        case schemas.OrderNoteItem():
+            await save_note(session, user, item.entity_id, item.payload)
+        case schemas.AttachmentItem():
+            await add_attachment(session, user, item.entity_id, item.payload)
+        case schemas.CompletionItem():
+            await complete_order(session, user, item.entity_id, item.payload)
+        case schemas.DeleteItem():
+            entity = TombstoneEntity(item.entity)
+            await delete_child(session, user, item.payload.work_order_id, entity, item.entity_id)
+    return result

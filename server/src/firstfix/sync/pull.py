@@ -1,0 +1,62 @@
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from firstfix.auth.models import User
+from firstfix.sync.cursor import Cursor, decode_cursor, encode_cursor
+from firstfix.sync.models import SyncCounter
+from firstfix.sync.pull_records import load_page_records
+from firstfix.sync.pull_schemas import PullPageSchema
+from firstfix.sync.streams import (
+    build_order_filter,
+    build_reference_filter,
+    count_changes,
+    read_changes,
+)
+
+ORDER_PAGE_SIZE = 100
+REFERENCE_PAGE_SIZE = 5000
+# Keeps a page that has orders small, so that they appear quickly.
+REFERENCE_PAGE_SIZE_WITH_ORDERS = 500
+
+
+async def read_pull_page(session: AsyncSession, user: User, since: str | None) -> PullPageSchema:
+    # Read first: every change up to `last_number` has committed, and so the queries below see it.
+    counter = (await session.scalars(select(SyncCounter))).one()
+    last_number = counter.last_number
+    cursor = decode_cursor(since, counter)
+    if cursor.order_position == cursor.reference_position == last_number:
+        return PullPageSchema(cursor=encode_cursor(cursor), epoch=cursor.epoch)
+
+    order_filter = build_order_filter(user)
+    reference_filter = build_reference_filter(user)
+    orders = await read_changes(
+        session, order_filter, cursor.order_position, last_number, ORDER_PAGE_SIZE
+    )
+    reference_limit = (
+        REFERENCE_PAGE_SIZE_WITH_ORDERS if orders.change_count else REFERENCE_PAGE_SIZE
+    )
+    references = await read_changes(
+        session, reference_filter, cursor.reference_position, last_number, reference_limit
+    )
+
+    has_more = min(orders.position, references.position) < last_number
+    remaining_count = cursor.remaining_count - orders.change_count - references.change_count
+    if not has_more:
+        remaining_count = 0
+    elif remaining_count <= 0:
+        remaining_count = await count_changes(session, order_filter, orders.position)
+        remaining_count += await count_changes(session, reference_filter, references.position)
+
+    next_cursor = Cursor(cursor.epoch, orders.position, references.position, remaining_count)
+    records = await load_page_records(
+        session, user, orders.ids_by_entity | references.ids_by_entity
+    )
+    return PullPageSchema.model_validate(
+        {
+            "cursor": encode_cursor(next_cursor),
+            "epoch": cursor.epoch,
+            "has_more": has_more,
+            "remaining_count": remaining_count,
+            **records,
+        }
+    )

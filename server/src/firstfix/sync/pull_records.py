@@ -1,0 +1,80 @@
+"""Loads the records of a pull page."""
+
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from firstfix.auth.models import User
+from firstfix.companies.models import Company
+from firstfix.devices.models import Device
+from firstfix.documents.models import LibraryDocument
+from firstfix.orders.access import select_visible_orders
+from firstfix.orders.aggregates import load_aggregates
+from firstfix.orders.completion_rules import get_visible_steps
+from firstfix.orders.models import WorkOrder
+from firstfix.orders.schemas import WorkOrderAggregateSchema
+from firstfix.references import load_rows
+from firstfix.sync.models import SyncEntity, Tombstone, TombstoneEntity
+from firstfix.sync.pull_schemas import TombstoneSchema
+from firstfix.sync.streams import IdsByEntity
+from firstfix.templates.models import GuideTemplate
+from firstfix.templates.schemas import GuideTemplateSchema
+from firstfix.vehicles.models import Vehicle
+
+
+async def load_page_records(
+    session: AsyncSession, user: User, ids: IdsByEntity
+) -> dict[str, Sequence[object]]:
+    """Return the list fields of PullPageSchema. Orders bring the records that they refer to."""
+    orders, tombstones = await _load_orders(session, user, ids[SyncEntity.WORK_ORDER])
+    for order in orders:
+        _add_referenced_ids(ids, order)
+    return {
+        "work_orders": orders,
+        "tombstones": tombstones,
+        "templates": await _load_templates(session, user, ids[SyncEntity.TEMPLATE]),
+        "library_documents": await load_rows(
+            session, LibraryDocument, ids[SyncEntity.LIBRARY_DOCUMENT]
+        ),
+        "companies": await load_rows(session, Company, ids[SyncEntity.COMPANY]),
+        "vehicles": await load_rows(session, Vehicle, ids[SyncEntity.VEHICLE]),
+        "devices": await load_rows(session, Device, ids[SyncEntity.DEVICE]),
+    }
+
+
+async def _load_orders(
+    session: AsyncSession, user: User, order_ids: set[UUID]
+) -> tuple[list[WorkOrderAggregateSchema], list[TombstoneSchema]]:
+    if not order_ids:
+        return [], []
+    orders = await session.scalars(select_visible_orders(user).where(WorkOrder.id.in_(order_ids)))
+    aggregates = await load_aggregates(session, orders.all())
+    visible_ids = {aggregate.id for aggregate in aggregates}
+    deleted_children = await session.scalars(
+        select(Tombstone).where(Tombstone.work_order_id.in_(visible_ids))
+    )
+    tombstones = [TombstoneSchema.model_validate(child) for child in deleted_children]
+    tombstones += [
+        TombstoneSchema(entity=TombstoneEntity.WORK_ORDER, entity_id=order_id)
+        for order_id in order_ids - visible_ids
+    ]
+    return aggregates, tombstones
+
+
+def _add_referenced_ids(ids: IdsByEntity, order: WorkOrderAggregateSchema) -> None:
+    ids[SyncEntity.VEHICLE].add(order.vehicle_id)
+    ids[SyncEntity.COMPANY].update(filter(None, (order.company_id, order.carrier_id)))
+    ids[SyncEntity.TEMPLATE].update(filter(None, (order.template_id, order.pinned_template_id)))
+    ids[SyncEntity.DEVICE].update(link.device_id for link in order.device_links)
+
+
+async def _load_templates(
+    session: AsyncSession, user: User, template_ids: set[UUID]
+) -> list[GuideTemplateSchema]:
+    rows = await load_rows(session, GuideTemplate, template_ids)
+    templates = [GuideTemplateSchema.model_validate(row) for row in rows]
+    for template in templates:
+        template.steps = get_visible_steps(template.steps, user.role)
+    return templates

@@ -1,0 +1,33 @@
+from uuid import UUID
+
+from pydantic import Field
+
+from firstfix.companies.schemas import CompanySchema
+from firstfix.devices.schemas import DeviceSchema
+from firstfix.documents.schemas import LibraryDocumentSchema
+from firstfix.orders.schemas import WorkOrderAggregateSchema
+from firstfix.schemas import Schema
+from firstfix.sync.models import TombstoneEntity
+from firstfix.templates.schemas import GuideTemplateSchema
+from firstfix.vehicles.schemas import VehicleSchema
+
+
+class TombstoneSchema(Schema):
+    """A deleted child of an order, or an order that was reassigned to another user."""
+
+    entity: TombstoneEntity
+    entity_id: UUID
+
+
+class PullPageSchema(Schema):
+    cursor: str
+    epoch: UUID
+    has_more: bool = False
+    remaining_count: int = Field(default=0, description="Records after this page; an estimate.")
+    companies: list[CompanySchema] = Field(default_factory=list)
+    vehicles: list[VehicleSchema] = Field(default_factory=list)
+    devices: list[DeviceSchema] = Field(default_factory=list)
+    templates: list[GuideTemplateSchema] = Field(default_factory=list)
+    library_documents: list[LibraryDocumentSchema] = Field(default_factory=list)
+    work_orders: list[WorkOrderAggregateSchema] = Field(default_factory=list)
+    tombstones: list[TombstoneSchema] = Field(default_factory=list)

@@ -1,0 +1,90 @@
+"""The two streams of changes that a user may pull.
+
+Orders have their own stream, so that they are usable before a large device list has arrived.
+"""
+
+from collections import defaultdict
+from dataclasses import dataclass
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, CompoundSelect, func, select, union_all
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from firstfix.auth.models import User
+from firstfix.devices.models import DeviceLink
+from firstfix.orders.access import (
+    select_visible_order_ids,
+    select_visible_orders,
+    select_writable_order_ids,
+)
+from firstfix.orders.models import WorkOrder
+from firstfix.sync.models import SyncChange, SyncEntity
+
+IdsByEntity = defaultdict[SyncEntity, set[UUID]]
+
+
+@dataclass(frozen=True)
+class ChangeBatch:
+    ids_by_entity: IdsByEntity
+    change_count: int
+    position: int
+
+
+def build_order_filter(user: User) -> ColumnElement[bool]:
+    # Includes reassigned orders, whose changes become tombstones.
+    is_own_order = (SyncChange.entity == SyncEntity.WORK_ORDER) & SyncChange.entity_id.in_(
+        select_writable_order_ids(user)
+    )
+    if user.is_self_installer:
+        return is_own_order
+    return is_own_order | SyncChange.entity.in_([SyncEntity.TEMPLATE, SyncEntity.LIBRARY_DOCUMENT])
+
+
+def build_reference_filter(user: User) -> ColumnElement[bool]:
+    is_reference = SyncChange.entity.in_(
+        [SyncEntity.COMPANY, SyncEntity.VEHICLE, SyncEntity.DEVICE]
+    )
+    if not user.is_self_installer:
+        return is_reference
+    orders = select_visible_orders(user)
+    referenced_ids: CompoundSelect[UUID | None] = union_all(
+        orders.with_only_columns(WorkOrder.company_id),
+        orders.with_only_columns(WorkOrder.carrier_id),
+        orders.with_only_columns(WorkOrder.vehicle_id),
+        select(DeviceLink.device_id).where(
+            DeviceLink.work_order_id.in_(select_visible_order_ids(user))
+        ),
+    )
+    return is_reference & SyncChange.entity_id.in_(referenced_ids)
+
+
+async def read_changes(
+    session: AsyncSession,
+    stream_filter: ColumnElement[bool],
+    position: int,
+    last_number: int,
+    limit: int,
+) -> ChangeBatch:
+    """Read changes after `position`. The batch's position is `last_number` if none is left."""
+    result = await session.execute(
+        select(SyncChange.entity, SyncChange.entity_id, SyncChange.number)
+        .where(stream_filter, SyncChange.number > position, SyncChange.number <= last_number)
+        .order_by(SyncChange.number)
+        .limit(limit)
+    )
+    rows = result.all()
+    ids_by_entity: IdsByEntity = defaultdict(set)
+    for entity, entity_id, _ in rows:
+        ids_by_entity[entity].add(entity_id)
+    return ChangeBatch(
+        ids_by_entity, len(rows), rows[-1].number if len(rows) == limit else last_number
+    )
+
+
+async def count_changes(
+    session: AsyncSession, stream_filter: ColumnElement[bool], position: int
+) -> int:
+    result = await session.execute(
+        select(func.count()).where(stream_filter, SyncChange.number > position)
+    )
+    return result.scalar_one()

@@ -1,0 +1,21 @@
+from uuid import UUID
+
+from firstfix.identifiers import Plate, Vin
+from firstfix.schemas import Schema, ShortText
+
+
+class VehiclePayload(Schema):
+    company_id: UUID
+    plate: Plate
+    vin: Vin | None = None
+    make: ShortText
+    model: ShortText
+
+
+class VehicleSchema(Schema):
+    id: UUID
+    company_id: UUID
+    plate: str
+    vin: str | None
+    make: str
+    model: str

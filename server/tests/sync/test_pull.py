@@ -1,0 +1,124 @@
+import pytest
+
+from firstfix.orders.service import cancel_order, update_order_header
+from firstfix.sync.changes import reset_epoch
+from tests.factories import create_device, create_link, create_order
+from tests.sync.protocol import build_note_item, get_error, get_ids, pull, push_successfully
+
+
+@pytest.fixture
+def small_pages(monkeypatch):
+    for name in ("ORDER_PAGE_SIZE", "REFERENCE_PAGE_SIZE", "REFERENCE_PAGE_SIZE_WITH_ORDERS"):
+        monkeypatch.setattr(f"firstfix.sync.pull.{name}", 2)
+
+
+async def pull_all_pages(client):
+    pages = [await pull(client)]
+    while pages[-1]["hasMore"]:
+        pages.append(await pull(client, pages[-1]))
+    return pages
+
+
+async def test_pull_without_changes_is_empty_and_under_1_kb(client, order):
+    cursor = (await pull(client))["cursor"]
+
+    response = await client.get("/sync/pull", params={"since": cursor})
+
+    assert (response.json()["workOrders"], response.json()["hasMore"]) == ([], False)
+    assert len(response.content) < 1000
+
+
+async def test_pull_returns_only_changes_after_the_cursor(session, client):
+    await create_device(session)
+    page = await pull(client)
+    device = await create_device(session)
+
+    assert get_ids((await pull(client, page))["devices"]) == {str(device.id)}
+
+
+async def test_pages_return_each_record_once(session, client, small_pages):
+    devices = [await create_device(session) for _ in range(5)]
+
+    pages = await pull_all_pages(client)
+
+    pulled_ids = [device["id"] for page in pages for device in page["devices"]]
+    assert sorted(pulled_ids) == sorted(str(device.id) for device in devices)
+    assert [page["remainingCount"] for page in pages] == [3, 1, 0]
+
+
+async def test_pages_return_every_order(session, client, technician, small_pages):
+    order_ids = {str((await create_order(session, technician)).id) for _ in range(3)}
+
+    pages = await pull_all_pages(client)
+
+    assert {order["id"] for page in pages for order in page["workOrders"]} == order_ids
+
+
+async def test_order_arrives_whole_before_older_reference_data(
+    session, client, technician, small_pages
+):
+    for _ in range(5):
+        await create_device(session)
+    order = await create_order(session, technician)
+    link = await create_link(session, order)
+
+    page = await pull(client)
+
+    assert page["hasMore"]
+    assert get_ids(page["workOrders"]) == {str(order.id)}
+    assert get_ids(page["vehicles"]) == {str(order.vehicle_id)}
+    assert get_ids(page["companies"]) == {str(order.company_id)}
+    assert get_ids(page["templates"]) == {str(order.template_id)}
+    assert str(link.device_id) in get_ids(page["devices"])
+
+
+async def test_reassigned_order_is_a_tombstone_for_the_former_assignee(
+    session, client, other_technician, order
+):
+    previous_page = await pull(client)
+    await update_order_header(session, order.id, assignee_id=other_technician.id)
+    await session.commit()
+
+    page = await pull(client, previous_page)
+
+    assert page["workOrders"] == []
+    assert page["tombstones"] == [{"entity": "workOrder", "entityId": str(order.id)}]
+
+
+async def test_new_assignee_receives_the_earlier_work(
+    session, client, other_client, other_technician, order
+):
+    note = build_note_item(order)
+    await push_successfully(client, note)
+    previous_page = await pull(other_client)
+    await update_order_header(session, order.id, assignee_id=other_technician.id)
+    await session.commit()
+
+    page = await pull(other_client, previous_page)
+
+    assert get_ids(page["workOrders"][0]["notes"]) == {note["entityId"]}
+
+
+async def test_cancelled_order_is_pulled_with_its_time(session, client, order):
+    previous_page = await pull(client)
+    await cancel_order(session, order.id)
+    await session.commit()
+
+    assert (await pull(client, previous_page))["workOrders"][0]["cancelledAt"] is not None
+
+
+async def test_cursor_of_another_epoch_starts_over(session, client, order):
+    previous_page = await pull(client)
+    epoch = await reset_epoch(session)
+    await session.commit()
+
+    page = await pull(client, previous_page)
+
+    assert page["epoch"] == str(epoch)
+    assert get_ids(page["workOrders"]) == {str(order.id)}
+
+
+async def test_malformed_cursor_is_refused(client):
+    response = await client.get("/sync/pull", params={"since": "2027-01-09"})
+
+    assert get_error(response) == (422, "invalid_request")

@@ -1,0 +1,80 @@
+import asyncio
+import json
+
+from typer.testing import CliRunner
+
+from firstfix.cli import app
+from tests.auth.requests import post_login
+from tests.factories import PASSWORD
+from tests.sync.protocol import pull
+
+ACCOUNT_OPTIONS = ("--name", "Ada", "--password", PASSWORD)
+
+
+async def run_command(database_url, *arguments, media_storage_url=None):
+    environment = {"DATABASE_URL": database_url, "MEDIA_STORAGE_URL": media_storage_url}
+    # A command starts its own event loop.
+    return await asyncio.to_thread(CliRunner().invoke, app, arguments, env=environment)
+
+
+async def test_export_openapi_needs_no_settings():
+    result = await run_command(None, "export-openapi")
+
+    assert "/sync/push" in json.loads(result.stdout)["paths"]
+
+
+async def test_missing_setting_is_named(database_url):
+    result = await run_command(database_url, "run-api")
+
+    assert result.exit_code == 1
+    assert result.stderr == "Error: environment variable MEDIA_STORAGE_URL: Field required\n"
+
+
+async def test_invalid_media_storage_url_is_named(database_url):
+    result = await run_command(database_url, "run-api", media_storage_url="media")
+
+    assert result.exit_code == 1
+    assert "MEDIA_STORAGE_URL" in result.stderr
+
+
+async def test_unreachable_database_is_reported_in_one_line(tmp_path):
+    result = await run_command(f"postgresql:///firstfix?host={tmp_path}", "migrate-database")
+
+    assert result.exit_code == 1
+    assert result.stderr.startswith("Error: DATABASE_URL: ")
+    assert result.stderr.count("\n") == 1
+
+
+async def test_repeated_migration_publishes_each_guide_once(database_url, client):
+    await run_command(database_url, "migrate-database")
+    await run_command(database_url, "migrate-database")
+
+    assert {template["revision"] for template in (await pull(client))["templates"]} == {1}
+
+
+async def test_created_user_can_sign_in(database_url, anonymous_client):
+    await run_command(database_url, "create-user", "Ada@Example.com", *ACCOUNT_OPTIONS)
+
+    assert (await post_login(anonymous_client, "ada@example.com")).status_code == 200
+
+
+async def test_create_user_refuses_a_duplicate_email(database_url, technician):
+    result = await run_command(database_url, "create-user", technician.email, *ACCOUNT_OPTIONS)
+
+    assert result.exit_code == 1
+    assert "already exists" in result.stderr
+
+
+async def test_create_user_refuses_a_malformed_email(database_url):
+    result = await run_command(database_url, "create-user", "ada", *ACCOUNT_OPTIONS)
+
+    assert result.exit_code == 1
+    assert result.stderr.startswith("Error: email: ")
+
+
+async def test_reset_sync_epoch_changes_the_epoch(database_url, client):
+    epoch = (await pull(client))["epoch"]
+
+    await run_command(database_url, "reset-sync-epoch")
+
+    assert (await pull(client))["epoch"] != epoch
