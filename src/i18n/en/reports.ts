@@ -1,1 +1,40 @@
-export const reports = {} as const;
+export const reports = {
+  title: 'Reports',
+  searchPlaceholder: 'Plate, company or number',
+  empty: {
+    title: 'No reports yet',
+    message: 'Complete an order and its report appears here, ready to open or share.',
+    action: 'Go to orders',
+  },
+  noMatch: {
+    title: 'No report matches',
+    message: 'Check the spelling, or search by plate, company or order number.',
+  },
+  photoCount_one: '{{count}} photo',
+  photoCount_other: '{{count}} photos',
+  availableOffline: 'Available offline',
+  upload: {
+    progressLabel: 'Files uploaded',
+    running: 'Uploading file {{index}} of {{total}}. The report follows.',
+    pending: 'Waiting to sync. The report follows.',
+    offline: 'Uploads when you are back online.',
+    error: 'Sync error. Tap to see what to do.',
+  },
+  open: 'Open',
+  openLabel: 'Open report',
+  downloading: 'Downloading',
+  share: 'Share',
+  shareLabel: 'Share report',
+  sheet: {
+    title: 'Export report',
+    message: 'Send the PDF alone, or tick attachments to send with it as one ZIP file.',
+    messageWithoutAttachments: 'This order has no photos or documents to send with the PDF.',
+    groups: { photos: 'Photos', internalPhotos: 'For your office only', documents: 'Documents' },
+    selectAll: 'Select all',
+    selectNone: 'Select none',
+    internalWarning: 'The report leaves these out, because they show where the tracker is hidden.',
+    sharePdf: 'Share PDF',
+    shareZip: 'Share {{count}} files',
+    extraPhoto: 'Extra photo, {{time}}',
+  },
+} as const;

@@ -1,1 +1,48 @@
-export const settings = {} as const;
+export const settings = {
+  title: 'Settings',
+  syncDetails: 'Sync details',
+  version: 'FirstFix version {{version}}',
+  storage: {
+    title: 'Storage',
+    used: '{{size}} used',
+    photoBytes: 'Photos {{size}}',
+    documentBytes: 'Documents {{size}}',
+    recordBytes: 'Records {{size}}',
+    freeUp: 'Free up space',
+    confirmTitle: 'Free up {{size}}?',
+    confirmMessage:
+      'This removes the photos, documents and reports of synced orders from this phone. The server keeps them, and they download again when you open them. Unfinished orders keep all their files.',
+    confirm: 'Free up',
+    nothingToFree: 'Nothing to free up',
+  },
+  theme: { title: 'Theme', system: 'Automatic', light: 'Light', dark: 'Dark' },
+  password: {
+    title: 'Change password',
+    current: 'Current password',
+    currentRequired: 'Enter your current password.',
+    new: 'New password',
+    minLength: 'Use at least {{count}} characters.',
+    tooShort: 'This is too short. Use at least {{count}} characters.',
+    unchanged: 'Choose a password that differs from the current one.',
+    confirmation: 'Repeat new password',
+    mismatch: 'The two new passwords do not match.',
+    otherPhones: 'Changing your password signs you out on every other phone.',
+    save: 'Save new password',
+    changedTitle: 'Password changed',
+    changedMessage: 'You stay signed in here. Use the new password on your other phones.',
+  },
+  signOut: {
+    action: 'Sign out',
+    title: 'Sign out?',
+    message: 'All your work has synced. You will need a connection to sign in again.',
+    unsyncedTitle_one: '{{count}} order has not synced',
+    unsyncedTitle_other: '{{count}} orders have not synced',
+    unsyncedTitle_zero: 'Some changes have not synced',
+    unsyncedMessage_one:
+      'It stays on this phone and uploads the next time you sign in. Your office cannot see it until then.',
+    unsyncedMessage_other:
+      'They stay on this phone and upload the next time you sign in. Your office cannot see them until then.',
+    moreCount: 'and {{count}} more',
+    stillUnsynced: 'Not everything could be sent. See Sync details for the reason.',
+  },
+} as const;

@@ -1,0 +1,104 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+
+import { formatFileSize, formatTime, joinDetails } from '@/i18n/format';
+import {
+  ATTACHMENT_GROUPS,
+  type AttachmentGroup,
+  type ShareableAttachment,
+} from '@/services/reports/shareableAttachments';
+import { spacing } from '@/theme';
+
+import { Checkbox } from './Checkbox';
+import { Column } from './Layout';
+import { SectionHeader } from './SectionHeader';
+import { Text } from './Text';
+
+// Leaves room for the sheet's title and buttons.
+const RESERVED_HEIGHT = 320;
+
+interface ReportAttachmentPickerProps {
+  attachments: ShareableAttachment[];
+  selectedIds: string[];
+  onChange: (selectedIds: string[]) => void;
+}
+
+export function ReportAttachmentPicker({
+  attachments,
+  ...selection
+}: ReportAttachmentPickerProps): ReactElement {
+  const { t } = useTranslation();
+  const { height } = useWindowDimensions();
+  return (
+    <ScrollView
+      nestedScrollEnabled
+      style={{ maxHeight: height - RESERVED_HEIGHT }}
+      contentContainerStyle={styles.content}
+    >
+      <Text color="muted">{t('reports.sheet.message')}</Text>
+      {ATTACHMENT_GROUPS.map((group) => (
+        <AttachmentSection
+          key={group}
+          group={group}
+          attachments={attachments.filter((attachment) => attachment.group === group)}
+          {...selection}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+function AttachmentSection({
+  group,
+  attachments,
+  selectedIds,
+  onChange,
+}: ReportAttachmentPickerProps & { group: AttachmentGroup }): ReactElement | null {
+  const { t } = useTranslation();
+  if (attachments.length === 0) return null;
+
+  function setSelected(ids: string[], isSelected: boolean): void {
+    const otherIds = selectedIds.filter((id) => !ids.includes(id));
+    onChange(isSelected ? [...otherIds, ...ids] : otherIds);
+  }
+
+  function getTitle({ kind, label, fileName, createdAt }: ShareableAttachment): string {
+    if (kind !== 'photo') return fileName;
+    return label ?? t('reports.sheet.extraPhoto', { time: formatTime(createdAt) });
+  }
+
+  const groupIds = attachments.map(({ id }) => id);
+  const isGroupSelected = groupIds.every((id) => selectedIds.includes(id));
+  const title = t(`reports.sheet.groups.${group}`);
+  const actionLabel = t(isGroupSelected ? 'reports.sheet.selectNone' : 'reports.sheet.selectAll');
+  return (
+    <>
+      <SectionHeader
+        title={title}
+        action={{
+          label: actionLabel,
+          accessibilityLabel: joinDetails(title, actionLabel),
+          onPress: () => setSelected(groupIds, !isGroupSelected),
+        }}
+      />
+      <Column gap="sm">
+        {group === 'internalPhotos' && (
+          <Text variant="caption" color="muted">
+            {t('reports.sheet.internalWarning')}
+          </Text>
+        )}
+        {attachments.map((attachment) => (
+          <Checkbox
+            key={attachment.id}
+            label={joinDetails(getTitle(attachment), formatFileSize(attachment.sizeBytes))}
+            isChecked={selectedIds.includes(attachment.id)}
+            onChange={(isChecked) => setSelected([attachment.id], isChecked)}
+          />
+        ))}
+      </Column>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ content: { gap: spacing.md } });
