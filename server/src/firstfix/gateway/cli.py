@@ -9,6 +9,7 @@ from typing import Annotated, Literal
 import structlog
 import typer
 
+from firstfix.cli_support import exit_with_error, load_settings
 from firstfix.gateway.errors import ProtocolError
 from firstfix.gateway.options import GatewayOptions
 from firstfix.gateway.server import open_gateway
@@ -35,8 +36,11 @@ def run_gateway(
         networks = [ip_network(network) for network in allowed_networks or []]
     except ValueError as error:
         raise typer.BadParameter(str(error), param_hint="--allowed-network") from error
-    settings = DatabaseSettings()
-    asyncio.run(_serve_until_signal(settings.database_url, GatewayOptions(host, port, networks)))
+    database_url = load_settings(DatabaseSettings).database_url
+    try:
+        asyncio.run(_serve_until_signal(database_url, GatewayOptions(host, port, networks)))
+    except OSError as error:
+        exit_with_error(f"cannot listen on {host}:{port}: {error.strerror}")
 
 
 def decode_frame(

@@ -54,20 +54,23 @@ class Gateway:
         await asyncio.gather(*self._tasks, return_exceptions=True)
 
     async def _handle_connection(self, connection: TrackerConnection, peer_address: str) -> None:
-        structlog.contextvars.bind_contextvars(peer_address=peer_address)
+        log = logger.bind(peer_address=peer_address)
         try:
-            device_id = await self._identify_tracker(connection, peer_address)
+            imei = await connection.read_handshake()
+            log = log.bind(imei=imei)
+            device_id = await self._register_tracker(connection, imei, peer_address)
+            log.info("tracker_connected")
             await self._serve_tracker(connection, device_id)
         except* (EOFError, OSError) as errors:
-            logger.info("connection_closed", reason=repr(errors.exceptions[0]))
+            log.info("connection_closed", reason=repr(errors.exceptions[0]))
         except* ProtocolError as errors:
-            logger.warning("protocol_error", reason=str(errors.exceptions[0]))
+            log.warning("protocol_error", reason=str(errors.exceptions[0]))
         except* Exception:
-            logger.exception("connection_failed")
+            log.exception("connection_failed")
 
-    async def _identify_tracker(self, connection: TrackerConnection, peer_address: str) -> UUID:
-        imei = await connection.read_handshake()
-        structlog.contextvars.bind_contextvars(imei=imei)
+    async def _register_tracker(
+        self, connection: TrackerConnection, imei: str, peer_address: str
+    ) -> UUID:
         device_id = await run_transaction(
             self._session_factory, record_connection, imei, connection.id, peer_address
         )
