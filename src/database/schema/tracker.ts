@@ -1,6 +1,6 @@
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import type { ServerCommand, ServerDiagnosticRun } from '@/api/types';
+import type { ServerCommand, ServerDeviceState, ServerDiagnosticRun } from '@/api/types';
 
 import { orderChildColumns } from './evidence';
 
@@ -13,14 +13,30 @@ export const commands = sqliteTable(
     payload: text({ mode: 'json' }).$type<ServerCommand['payload']>().notNull(),
     status: text().$type<ServerCommand['status'] | 'queued'>().notNull(),
     error: text(),
-    errorCode: text().$type<ServerCommand['errorCode']>(),
+    /** The tracker's error, or the API's if the server refused the command. */
+    errorCode: text(),
     createdAt: text().notNull(),
     /** Null while the command is queued. */
     deadlineAt: text(),
     finishedAt: text(),
+    /** Set before the first request: from then on, the server may hold the command. */
+    isAttempted: integer({ mode: 'boolean' }).notNull().default(false),
+    /** Server time minus phone time at the first response. Null for a command that was pulled. */
+    clockOffsetMs: integer(),
   },
-  (table) => [index('commands_work_order_id_index').on(table.workOrderId)],
+  (table) => [
+    index('commands_work_order_id_index').on(table.workOrderId),
+    index('commands_status_index').on(table.status),
+  ],
 );
+
+/** The server's last answer about each tracker, so that its parameters show offline too. */
+export const deviceStates = sqliteTable('device_states', {
+  deviceId: text().primaryKey(),
+  connection: text().$type<ServerDeviceState['connection']>().notNull(),
+  lastSeenAt: text(),
+  parameters: text({ mode: 'json' }).$type<ServerDeviceState['parameters']>().notNull(),
+});
 
 export const diagnosticRuns = sqliteTable(
   'diagnostic_runs',
@@ -41,4 +57,5 @@ export const diagnosticRuns = sqliteTable(
 );
 
 export type ConfigCommand = typeof commands.$inferSelect;
+export type DeviceState = typeof deviceStates.$inferSelect;
 export type DiagnosticRun = typeof diagnosticRuns.$inferSelect;
