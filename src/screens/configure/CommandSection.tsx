@@ -1,0 +1,57 @@
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListCard } from '@/components/ListCard';
+import { SectionHeader } from '@/components/SectionHeader';
+import { getCommandAction, getCommandTarget, isCommandPending } from '@/domain/commands';
+
+import { FinishedCommandRow } from './FinishedCommandRow';
+import { PendingCommandRow } from './PendingCommandRow';
+import type { SectionProps } from './sectionProps';
+
+// The new row has to be laid out before the scroll view can reach it.
+const LAYOUT_DELAY_MS = 100;
+
+export function CommandSection({
+  commands,
+  isReadOnly,
+  onEnqueue,
+  onCommandAdded,
+}: SectionProps & { onCommandAdded: () => void }): ReactElement | null {
+  const { t } = useTranslation();
+  const commandCount = commands.length;
+  const [initialCount] = useState(commandCount);
+  const notifyCommandAdded = useEffectEvent(onCommandAdded);
+
+  useEffect(() => {
+    if (commandCount <= initialCount) return;
+    const timer = setTimeout(() => notifyCommandAdded(), LAYOUT_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [commandCount, initialCount]);
+
+  if (commandCount === 0) return null;
+  // Retrying a command that a later one has replaced would restore an old value.
+  const latestByTarget = new Map(commands.map((command) => [getCommandTarget(command), command]));
+  const retryableCommands = isReadOnly ? [] : [...latestByTarget.values()];
+  return (
+    <>
+      <SectionHeader title={t('configure.commands')} />
+      <ListCard>
+        {[...commands]
+          .reverse()
+          .map((command) =>
+            isCommandPending(command) ? (
+              <PendingCommandRow key={command.id} command={command} />
+            ) : (
+              <FinishedCommandRow
+                key={command.id}
+                command={command}
+                canRetry={retryableCommands.includes(command)}
+                onRetry={() => onEnqueue([getCommandAction(command)])}
+              />
+            ),
+          )}
+      </ListCard>
+    </>
+  );
+}

@@ -1,0 +1,31 @@
+import type { ConfigCommand } from '@/database/schema/tracker';
+import { getCommandAction } from '@/domain/commands';
+import { PARAMETER_LIMITS, type ParameterName } from '@/domain/parameters';
+import { i18n } from '@/i18n';
+import { getErrorCodeMessage } from '@/i18n/errorMessages';
+import { formatNumber } from '@/i18n/format';
+
+export function formatLimits(parameter: ParameterName): { min: string; max: string } {
+  const { min, max } = PARAMETER_LIMITS[parameter];
+  return { min: formatNumber(min), max: formatNumber(max) };
+}
+
+export function getCommandTitle(command: ConfigCommand): string {
+  const { kind, payload } = getCommandAction(command);
+  switch (kind) {
+    case 'set_param':
+      return i18n.t(`configure.parameter.${payload.parameter}.command`, { value: payload.value });
+    case 'firmware_check':
+      return i18n.t('configure.firmware.command');
+    case 'calibrate':
+      return i18n.t(`configure.sensor.${payload.sensor}.command`);
+  }
+}
+
+export function getCommandErrorText({ errorCode }: ConfigCommand): string {
+  const isTrackerError =
+    errorCode === 'no_response' || errorCode === 'not_applied' || errorCode === 'not_supported';
+  return isTrackerError
+    ? i18n.t(`configure.command.error.${errorCode}`)
+    : getErrorCodeMessage(errorCode);
+}

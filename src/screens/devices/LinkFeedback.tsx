@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/Banner';
+import { Card } from '@/components/Card';
+import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { ErrorBanner } from '@/components/ErrorBanner';
+import { Icon } from '@/components/Icon';
+import { Row } from '@/components/Layout';
+import { Plate } from '@/components/Plate';
+import { Text } from '@/components/Text';
+import { joinDetails } from '@/i18n/format';
+import type { OrderDetail } from '@/services/orders/orderDetail';
+
+import { getDeviceCaption, getModelName } from './deviceText';
+import type { DeviceLinking } from './useDeviceLinking';
+
+interface LinkFeedbackProps {
+  detail: OrderDetail;
+  linking: DeviceLinking;
+}
+
+/** The confirmation sheet of a link that needs one, or else the link's error. */
+export function LinkFeedback({ detail, linking }: LinkFeedbackProps): ReactElement {
+  const { t } = useTranslation();
+  const request = linking.unconfirmedRequest;
+  if (!request) return <ErrorBanner error={linking.error} />;
+
+  const { device, isRelink, isOutsideKit } = request;
+  const kitWarning = t('devices.outsideKit.message', {
+    model: getModelName(device),
+    kit: detail.template.name,
+    models: detail.template.appliesToModels.join(', '),
+  });
+  const sheetProps = {
+    isVisible: true,
+    isLoading: linking.isLinking,
+    error: linking.error,
+    onConfirm: () => linking.confirmLink(request),
+    onClose: linking.cancelLink,
+  };
+  if (!isRelink) {
+    return (
+      <ConfirmSheet
+        {...sheetProps}
+        title={t('devices.outsideKit.title')}
+        message={kitWarning}
+        confirmLabel={t('devices.outsideKit.confirm')}
+      />
+    );
+  }
+  return (
+    <ConfirmSheet
+      {...sheetProps}
+      icon="right-left"
+      title={t('devices.relink.title')}
+      message={t('devices.relink.message')}
+      confirmLabel={t('devices.relink.confirm')}
+    >
+      <Card variant="inset">
+        <Row justify="center" gap="sm" wrap>
+          {device.plate !== null && <Plate plate={device.plate} />}
+          <Icon name="arrow-right" color="muted" />
+          <Plate plate={detail.vehicle.plate} />
+        </Row>
+        <Text variant="caption" color="muted" align="center">
+          {joinDetails(getDeviceCaption(device), device.companyName)}
+        </Text>
+      </Card>
+      {isOutsideKit && <Banner tone="accent" message={kitWarning} />}
+    </ConfirmSheet>
+  );
+}

@@ -1,0 +1,127 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { Chip } from '@/components/Chip';
+import { DiscardGuard } from '@/components/DiscardGuard';
+import { ErrorBanner } from '@/components/ErrorBanner';
+import { FallbackScreen } from '@/components/FallbackScreen';
+import { FormTextField } from '@/components/FormTextField';
+import { Column, Row } from '@/components/Layout';
+import { ScanButton } from '@/components/scanner/ScanButton';
+import { Screen } from '@/components/Screen';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { isModelInKit } from '@/domain/deviceModels';
+import { validateSerial } from '@/domain/identifiers';
+import { validateImei } from '@/domain/imei';
+import { useServiceMutation } from '@/hooks/useServiceMutation';
+import { useWorkOrder } from '@/hooks/useWorkOrder';
+import type { RootScreenProps } from '@/navigation/routes';
+import { createDevice, type NewDeviceInput } from '@/services/devices/createDevice';
+import type { OrderDetail } from '@/services/orders/orderDetail';
+
+import { LabelIllustration } from './LabelIllustration';
+import { LinkFeedback } from './LinkFeedback';
+import { newDeviceSchema } from './newDeviceSchema';
+import { useDeviceLinking } from './useDeviceLinking';
+
+export function NewDeviceScreen({ route }: RootScreenProps<'NewDevice'>): ReactElement {
+  const { t } = useTranslation();
+  const query = useWorkOrder(route.params.workOrderId);
+  if (!query.data) return <FallbackScreen title={t('devices.new.title')} query={query} />;
+  return <NewDeviceForm detail={query.data} initialImei={route.params.imei ?? ''} />;
+}
+
+interface NewDeviceFormProps {
+  detail: OrderDetail;
+  initialImei: string;
+}
+
+function NewDeviceForm({ detail, initialImei }: NewDeviceFormProps): ReactElement {
+  const { t } = useTranslation();
+  const creation = useServiceMutation(createDevice);
+  const linking = useDeviceLinking(detail);
+  const kitModels = detail.template.appliesToModels;
+  const { control, formState, handleSubmit, setValue } = useForm<NewDeviceInput>({
+    defaultValues: { imei: initialImei, serial: '', model: kitModels[0] ?? '' },
+    resolver: zodResolver(newDeviceSchema),
+    mode: 'onTouched',
+  });
+  const [imei, serial, model] = useWatch({ control, name: ['imei', 'serial', 'model'] });
+  const imeiError = validateImei(imei);
+  const isOutsideKit = model.trim() !== '' && !isModelInKit(model, detail.template);
+
+  function fillField(name: keyof NewDeviceInput, value: string): void {
+    setValue(name, value, { shouldDirty: true, shouldValidate: true });
+  }
+
+  function saveDevice(input: NewDeviceInput): void {
+    creation.mutate(input, { onSuccess: (device) => linking.requestLink(device, input.model) });
+  }
+
+  const footer = (
+    <>
+      <ErrorBanner error={creation.error} />
+      <LinkFeedback detail={detail} linking={linking} />
+      <Button
+        icon="link"
+        label={t('devices.new.submit')}
+        isLoading={creation.isPending || linking.isLinking}
+        onPress={() => void handleSubmit(saveDevice)()}
+      />
+    </>
+  );
+  return (
+    <Screen
+      header={<ScreenHeader title={t('devices.new.title')} subtitle={detail.vehicle.plate} />}
+      footer={footer}
+    >
+      <LabelIllustration caption={t('devices.new.labelHint')} />
+      <FormTextField
+        control={control}
+        name="imei"
+        label={t('devices.field.imei')}
+        placeholder={t('devices.new.imeiPlaceholder')}
+        inputMode="numeric"
+        isMonospace
+        isValid={imeiError === null}
+        // The fifteenth digit completes the IMEI, so this error does not wait for a blur.
+        {...(imeiError === 'imei_check_digit' && { error: t('errors.imei_check_digit') })}
+        trailing={<ScanButton kind="imei" onScanned={(value) => fillField('imei', value)} />}
+      />
+      <FormTextField
+        control={control}
+        name="serial"
+        label={t('devices.field.serial')}
+        placeholder={t('devices.new.serialPlaceholder')}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        isMonospace
+        isValid={validateSerial(serial) === null}
+        trailing={<ScanButton kind="serial" onScanned={(value) => fillField('serial', value)} />}
+      />
+      <Column gap="xs">
+        <FormTextField
+          control={control}
+          name="model"
+          label={t('devices.field.model')}
+          autoCorrect={false}
+          warning={isOutsideKit ? t('devices.outsideKit.warning') : undefined}
+        />
+        <Row role="radiogroup" aria-label={t('devices.new.kitModels')} gap="xs" wrap>
+          {kitModels.map((kitModel) => (
+            <Chip
+              key={kitModel}
+              label={kitModel}
+              isSelected={kitModel === model}
+              onPress={() => fillField('model', kitModel)}
+            />
+          ))}
+        </Row>
+      </Column>
+      <DiscardGuard hasChanges={formState.isDirty} />
+    </Screen>
+  );
+}
