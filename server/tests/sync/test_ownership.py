@@ -4,7 +4,13 @@ from uuid import uuid4
 
 import pytest
 
-from tests.factories import create_company, create_device, create_order
+from tests.factories import (
+    create_company,
+    create_device,
+    create_order,
+    create_self_installer,
+    create_user,
+)
 from tests.sync.protocol import (
     build_attachment_item,
     build_company_item,

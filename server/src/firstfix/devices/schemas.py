@@ -5,6 +5,7 @@ from pydantic import Field
 
 from firstfix.companies.schemas import CompanySchema
 from firstfix.identifiers import Imei, Serial
+from firstfix.orders.payloads import OrderChildPayload
 from firstfix.schemas import Schema, ShortText, Timestamp
 from firstfix.vehicles.schemas import VehicleSchema
 
@@ -28,8 +29,7 @@ class DeviceSchema(Schema):
     carrier_id: UUID | None
 
 
-class DeviceLinkPayload(Schema):
-    work_order_id: UUID
+class DeviceLinkPayload(OrderChildPayload):
     device_id: UUID
     linked_at: Timestamp
     previous_vehicle_id: UUID | None = Field(
