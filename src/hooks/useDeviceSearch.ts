@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 
 import {
   type DeviceSummary,
-  findDevice,
+  MAX_DEVICE_RESULT_COUNT,
   searchLocalDevices,
 } from '@/database/queries/deviceSearch';
 import { normalizeIdentifier } from '@/domain/identifiers';
@@ -18,6 +18,7 @@ const MIN_SERVER_SEARCH_LENGTH = 3;
 export interface DeviceSearch {
   /** The phone's matches at once, joined by the server's when they arrive. */
   query: UseQueryResult<DeviceSummary[]>;
+  isTruncated: boolean;
   isSearchingServer: boolean;
   serverError: Error | null;
 }
@@ -45,13 +46,8 @@ export function useDeviceSearch(searchText: string): DeviceSearch {
   });
   return {
     query,
+    isTruncated: query.data?.length === MAX_DEVICE_RESULT_COUNT,
     isSearchingServer: isServerSearchable && serverQuery.isPending,
     serverError: serverQuery.error,
   };
-}
-
-export function useDevice(deviceId: string): UseQueryResult<DeviceSummary | null> {
-  return useDatabaseQuery(['device', deviceId], ({ database }) =>
-    findDevice(database.reader, deviceId),
-  );
 }

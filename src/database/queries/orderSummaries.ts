@@ -48,7 +48,7 @@ const category = sql<OrderCategory>`case
   else ${workOrders.progress} end`;
 
 /** A cancelled order stays listed only if work on it had started. */
-function buildListCondition(searchText: string): SQL | undefined {
+export function buildListCondition(searchText: string): SQL | undefined {
   const isListed = or(isNull(workOrders.cancelledAt), ne(workOrders.progress, 'open'));
   const identifier = normalizeIdentifier(searchText);
   if (identifier === '') return isListed;

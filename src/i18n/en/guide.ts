@@ -1,1 +1,65 @@
-export const guide = {} as const;
+export const guide = {
+  title: 'Guide',
+  stepPosition: 'Step {{position}} of {{total}}',
+  progress: 'Guide progress',
+  back: 'Back',
+  next: 'Next',
+  finish: 'Finish',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+  overview: { title: 'All steps', review: 'Review and complete' },
+  image: {
+    enlarge: 'Enlarge picture',
+    unavailable: 'This picture is not on your phone yet.',
+  },
+  optionalLabel: '{{label}} (optional)',
+  missing: {
+    photo: 'Add this photo to continue',
+    serial: 'Enter this number to continue',
+    check: 'Tick this box to continue',
+    number: 'Enter this value to continue',
+    note: 'Write this note to continue',
+    choice: 'Choose one to continue',
+  },
+  notANumber: 'Enter a number, such as 12.6',
+  outOfRange: 'Expected {{range}}. Check the reading.',
+  range: {
+    between: '{{min}} to {{max}}',
+    atLeast: '{{min}} or more',
+    atMost: '{{max}} or less',
+  },
+  serial: {
+    mismatch: 'The linked tracker has serial number {{serial}}.',
+    useLinked: 'Use linked serial',
+  },
+  device: { label: 'Tracker', missing: 'Add the tracker to continue' },
+  photo: {
+    title: 'Photo',
+    take: 'Take photo',
+    add: 'Add photo',
+    retake: 'Retake',
+    gallery: 'Gallery',
+    chooseFromGallery: 'Choose from gallery',
+    view: 'View: {{caption}}',
+    saved: 'Saved',
+    none: 'No photo was taken.',
+    extra: 'Extra photo',
+    refused: 'The server refused this photo. Retake it so that the order can sync.',
+    deleteTitle: 'Delete this photo?',
+    deleteExtra: 'It is removed from the order and its report.',
+    deleteFromStep: 'If its step requires a photo, you will need to take another.',
+    deleteConfirm: 'Delete photo',
+  },
+  camera: {
+    continue: 'Continue',
+    undetermined: {
+      title: 'Photos prove the work',
+      message:
+        'FirstFix uses the camera for the photos in the installation report. Your phone asks for permission next.',
+    },
+    denied: {
+      title: 'Camera access is off',
+      message: 'Choose a photo that you have already taken, or allow the camera in Settings.',
+    },
+  },
+} as const;

@@ -1,4 +1,5 @@
 import type { ConfigCommand } from '@/database/schema/tracker';
+import { isCommandPending } from '@/domain/commands';
 import type { CompletionEvidence } from '@/domain/completion';
 import { type DiagnosticsState, getDiagnosticsState } from '@/domain/diagnosticsState';
 
@@ -18,7 +19,7 @@ export function getCustomerContact({ draft, company }: OrderDetail): CustomerCon
 }
 
 export function getPendingCommands({ commands }: OrderDetail): ConfigCommand[] {
-  return commands.filter(({ status }) => status === 'queued' || status === 'sent');
+  return commands.filter(isCommandPending);
 }
 
 export function buildCompletionEvidence(detail: OrderDetail): CompletionEvidence {

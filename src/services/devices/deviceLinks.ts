@@ -22,7 +22,7 @@ interface DeviceReference {
   deviceId: string;
 }
 
-export async function insertDeviceLink(change: OrderChange, device: Device): Promise<void> {
+async function insertDeviceLink(change: OrderChange, device: Device): Promise<void> {
   const { context, transaction, order } = change;
   const { vehicleId, companyId, carrierId } = order;
   const id = context.platform.createUuid();
@@ -47,11 +47,6 @@ export async function insertDeviceLink(change: OrderChange, device: Device): Pro
     op: 'upsert',
     payload: { ...link, previousVehicleId: device.vehicleId },
   });
-}
-
-export async function deleteDeviceLink(change: OrderChange, deviceLinkId: string): Promise<void> {
-  await change.transaction.delete(deviceLinks).where(eq(deviceLinks.id, deviceLinkId));
-  await enqueueChildDeletion(change, 'deviceLink', deviceLinkId);
 }
 
 async function findActiveLinkId(
@@ -107,8 +102,12 @@ export function unlinkDevice(
 ): Promise<void> {
   return editOrder(context, workOrderId, async (change) => {
     const { transaction } = change;
-    const deviceLinkId = await findActiveLinkId(change, deviceId);
-    await deleteDeviceLink(change, requireRecord(deviceLinkId, `Link of device ${deviceId}`));
+    const linkId = requireRecord(
+      await findActiveLinkId(change, deviceId),
+      `Link of device ${deviceId}`,
+    );
+    await transaction.delete(deviceLinks).where(eq(deviceLinks.id, linkId));
+    await enqueueChildDeletion(change, 'deviceLink', linkId);
     await transaction.update(devices).set({ vehicleId: null }).where(eq(devices.id, deviceId));
     await transaction
       .delete(commands)

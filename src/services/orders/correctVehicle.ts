@@ -1,7 +1,9 @@
-import { listOrderDevices } from '@/database/queries/orderRecords';
+import { and, eq, inArray, isNull } from 'drizzle-orm';
+
+import { deviceLinks } from '@/database/schema/evidence';
+import { devices } from '@/database/schema/fleet';
 
 import type { ServiceContext } from '../context';
-import { deleteDeviceLink, insertDeviceLink } from '../devices/deviceLinks';
 import { requireTechnician } from '../recordError';
 import { editOrder, enqueueOrderHeader, updateOrderRow } from './orderChange';
 import { upsertVehicle, type VehicleInput } from './vehicles';
@@ -22,10 +24,13 @@ export async function correctOrderVehicle(
     const change = { context, transaction, order: { ...order, vehicleId } };
     await updateOrderRow(change, { vehicleId });
     await enqueueOrderHeader(change);
-    for (const device of await listOrderDevices(transaction, workOrderId)) {
-      if (device.unlinkedAt !== null) continue;
-      await deleteDeviceLink(change, device.deviceLinkId);
-      await insertDeviceLink(change, { ...device, vehicleId: null });
-    }
+    // The server moves the links when it applies the header, so they need no outbox item.
+    const movedLinks = await transaction
+      .update(deviceLinks)
+      .set({ vehicleId })
+      .where(and(eq(deviceLinks.workOrderId, workOrderId), isNull(deviceLinks.unlinkedAt)))
+      .returning();
+    const deviceIds = movedLinks.map((link) => link.deviceId);
+    await transaction.update(devices).set({ vehicleId }).where(inArray(devices.id, deviceIds));
   });
 }

@@ -5,7 +5,7 @@ import type { StepValues } from '@/domain/requirements';
 
 import type { ServiceContext } from '../context';
 import { markOrderStarted } from './intervention';
-import { editOrder, enqueueOrderItem, runOrderTransaction, updateOrderRow } from './orderChange';
+import { editOrder, enqueueOrderItem, updateOrderRow } from './orderChange';
 
 interface StepReference {
   workOrderId: string;
@@ -48,12 +48,13 @@ export function saveStepResult(
   });
 }
 
-/** The position is not evidence: it is not pushed, and it can change on a read-only order. */
+/** Opening a step starts the intervention. The position itself stays on the phone. */
 export function saveCurrentStep(
   context: ServiceContext,
   { workOrderId, stepId }: StepReference,
 ): Promise<void> {
-  return runOrderTransaction(context, workOrderId, (change) =>
-    updateOrderRow(change, { currentStepId: stepId }),
-  );
+  return editOrder(context, workOrderId, async (change) => {
+    await markOrderStarted(change);
+    await updateOrderRow(change, { currentStepId: stepId });
+  });
 }

@@ -1,0 +1,80 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Field } from '@/components/Field';
+import { ListCard } from '@/components/ListCard';
+import type { CompletionBlocker } from '@/domain/completion';
+import type { CompletionLocation } from '@/hooks/useCompletionLocation';
+import { useDiagnosticsRerun } from '@/hooks/useDiagnosticsRerun';
+import { useRootNavigation } from '@/navigation/useRootNavigation';
+import type { OrderDetail } from '@/services/orders/orderDetail';
+
+import { ChecklistRow } from './ChecklistRow';
+import { DiagnosticsRow, FirmwareRow } from './DeviceRows';
+import { LocationRow } from './LocationRow';
+
+interface ChecklistProps {
+  detail: OrderDetail;
+  blockers: CompletionBlocker[];
+  phoneTime: Date;
+  location: CompletionLocation;
+  isHighlighted: boolean;
+}
+
+export function Checklist({
+  detail,
+  blockers,
+  phoneTime,
+  location,
+  isHighlighted,
+}: ChecklistProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const workOrderId = detail.order.id;
+  const rerun = useDiagnosticsRerun(workOrderId);
+
+  const incompleteStepIds = blockers.flatMap((blocker) =>
+    'stepId' in blocker ? blocker.stepId : [],
+  );
+  const firstIncompleteStep = detail.steps.find(({ id }) => id === incompleteStepIds[0]);
+
+  return (
+    <Field error={isHighlighted ? t('completion.fixBlockers') : undefined}>
+      <ListCard>
+        {firstIncompleteStep && (
+          <ChecklistRow
+            state="blocked"
+            title={t('completion.steps.incomplete', { count: incompleteStepIds.length })}
+            subtitle={t('completion.steps.next', { title: firstIncompleteStep.title })}
+            onPress={() =>
+              navigation.navigate(
+                'GuidedStep',
+                { workOrderId, stepId: firstIncompleteStep.id },
+                { pop: true },
+              )
+            }
+          />
+        )}
+        {detail.devices.length === 0 && (
+          <ChecklistRow
+            state="blocked"
+            title={t('completion.device.missing')}
+            subtitle={t('completion.device.missingHint')}
+            onPress={() => navigation.navigate('AddDevice', { workOrderId })}
+          />
+        )}
+        {detail.devices.map((device) => [
+          <DiagnosticsRow
+            key={`diagnostics-${device.id}`}
+            detail={detail}
+            device={device}
+            phoneTime={phoneTime}
+            isRerunning={rerun.isRunning}
+          />,
+          <FirmwareRow key={`firmware-${device.id}`} detail={detail} device={device} />,
+        ])}
+        <LocationRow location={location} />
+      </ListCard>
+    </Field>
+  );
+}

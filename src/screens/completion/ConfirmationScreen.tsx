@@ -1,0 +1,84 @@
+import { type ReactElement, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import Animated, { ZoomIn } from 'react-native-reanimated';
+
+import { Button } from '@/components/Button';
+import { FallbackScreen } from '@/components/FallbackScreen';
+import { Icon } from '@/components/Icon';
+import { Column, Row } from '@/components/Layout';
+import { Plate } from '@/components/Plate';
+import { Screen } from '@/components/Screen';
+import { Text } from '@/components/Text';
+import { useWorkOrder } from '@/hooks/useWorkOrder';
+import { joinDetails } from '@/i18n/format';
+import type { RootScreenProps } from '@/navigation/routes';
+import { createThemedStyles, radii, spacing } from '@/theme';
+
+import { UploadCard } from './UploadCard';
+import { CompletionSummary } from '../orders/detail/CompletionSummary';
+
+const CHECK_MARK_ANIMATION = ZoomIn.duration(250);
+
+export function ConfirmationScreen({
+  navigation,
+  route,
+}: RootScreenProps<'Confirmation'>): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { workOrderId } = route.params;
+  const query = useWorkOrder(workOrderId);
+  const detail = query.data;
+
+  // If the server refuses the completion, sync reopens the order and Order Detail says why.
+  const isReopened = detail?.order.progress === 'in_progress';
+  useEffect(() => {
+    if (isReopened) navigation.popTo('OrderDetail', { workOrderId });
+  }, [isReopened, navigation, workOrderId]);
+
+  if (!detail) return <FallbackScreen title={t('completion.confirmation.title')} query={query} />;
+
+  const footer = (
+    <Row align="stretch">
+      <Button
+        flex={1}
+        variant="secondary"
+        label={t('completion.confirmation.viewOrder')}
+        onPress={() => navigation.popTo('OrderDetail', { workOrderId })}
+      />
+      <Button
+        flex={1.4}
+        label={t('common.done')}
+        onPress={() => navigation.popTo('Tabs', { screen: 'WorkOrders' })}
+      />
+    </Row>
+  );
+
+  return (
+    <Screen hasIconPattern footer={footer}>
+      <Column align="center" style={styles.heading}>
+        <Animated.View entering={CHECK_MARK_ANIMATION} style={styles.checkMark}>
+          <Icon name="circle-check" size={72} color="success" />
+        </Animated.View>
+        <Text role="heading" variant="title" align="center">
+          {t('completion.confirmation.title')}
+        </Text>
+        <Plate plate={detail.vehicle.plate} />
+        <Text color="muted" align="center">
+          {joinDetails(detail.order.number, detail.company.name)}
+        </Text>
+      </Column>
+      <UploadCard detail={detail} />
+      <CompletionSummary order={detail.order} />
+    </Screen>
+  );
+}
+
+const useStyles = createThemedStyles(({ tints }) => ({
+  heading: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingTop: spacing.xl,
+    paddingBottom: spacing.md,
+  },
+  checkMark: { padding: spacing.lg, borderRadius: radii.full, backgroundColor: tints.success },
+}));

@@ -1,0 +1,87 @@
+import { type ReactElement, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FallbackScreen } from '@/components/FallbackScreen';
+import { usePlatform } from '@/hooks/usePlatform';
+import { useServiceMutation } from '@/hooks/useServiceMutation';
+import { useWorkOrder } from '@/hooks/useWorkOrder';
+import type { RootScreenProps } from '@/navigation/routes';
+import type { OrderDetail } from '@/services/orders/orderDetail';
+import { saveCurrentStep } from '@/services/orders/steps';
+
+import { StepHeader } from './StepHeader';
+import { StepOverviewSheet } from './StepOverviewSheet';
+import { StepPage } from './StepPage';
+
+type GuidedStepScreenProps = RootScreenProps<'GuidedStep'>;
+
+export function GuidedStepScreen(props: GuidedStepScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const query = useWorkOrder(props.route.params.workOrderId);
+  if (!query.data) return <FallbackScreen title={t('guide.title')} query={query} />;
+  return <Guide {...props} detail={query.data} />;
+}
+
+function Guide({
+  detail,
+  navigation,
+  route,
+}: GuidedStepScreenProps & { detail: OrderDetail }): ReactElement {
+  const { acquireWakeLock } = usePlatform();
+  const { mutate: rememberStep } = useServiceMutation(saveCurrentStep);
+  const [isOverviewVisible, setIsOverviewVisible] = useState(false);
+  // Read once, because filling in a step can change which one is the first unfinished.
+  const [initialIndex] = useState(detail.currentStepIndex);
+
+  const { workOrderId, stepId } = route.params;
+  const { steps, isReadOnly } = detail;
+  const step = steps.find(({ id }) => id === stepId) ?? steps[initialIndex] ?? steps[0];
+  if (!step) throw new Error(`Template ${detail.template.id} has no step that this role sees`);
+  const stepIndex = steps.indexOf(step);
+  const previousStep = steps[stepIndex - 1];
+  const nextStep = steps[stepIndex + 1];
+
+  useEffect(() => (isReadOnly ? undefined : acquireWakeLock()), [acquireWakeLock, isReadOnly]);
+  useEffect(() => {
+    if (!isReadOnly) rememberStep({ workOrderId, stepId: step.id });
+  }, [isReadOnly, rememberStep, step.id, workOrderId]);
+
+  function openStep(id: string): void {
+    setIsOverviewVisible(false);
+    navigation.setParams({ stepId: id });
+  }
+
+  function finishGuide(): void {
+    setIsOverviewVisible(false);
+    if (isReadOnly) navigation.goBack();
+    else navigation.navigate('Complete', { workOrderId }, { pop: true });
+  }
+
+  return (
+    <>
+      <StepPage
+        key={step.id}
+        detail={detail}
+        step={step}
+        header={
+          <StepHeader
+            detail={detail}
+            stepIndex={stepIndex}
+            onOpenOverview={() => setIsOverviewVisible(true)}
+          />
+        }
+        isLastStep={!nextStep}
+        onBack={() => (previousStep ? openStep(previousStep.id) : navigation.goBack())}
+        onNext={() => (nextStep ? openStep(nextStep.id) : finishGuide())}
+      />
+      <StepOverviewSheet
+        detail={detail}
+        currentStepId={step.id}
+        isVisible={isOverviewVisible}
+        onSelectStep={openStep}
+        onFinish={finishGuide}
+        onClose={() => setIsOverviewVisible(false)}
+      />
+    </>
+  );
+}
