@@ -32,6 +32,8 @@ function createExecutor(executeStatement: SqliteConnection['executeStatement']):
       // For `get`, sqlite-proxy expects the first row itself, or undefined when there is none.
       return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };
     },
+    // sqlite-proxy reads `casing` only from its third argument.
+    undefined,
     { casing: 'snake_case' },
   );
 }
