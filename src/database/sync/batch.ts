@@ -5,7 +5,8 @@ import type { PushItem, PushRequest } from '@/api/types';
 import type { Transaction } from '../connection';
 import { attachments } from '../schema/evidence';
 import type { OutboxItem } from '../schema/sync';
-import { listPushQueues, listQueueItems, updatePendingItems } from './queues';
+import { findDependencyId } from './dependencies';
+import { listQueueItems, updatePendingItems } from './queues';
 import { getSyncState } from '../queries/syncState';
 
 const MAX_BATCH_ITEM_COUNT = 100;
@@ -28,12 +29,6 @@ function selectBatchItems(queue: OutboxItem[]): OutboxItem[] {
   const items = sendable.slice(0, MAX_BATCH_ITEM_COUNT);
   const lastIndex = items.findIndex((item) => BATCH_ENDING_ENTITIES.includes(item.entity));
   return lastIndex === -1 ? items : items.slice(0, lastIndex + 1);
-}
-
-function getReferencedIds({ payload }: OutboxItem): string[] {
-  return Object.entries(payload).flatMap(([key, value]) =>
-    key.endsWith('Id') && typeof value === 'string' ? [value] : [],
-  );
 }
 
 async function buildPushItem(transaction: Transaction, item: OutboxItem): Promise<PushItem> {
@@ -59,11 +54,16 @@ export async function claimPushBatch(
   transaction: Transaction,
   queueId: string,
 ): Promise<PushBatch | null> {
-  const items = selectBatchItems(await listQueueItems(transaction, queueId));
-  if (items.length === 0) return null;
+  const candidates = selectBatchItems(await listQueueItems(transaction, queueId));
+  if (candidates.length === 0) return null;
 
-  const [dependency] = await listPushQueues(transaction, items.flatMap(getReferencedIds));
-  if (dependency) return { items, dependencyId: dependency.id };
+  const items: OutboxItem[] = [];
+  for (const item of candidates) {
+    const dependencyId = await findDependencyId(transaction, item);
+    if (dependencyId && items.length === 0) return { items: candidates, dependencyId };
+    if (dependencyId) break;
+    items.push(item);
+  }
 
   await updatePendingItems(transaction, items, { isSent: true });
   const state = await getSyncState(transaction);

@@ -49,10 +49,12 @@ async function recordOrderTombstones(transaction: Transaction, page: PullPage): 
     .where(inJsonArray(orderTombstones.workOrderId, assignedIds));
   await deleteNotices(transaction, 'reassigned', assignedIds);
 
+  const knownIds = transaction.select({ id: orderTombstones.workOrderId }).from(orderTombstones);
+  const isWithdrawn = inJsonArray(workOrders.id, getTombstoneIds(page, 'workOrder'));
   const orders = await transaction
     .select()
     .from(workOrders)
-    .where(inJsonArray(workOrders.id, getTombstoneIds(page, 'workOrder')));
+    .where(and(isWithdrawn, notInArray(workOrders.id, knownIds)));
   const tombstones = orders.map((order) => ({ workOrderId: order.id }));
   await upsertRows(transaction, orderTombstones, tombstones);
   await recordNotices(transaction, 'reassigned', orders);

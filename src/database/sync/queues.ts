@@ -13,13 +13,9 @@ export interface OutboxQueue {
 
 const queueId = sql<string>`coalesce(${outboxItems.workOrderId}, ${outboxItems.entityId})`;
 
-/**
- * Oldest first, without the queues in which a rejected item waits for the user. `recordIds` limits
- * the result to the queues of those companies, vehicles and devices.
- */
-export function listPushQueues(executor: Executor, recordIds?: string[]): Promise<OutboxQueue[]> {
-  const isRequested =
-    recordIds && and(isNull(outboxItems.workOrderId), inJsonArray(queueId, recordIds));
+/** Oldest first, without the queues in which a rejected item waits for the user. */
+export function listPushQueues(executor: Executor, queueIds?: string[]): Promise<OutboxQueue[]> {
+  const isRequested = queueIds && inJsonArray(queueId, queueIds);
   return executor
     .select({ id: queueId, nextAttemptAt: max(outboxItems.nextAttemptAt) })
     .from(outboxItems)

@@ -10,7 +10,7 @@ import type { PlatformServices } from '@/platform';
 
 import type { ServiceContext } from '../context';
 import { createSyncEngine } from '../sync/engine';
-import type { UpdateSyncStatus } from '../sync/status';
+import type { SyncStatus, UpdateSyncStatus } from '../sync/status';
 import { getStorageName, type StoredSession, writeStoredSession } from './storedSession';
 
 type UserSessionStatus = 'signed_in' | 'expired' | 'self_install_disabled';
@@ -58,7 +58,7 @@ export async function openUserSession(
     saveTokens: (tokens) => saveChanges({ tokens }),
   });
   const resources = { database, mediaDirectory: `media/${storageName}`, api, platform, clock };
-  const sync = createSyncEngine(resources, { updateStatus: onSyncStatusChange, refreshUser });
+  const sync = createSyncEngine(resources, { updateStatus, refreshUser });
   let context: ServiceContext = { ...resources, sync, user: session.user };
 
   function getTokens(): Tokens | null {
@@ -76,8 +76,17 @@ export async function openUserSession(
   }
 
   async function refreshUser(): Promise<void> {
-    const user = await fetchCurrentUser(api).catch(() => session.user);
-    if (JSON.stringify(user) !== JSON.stringify(session.user)) await saveChanges({ user });
+    try {
+      const user = await fetchCurrentUser(api);
+      if (JSON.stringify(user) !== JSON.stringify(session.user)) await saveChanges({ user });
+    } catch {
+      // The stored profile stays in use until the next full sync.
+    }
+  }
+
+  function updateStatus(changes: Partial<SyncStatus>): void {
+    if (changes.pullErrorCode === 'self_install_disabled') void refreshUser();
+    onSyncStatusChange(changes);
   }
 
   async function close(): Promise<void> {

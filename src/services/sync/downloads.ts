@@ -6,6 +6,7 @@ import { attachments } from '@/database/schema/evidence';
 
 import { getAttachmentPath } from '../attachments/attachmentPath';
 import type { SyncContext } from '../context';
+import { getExportDirectory } from '../storage/exportDirectory';
 
 // Each exported function resolves to a `FileStore` path, without a request if the file is there.
 
@@ -63,7 +64,7 @@ export async function downloadAttachment(
 }
 
 export async function downloadReport(context: SyncContext, workOrderId: string): Promise<string> {
-  const { api, database, platform, mediaDirectory } = context;
+  const { api, database, platform } = context;
   const report = await database.reader
     .select({ id: attachments.id })
     .from(attachments)
@@ -72,7 +73,7 @@ export async function downloadReport(context: SyncContext, workOrderId: string):
   if (report) return downloadAttachment(context, report.id);
 
   // This request renders the report if the server's background task was lost.
-  const path = `${mediaDirectory}/reports/${workOrderId}.pdf`;
+  const path = `${getExportDirectory(context)}/${workOrderId}.pdf`;
   await downloadMedia(api, platform.files, { urlPath: `/orders/${workOrderId}/report`, path });
   return path;
 }

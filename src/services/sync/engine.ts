@@ -106,6 +106,7 @@ export function createSyncEngine(
         if (isForeground) void syncNow();
       }),
     ];
+    void platform.network.getIsOnline().then((isOnline) => updateStatus({ isOnline }));
     void syncNow();
   }
 
