@@ -5,6 +5,7 @@ from typer.testing import CliRunner
 
 from firstfix.cli import app
 from tests.auth.requests import post_login
+from tests.database import open_temporary_database
 from tests.factories import PASSWORD
 from tests.sync.protocol import pull
 
@@ -43,6 +44,14 @@ async def test_unreachable_database_is_reported_in_one_line(tmp_path):
     assert result.exit_code == 1
     assert result.stderr.startswith("Error: DATABASE_URL: ")
     assert result.stderr.count("\n") == 1
+
+
+async def test_unmigrated_database_is_reported_with_the_remedy():
+    with open_temporary_database() as database_url:
+        result = await run_command(database_url, "reset-sync-epoch")
+
+    assert result.exit_code == 1
+    assert "firstfix migrate-database" in result.stderr
 
 
 async def test_repeated_migration_publishes_each_guide_once(database_url, client):

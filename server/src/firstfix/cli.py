@@ -1,3 +1,4 @@
+import gc
 import json
 
 import typer
@@ -30,8 +31,11 @@ def prepare_command(context: typer.Context) -> None:
 @app.command()
 def run_api(host: str = "127.0.0.1", port: int = 8000) -> None:
     """Serve the HTTP API."""
+    api = create_app(load_settings(ApiSettings))
+    # Otherwise, half the time of a large pull goes to collections that rescan the loaded modules.
+    gc.freeze()
     uvicorn.run(
-        create_app(load_settings(ApiSettings)),
+        api,
         host=host,
         port=port,
         access_log=False,

@@ -8,9 +8,10 @@ from typing import NoReturn, TypeVar
 
 import structlog
 import typer
+from psycopg.errors import UndefinedTable
 from pydantic import ValidationError
 from pydantic_settings import BaseSettings, SettingsError
-from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import OperationalError, ProgrammingError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from firstfix.database import open_database
@@ -58,6 +59,10 @@ def report_errors() -> Iterator[None]:
         exit_with_error(error.message)
     except ValidationError as error:
         exit_with_error(format_validation_errors(error.errors()))
+    except ProgrammingError as error:
+        if not isinstance(error.orig, UndefinedTable):
+            raise
+        exit_with_error("the database is not migrated; run `firstfix migrate-database`")
     except OperationalError as error:
         exit_with_error(f"DATABASE_URL: {str(error.orig).splitlines()[0]}")
 

@@ -37,12 +37,22 @@ async def test_step_stays_confirmed_after_a_later_edit(client, order):
     assert (await pull_order(client))["stepResults"][0]["completedAt"] == "2027-01-09T10:00:00Z"
 
 
-async def test_author_edits_a_note(client, order):
-    note = build_note_item(order)
+async def test_notes_merge_by_id(client, order):
+    note_id = uuid4()
 
-    await push_successfully(client, note, build_note_item(order, note["entityId"], text="Fuse 14"))
+    await push_successfully(
+        client, build_note_item(order, note_id), build_note_item(order, note_id)
+    )
 
-    assert [note["text"] for note in (await pull_order(client))["notes"]] == ["Fuse 14"]
+    assert len((await pull_order(client))["notes"]) == 1
+
+
+async def test_relink_note_cannot_be_deleted(client, order):
+    note = build_note_item(order, kind="relink")
+
+    response = await push(client, note, build_delete_item(order, "orderNote", note["entityId"]))
+
+    assert get_error(response) == (403, "forbidden")
 
 
 @pytest.mark.parametrize("build_child_item", [build_note_item, build_attachment_item])

@@ -1,5 +1,4 @@
 import asyncio
-from uuid import uuid4
 
 from tests.factories import build_imei, create_company, create_device, create_vehicle
 from tests.sync.protocol import (
@@ -75,36 +74,18 @@ async def test_two_phones_that_create_one_imei_at_once_get_one_id(client, other_
     assert first_result["entityId"] == second_result["entityId"]
 
 
-async def test_technician_corrects_the_plate_of_their_order(client, order):
-    await push_successfully(client, build_vehicle_item(order.company_id, order.vehicle_id))
+async def test_known_vehicle_takes_the_pushed_details(session, client):
+    vehicle = await create_vehicle(session, plate="AB-123-CD")
 
-    assert [vehicle["plate"] for vehicle in (await pull(client))["vehicles"]] == ["AB-123-CD"]
+    await push_successfully(client, build_vehicle_item(vehicle.company_id, vehicle.id, make="MAN"))
 
-
-async def test_correction_to_an_existing_plate_moves_the_order(session, client, order):
-    vehicle = await create_vehicle(session, order.company_id, plate="AB-123-CD")
-
-    [result] = await push_successfully(
-        client, build_vehicle_item(order.company_id, order.vehicle_id)
-    )
-
-    assert result["entityId"] == (await pull_order(client))["vehicleId"] == str(vehicle.id)
+    assert (await pull(client))["vehicles"][0]["make"] == "MAN"
 
 
-async def test_correcting_a_duplicate_does_not_rename_the_existing_vehicle(session, client, order):
-    vehicle = await create_vehicle(session, order.company_id, plate="AB-123-CD")
-    vehicle_id = uuid4()
+async def test_plate_of_a_vehicle_cannot_change(client, order):
+    response = await push(client, build_vehicle_item(order.company_id, order.vehicle_id))
 
-    await push_successfully(
-        client,
-        build_vehicle_item(order.company_id, vehicle_id, plate="AB-123-CD"),
-        build_vehicle_item(order.company_id, vehicle_id, plate="AB-124-CD"),
-        build_header_item(order, vehicleId=vehicle_id),
-    )
-
-    await session.refresh(vehicle)
-    assert vehicle.plate == "AB-123-CD"
-    assert (await pull_order(client))["vehicleId"] == str(vehicle_id)
+    assert get_error(response) == (403, "forbidden")
 
 
 async def test_imei_of_a_device_cannot_change(session, client):

@@ -38,7 +38,6 @@ class UserPayload(AccountPayload):
 
 class TokensSchema(Schema):
     access_token: str
-    access_token_expires_in_seconds: int
     refresh_token: str
     user: UserSchema
 

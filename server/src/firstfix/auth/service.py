@@ -29,6 +29,8 @@ async def authenticate_user(
 ) -> User:
     await count_password_attempt(session, credentials.email, client_address)
     user = await session.scalar(select(User).where(User.email == credentials.email))
+    # Releases the connection, so that queued password checks cannot exhaust the pool.
+    await session.commit()
     if user is None:
         # Takes as long as a verification, so that timing does not disclose which accounts exist.
         await hash_password(credentials.password)

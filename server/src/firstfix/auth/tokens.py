@@ -95,7 +95,6 @@ async def _issue_tokens(
 ) -> TokensSchema:
     tokens = TokensSchema(
         access_token=secrets.token_urlsafe(32),
-        access_token_expires_in_seconds=int(ACCESS_TOKEN_LIFETIME.total_seconds()),
         refresh_token=secrets.token_urlsafe(32),
         user=UserSchema.model_validate(await session.get_one(User, auth_session.user_id)),
     )

@@ -10,7 +10,7 @@ from firstfix.auth.service import require_technician
 from firstfix.clock import get_current_time
 from firstfix.devices.models import Device, DeviceLink
 from firstfix.devices.schemas import DeviceLinkPayload
-from firstfix.orders.children import add_tombstone, get_child, is_child_deleted
+from firstfix.orders.children import add_tombstone, is_new_child
 from firstfix.orders.intervention import lock_order_for_work
 from firstfix.orders.models import ReviewFlagKind, WorkOrder
 from firstfix.orders.review_flags import add_review_flag
@@ -24,9 +24,7 @@ async def link_device(
 ) -> None:
     """Make this link the device's active one. The link that it replaces stays on its order."""
     order = await lock_order_for_work(session, user, payload.work_order_id)
-    if await is_child_deleted(session, order, link_id):
-        return
-    if await get_child(session, order, DeviceLink, link_id):
+    if not await is_new_child(session, order, DeviceLink, link_id):
         return
     device = await get_referenced_record(session, Device, payload.device_id, lock=True)
     is_own_device = user.company_id is not None and device.company_id == user.company_id

@@ -33,6 +33,14 @@ async def is_child_deleted(session: AsyncSession, order: WorkOrder, child_id: UU
     return result.scalar_one()
 
 
+async def is_new_child(
+    session: AsyncSession, order: WorkOrder, model: type[OrderChild], child_id: UUID
+) -> bool:
+    """A child is immutable, so an upsert has no effect once it exists or has been deleted."""
+    child = await get_child(session, order, model, child_id)
+    return child is None and not await is_child_deleted(session, order, child_id)
+
+
 async def add_tombstone(
     session: AsyncSession, order: WorkOrder, entity: TombstoneEntity, child_id: UUID
 ) -> None:

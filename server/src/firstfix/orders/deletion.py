@@ -8,7 +8,7 @@ from firstfix.devices.models import DeviceLink
 from firstfix.errors import ForbiddenError
 from firstfix.orders.children import OrderChild, add_tombstone, get_child
 from firstfix.orders.intervention import lock_order_for_work
-from firstfix.orders.models import Attachment, OrderNote
+from firstfix.orders.models import Attachment, NoteKind, OrderNote
 from firstfix.sync.models import TombstoneEntity
 
 _MODELS_BY_ENTITY: dict[TombstoneEntity, type[OrderChild]] = {
@@ -29,6 +29,8 @@ async def delete_child(
     child = await get_child(session, order, _MODELS_BY_ENTITY[entity], child_id)
     if child is not None and child.created_by_id is None:
         raise ForbiddenError(f"{entity} {child_id} was not added by an app user")
+    if isinstance(child, OrderNote) and child.kind != NoteKind.FREE:
+        raise ForbiddenError(f"note {child_id} of kind {child.kind} is an audit record")
     if order.is_completed:
         return
     if child is not None and user.id not in (order.assignee_id, child.created_by_id):

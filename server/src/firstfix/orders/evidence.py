@@ -10,7 +10,7 @@ from firstfix.auth.service import require_technician
 from firstfix.devices.models import Device
 from firstfix.documents.models import LibraryDocument
 from firstfix.errors import InvalidRequestError
-from firstfix.orders.children import get_child, is_child_deleted
+from firstfix.orders.children import is_new_child
 from firstfix.orders.intervention import lock_order_for_work
 from firstfix.orders.models import (
     Attachment,
@@ -60,15 +60,9 @@ async def save_note(
     order = await lock_order_for_work(session, user, payload.work_order_id)
     if payload.kind == NoteKind.FIRMWARE_OVERRIDE:
         require_technician(user, "override the minimum firmware")
-    if await is_child_deleted(session, order, note_id):
-        return
-
-    note = await get_child(session, order, OrderNote, note_id)
-    if note is None:
+    if await is_new_child(session, order, OrderNote, note_id):
         await check_reference(session, Device, payload.device_id)
         session.add(OrderNote(id=note_id, created_by_id=user.id, **payload.model_dump()))
-    elif note.created_by_id == user.id and not order.is_completed:
-        note.text = payload.text
 
 
 async def add_attachment(
@@ -76,9 +70,7 @@ async def add_attachment(
 ) -> None:
     """Store the metadata, which never changes afterwards. The file follows by POST /media."""
     order = await lock_order_for_work(session, user, payload.work_order_id)
-    if await is_child_deleted(session, order, attachment_id):
-        return
-    if await get_child(session, order, Attachment, attachment_id):
+    if not await is_new_child(session, order, Attachment, attachment_id):
         return
     await _check_attachment_count(session, order)
 

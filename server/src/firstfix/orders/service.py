@@ -43,7 +43,7 @@ async def update_order_header(
     order = await _lock_unfinished_order(session, order_id)
     previous_header = WorkOrderPayload.model_validate(order)
     header = WorkOrderPayload.model_validate(previous_header.model_dump() | changes, extra="forbid")
-    await set_header(session, order, header)
+    await _set_header(session, order, header)
     if order.started_at and header.vehicle_id != previous_header.vehicle_id:
         await add_review_flag(session, order.id, ReviewFlagKind.VEHICLE_CHANGED)
     return order
@@ -72,12 +72,11 @@ async def save_pushed_header(
             WorkOrderHeaderSchema.model_validate(order),
         )
     _require_self_assignment(user, header)
-    await set_header(session, order, header)
+    await _set_header(session, order, header)
     return order
 
 
-async def set_header(session: AsyncSession, order: WorkOrder, header: WorkOrderPayload) -> None:
-    """The caller holds the lock on `order`."""
+async def _set_header(session: AsyncSession, order: WorkOrder, header: WorkOrderPayload) -> None:
     if header == WorkOrderPayload.model_validate(order):
         return
     await _check_header(session, header)

@@ -2,26 +2,19 @@
 
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from firstfix.auth.models import User
-from firstfix.devices.models import Device
 from firstfix.sync.models import IdAlias
 from firstfix.sync.push_schemas import PushItem
-from firstfix.vehicles.models import Vehicle
 
 _REFERENCE_FIELD_NAMES = {"vehicle_id", "previous_vehicle_id", "device_id"}
 
 
-async def update_alias(
-    session: AsyncSession, user: User, pushed_id: UUID, record: Vehicle | Device
-) -> None:
-    """Make `pushed_id` an alias of `record`, unless it is the id of a record of its own."""
-    if await session.get(type(record), pushed_id) is None:
-        await session.merge(IdAlias(user_id=user.id, alias_id=pushed_id, canonical_id=record.id))
-    else:
-        await session.execute(delete(IdAlias).filter_by(user_id=user.id, alias_id=pushed_id))
+async def save_alias(session: AsyncSession, user: User, pushed_id: UUID, record_id: UUID) -> None:
+    if pushed_id != record_id:
+        await session.merge(IdAlias(user_id=user.id, alias_id=pushed_id, canonical_id=record_id))
 
 
 async def resolve_aliases(session: AsyncSession, user: User, item: PushItem) -> None:

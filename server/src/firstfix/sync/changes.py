@@ -5,7 +5,6 @@ lower value after a pull has passed it. The counter row stays locked from number
 commit, which makes both orders the same. It is locked last, which keeps that period short.
 """
 
-from collections.abc import Iterable
 from uuid import UUID, uuid4
 
 from sqlalchemy import event, text, update
@@ -31,12 +30,8 @@ _NUMBER_CHANGES = text("""
 
 def record_change(session: AsyncSession, entity: SyncEntity, entity_id: UUID) -> None:
     """Include the record in the next pull. Takes effect when `session` commits."""
-    record_changes(session, entity, [entity_id])
-
-
-def record_changes(session: AsyncSession, entity: SyncEntity, entity_ids: Iterable[UUID]) -> None:
     pending_changes = session.info.setdefault(_PENDING_CHANGES_KEY, set())
-    pending_changes.update((entity.value, entity_id) for entity_id in entity_ids)
+    pending_changes.add((entity.value, entity_id))
 
 
 async def reset_epoch(session: AsyncSession) -> UUID:

@@ -13,9 +13,9 @@ from firstfix.orders.evidence import add_attachment, merge_step_result, save_not
 from firstfix.orders.intervention import start_intervention
 from firstfix.orders.service import save_pushed_header
 from firstfix.sync import push_schemas as schemas
-from firstfix.sync.aliases import update_alias
+from firstfix.sync.aliases import save_alias
 from firstfix.sync.models import TombstoneEntity
-from firstfix.vehicles.corrections import save_pushed_vehicle
+from firstfix.vehicles.service import save_pushed_vehicle
 
 
 async def dispatch_item(  # noqa: C901 - one flat case for each entity
@@ -28,13 +28,13 @@ async def dispatch_item(  # noqa: C901 - one flat case for each entity
             await create_company(session, item.payload, item.entity_id)
         case schemas.VehicleItem():
             require_technician(user, "create or edit a vehicle")
-            vehicle = await save_pushed_vehicle(session, user, item.entity_id, item.payload)
-            await update_alias(session, user, item.entity_id, vehicle)
+            vehicle = await save_pushed_vehicle(session, item.entity_id, item.payload)
+            await save_alias(session, user, item.entity_id, vehicle.id)
             result.entity_id = vehicle.id
         case schemas.DeviceItem():
             require_technician(user, "create a device")
             device = await create_device(session, item.payload, item.entity_id)
-            await update_alias(session, user, item.entity_id, device)
+            await save_alias(session, user, item.entity_id, device.id)
             result.entity_id = device.id
         case schemas.WorkOrderItem():
             order = await save_pushed_header(

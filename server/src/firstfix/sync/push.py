@@ -12,7 +12,7 @@ from firstfix.errors import ApiError, InvalidRequestError
 from firstfix.orders.errors import CompletionRefusedError, VersionConflictError
 from firstfix.orders.payloads import OrderChildPayload
 from firstfix.sync.aliases import resolve_aliases
-from firstfix.sync.changes import record_change, record_changes
+from firstfix.sync.changes import record_change
 from firstfix.sync.dispatch import dispatch_item
 from firstfix.sync.models import PushReceipt, SyncCounter, SyncEntity
 from firstfix.sync.push_errors import StaleEpochError
@@ -82,7 +82,7 @@ def _record_item_change(session: AsyncSession, item: PushItem, result: PushResul
     if order_id := _get_order_id(item):
         record_change(session, SyncEntity.WORK_ORDER, order_id)
     else:
-        record_changes(session, SyncEntity(item.entity), {item.entity_id, result.entity_id})
+        record_change(session, SyncEntity(item.entity), result.entity_id)
 
 
 def _get_order_id(item: PushItem) -> UUID | None:
