@@ -23,15 +23,15 @@ def run_simulator(
     """Connect a simulated Teltonika tracker to the gateway for each linked device."""
     location = json.loads(TEST_DATA_PATH.read_bytes())["location"]
     position = Position(location["latitude"], location["longitude"])
-    registry = TrackerRegistry(Environment(LOOPBACK_ADDRESS, gateway_port, position))
+    registry = TrackerRegistry(Environment(LOOPBACK_ADDRESS, gateway_port, position), database_url)
     app = create_control_app(registry)
     server = uvicorn.Server(uvicorn.Config(app, control_host, control_port, log_level="warning"))
-    asyncio.run(_run_tasks(server, registry, database_url))
+    asyncio.run(_run_tasks(server, registry))
 
 
-async def _run_tasks(server: uvicorn.Server, registry: TrackerRegistry, database_url: str) -> None:
+async def _run_tasks(server: uvicorn.Server, registry: TrackerRegistry) -> None:
     async with asyncio.TaskGroup() as task_group:
-        discovery_task = task_group.create_task(registry.discover_devices(database_url))
+        discovery_task = task_group.create_task(registry.discover_devices())
         await server.serve()
         discovery_task.cancel()
 

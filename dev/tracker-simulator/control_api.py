@@ -53,7 +53,7 @@ def create_control_app(registry: TrackerRegistry) -> FastAPI:
         if request.scenario not in SCENARIOS:
             message = f"scenario {request.scenario!r} is not one of {', '.join(SCENARIOS)}"
             raise HTTPException(HTTPStatus.UNPROCESSABLE_ENTITY, message)
-        return _serialize_tracker(registry.set_scenario(imei, request.scenario))
+        return _serialize_tracker(await registry.set_scenario(imei, request.scenario))
 
     return app
 

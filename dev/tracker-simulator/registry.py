@@ -4,7 +4,7 @@ import asyncio
 from contextlib import suppress
 
 import psycopg
-from scenarios import DEFAULT_SCENARIO_ID
+from scenarios import DEFAULT_SCENARIO_ID, SCENARIOS
 from tracker import Environment, SimulatedTracker
 
 from firstfix.commands.notifications import Channel
@@ -20,37 +20,56 @@ LINKED_DEVICES_QUERY = """
     WHERE device_links.unlinked_at IS NULL AND work_orders.completed_at IS NULL
     ORDER BY device_links.linked_at
 """
+DELETE_STATUSES = """
+    DELETE FROM device_statuses USING devices WHERE devices.id = device_id AND imei = %s
+"""
+RESET_STATE = """
+    UPDATE device_states SET last_seen_at = NULL, firmware = NULL, parameters = DEFAULT
+    FROM devices WHERE devices.id = device_id AND imei = %s
+"""
 
 
 class TrackerRegistry:
-    def __init__(self, environment: Environment) -> None:
+    def __init__(self, environment: Environment, database_url: str) -> None:
         self.trackers_by_imei: dict[str, SimulatedTracker] = {}
         self._environment = environment
+        self._database_url = database_url
 
-    def set_scenario(self, imei: str, scenario_id: str) -> SimulatedTracker:
+    async def set_scenario(self, imei: str, scenario_id: str) -> SimulatedTracker:
         tracker = self.trackers_by_imei.setdefault(imei, SimulatedTracker(imei, self._environment))
+        tracker.stop_scenario()
+        scenario = SCENARIOS[scenario_id]
+        if scenario.is_silent or not scenario.has_server_address:
+            await self._delete_history(imei)
         tracker.start_scenario(scenario_id)
         return tracker
 
-    async def discover_devices(self, database_url: str) -> None:
+    async def discover_devices(self) -> None:
         while True:
             with suppress(psycopg.OperationalError):
-                await self._watch_links(database_url)
+                await self._watch_links()
             await asyncio.sleep(DISCOVERY_INTERVAL_SECONDS)
 
-    async def _watch_links(self, database_url: str) -> None:
-        connection = await psycopg.AsyncConnection.connect(database_url, autocommit=True)
+    async def _delete_history(self, imei: str) -> None:
+        # The previous scenario's records would pass diagnostics for another 5 minutes.
+        async with await psycopg.AsyncConnection.connect(self._database_url) as connection:
+            await connection.execute(RESET_STATE, [imei])
+            await connection.execute(DELETE_STATUSES, [imei])
+
+    async def _watch_links(self) -> None:
+        connection = await psycopg.AsyncConnection.connect(self._database_url, autocommit=True)
         async with connection:
             await connection.execute(f"LISTEN {Channel.DEVICE_REQUESTS}")
             while True:
                 async for imei, plate in await connection.execute(LINKED_DEVICES_QUERY):
-                    self._register_link(imei, plate)
+                    await self._register_link(imei, plate)
                 # A request ends the wait, so a run directly after linking finds its tracker.
                 async for _ in connection.notifies(
                     timeout=DISCOVERY_INTERVAL_SECONDS, stop_after=1
                 ):
                     pass
 
-    def _register_link(self, imei: str, plate: str) -> None:
-        tracker = self.trackers_by_imei.get(imei) or self.set_scenario(imei, DEFAULT_SCENARIO_ID)
-        tracker.plate = plate
+    async def _register_link(self, imei: str, plate: str) -> None:
+        if imei not in self.trackers_by_imei:
+            await self.set_scenario(imei, DEFAULT_SCENARIO_ID)
+        self.trackers_by_imei[imei].plate = plate

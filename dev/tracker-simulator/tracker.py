@@ -39,11 +39,14 @@ class SimulatedTracker:
         self._task: asyncio.Task[None] | None = None
 
     def start_scenario(self, scenario_id: str) -> None:
-        """Restart the tracker, so that it reconnects and reports as `scenario_id` defines."""
-        if self._task:
-            self._task.cancel()
+        """Reconnect, and report as `scenario_id` defines."""
+        self.stop_scenario()
         self.scenario_id = scenario_id
         self._task = asyncio.create_task(self._run_scenario(SCENARIOS[scenario_id]))
+
+    def stop_scenario(self) -> None:
+        if self._task:
+            self._task.cancel()
 
     async def _run_scenario(self, scenario: Scenario) -> None:
         while scenario.has_server_address:
