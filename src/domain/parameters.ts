@@ -1,5 +1,3 @@
-import { parseNumberInput } from './numbers';
-
 /** In the order of sending: a wrong APN disconnects the tracker, so it goes last. */
 export const PARAMETER_NAMES = [
   'reportingIntervalSeconds',
@@ -30,7 +28,8 @@ export function parseParameter(parameter: ParameterName, text: string): Paramete
     const value = text.trim();
     return APN_PATTERN.test(value) && value.length <= max ? { parameter, value } : null;
   }
-  const value = parseNumberInput(text);
-  const isValid = value !== null && Number.isInteger(value) && value >= min && value <= max;
-  return isValid ? { parameter, value } : null;
+  // A comma or a dot is refused, because "30,000" could mean 30 or 30000.
+  const digits = text.replace(/\s/g, '');
+  const value = Number(digits);
+  return /^\d+$/.test(digits) && value >= min && value <= max ? { parameter, value } : null;
 }

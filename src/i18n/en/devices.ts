@@ -38,7 +38,7 @@ export const devices = {
   relink: {
     title: 'Move this tracker?',
     message:
-      'It is linked to another vehicle. Moving it ends that link, and the previous vehicle goes in this order’s notes.',
+      'It is linked to another vehicle. That link ends, and the move goes in this order’s notes.',
     confirm: 'Move it here',
   },
   outsideKit: {
@@ -49,7 +49,7 @@ export const devices = {
   },
   new: {
     title: 'New device',
-    labelHint: 'Both numbers are on the tracker’s label and on its box.',
+    labelHint: 'Both numbers are on the tracker’s label.',
     imeiPlaceholder: '15 digits',
     serialPlaceholder: 'Letters and digits',
     kitModels: 'Kit’s trackers',
@@ -87,9 +87,9 @@ export const devices = {
   scanner: {
     title: { imei: 'Scan IMEI', serial: 'Scan serial number', vin: 'Scan VIN' },
     hint: {
-      imei: 'Aim at the barcode on the tracker’s label. No barcode? Tap Read text.',
-      serial: 'Aim at the barcode beside S/N. No barcode? Tap Read text.',
-      vin: 'Aim at the VIN on the door pillar or windscreen. No barcode? Tap Read text.',
+      imei: 'Aim at the tracker’s label.\nNo barcode? Tap Read text.',
+      serial: 'Aim at the barcode beside S/N.\nNo barcode? Tap Read text.',
+      vin: 'Aim at the VIN on the door pillar or windscreen.\nNo barcode? Tap Read text.',
     },
     error: {
       no_match: 'No number was found. Move closer, avoid glare and try again, or type it.',

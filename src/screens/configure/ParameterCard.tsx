@@ -8,9 +8,8 @@ import { Icon } from '@/components/Icon';
 import { Column, Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import type { TextFieldProps } from '@/components/TextField';
-import type { ParameterName } from '@/domain/parameters';
+import { PARAMETER_LIMITS, type ParameterName } from '@/domain/parameters';
 
-import { formatLimits } from './commandText';
 import type { ParameterForm } from './useParameterForm';
 
 const NUMERIC_PARAMETERS = ['reportingIntervalSeconds', 'overspeedThresholdKmh'] as const;
@@ -72,7 +71,7 @@ export function ParameterCard(props: ParameterCardProps): ReactElement {
               {...props}
               parameter={parameter}
               unit={t(`configure.parameter.${parameter}.unit`)}
-              hint={t('configure.field.limits', formatLimits(parameter))}
+              hint={t('configure.field.limits', PARAMETER_LIMITS[parameter])}
               inputMode="numeric"
             />
           </View>

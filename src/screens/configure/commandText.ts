@@ -1,14 +1,7 @@
 import type { ConfigCommand } from '@/database/schema/tracker';
 import { getCommandAction } from '@/domain/commands';
-import { PARAMETER_LIMITS, type ParameterName } from '@/domain/parameters';
 import { i18n } from '@/i18n';
 import { getErrorCodeMessage } from '@/i18n/errorMessages';
-import { formatNumber } from '@/i18n/format';
-
-export function formatLimits(parameter: ParameterName): { min: string; max: string } {
-  const { min, max } = PARAMETER_LIMITS[parameter];
-  return { min: formatNumber(min), max: formatNumber(max) };
-}
 
 export function getCommandTitle(command: ConfigCommand): string {
   const { kind, payload } = getCommandAction(command);

@@ -5,14 +5,13 @@ import { z } from 'zod';
 import type { ConfigCommand, DeviceState } from '@/database/schema/tracker';
 import { getCommandAction, isCommandPending } from '@/domain/commands';
 import {
+  PARAMETER_LIMITS,
   PARAMETER_NAMES,
   type ParameterChange,
   type ParameterName,
   parseParameter,
 } from '@/domain/parameters';
 import { i18n } from '@/i18n';
-
-import { formatLimits } from './commandText';
 
 type ParameterTexts = Record<ParameterName, string>;
 
@@ -28,21 +27,28 @@ export interface ParameterForm {
   markAsSent: () => void;
 }
 
-function buildFieldSchema(parameter: ParameterName): z.ZodString {
-  const message = i18n.t(
-    parameter === 'apn' ? 'configure.field.invalidApn' : 'configure.field.invalidNumber',
-    formatLimits(parameter),
-  );
-  return z
-    .string()
-    .refine((text) => text.trim() === '' || parseParameter(parameter, text), message);
+/** An empty field leaves its parameter unchanged. */
+function getChangedParameters(
+  texts: Partial<ParameterTexts>,
+  currentTexts: ParameterTexts,
+): ParameterName[] {
+  return PARAMETER_NAMES.filter((parameter) => {
+    const text = texts[parameter]?.trim() ?? '';
+    return text !== '' && text !== currentTexts[parameter];
+  });
 }
 
-const parameterSchema = z.object({
-  reportingIntervalSeconds: buildFieldSchema('reportingIntervalSeconds'),
-  overspeedThresholdKmh: buildFieldSchema('overspeedThresholdKmh'),
-  apn: buildFieldSchema('apn'),
-});
+/** Only changes are validated, because a tracker can hold a value outside the limits. */
+function buildSchema(currentTexts: ParameterTexts): z.ZodType<ParameterTexts, ParameterTexts> {
+  return z.record(z.enum(PARAMETER_NAMES), z.string()).superRefine((texts, context) => {
+    for (const parameter of getChangedParameters(texts, currentTexts)) {
+      if (parseParameter(parameter, texts[parameter])) continue;
+      const key = parameter === 'apn' ? 'invalidApn' : 'invalidNumber';
+      const message = i18n.t(`configure.field.${key}`, PARAMETER_LIMITS[parameter]);
+      context.addIssue({ code: 'custom', path: [parameter], message });
+    }
+  });
+}
 
 function getCurrentTexts(state: DeviceState | null, commands: ConfigCommand[]): ParameterTexts {
   const parameters = state?.parameters;
@@ -57,7 +63,7 @@ function getCurrentTexts(state: DeviceState | null, commands: ConfigCommand[]): 
   return texts;
 }
 
-/** An empty field leaves its parameter unchanged. A value that arrives keeps what was typed. */
+/** A value that arrives from the tracker does not replace one that the user has typed. */
 export function useParameterForm(
   state: DeviceState | null,
   commands: ConfigCommand[],
@@ -66,14 +72,10 @@ export function useParameterForm(
   const { control, getValues, handleSubmit, reset } = useForm<ParameterTexts>({
     values: currentTexts,
     resetOptions: { keepDirtyValues: true, keepErrors: true },
-    resolver: zodResolver(parameterSchema),
+    resolver: zodResolver(buildSchema(currentTexts)),
     mode: 'onTouched',
   });
-  const typedTexts = useWatch({ control });
-  const changedParameters = PARAMETER_NAMES.filter((parameter) => {
-    const text = typedTexts[parameter]?.trim() ?? '';
-    return text !== '' && text !== currentTexts[parameter];
-  });
+  const changedParameters = getChangedParameters(useWatch({ control }), currentTexts);
 
   function parseChanges(texts: ParameterTexts): ParameterChange[] {
     return changedParameters.flatMap((name) => parseParameter(name, texts[name]) ?? []);

@@ -48,7 +48,7 @@ function DevicePicker({ detail }: { detail: OrderDetail }): ReactElement {
       <LinkFeedback detail={detail} linking={linking} />
       <Row align="stretch" gap="sm">
         <Button
-          flex={1}
+          flex={1.1}
           variant="secondary"
           icon="keyboard"
           label={t('devices.new.title')}
