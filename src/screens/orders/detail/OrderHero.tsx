@@ -43,8 +43,7 @@ export function OrderHero({ detail }: { detail: OrderDetail }): ReactElement {
   const map = useServiceMutation(openMap);
   const { vehicle, company, carrier } = detail;
   const { siteAddress, instructions } = detail.order;
-  const contact = joinDetails(company.contactName, company.contactPhone);
-  const siteLines = [siteAddress, contact, instructions].filter(Boolean);
+  const siteLines = [siteAddress, company.contactName, instructions].filter(Boolean);
   return (
     <>
       <HeroCard>

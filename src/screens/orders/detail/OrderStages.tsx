@@ -3,30 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
-import type { DiagnosticsState } from '@/domain/diagnosticsState';
-import { useServiceContext } from '@/hooks/useServiceContext';
 import { joinDetails } from '@/i18n/format';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 import type { OrderDetail } from '@/services/orders/orderDetail';
 import type { Tone } from '@/theme';
 
-import {
-  type ConfigurationState,
-  getConfigurationState,
-  getOrderDiagnosticsState,
-} from './stageStates';
-
-const STATE_TONES: Record<ConfigurationState | DiagnosticsState, Tone> = {
-  noDevice: 'neutral',
-  unsent: 'neutral',
-  missing: 'neutral',
-  pending: 'accent',
-  stale: 'accent',
-  expired: 'accent',
-  failed: 'danger',
-  acknowledged: 'success',
-  passed: 'success',
-};
+import { DeviceTestRows } from '../../guide/DeviceTestRows';
 
 function getGuideTone({ order, steps, doneStepIds }: OrderDetail): Tone {
   if (order.progress === 'open') return 'neutral';
@@ -36,11 +18,8 @@ function getGuideTone({ order, steps, doneStepIds }: OrderDetail): Tone {
 export function OrderStages({ detail }: { detail: OrderDetail }): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const { clock } = useServiceContext();
   const { order, steps, doneStepIds, photos } = detail;
   const params = { workOrderId: order.id };
-  const configurationState = getConfigurationState(detail);
-  const diagnosticsState = getOrderDiagnosticsState(detail, clock.now());
   return (
     <ListCard>
       <ListRow
@@ -53,20 +32,7 @@ export function OrderStages({ detail }: { detail: OrderDetail }): ReactElement {
         )}
         onPress={() => navigation.navigate('GuidedStep', params)}
       />
-      <ListRow
-        icon="sliders"
-        tone={STATE_TONES[configurationState]}
-        title={t('orders.stages.configure')}
-        subtitle={t(`orders.stages.configurationState.${configurationState}`)}
-        onPress={() => navigation.navigate('Configure', params)}
-      />
-      <ListRow
-        icon="satellite-dish"
-        tone={STATE_TONES[diagnosticsState]}
-        title={t('orders.stages.diagnostics')}
-        subtitle={t(`orders.stages.diagnosticsState.${diagnosticsState}`)}
-        onPress={() => navigation.navigate('Diagnostics', params)}
-      />
+      <DeviceTestRows detail={detail} />
       {!detail.isReadOnly && (
         <ListRow
           icon="signature"

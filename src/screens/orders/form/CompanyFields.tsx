@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import type { Company } from '@/api/types';
 import { FormTextField } from '@/components/FormTextField';
 import { Column } from '@/components/Layout';
 import { SelectField } from '@/components/SelectField';
-import type { Company } from '@/api/types';
 
 import type { OrderFormValues } from './orderForm';
 
