@@ -1,9 +1,9 @@
 """Reads a report's photos and signature, and reduces them to print resolution."""
 
 import asyncio
-import math
 from dataclasses import dataclass
 from io import BytesIO
+from pathlib import Path
 from uuid import UUID
 
 import structlog
@@ -17,15 +17,18 @@ from firstfix.reports.data import ReportData
 PRINT_EDGE_PIXELS = 1024
 MAX_DECODED_PIXELS = 4096 * 4096
 
-_PHOTO_QUALITY = 65
+_PHOTO_QUALITY = 60
 _SIGNATURE_QUALITY = 95
+# Pillow raises SyntaxError for a damaged PNG chunk.
+_DECODE_ERRORS = (OSError, SyntaxError, ValueError, Image.DecompressionBombError)
 
 logger = structlog.get_logger()
 
 
 @dataclass(frozen=True)
 class ReportImage:
-    jpeg: bytes
+    # ReportLab embeds a JPEG file as it is, but decodes and hashes one that is in memory.
+    path: Path
     width: int
     height: int
 
@@ -34,42 +37,23 @@ class ReportImage:
 ReportImages = dict[UUID, ReportImage | None]
 
 
-async def load_report_images(media_store: MediaStore, data: ReportData) -> ReportImages:
+async def load_report_images(
+    media_store: MediaStore, data: ReportData, output_directory: Path
+) -> ReportImages:
     attachments = [photo.attachment for photo in data.photos]
     if data.signature:
         attachments.append(data.signature)
-    images = await asyncio.gather(*(_load_image(media_store, item) for item in attachments))
+    images = await asyncio.gather(
+        *(_load_image(media_store, attachment, output_directory) for attachment in attachments)
+    )
     return {attachment.id: image for attachment, image in zip(attachments, images, strict=True)}
 
 
-def convert_photo(content: bytes) -> ReportImage:
-    return _encode_image(_decode_image(content), _PHOTO_QUALITY)
-
-
-def convert_signature(content: bytes) -> ReportImage:
-    image = _decode_image(content)
-    # The signature pad fills the phone's screen, so most of the image is empty.
-    stroke_bounds = ImageOps.invert(image).getbbox()
-    return _encode_image(image.crop(stroke_bounds), _SIGNATURE_QUALITY)
-
-
-async def _load_image(media_store: MediaStore, attachment: Attachment) -> ReportImage | None:
-    if attachment.remote_key is None:
-        return None
-    convert_image = convert_photo if attachment.kind == AttachmentKind.PHOTO else convert_signature
-    try:
-        content = await media_store.read_file(attachment.remote_key)
-        return await asyncio.to_thread(convert_image, content)
-    # Pillow raises SyntaxError for a damaged PNG chunk.
-    except (OSError, SyntaxError, ValueError, Image.DecompressionBombError) as error:
-        logger.warning("report_image_skipped", attachment_id=str(attachment.id), error=str(error))
-        return None
-
-
-def _decode_image(content: bytes) -> Image.Image:
+def decode_image(content: bytes) -> Image.Image:
+    """Return an upright, opaque image of at most PRINT_EDGE_PIXELS."""
     image = Image.open(BytesIO(content), formats=("JPEG", "PNG"))
     scale = PRINT_EDGE_PIXELS / max(image.size)
-    image.draft("RGB", (math.ceil(image.width * scale), math.ceil(image.height * scale)))
+    image.draft("RGB", (max(1, int(image.width * scale)), max(1, int(image.height * scale))))
     if image.width * image.height > MAX_DECODED_PIXELS:
         raise ValueError(f"size {image.size} exceeds MAX_DECODED_PIXELS {MAX_DECODED_PIXELS}")
     image.thumbnail((PRINT_EDGE_PIXELS, PRINT_EDGE_PIXELS))
@@ -80,7 +64,35 @@ def _decode_image(content: bytes) -> Image.Image:
     return Image.alpha_composite(background, image.convert("RGBA")).convert("RGB")
 
 
-def _encode_image(image: Image.Image, quality: int) -> ReportImage:
-    output = BytesIO()
-    image.save(output, "JPEG", quality=quality, optimize=True)
-    return ReportImage(output.getvalue(), image.width, image.height)
+def crop_white_margins(image: Image.Image) -> Image.Image:
+    return image.crop(ImageOps.invert(image).getbbox())
+
+
+async def _load_image(
+    media_store: MediaStore, attachment: Attachment, output_directory: Path
+) -> ReportImage | None:
+    if attachment.remote_key is None:
+        return None
+    try:
+        content = await media_store.read_file(attachment.remote_key)
+    except FileNotFoundError:
+        logger.warning("report_image_missing", attachment_id=str(attachment.id))
+        return None
+    return await asyncio.to_thread(_convert_image, attachment, content, output_directory)
+
+
+def _convert_image(
+    attachment: Attachment, content: bytes, output_directory: Path
+) -> ReportImage | None:
+    try:
+        image = decode_image(content)
+    except _DECODE_ERRORS as error:
+        logger.warning("report_image_damaged", attachment_id=str(attachment.id), error=str(error))
+        return None
+    is_signature = attachment.kind == AttachmentKind.SIGNATURE
+    if is_signature:
+        # The signature pad fills the phone's screen, so most of its image is empty.
+        image = crop_white_margins(image)
+    path = output_directory / f"{attachment.id}.jpg"
+    image.save(path, quality=_SIGNATURE_QUALITY if is_signature else _PHOTO_QUALITY)
+    return ReportImage(path, image.width, image.height)

@@ -1,5 +1,7 @@
 import asyncio
 from io import BytesIO
+from pathlib import Path
+from tempfile import TemporaryDirectory
 from uuid import UUID, uuid4
 from zoneinfo import ZoneInfo
 
@@ -57,8 +59,9 @@ async def _create_report(
 ) -> Attachment:
     report_id = uuid4()
     data = await load_report_data(session, order, format_verification_code(report_id))
-    images = await load_report_images(media_store, data)
-    file = BytesIO(await asyncio.to_thread(render_pdf, data, images))
+    with TemporaryDirectory() as image_directory:
+        images = await load_report_images(media_store, data, Path(image_directory))
+        file = BytesIO(await asyncio.to_thread(render_pdf, data, images))
     metadata = await asyncio.to_thread(read_file_metadata, file)
     await media_store.save_file(metadata.remote_key, file)
 

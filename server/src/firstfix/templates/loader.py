@@ -95,7 +95,8 @@ def _validate_document(
         return definition_class.model_validate(document)
     except ValidationError as error:
         lines = [
-            f"{error_prefix}{_format_location(document, detail['loc'])}: {detail['msg']}"
+            f"{error_prefix}{_format_location(document, detail['loc'])}: "
+            + detail["msg"].removeprefix("Value error, ")
             for detail in error.errors()
         ]
         raise InvalidGuideError("\n".join(lines)) from error

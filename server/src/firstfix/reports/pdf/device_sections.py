@@ -17,7 +17,7 @@ from firstfix.reports.pdf.elements import (
 )
 
 CHECK_LABELS: dict[CheckName, str] = {
-    "last_report": "Last report",
+    "last_report": "Last report when tested",
     "gps_fix": "GPS fix",
     "gsm_signal": "Mobile signal",
     "supply_voltage": "Supply voltage",

@@ -4,7 +4,6 @@ import unicodedata
 from collections.abc import Sequence
 from datetime import datetime
 from html import escape
-from io import BytesIO
 from zoneinfo import ZoneInfo
 
 from reportlab.lib.styles import ParagraphStyle
@@ -17,6 +16,8 @@ Cell = str | Flowable | list[Flowable]
 
 # A heading starts a new page unless the first rows of its section fit below it.
 _MIN_SECTION_HEIGHT = 110
+# Later breaks print as spaces. Layout time is quadratic: 5,000 breaks take about a minute.
+_MAX_LINE_BREAK_COUNT = 100
 
 
 def format_time(time: datetime | None, time_zone: ZoneInfo) -> str:
@@ -29,8 +30,8 @@ def format_time(time: datetime | None, time_zone: ZoneInfo) -> str:
 def build_text(text: str, style: ParagraphStyle = theme.BODY) -> Paragraph:
     """The only constructor of a Paragraph, which would parse unescaped text as markup."""
     # The font has precomposed letters, and ReportLab does not position combining accents.
-    lines = unicodedata.normalize("NFC", text).splitlines()
-    return Paragraph("<br/>".join(escape(line) for line in lines if line.strip()), style)
+    markup = escape(unicodedata.normalize("NFC", text.strip()))
+    return Paragraph(markup.replace("\n", "<br/>", _MAX_LINE_BREAK_COUNT), style)
 
 
 def build_heading(
@@ -52,7 +53,7 @@ def build_image(image: ReportImage | None, max_width: float, max_height: float) 
     if image is None:
         return build_text("This image could not be read.", theme.MUTED)
     scale = min(max_width / image.width, max_height / image.height)
-    return Image(BytesIO(image.jpeg), image.width * scale, image.height * scale)
+    return Image(str(image.path), image.width * scale, image.height * scale)
 
 
 def build_grid(rows: Sequence[Sequence[Cell]], column_fractions: Sequence[float]) -> Table:

@@ -19,6 +19,8 @@ from firstfix.reports.pdf.elements import (
 )
 from firstfix.reports.pdf.result_banner import build_result_banner
 
+_SIGNATURE_WIDTH = 220
+_SIGNATURE_HEIGHT = 70
 _DEVICE_COLUMNS = {
     "Model": 0.25,
     "IMEI": 0.22,
@@ -41,7 +43,8 @@ def build_summary(data: ReportData, images: ReportImages) -> list[Flowable]:
 
 
 def _build_field_section(title: str, rows: list[list[Cell]]) -> list[Flowable]:
-    return [*build_heading(title), build_grid(rows, [0.47, 0.53])]
+    heading = build_heading(title, min_height=2 * _SIGNATURE_HEIGHT)
+    return [*heading, build_grid(rows, [0.47, 0.53])]
 
 
 def _build_field(
@@ -112,5 +115,5 @@ def _list_acceptance_fields(data: ReportData, images: ReportImages) -> list[list
     contact = _build_field("Contact", order.customer_contact_name, order.customer_contact_phone)
     if data.signature is None:
         return [[contact, _build_field("Signature", "Nobody signed", order.unsigned_reason)]]
-    signature = build_image(images[data.signature.id], max_width=220, max_height=70)
+    signature = build_image(images[data.signature.id], _SIGNATURE_WIDTH, _SIGNATURE_HEIGHT)
     return [[contact, [build_text("Signature", theme.CAPTION), Spacer(0, 4), signature]]]

@@ -1,0 +1,128 @@
+from uuid import uuid4
+
+import pytest
+from sqlalchemy import select
+
+from firstfix.media.limits import MAX_DOCUMENT_BYTES, MAX_PHOTO_BYTES
+from firstfix.orders.models import AttachmentKind
+from firstfix.orders.service import update_order_header
+from firstfix.sync.models import SyncChange
+from tests.factories import create_order, create_user
+from tests.media.files import PDF, build_image, create_pending_attachment
+
+JPEG = build_image()
+
+
+async def post_file(client, attachment_id, content):
+    return await client.post(
+        "/media",
+        data={"attachmentId": str(attachment_id)},
+        files={"file": ("photo.jpg", content, "image/jpeg")},
+    )
+
+
+async def test_uploaded_file_downloads_unchanged(session, client, order):
+    attachment = await create_pending_attachment(session, order, JPEG)
+
+    response = await post_file(client, attachment.id, JPEG)
+
+    assert (await client.get(f"/media/{response.json()['remoteKey']}")).content == JPEG
+
+
+async def test_repeated_upload_returns_the_same_key(session, client, order):
+    attachment = await create_pending_attachment(session, order, JPEG)
+    first_response = await post_file(client, attachment.id, JPEG)
+
+    second_response = await post_file(client, attachment.id, JPEG)
+
+    assert second_response.json()["remoteKey"] == first_response.json()["remoteKey"]
+
+
+async def test_upload_records_a_change_of_the_order(session, client, order):
+    attachment = await create_pending_attachment(session, order, JPEG)
+    change_number = select(SyncChange.number).filter_by(entity_id=order.id)
+    previous_number = await session.scalar(change_number)
+
+    await post_file(client, attachment.id, JPEG)
+
+    assert await session.scalar(change_number) > previous_number
+
+
+async def test_type_comes_from_the_bytes(session, client, order):
+    attachment = await create_pending_attachment(session, order, PDF, kind=AttachmentKind.DOCUMENT)
+
+    await post_file(client, attachment.id, PDF)
+
+    await session.refresh(attachment)
+    assert attachment.mime == "application/pdf"
+
+
+async def test_truncated_file_is_refused(session, client, order):
+    attachment = await create_pending_attachment(session, order, JPEG)
+
+    response = await post_file(client, attachment.id, JPEG[:-10])
+
+    await session.refresh(attachment)
+    assert (response.json()["code"], attachment.remote_key) == ("checksum_mismatch", None)
+
+
+@pytest.mark.parametrize(
+    ("kind", "content"),
+    [
+        (AttachmentKind.PHOTO, PDF),
+        (AttachmentKind.DOCUMENT, b""),
+        (AttachmentKind.DOCUMENT, b"<svg></svg>"),
+        (AttachmentKind.DOCUMENT, b"PK\x03\x04archive"),
+    ],
+)
+async def test_wrong_type_returns_415(session, client, order, kind, content):
+    attachment = await create_pending_attachment(session, order, content, kind=kind)
+
+    response = await post_file(client, attachment.id, content)
+
+    assert (response.status_code, response.json()["code"]) == (415, "unsupported_file_type")
+
+
+@pytest.mark.parametrize(
+    ("kind", "size_bytes", "expected_status"),
+    [
+        (AttachmentKind.PHOTO, MAX_PHOTO_BYTES, 200),
+        (AttachmentKind.PHOTO, MAX_PHOTO_BYTES + 1, 413),
+        (AttachmentKind.DOCUMENT, MAX_DOCUMENT_BYTES, 200),
+        (AttachmentKind.DOCUMENT, MAX_DOCUMENT_BYTES + 1, 413),
+    ],
+)
+async def test_size_limit_depends_on_kind(
+    session, client, order, kind, size_bytes, expected_status
+):
+    content = JPEG.ljust(size_bytes, b"\0")
+    attachment = await create_pending_attachment(session, order, content, kind=kind)
+
+    response = await post_file(client, attachment.id, content)
+
+    assert response.status_code == expected_status
+
+
+async def test_unknown_attachment_returns_404(client):
+    response = await post_file(client, uuid4(), JPEG)
+
+    assert response.status_code == 404
+
+
+async def test_attachment_of_another_user_returns_404(session, client):
+    other_order = await create_order(session, await create_user(session))
+    attachment = await create_pending_attachment(session, other_order, JPEG)
+
+    response = await post_file(client, attachment.id, JPEG)
+
+    assert response.status_code == 404
+
+
+async def test_former_assignee_can_still_upload(session, client, order):
+    attachment = await create_pending_attachment(session, order, JPEG)
+    await update_order_header(session, order.id, assignee_id=(await create_user(session)).id)
+    await session.commit()
+
+    response = await post_file(client, attachment.id, JPEG)
+
+    assert response.status_code == 200

@@ -1,0 +1,50 @@
+from zoneinfo import ZoneInfo
+
+import pytest
+
+from firstfix.reports.service import save_installer_profile
+from tests.factories import create_device, create_link, create_vehicle
+from tests.reports.builders import create_synced_order, download_page_texts, download_text
+
+
+async def test_first_page_has_the_plate_and_the_unspaced_imei(session, client, technician):
+    vehicle = await create_vehicle(session, plate="AB-123-CD")
+    order = await create_synced_order(session, technician, vehicle=vehicle)
+    await create_link(session, order, await create_device(session, imei="490154203237518"))
+
+    first_page = (await download_page_texts(client, order))[0]
+
+    assert "AB-123-CD" in first_page
+    assert "490154203237518" in first_page
+
+
+@pytest.mark.parametrize("expected_text", ["Issued by Pose & Fils", "14 Jul 2026, 10:41 CEST"])
+async def test_uses_the_installer_profile(session, client, technician, expected_text):
+    await save_installer_profile(session, "Pose & Fils", ZoneInfo("Europe/Paris"))
+    order = await create_synced_order(session, technician)
+
+    assert expected_text in await download_text(client, order)
+
+
+async def test_time_is_in_utc_without_an_installer_profile(session, client, technician):
+    order = await create_synced_order(session, technician)
+
+    assert "14 Jul 2026, 08:41 UTC" in await download_text(client, order)
+
+
+async def test_prints_a_location_on_the_prime_meridian(session, client, technician):
+    order = await create_synced_order(session, technician, completed_lat=51.4779, completed_lng=0)
+
+    assert "51.47790, 0.00000" in await download_text(client, order)
+
+
+async def test_states_a_missing_location(session, client, technician):
+    order = await create_synced_order(session, technician)
+
+    assert "No location" in await download_text(client, order)
+
+
+async def test_states_why_nobody_signed(session, client, technician):
+    order = await create_synced_order(session, technician, unsigned_reason="The depot was closed")
+
+    assert "Nobody signed The depot was closed" in await download_text(client, order)
