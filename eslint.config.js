@@ -29,6 +29,8 @@ const devZone = { target: ['./src', './index.ts'], from: './dev' };
 const layerZones = LAYERS.slice(1).map((directories, index) => ({
   target: getSourcePaths(directories),
   from: getSourcePaths(LAYERS.slice(0, index + 1).flat()),
+  // These files of src/navigation import no screen.
+  except: ['./routes.ts', './useRootNavigation.ts'],
   message: 'Imports point from screens down to domain, never up.',
 }));
 const implementationZone = {

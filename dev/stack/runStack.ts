@@ -3,7 +3,7 @@ import { concurrently } from 'concurrently';
 import { SetupError } from './errors';
 import { waitForPorts } from './ports';
 import { getServerCommands, type StackCommand } from './server';
-import { getUrl, ROOT_DIRECTORY, type StackSettings } from './settings';
+import { EXPO_CLI_ENVIRONMENT, getUrl, ROOT_DIRECTORY, type StackSettings } from './settings';
 
 const KILL_TIMEOUT_MS = 5_000;
 
@@ -15,9 +15,7 @@ export function getExpoEnvironment(
     EXPO_PUBLIC_API_URL: getUrl(settings, 'api'),
     EXPO_PUBLIC_SIMULATOR_URL: getUrl(settings, 'simulator'),
     EXPO_PUBLIC_DATABASE_ID: databaseId,
-    EXPO_NO_TELEMETRY: '1',
-    // Without this the Expo CLI contacts Expo's servers, and can fail or prompt for a login.
-    EXPO_OFFLINE: '1',
+    ...EXPO_CLI_ENVIRONMENT,
   };
 }
 

@@ -6,8 +6,8 @@ import { pathToFileURL } from 'node:url';
 import { SetupError } from './errors';
 import { getBrowserUrl, LOOPBACK_HOST, ROOT_DIRECTORY, type StackSettings } from './settings';
 
-const PYTHON = 'server/.venv/bin/python';
-const FIRSTFIX = 'server/.venv/bin/firstfix';
+export const PYTHON = 'server/.venv/bin/python';
+export const FIRSTFIX = 'server/.venv/bin/firstfix';
 const DATABASE_SCRIPT = 'dev/stack/manage_database.py';
 const INSTALL_INSTRUCTION = 'Run "poetry -C server install".';
 
@@ -28,7 +28,11 @@ function getServerEnvironment(settings: StackSettings): Record<string, string> {
 }
 
 /** Returns the program's standard output. */
-function runServerProgram(settings: StackSettings, program: string, ...args: string[]): string {
+export function runServerProgram(
+  settings: StackSettings,
+  program: string,
+  ...args: string[]
+): string {
   if (!existsSync(join(ROOT_DIRECTORY, FIRSTFIX))) {
     throw new SetupError(`The server's packages are not installed. ${INSTALL_INSTRUCTION}`);
   }

@@ -4,6 +4,8 @@ import { SetupError } from './errors';
 
 export const ROOT_DIRECTORY = join(__dirname, '../..');
 export const LOOPBACK_HOST = '127.0.0.1';
+// Otherwise the Expo CLI contacts Expo's servers, and can fail or prompt for a login.
+export const EXPO_CLI_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 
 const DEFAULT_DATABASE_URL = 'postgresql:///firstfix_dev';
 const MAX_PORT = 65_535;

@@ -7,7 +7,12 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 
 import { simulatorUrl } from '../environment';
-import { listScenarios, listTrackers, setScenario } from '../simulatorClient';
+import {
+  listScenarios,
+  listTrackers,
+  setScenario,
+  type SimulatedTracker,
+} from '../simulatorClient';
 
 // The simulator learns of a newly linked tracker only after the phone has synced.
 const REFETCH_INTERVAL_MS = 2_000;
@@ -24,43 +29,41 @@ export function ScenarioSection(): ReactElement {
     refetchInterval: REFETCH_INTERVAL_MS,
   });
   const mutation = useMutation({
-    mutationFn: (scenario: string) => setScenario(simulatorUrl, selectedImei, scenario),
+    mutationFn: ({ imei, scenario }: SimulatedTracker) => setScenario(simulatorUrl, imei, scenario),
     onSuccess: () => trackers.refetch(),
   });
-  const selectedTracker = trackers.data?.find((tracker) => tracker.imei === selectedImei);
+  const tracker = trackers.data?.find(({ imei }) => imei === selectedImei) ?? trackers.data?.[0];
   const error = scenarios.error ?? trackers.error ?? mutation.error;
 
   return (
     <>
       <SectionHeader title="Tracker scenarios" />
       <Text variant="caption" color="muted">
-        Choose a vehicle. It is listed once a tracker is linked to it and synced.
+        A tracker is listed once it is linked to an order and synced.
       </Text>
       {error && <Text color="danger">The tracker simulator failed: {error.message}</Text>}
       <Row wrap gap="xs">
-        {trackers.data?.map(({ imei, plate }) =>
-          plate === null ? null : (
-            <Chip
-              key={imei}
-              label={plate}
-              isSelected={imei === selectedImei}
-              onPress={() => setSelectedImei(imei)}
-            />
-          ),
-        )}
+        {trackers.data?.map(({ imei, plate }) => (
+          <Chip
+            key={imei}
+            label={plate ?? imei}
+            isSelected={imei === tracker?.imei}
+            onPress={() => setSelectedImei(imei)}
+          />
+        ))}
       </Row>
-      {selectedTracker && (
+      {tracker && (
         <Card variant="inset">
           <Text variant="label" color="muted">
-            {selectedTracker.imei} · {selectedTracker.connected ? 'connected' : 'not connected'}
+            {tracker.imei} · {tracker.connected ? 'connected' : 'not connected'}
           </Text>
           <Row wrap gap="xs">
             {scenarios.data?.map(({ id, label }) => (
               <Chip
                 key={id}
                 label={label}
-                isSelected={id === selectedTracker.scenario}
-                onPress={() => mutation.mutate(id)}
+                isSelected={id === tracker.scenario}
+                onPress={() => mutation.mutate({ ...tracker, scenario: id })}
               />
             ))}
           </Row>

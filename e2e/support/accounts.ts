@@ -1,0 +1,35 @@
+import { randomUUID } from 'node:crypto';
+
+import { expect, type Page } from '@playwright/test';
+
+import { e2eSettings } from './settings';
+import { FIRSTFIX, runServerProgram } from '../../dev/stack/server';
+import testData from '../../dev/test-data.json';
+
+interface Login {
+  email: string;
+  password: string;
+}
+
+export function getTestLogin(email: string): Login {
+  const login = testData.logins.find((candidate) => candidate.email === email);
+  if (!login) throw new Error(`dev/test-data.json has no login with email "${email}"`);
+  return login;
+}
+
+/** Tests run in parallel on one database, so a test that changes orders needs its own account. */
+export function createTechnician(): Login {
+  const login = { email: `${randomUUID()}@example.com`, password: randomUUID() };
+  const options = [login.email, `--password=${login.password}`, '--name=Alex Moreau'];
+  runServerProgram(e2eSettings, FIRSTFIX, 'create-user', ...options);
+  return login;
+}
+
+export async function signIn(page: Page, login: Login) {
+  await page.goto('/');
+  await page.getByLabel('E-mail').fill(login.email);
+  const passwordField = page.getByLabel('Password', { exact: true });
+  await passwordField.fill(login.password);
+  await page.getByRole('button', { name: 'Sign in' }).click();
+  await expect(passwordField).toBeHidden();
+}

@@ -1,0 +1,11 @@
+import type { Page } from '@playwright/test';
+
+export async function setAirplaneMode(page: Page, isOn: boolean) {
+  await page.getByRole('switch', { name: 'Airplane mode' }).setChecked(isOn);
+}
+
+export async function denyPermission(page: Page, permission: 'camera' | 'location') {
+  await page.getByRole('button', { name: 'Dev tools' }).click();
+  await page.getByRole('checkbox', { name: `Deny ${permission}` }).check();
+  await page.getByRole('button', { name: 'Close dev tools' }).click();
+}
