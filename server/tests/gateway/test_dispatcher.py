@@ -1,8 +1,9 @@
 import asyncio
+from datetime import timedelta
 
 from sqlalchemy import text
 
-from firstfix.commands import service
+from firstfix.commands import device_state, service
 from tests.commands.requests import (
     build_calibrate,
     build_firmware_check,
@@ -108,6 +109,19 @@ async def test_diagnostics_wait_for_a_tracker_that_is_connecting(
     await tracker.respond_to_refresh(build_record())
 
     assert (await run_task)["passed"]
+
+
+async def test_diagnostics_stop_waiting_when_the_tracker_disconnects(
+    monkeypatch, client, link, tracker
+):
+    monkeypatch.setattr(device_state, "OFFLINE_REFRESH_TIMEOUT", timedelta())
+    run_task = asyncio.create_task(run_diagnostics(client, link))
+    await tracker.read_command()
+
+    tracker.writer.close()
+
+    finished_tasks, _ = await asyncio.wait([run_task], timeout=10)
+    assert finished_tasks == {run_task}
 
 
 async def test_keeps_the_tracker_connection_when_database_connections_end(session, tracker):

@@ -48,9 +48,11 @@ async def record_connection(
     session: AsyncSession, imei: str, connection_id: UUID, peer_address: str
 ) -> UUID | None:
     """Return the id of the device with `imei`, or None if there is none."""
-    device_id = await session.scalar(select(Device.id).where(Device.imei == imei))
-    if device_id is None:
+    query = select(Device.id, DeviceState.connection_id).outerjoin(DeviceState)
+    row = (await session.execute(query.where(Device.imei == imei))).first()
+    if row is None:
         return None
+    device_id, previous_connection_id = row
     await _upsert_state(
         session,
         device_id,
@@ -58,17 +60,21 @@ async def record_connection(
         peer_address=peer_address,
         last_seen_at=get_current_time(),
     )
-    # The gateway that holds the device's previous connection closes it on this notification.
-    await send_notification(session, Channel.DEVICE_REQUESTS, device_id)
+    if previous_connection_id:
+        # The gateway that holds the previous connection closes it on this notification.
+        await send_notification(session, Channel.DEVICE_REQUESTS, device_id)
     return device_id
 
 
 async def record_disconnection(session: AsyncSession, device_id: UUID, connection_id: UUID) -> None:
-    await session.execute(
+    refresh_requested_at = await session.scalar(
         update(DeviceState)
         .where(DeviceState.device_id == device_id, DeviceState.connection_id == connection_id)
         .values(connection_id=None)
+        .returning(DeviceState.refresh_requested_at)
     )
+    if refresh_requested_at:
+        await send_notification(session, Channel.DEVICE_UPDATES, device_id)
 
 
 async def _upsert_state(session: AsyncSession, device_id: UUID, **values: object) -> None:

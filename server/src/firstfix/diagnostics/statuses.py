@@ -4,12 +4,11 @@ from collections.abc import Sequence
 from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import bindparam, delete, func, select, update
-from sqlalchemy.dialects.postgresql import insert
+from pydantic_core import to_json
+from sqlalchemy import select, text
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from firstfix.clock import get_current_time
-from firstfix.commands.models import DeviceState
 from firstfix.diagnostics.models import DeviceStatus
 from firstfix.diagnostics.schemas import DeviceStatusSchema
 
@@ -18,14 +17,20 @@ MAX_CLOCK_SKEW = timedelta(seconds=30)
 # A tracker whose clock is not set dates its records in 1970 or 2004.
 MIN_TIMESTAMP = datetime(2010, 1, 1, tzinfo=UTC)
 
-# These run for every frame, so they are built once and executed without the ORM.
-_IS_OF_DEVICE = DeviceStatus.device_id == bindparam("id")
-_NEWEST_TIMESTAMP = select(func.max(DeviceStatus.timestamp)).where(_IS_OF_DEVICE).scalar_subquery()
-_INSERT_STATUS = insert(DeviceStatus).on_conflict_do_nothing()
-_DELETE_OLD_STATUSES = delete(DeviceStatus).where(
-    _IS_OF_DEVICE, DeviceStatus.timestamp < _NEWEST_TIMESTAMP - MAX_REPORT_AGE
-)
-_UPDATE_STATE = update(DeviceState).where(DeviceState.device_id == bindparam("id"))
+# One statement, because round trips are most of the gateway's cost for each frame.
+# The DELETE cannot see the inserted rows, so a buffered record is deleted with a later frame.
+_RECORD_STATUSES = text("""
+    WITH received AS (
+        SELECT * FROM json_populate_recordset(NULL::device_statuses, CAST(:rows AS json))
+    ), inserted AS (
+        INSERT INTO device_statuses SELECT * FROM received ON CONFLICT DO NOTHING
+    ), deleted AS (
+        DELETE FROM device_statuses
+        WHERE device_id = :device_id
+            AND timestamp < (SELECT max(timestamp) FROM received) - :max_age
+    )
+    UPDATE device_states SET last_seen_at = :now WHERE device_id = :device_id
+""")
 
 
 async def record_device_statuses(
@@ -38,11 +43,8 @@ async def record_device_statuses(
         for status in statuses
         if status.timestamp and MIN_TIMESTAMP <= status.timestamp <= now + MAX_CLOCK_SKEW
     ]
-    connection = await session.connection()
-    await connection.execute(_UPDATE_STATE, {"id": device_id, "last_seen_at": now})
-    if rows:
-        await connection.execute(_INSERT_STATUS, rows)
-        await connection.execute(_DELETE_OLD_STATUSES, {"id": device_id})
+    parameters = {"device_id": device_id, "now": now, "max_age": MAX_REPORT_AGE}
+    await session.execute(_RECORD_STATUSES, {**parameters, "rows": to_json(rows).decode()})
 
 
 async def get_latest_status(

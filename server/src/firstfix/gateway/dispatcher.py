@@ -14,14 +14,13 @@ from firstfix.commands.delivery import (
 from firstfix.commands.models import DeviceState
 from firstfix.commands.notifications import DeviceListener
 from firstfix.commands.schemas import ConfigCommandSchema
-from firstfix.database import SessionFactory
 from firstfix.gateway.connection import TrackerConnection
 from firstfix.gateway.exchanges import execute_command, execute_refresh
-from firstfix.gateway.transactions import run_transaction
+from firstfix.gateway.transactions import TransactionRunner
 
 
 async def dispatch_requests(
-    session_factory: SessionFactory,
+    runner: TransactionRunner,
     listener: DeviceListener,
     connection: TrackerConnection,
     device_id: UUID,
@@ -30,16 +29,14 @@ async def dispatch_requests(
     await connection.wait_for_first_records()
     with listener.subscribe_to_device(device_id) as subscription:
         while True:
-            state, command = await run_transaction(session_factory, _load_requests, device_id)
+            state, command = await runner.run_transaction(_load_requests, device_id)
             if state.connection_id != connection.id:
                 raise ConnectionAbortedError("the tracker has opened a newer connection")
             if command:
-                await _dispatch_command(session_factory, connection, command)
+                await _dispatch_command(runner, connection, command)
             elif requested_at := state.refresh_requested_at:
                 result = await execute_refresh(connection)
-                await run_transaction(
-                    session_factory, record_refresh_result, device_id, requested_at, result
-                )
+                await runner.run_transaction(record_refresh_result, device_id, requested_at, result)
             else:
                 await subscription.wait_for_notification()
 
@@ -52,7 +49,7 @@ async def _load_requests(
 
 
 async def _dispatch_command(
-    session_factory: SessionFactory, connection: TrackerConnection, command: ConfigCommandSchema
+    runner: TransactionRunner, connection: TrackerConnection, command: ConfigCommandSchema
 ) -> None:
     """A command without a response stays pending, so it is sent again until its deadline."""
     remaining_seconds = (command.root.deadline_at - get_current_time()).total_seconds()
@@ -64,6 +61,4 @@ async def _dispatch_command(
     except TimeoutError:
         return
     # A tracker can disconnect directly after its response, which cancels this task.
-    await asyncio.shield(
-        run_transaction(session_factory, record_command_result, command.root.id, result)
-    )
+    await asyncio.shield(runner.run_transaction(record_command_result, command.root.id, result))

@@ -11,14 +11,14 @@ import structlog
 from firstfix.commands.delivery import get_pending_device_ids
 from firstfix.commands.device_state import record_connection, record_disconnection
 from firstfix.commands.notifications import Channel, DeviceListener, open_listener
-from firstfix.database import SessionFactory, open_database
+from firstfix.database import open_database
 from firstfix.diagnostics.schemas import DeviceStatusSchema
 from firstfix.diagnostics.statuses import record_device_statuses
 from firstfix.gateway.connection import TrackerConnection
 from firstfix.gateway.dispatcher import dispatch_requests
 from firstfix.gateway.errors import ProtocolError
 from firstfix.gateway.options import GatewayOptions
-from firstfix.gateway.transactions import run_transaction
+from firstfix.gateway.transactions import TransactionRunner
 
 # A whole fleet reconnects at once after a restart.
 LISTEN_BACKLOG = 4096
@@ -28,9 +28,9 @@ logger = structlog.get_logger()
 
 class Gateway:
     def __init__(
-        self, session_factory: SessionFactory, listener: DeviceListener, options: GatewayOptions
+        self, runner: TransactionRunner, listener: DeviceListener, options: GatewayOptions
     ) -> None:
-        self._session_factory = session_factory
+        self._runner = runner
         self._listener = listener
         self._options = options
         self._tasks: set[asyncio.Task[None]] = set()
@@ -71,8 +71,8 @@ class Gateway:
     async def _register_tracker(
         self, connection: TrackerConnection, imei: str, peer_address: str
     ) -> UUID:
-        device_id = await run_transaction(
-            self._session_factory, record_connection, imei, connection.id, peer_address
+        device_id = await self._runner.run_transaction(
+            record_connection, imei, connection.id, peer_address
         )
         connection.send_handshake_response(is_accepted=device_id is not None)
         if device_id is None:
@@ -80,28 +80,27 @@ class Gateway:
         return device_id
 
     async def _serve_tracker(self, connection: TrackerConnection, device_id: UUID) -> None:
-        session_factory = self._session_factory
-
         async def store_statuses(statuses: list[DeviceStatusSchema]) -> None:
-            await run_transaction(session_factory, record_device_statuses, device_id, statuses)
+            await self._runner.run_transaction(record_device_statuses, device_id, statuses)
 
         try:
             async with asyncio.TaskGroup() as task_group:
                 task_group.create_task(connection.receive_frames(store_statuses))
                 task_group.create_task(
-                    dispatch_requests(session_factory, self._listener, connection, device_id)
+                    dispatch_requests(self._runner, self._listener, connection, device_id)
                 )
         finally:
-            await run_transaction(session_factory, record_disconnection, device_id, connection.id)
+            await self._runner.run_transaction(record_disconnection, device_id, connection.id)
 
 
 @asynccontextmanager
 async def open_gateway(database_url: str, options: GatewayOptions) -> AsyncIterator[int]:
     """Serve trackers for the duration of the context, and yield the bound port."""
     async with open_database(database_url) as session_factory:
-        get_device_ids = partial(run_transaction, session_factory, get_pending_device_ids)
+        runner = TransactionRunner(session_factory)
+        get_device_ids = partial(runner.run_transaction, get_pending_device_ids)
         async with open_listener(database_url, Channel.DEVICE_REQUESTS, get_device_ids) as listener:
-            gateway = Gateway(session_factory, listener, options)
+            gateway = Gateway(runner, listener, options)
             server = await asyncio.start_server(
                 gateway.accept_connection, options.host, options.port, backlog=LISTEN_BACKLOG
             )
