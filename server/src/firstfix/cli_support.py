@@ -16,6 +16,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from firstfix.database import open_database
 from firstfix.errors import ApiError, format_validation_errors
+from firstfix.templates.loader import InvalidGuideError
 
 SettingsT = TypeVar("SettingsT", bound=BaseSettings)
 ResultT = TypeVar("ResultT")
@@ -55,8 +56,8 @@ def report_errors() -> Iterator[None]:
     """Print an error that the operator can correct as one line, without a traceback."""
     try:
         yield
-    except ApiError as error:
-        exit_with_error(error.message)
+    except (ApiError, InvalidGuideError) as error:
+        exit_with_error(str(error))
     except ValidationError as error:
         exit_with_error(format_validation_errors(error.errors()))
     except ProgrammingError as error:
