@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
-import { formatFileSize, formatTime, joinDetails } from '@/i18n/format';
+import { joinDetails } from '@/i18n/format';
 import {
   ATTACHMENT_GROUPS,
   type AttachmentGroup,
@@ -10,13 +10,14 @@ import {
 } from '@/services/reports/shareableAttachments';
 import { spacing } from '@/theme';
 
-import { Checkbox } from './Checkbox';
+import { Divider } from './Divider';
 import { Column } from './Layout';
+import { ReportAttachmentRow } from './ReportAttachmentRow';
 import { SectionHeader } from './SectionHeader';
 import { Text } from './Text';
 
 // Leaves room for the sheet's title and buttons.
-const RESERVED_HEIGHT = 320;
+const RESERVED_HEIGHT = 350;
 
 interface ReportAttachmentPickerProps {
   attachments: ShareableAttachment[];
@@ -31,21 +32,25 @@ export function ReportAttachmentPicker({
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
   return (
-    <ScrollView
-      nestedScrollEnabled
-      style={{ maxHeight: height - RESERVED_HEIGHT }}
-      contentContainerStyle={styles.content}
-    >
-      <Text color="muted">{t('reports.sheet.message')}</Text>
-      {ATTACHMENT_GROUPS.map((group) => (
-        <AttachmentSection
-          key={group}
-          group={group}
-          attachments={attachments.filter((attachment) => attachment.group === group)}
-          {...selection}
-        />
-      ))}
-    </ScrollView>
+    <Column gap="none">
+      <Divider />
+      <ScrollView
+        nestedScrollEnabled
+        style={{ maxHeight: height - RESERVED_HEIGHT }}
+        contentContainerStyle={styles.content}
+      >
+        <Text color="muted">{t('reports.sheet.message')}</Text>
+        {ATTACHMENT_GROUPS.map((group) => (
+          <AttachmentSection
+            key={group}
+            group={group}
+            attachments={attachments.filter((attachment) => attachment.group === group)}
+            {...selection}
+          />
+        ))}
+      </ScrollView>
+      <Divider />
+    </Column>
   );
 }
 
@@ -61,11 +66,6 @@ function AttachmentSection({
   function setSelected(ids: string[], isSelected: boolean): void {
     const otherIds = selectedIds.filter((id) => !ids.includes(id));
     onChange(isSelected ? [...otherIds, ...ids] : otherIds);
-  }
-
-  function getTitle({ kind, label, fileName, createdAt }: ShareableAttachment): string {
-    if (kind !== 'photo') return fileName;
-    return label ?? t('reports.sheet.extraPhoto', { time: formatTime(createdAt) });
   }
 
   const groupIds = attachments.map(({ id }) => id);
@@ -89,11 +89,11 @@ function AttachmentSection({
           </Text>
         )}
         {attachments.map((attachment) => (
-          <Checkbox
+          <ReportAttachmentRow
             key={attachment.id}
-            label={joinDetails(getTitle(attachment), formatFileSize(attachment.sizeBytes))}
-            isChecked={selectedIds.includes(attachment.id)}
-            onChange={(isChecked) => setSelected([attachment.id], isChecked)}
+            attachment={attachment}
+            isSelected={selectedIds.includes(attachment.id)}
+            onChange={(isSelected) => setSelected([attachment.id], isSelected)}
           />
         ))}
       </Column>
@@ -101,4 +101,4 @@ function AttachmentSection({
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: spacing.md } });
+const styles = StyleSheet.create({ content: { gap: spacing.md, paddingVertical: spacing.md } });

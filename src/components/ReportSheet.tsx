@@ -3,12 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import { useOpenReport, useShareReport } from '@/hooks/useReports';
 import { useWorkOrder } from '@/hooks/useWorkOrder';
+import { joinDetails } from '@/i18n/format';
 import { listShareableAttachments } from '@/services/reports/shareableAttachments';
 
 import { BottomSheet } from './BottomSheet';
 import { Button } from './Button';
 import { ErrorBanner } from './ErrorBanner';
-import { Row } from './Layout';
+import { Column, Row } from './Layout';
+import { Plate } from './Plate';
 import { QueryFallback } from './QueryFallback';
 import { ReportAttachmentPicker } from './ReportAttachmentPicker';
 import { Text } from './Text';
@@ -45,6 +47,7 @@ function ReportExportForm({ workOrderId, onClose }: ReportExportFormProps): Reac
   const [attachmentIds, setAttachmentIds] = useState<string[]>([]);
   if (!query.data) return <QueryFallback query={query} />;
 
+  const { order, vehicle, company } = query.data;
   const attachments = listShareableAttachments(query.data);
   const shareLabel =
     attachmentIds.length === 0
@@ -52,6 +55,14 @@ function ReportExportForm({ workOrderId, onClose }: ReportExportFormProps): Reac
       : t('reports.sheet.shareZip', { count: attachmentIds.length + 1 });
   return (
     <>
+      <Row gap="sm">
+        <Plate plate={vehicle.plate} />
+        <Column fill>
+          <Text variant="caption" color="muted" numberOfLines={1}>
+            {joinDetails(order.number, company.name)}
+          </Text>
+        </Column>
+      </Row>
       {attachments.length === 0 ? (
         <Text color="muted">{t('reports.sheet.messageWithoutAttachments')}</Text>
       ) : (

@@ -3,15 +3,19 @@ import { useTranslation } from 'react-i18next';
 
 import { useRetrySync } from '@/hooks/useSync';
 import { useSyncIndicator } from '@/hooks/useSyncIndicator';
+import { getErrorCodeMessage } from '@/i18n/errorMessages';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
+import { useSyncStatusStore } from '@/store/syncStatusStore';
 
 import { Banner } from './Banner';
 import { SYNC_INDICATOR_STYLES } from './SyncBadge';
+import { Text } from './Text';
 
 export function SyncBanner(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const indicator = useSyncIndicator();
+  const pullErrorCode = useSyncStatusStore((status) => status.pullErrorCode);
   const retry = useRetrySync();
 
   switch (indicator?.state) {
@@ -35,7 +39,11 @@ export function SyncBanner(): ReactElement | null {
               : t('sync.banner.pullError')
           }
           action={{ label: t('common.retry'), onPress: () => retry.mutate(null) }}
-        />
+        >
+          {pullErrorCode !== null && (
+            <Text variant="caption">{getErrorCodeMessage(pullErrorCode)}</Text>
+          )}
+        </Banner>
       );
     default:
       return null;

@@ -3,11 +3,11 @@ import { and, desc, eq, inArray, isNotNull, type SQL, sql } from 'drizzle-orm';
 import { getOrderStatus, type OrderStatus } from '@/domain/orderStatus';
 
 import type { Executor } from '../connection';
+import { buildListCondition } from './orderSummaries';
+import { selectOrderSyncState } from './syncState';
 import { attachments } from '../schema/evidence';
 import { companies, vehicles } from '../schema/fleet';
 import { workOrders } from '../schema/workOrders';
-import { buildListCondition } from './orderSummaries';
-import { selectOrderSyncState } from './syncState';
 
 export interface ReportListOptions {
   searchText: string;

@@ -2,9 +2,9 @@ import { and, eq, inArray, isNotNull, type SQL, sql } from 'drizzle-orm';
 
 import { inJsonArray } from '../bulk';
 import type { Executor, Transaction } from '../connection';
+import { selectOrderSyncState } from './syncState';
 import { attachments } from '../schema/evidence';
 import { workOrders } from '../schema/workOrders';
-import { selectOrderSyncState } from './syncState';
 
 export interface LocalFileSizes {
   photoBytes: number;

@@ -1,6 +1,7 @@
 export const apiErrors = {
   unreachable: 'The server cannot be reached. Check your connection and try again.',
   database_unavailable: 'The server is busy or being updated. Try again in a few minutes.',
+  http_error: 'The server did not understand the request. Update FirstFix, or ask your office.',
   stale_epoch: 'The server was restored from a backup. This phone is sending your work again.',
 
   invalid_credentials: 'Wrong e-mail or password. Check both and try again.',
@@ -9,6 +10,7 @@ export const apiErrors = {
   session_expired: 'Your session has expired. Sign in again to continue; your work is safe.',
   unauthorized: 'The server did not accept your sign-in. Try again, or sign out and back in.',
   self_install_disabled: 'Self-install is not enabled for your account. Ask your supplier.',
+  duplicate_email: 'Another account already uses this e-mail. Ask your office.',
   forbidden: 'Your account is not allowed to do this. Ask your office.',
 
   not_found: 'The server no longer has this for you. Sync, then ask your office if it persists.',
@@ -28,5 +30,6 @@ export const apiErrors = {
   checksum_mismatch: 'This file arrived damaged. Retry, or replace it.',
   file_missing: 'This file is no longer on the phone, so it cannot be uploaded. Replace it.',
   download_failed: 'The server could not send this file. Try again in a moment.',
-  viewer_unavailable: 'No app on this phone can open this file. Share it instead.',
+  viewer_unavailable:
+    'No app on this phone can open this file. Install a viewer for it, then try again.',
 } as const;

@@ -21,8 +21,7 @@ export const auth = {
   },
   selfInstallDisabled: {
     title: 'Self-install is not enabled',
-    message:
-      'Ask your tracker supplier to turn it on for {{email}}, or to send a technician. Then check again.',
+    message: 'Ask your tracker supplier to turn it on for your account, or to send a technician.',
     checkAgain: 'Check again',
     stillDisabled: 'It is not enabled yet.',
   },

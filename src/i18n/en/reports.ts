@@ -35,6 +35,6 @@ export const reports = {
     internalWarning: 'The report leaves these out, because they show where the tracker is hidden.',
     sharePdf: 'Share PDF',
     shareZip: 'Share {{count}} files',
-    extraPhoto: 'Extra photo, {{time}}',
+    notDownloaded: 'Not downloaded yet',
   },
 } as const;

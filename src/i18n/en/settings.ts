@@ -5,9 +5,9 @@ export const settings = {
   storage: {
     title: 'Storage',
     used: '{{size}} used',
-    photoBytes: 'Photos {{size}}',
-    documentBytes: 'Documents {{size}}',
-    recordBytes: 'Records {{size}}',
+    photoBytes: 'Photos',
+    documentBytes: 'Documents',
+    recordBytes: 'Records',
     freeUp: 'Free up space',
     confirmTitle: 'Free up {{size}}?',
     confirmMessage:

@@ -2,9 +2,11 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Badge } from '@/components/Badge';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import { Row } from '@/components/Layout';
 import { Screen } from '@/components/Screen';
 import { useServiceContext } from '@/hooks/useServiceContext';
 import { useSyncNow } from '@/hooks/useSync';
@@ -50,8 +52,12 @@ export function SelfInstallDisabledScreen(): ReactElement {
       <EmptyState
         icon="lock"
         title={t('auth.selfInstallDisabled.title')}
-        message={t('auth.selfInstallDisabled.message', { email: user.email })}
-      />
+        message={t('auth.selfInstallDisabled.message')}
+      >
+        <Row justify="center">
+          <Badge icon="user" tone="neutral" label={user.email} />
+        </Row>
+      </EmptyState>
     </Screen>
   );
 }

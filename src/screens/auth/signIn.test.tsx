@@ -1,60 +1,34 @@
-import { act, renderAsync, screen, userEvent } from '@testing-library/react-native';
+import { act, renderAsync, screen } from '@testing-library/react-native';
 
 import { App } from '@/App';
 import { useSessionStore } from '@/store/sessionStore';
 import { buildUser, TEST_API_URL } from '@/testing/createTestContext';
+import { buildErrorResponse, createFakeServer, DEFAULT_HANDLERS } from '@/testing/fakeServer';
 import { insertOrder } from '@/testing/insertRecords';
+import { fillField, pressButton } from '@/testing/interactions';
 import { createFakePlatform } from '@/testing/platform';
 
 const PASSWORD = 'correct-password';
-const EMPTY_PULL_PAGE = {
-  cursor: '1',
-  epoch: '1',
-  hasMore: false,
-  remainingCount: 0,
-  tombstones: [],
-  workOrders: [],
-  companies: [],
-  vehicles: [],
-  devices: [],
-  templates: [],
-  libraryDocuments: [],
-};
 
 let server;
 let platform;
-
-function buildErrorResponse(status, code) {
-  return Response.json({ code, message: code }, { status });
-}
-
-async function handleRequest(request) {
-  const { pathname } = new URL(request.url);
-  if (pathname === '/auth/login') {
-    const credentials = await request.json();
-    server.loginRequests.push(credentials);
-    if (server.isThrottled) return buildErrorResponse(429, 'too_many_attempts');
-    if (credentials.password !== PASSWORD) return buildErrorResponse(401, 'invalid_credentials');
-    server.areTokensRevoked = false;
-    return Response.json({ accessToken: 'access', refreshToken: 'refresh', user: server.user });
-  }
-  if (server.areTokensRevoked) return buildErrorResponse(401, 'unauthorized');
-  return Response.json(pathname === '/auth/me' ? server.user : EMPTY_PULL_PAGE);
-}
+let user;
 
 beforeEach(async () => {
-  server = { user: buildUser(), loginRequests: [], isThrottled: false, areTokensRevoked: false };
-  platform = createFakePlatform({ fetch: handleRequest });
+  user = buildUser();
+  server = createFakeServer();
+  server.handlers['/auth/me'] = () => user;
+  server.handlers['/auth/login'] = ({ password }) =>
+    password === PASSWORD
+      ? { accessToken: 'access-1', refreshToken: 'refresh-1', user }
+      : buildErrorResponse(401, 'invalid_credentials');
+  platform = createFakePlatform({ fetch: server.fetch });
   await renderAsync(<App platform={platform} apiUrl={TEST_API_URL} />);
 });
 
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
 async function submitCredentials({ email = 'alex@example.test', password = PASSWORD } = {}) {
-  await userEvent.paste(await screen.findByLabelText('E-mail'), email);
-  await userEvent.paste(screen.getByLabelText('Password'), password);
+  await fillField('E-mail', email);
+  await fillField('Password', password);
   await pressButton('Sign in');
 }
 
@@ -69,7 +43,9 @@ describe('SignInScreen', () => {
     await submitCredentials({ email: ' alex@example.test ', password: ' spaced ' });
 
     await screen.findByText(/Wrong e-mail or password/);
-    expect(server.loginRequests).toEqual([{ email: 'alex@example.test', password: ' spaced ' }]);
+    expect(server.listInputs('/auth/login')).toEqual([
+      { email: 'alex@example.test', password: ' spaced ' },
+    ]);
   });
 
   test('shows field errors without sending a request', async () => {
@@ -77,7 +53,7 @@ describe('SignInScreen', () => {
 
     expect(await screen.findByText(/does not look like an e-mail/)).toBeOnTheScreen();
     expect(screen.getByText('Enter your password.')).toBeOnTheScreen();
-    expect(server.loginRequests).toEqual([]);
+    expect(server.listInputs('/auth/login')).toEqual([]);
   });
 
   test('keeps the e-mail after wrong credentials', async () => {
@@ -88,7 +64,7 @@ describe('SignInScreen', () => {
   });
 
   test('reports throttling', async () => {
-    server.isThrottled = true;
+    server.handlers['/auth/login'] = () => buildErrorResponse(429, 'too_many_attempts');
 
     await submitCredentials();
 
@@ -113,15 +89,21 @@ describe('SignInScreen', () => {
 });
 
 describe('ReauthenticateScreen', () => {
+  async function expireSession() {
+    server.handlers['/sync/pull'] = () => buildErrorResponse(401, 'unauthorized');
+    server.handlers['/auth/refresh'] = () => buildErrorResponse(401, 'unauthorized');
+    await act(() => useSessionStore.getState().context.sync.syncNow());
+    server.handlers['/sync/pull'] = DEFAULT_HANDLERS['/sync/pull'];
+  }
+
   test('resumes an expired session with its local orders', async () => {
     await submitCredentials();
     await screen.findByText('Up to date');
     await act(() => insertOrder(useSessionStore.getState().context));
-    server.areTokensRevoked = true;
-    await act(async () => platform.fake.setForeground(true));
+    await expireSession();
 
     await pressButton('Sign in');
-    await userEvent.paste(await screen.findByLabelText('Password'), PASSWORD);
+    await fillField('Password', PASSWORD);
     await pressButton('Sign in');
 
     expect(await screen.findByText('Up to date')).toBeOnTheScreen();
@@ -131,7 +113,7 @@ describe('ReauthenticateScreen', () => {
 
 describe('SelfInstallDisabledScreen', () => {
   beforeEach(async () => {
-    server.user = buildUser({ role: 'self_installer', featureSelfInstall: false });
+    user = buildUser({ role: 'self_installer', featureSelfInstall: false });
     await submitCredentials();
     await screen.findByText('Self-install is not enabled');
   });
@@ -143,7 +125,7 @@ describe('SelfInstallDisabledScreen', () => {
   });
 
   test('leads to the work orders once the flag is on', async () => {
-    server.user.featureSelfInstall = true;
+    user.featureSelfInstall = true;
 
     await pressButton('Check again');
 

@@ -9,6 +9,7 @@ import {
   insertSyncedOrder,
   serveMedia,
 } from '@/testing/insertReports';
+import { pressButton } from '@/testing/interactions';
 import { renderApp } from '@/testing/renderApp';
 
 let context;
@@ -21,10 +22,6 @@ beforeEach(async () => {
 
 function renderReports() {
   return renderApp(context, { name: 'Tabs', params: { screen: 'Reports' } });
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('shows the empty state without a completed order', async () => {

@@ -1,6 +1,7 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createTestContext } from '@/testing/createTestContext';
+import { fillField, pressButton } from '@/testing/interactions';
 import { renderApp } from '@/testing/renderApp';
 
 const CURRENT_PASSWORD = 'current-password';
@@ -14,10 +15,10 @@ beforeEach(async () => {
 });
 
 async function submitForm({ newPassword = NEW_PASSWORD, confirmation = newPassword } = {}) {
-  await userEvent.paste(screen.getByLabelText('Current password'), CURRENT_PASSWORD);
-  await userEvent.paste(screen.getByLabelText('New password'), newPassword);
-  await userEvent.paste(screen.getByLabelText('Repeat new password'), confirmation);
-  await userEvent.press(screen.getByRole('button', { name: 'Save new password' }));
+  await fillField('Current password', CURRENT_PASSWORD);
+  await fillField('New password', newPassword);
+  await fillField('Repeat new password', confirmation);
+  await pressButton('Save new password');
 }
 
 test('sends both passwords and confirms the change', async () => {

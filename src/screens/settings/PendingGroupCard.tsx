@@ -6,24 +6,20 @@ import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { ErrorBanner } from '@/components/ErrorBanner';
-import { Icon, type IconName } from '@/components/Icon';
-import { Column, Row } from '@/components/Layout';
+import { Row } from '@/components/Layout';
 import { Plate } from '@/components/Plate';
 import { StatusBadge } from '@/components/StatusBadge';
+import { SYNC_INDICATOR_STYLES } from '@/components/SyncBadge';
 import { Text } from '@/components/Text';
+import type { PendingGroup } from '@/database/queries/pendingGroups';
 import { useRetrySync } from '@/hooks/useSync';
-import { useSyncIndicator } from '@/hooks/useSyncIndicator';
 import { getErrorCodeMessage } from '@/i18n/errorMessages';
-import { formatFileSize, formatTime, joinDetails } from '@/i18n/format';
+import { joinDetails } from '@/i18n/format';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
+import { useSyncStatusStore } from '@/store/syncStatusStore';
 
-import {
-  describeChanges,
-  describeFiles,
-  getPendingFiles,
-  hasSyncError,
-  type PendingGroup,
-} from './pendingGroups';
+import { getPendingFiles, hasSyncError } from './pendingGroups';
+import { PendingGroupSummary } from './PendingGroupSummary';
 import { RejectedFileCard } from './RejectedFileCard';
 import { UploadProgressRow } from './UploadProgressRow';
 
@@ -37,39 +33,31 @@ function getErrorCodes({ items }: PendingGroup): (string | null)[] {
 
 export function PendingGroupCard({ group }: { group: PendingGroup }): ReactElement {
   const { t } = useTranslation();
+  const uploadProgress = useSyncStatusStore((status) => status.uploadProgress);
   const hasError = hasSyncError(group);
-  const changes = describeChanges(group);
-  const files = getPendingFiles(group);
-  const queuedFiles = files.filter((file) => file.state === 'pending');
-  const queuedBytes = queuedFiles.reduce((total, file) => total + file.attachment.sizeBytes, 0);
   const errorCodes = getErrorCodes(group);
+  const files = getPendingFiles(group);
+  const isUploading = files.some(({ attachment }) => attachment.id in uploadProgress);
   return (
     <Card borderTone={hasError ? 'danger' : undefined}>
-      <Row justify="space-between">
+      <Row align="flex-start">
         <GroupTitle group={group} />
         {hasError ? (
           <StatusBadge status="sync_error" />
         ) : (
-          <Badge icon="cloud-arrow-up" tone="accent" label={t('sync.queue.waiting')} />
-        )}
-      </Row>
-      <Column gap="sm">
-        {changes !== '' && <DetailRow icon="list-check" text={changes} />}
-        {queuedFiles.length > 0 && (
-          <DetailRow
-            icon="image"
-            text={joinDetails(describeFiles(queuedFiles), formatFileSize(queuedBytes))}
+          <Badge
+            {...SYNC_INDICATOR_STYLES[isUploading ? 'syncing' : 'pending']}
+            label={t(isUploading ? 'sync.queue.uploading' : 'sync.queue.waiting')}
           />
         )}
-        <NextAttemptRow group={group} />
-      </Column>
-      {files.map((file) =>
-        file.state === 'rejected' ? (
-          <RejectedFileCard key={file.id} file={file} />
-        ) : (
-          <UploadProgressRow key={file.id} attachment={file.attachment} />
-        ),
-      )}
+      </Row>
+      <PendingGroupSummary group={group} />
+      {files.map((file) => {
+        if (file.state === 'rejected') return <RejectedFileCard key={file.id} file={file} />;
+        const fraction = uploadProgress[file.attachment.id];
+        if (fraction === undefined) return null;
+        return <UploadProgressRow key={file.id} attachment={file.attachment} fraction={fraction} />;
+      })}
       {errorCodes.map((code) => (
         <Banner
           key={code}
@@ -77,7 +65,7 @@ export function PendingGroupCard({ group }: { group: PendingGroup }): ReactEleme
           message={getErrorCodeMessage(code)}
         />
       ))}
-      {(hasError || errorCodes.length > 0) && <GroupActions workOrderId={group.workOrderId} />}
+      {(hasError || errorCodes.length > 0) && <GroupActions group={group} />}
     </Card>
   );
 }
@@ -98,37 +86,7 @@ function GroupTitle({ group }: { group: PendingGroup }): ReactElement {
   );
 }
 
-function NextAttemptRow({ group: { items } }: { group: PendingGroup }): ReactElement | null {
-  const { t } = useTranslation();
-  const state = useSyncIndicator()?.state;
-  const [nextAttemptAt] = items.flatMap((item) => item.nextAttemptAt ?? []).sort();
-  const attemptCount = Math.max(...items.map((item) => item.attempts));
-
-  if (state === 'expired')
-    return <DetailRow icon="clock" text={t('sync.queue.nextAttemptExpired')} />;
-  if (state === 'offline' && attemptCount === 0) {
-    return <DetailRow icon="clock" text={t('sync.queue.nextAttemptOffline')} />;
-  }
-  if (nextAttemptAt === undefined) return null;
-  const text = joinDetails(
-    t('sync.queue.nextAttempt', { time: formatTime(nextAttemptAt) }),
-    attemptCount > 0 && t('sync.queue.attemptCount', { count: attemptCount }),
-  );
-  return <DetailRow icon="clock" text={text} />;
-}
-
-function DetailRow({ icon, text }: { icon: IconName; text: string }): ReactElement {
-  return (
-    <Row gap="sm">
-      <Icon name={icon} size={13} color="muted" />
-      <Column fill>
-        <Text variant="caption">{text}</Text>
-      </Column>
-    </Row>
-  );
-}
-
-function GroupActions({ workOrderId }: { workOrderId: string | null }): ReactElement {
+function GroupActions({ group: { workOrderId, plate } }: { group: PendingGroup }): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const retry = useRetrySync();
@@ -151,6 +109,7 @@ function GroupActions({ workOrderId }: { workOrderId: string | null }): ReactEle
           size="small"
           icon="rotate-right"
           label={t('common.retry')}
+          accessibilityLabel={joinDetails(t('common.retry'), plate)}
           isLoading={retry.isPending}
           onPress={() => retry.mutate(workOrderId)}
         />

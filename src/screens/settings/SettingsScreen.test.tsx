@@ -1,13 +1,19 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
+import { createDevice } from '@/services/devices/createDevice';
 import { addNote } from '@/services/orders/notes';
 import { useSessionStore } from '@/store/sessionStore';
-import { createTestContext } from '@/testing/createTestContext';
-import { insertOrder, listOutboxItems } from '@/testing/insertRecords';
-import { insertFile, insertSyncedOrder } from '@/testing/insertReports';
-import { renderApp } from '@/testing/renderApp';
-import { createDevice } from '@/services/devices/createDevice';
 import { buildDevice } from '@/testing/builders';
+import { createTestContext } from '@/testing/createTestContext';
+import {
+  insertCommand,
+  insertLinkedDevice,
+  insertOrder,
+  listOutboxItems,
+} from '@/testing/insertRecords';
+import { insertFile, insertSyncedOrder } from '@/testing/insertReports';
+import { pressButton } from '@/testing/interactions';
+import { renderApp } from '@/testing/renderApp';
 
 const signOut = jest.fn(async () => {});
 
@@ -20,11 +26,6 @@ beforeEach(async () => {
 
 function renderSettings() {
   return renderApp(context, { name: 'Tabs', params: { screen: 'Settings' } });
-}
-
-/** The last match, because a sheet repeats the label of the button that opened it. */
-async function pressButton(name) {
-  await userEvent.press((await screen.findAllByRole('button', { name })).at(-1));
 }
 
 test('shows the account and the app version', async () => {
@@ -71,6 +72,7 @@ describe('sign-out', () => {
     await addNote(context, { workOrderId: order.id, text: 'Fuse replaced' });
     await renderSettings();
     await pressButton('Sign out');
+    await screen.findByRole('button', { name: 'Cancel' });
   }
 
   test('names the unsynced order in its warning', async () => {
@@ -92,7 +94,7 @@ describe('sign-out', () => {
   test('ends the session on confirmation', async () => {
     await openSheetWithUnsyncedOrder();
 
-    await pressButton('Sign out');
+    await userEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1));
 
     await waitFor(() => expect(signOut).toHaveBeenCalledTimes(1));
   });
@@ -105,6 +107,16 @@ describe('sign-out', () => {
     await pressButton('Sign out');
 
     expect(await screen.findByText('Some changes have not synced')).toBeOnTheScreen();
+  });
+
+  test('warns about a queued tracker command', async () => {
+    const device = await insertLinkedDevice(context, await insertOrder(context));
+    await insertCommand(context, device, { status: 'queued' });
+    await renderSettings();
+
+    await pressButton('Sign out');
+
+    expect(await screen.findByText('1 order has not synced')).toBeOnTheScreen();
   });
 
   test('gives no warning when the outbox is empty', async () => {

@@ -6,20 +6,17 @@ import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
-import { Row } from '@/components/Layout';
+import { Column, Row } from '@/components/Layout';
 import { Plate } from '@/components/Plate';
 import { Text } from '@/components/Text';
-import { usePendingItems, useSyncNow } from '@/hooks/useSync';
+import type { PendingGroup } from '@/database/queries/pendingGroups';
+import { usePendingGroups } from '@/hooks/usePendingGroups';
+import { useSyncNow } from '@/hooks/useSync';
 import { joinDetails } from '@/i18n/format';
 import { useSessionStore } from '@/store/sessionStore';
 import { useSyncStatusStore } from '@/store/syncStatusStore';
 
-import {
-  describeFiles,
-  getPendingFiles,
-  groupPendingItems,
-  type PendingGroup,
-} from './pendingGroups';
+import { describeFiles, getPendingFiles } from './pendingGroups';
 
 const MAX_LISTED_ORDER_COUNT = 3;
 
@@ -30,9 +27,9 @@ interface SignOutSheetProps {
 
 export function SignOutSheet({ isVisible, onClose }: SignOutSheetProps): ReactElement {
   const { t } = useTranslation();
-  const query = usePendingItems();
+  const query = usePendingGroups();
   const signOut = useMutation({ mutationFn: useSessionStore((session) => session.signOut) });
-  const orders = groupPendingItems(query.data ?? []).filter((group) => group.workOrderId !== null);
+  const orders = (query.data ?? []).filter((group) => group.workOrderId !== null);
   const count = orders.length;
   // An outbox that cannot be read gets the warning too.
   const isSynced = query.data?.length === 0;
@@ -69,18 +66,20 @@ function UnsyncedOrderList({ orders }: { orders: PendingGroup[] }): ReactElement
       order.orderNumber,
       files.length > 0
         ? describeFiles(files)
-        : t('sync.queue.changeCount', { count: order.items.length }),
+        : t('sync.queue.changeCount', { count: order.items.length + order.commandCount }),
     );
   }
 
   return (
     <Card variant="inset">
       {orders.slice(0, MAX_LISTED_ORDER_COUNT).map((order) => (
-        <Row key={order.workOrderId} gap="sm" wrap>
+        <Row key={order.workOrderId} gap="sm">
           {order.plate !== null && <Plate plate={order.plate} />}
-          <Text variant="caption" color="muted">
-            {describeOrder(order)}
-          </Text>
+          <Column fill>
+            <Text variant="caption" color="muted">
+              {describeOrder(order)}
+            </Text>
+          </Column>
         </Row>
       ))}
       {unlistedCount > 0 && (

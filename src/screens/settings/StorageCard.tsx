@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
-import { Row } from '@/components/Layout';
+import { Column, Row } from '@/components/Layout';
 import { QueryFallback } from '@/components/QueryFallback';
 import { Skeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
@@ -12,7 +12,7 @@ import { TextButton } from '@/components/TextButton';
 import { useDeleteRemovableFiles, useStorageUsage } from '@/hooks/useStorage';
 import { formatFileSize } from '@/i18n/format';
 import type { StorageUsage } from '@/services/storage/storageUsage';
-import { radii, spacing, useTheme } from '@/theme';
+import { radii, useTheme } from '@/theme';
 
 const CATEGORIES = [
   { key: 'photoBytes', color: 'primary' },
@@ -73,14 +73,17 @@ function StorageBreakdown({ usage }: { usage: StorageUsage }): ReactElement {
           />
         ))}
       </Row>
-      <Row wrap style={styles.legend}>
+      <Row justify="space-between" wrap>
         {CATEGORIES.map(({ key, color }) => (
-          <Row key={key} gap="xs">
-            <View style={[styles.swatch, { backgroundColor: colors[color] }]} />
-            <Text variant="caption" color="muted">
-              {t(`settings.storage.${key}`, { size: formatFileSize(usage[key]) })}
-            </Text>
-          </Row>
+          <Column key={key} gap="none">
+            <Row gap="xs">
+              <View style={[styles.swatch, { backgroundColor: colors[color] }]} />
+              <Text variant="caption" color="muted">
+                {t(`settings.storage.${key}`)}
+              </Text>
+            </Row>
+            <Text variant="label">{formatFileSize(usage[key])}</Text>
+          </Column>
         ))}
       </Row>
     </>
@@ -89,5 +92,4 @@ function StorageBreakdown({ usage }: { usage: StorageUsage }): ReactElement {
 
 const styles = StyleSheet.create({
   swatch: { width: 8, height: 8, borderRadius: radii.full },
-  legend: { rowGap: spacing.xs },
 });

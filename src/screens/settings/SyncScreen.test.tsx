@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { eq } from 'drizzle-orm';
 
 import { attachments } from '@/database/schema/evidence';
@@ -11,6 +11,7 @@ import { useSyncStatusStore } from '@/store/syncStatusStore';
 import { buildRequirement, buildStep } from '@/testing/builders';
 import { createTestContext } from '@/testing/createTestContext';
 import { insertOrder, listOutboxItems } from '@/testing/insertRecords';
+import { pressButton } from '@/testing/interactions';
 import { renderApp } from '@/testing/renderApp';
 
 const REQUIRED_PHOTO = { stepId: 'power', requirementId: 'fuses' };
@@ -27,10 +28,6 @@ beforeEach(async () => {
   ];
   workOrderId = (await insertOrder(context, { template: { steps } })).id;
 });
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 function takePhoto(target) {
   return addPhoto(context, {
@@ -97,6 +94,25 @@ test('shows the reason and the next attempt after a failure', async () => {
 
   expect(await screen.findByText(/Next attempt at .* 2 failed attempts/)).toBeOnTheScreen();
   expect(screen.getByText(/server is busy/)).toBeOnTheScreen();
+});
+
+test('shows the reason for a failed pull', async () => {
+  useSyncStatusStore.setState({ pullErrorCode: 'database_unavailable' });
+
+  await renderApp(context, { name: 'Sync' });
+
+  expect(await screen.findByText(/did not arrive/)).toBeOnTheScreen();
+  expect(screen.getByText(/server is busy/)).toBeOnTheScreen();
+});
+
+test('offers Retry in the banner after five attempts at an unreachable server', async () => {
+  await addFailedNote({ attempts: 5, lastError: 'unreachable' });
+  useSyncStatusStore.setState({ isOnline: false });
+
+  await renderApp(context, { name: 'Sync' });
+
+  expect(await screen.findByText('1 order could not sync.')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
 });
 
 test('queues a rejected item again on Retry', async () => {

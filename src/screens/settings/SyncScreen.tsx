@@ -10,24 +10,23 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import { SectionHeader } from '@/components/SectionHeader';
 import { SyncBanner } from '@/components/SyncBanner';
 import { Text } from '@/components/Text';
-import type { PendingItem } from '@/database/queries/syncState';
-import { usePendingItems } from '@/hooks/useSync';
+import type { PendingGroup } from '@/database/queries/pendingGroups';
+import { usePendingGroups } from '@/hooks/usePendingGroups';
 import { formatNumber } from '@/i18n/format';
 import { useSyncStatusStore } from '@/store/syncStatusStore';
 
 import { PendingGroupCard } from './PendingGroupCard';
-import { groupPendingItems } from './pendingGroups';
 import { SyncStatusCard } from './SyncStatusCard';
 
 export function SyncScreen(): ReactElement {
   const { t } = useTranslation();
-  const query = usePendingItems();
+  const query = usePendingGroups();
   return (
     <Screen header={<ScreenHeader title={t('sync.title')} />}>
       <SyncStatusCard />
       <SyncBanner />
       <PullProgressCard />
-      {query.data ? <PendingGroupList items={query.data} /> : <QueryFallback query={query} />}
+      {query.data ? <PendingGroupList groups={query.data} /> : <QueryFallback query={query} />}
     </Screen>
   );
 }
@@ -50,9 +49,9 @@ function PullProgressCard(): ReactElement | null {
   );
 }
 
-function PendingGroupList({ items }: { items: PendingItem[] }): ReactElement {
+function PendingGroupList({ groups }: { groups: PendingGroup[] }): ReactElement {
   const { t } = useTranslation();
-  if (items.length === 0) {
+  if (groups.length === 0) {
     return (
       <EmptyState
         icon="check-double"
@@ -65,7 +64,7 @@ function PendingGroupList({ items }: { items: PendingItem[] }): ReactElement {
   return (
     <>
       <SectionHeader title={t('sync.queue.title')} />
-      {groupPendingItems(items).map((group) => (
+      {groups.map((group) => (
         <PendingGroupCard key={String(group.workOrderId)} group={group} />
       ))}
     </>

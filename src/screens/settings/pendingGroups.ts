@@ -1,3 +1,4 @@
+import type { PendingGroup } from '@/database/queries/pendingGroups';
 import type { PendingItem } from '@/database/queries/syncState';
 import type { Attachment } from '@/database/schema/evidence';
 import { SYNC_ERROR_ATTEMPT_COUNT } from '@/domain/backoff';
@@ -5,22 +6,6 @@ import { i18n } from '@/i18n';
 import { joinDetails } from '@/i18n/format';
 
 export type PendingFile = PendingItem & { attachment: Attachment };
-
-/** The unsent work of one order. Companies, vehicles and devices share a null `workOrderId`. */
-export interface PendingGroup extends Pick<PendingItem, 'workOrderId' | 'orderNumber' | 'plate'> {
-  items: PendingItem[];
-}
-
-export function groupPendingItems(items: readonly PendingItem[]): PendingGroup[] {
-  const groups = new Map<string | null, PendingGroup>();
-  for (const item of items) {
-    const { workOrderId, orderNumber, plate } = item;
-    const group = groups.get(workOrderId) ?? { workOrderId, orderNumber, plate, items: [] };
-    group.items.push(item);
-    groups.set(workOrderId, group);
-  }
-  return [...groups.values()];
-}
 
 export function getPendingFiles({ items }: PendingGroup): PendingFile[] {
   return items.filter((item): item is PendingFile => item.attachment !== null);
@@ -33,13 +18,21 @@ export function hasSyncError({ items }: PendingGroup): boolean {
 }
 
 /** For example "4 steps · 1 note · Completion". Empty when only files are left. */
-export function describeChanges({ items }: PendingGroup): string {
-  const entities = items.map((item) => item.entity).filter((entity) => entity !== 'file');
+export function describeChanges({ items, commandCount }: PendingGroup): string {
+  // `describeFiles` already counts the attachments that have a file to upload.
+  const hasFiles = items.some((item) => item.entity === 'file');
+  const entities = items
+    .map((item) => item.entity)
+    .filter((entity) => entity !== 'file')
+    .filter((entity) => entity !== 'attachment' || !hasFiles);
   const labels = [...new Set(entities)].map((entity) => {
     const count = entities.filter((other) => other === entity).length;
     return i18n.t(`sync.entities.${entity}`, { count });
   });
-  return joinDetails(...labels);
+  return joinDetails(
+    ...labels,
+    commandCount > 0 && i18n.t('sync.entities.command', { count: commandCount }),
+  );
 }
 
 export function describeFiles(files: readonly PendingFile[]): string {

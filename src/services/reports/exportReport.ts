@@ -1,11 +1,12 @@
+import { openInViewer } from '../attachments/openAttachment';
 import type { ServiceContext } from '../context';
-import { type OrderDetail, readWorkOrder } from '../orders/orderDetail';
 import { requireRecord } from '../recordError';
-import { getExportDirectory } from '../storage/exportDirectory';
-import { downloadAttachment, downloadReport } from '../sync/downloads';
 import { buildFileName } from './fileNames';
 import { listShareableAttachments, type ShareableAttachment } from './shareableAttachments';
 import { writeZipArchive, type ZipEntry } from './zipArchive';
+import { type OrderDetail, readWorkOrder } from '../orders/orderDetail';
+import { getExportDirectory } from '../storage/exportDirectory';
+import { downloadAttachment, downloadReport } from '../sync/downloads';
 
 const PDF_MIME = 'application/pdf';
 const ZIP_MIME = 'application/zip';
@@ -13,11 +14,6 @@ const ZIP_MIME = 'application/zip';
 export interface ShareReportInput {
   workOrderId: string;
   attachmentIds: readonly string[];
-}
-
-class ViewerUnavailableError extends Error {
-  override readonly name = 'ViewerUnavailableError';
-  readonly code = 'viewer_unavailable';
 }
 
 function getExportFileName({ order, vehicle }: OrderDetail, mime: string): string {
@@ -62,9 +58,7 @@ async function exportZip(
 
 export async function openReport(context: ServiceContext, workOrderId: string): Promise<void> {
   const path = await exportPdf(context, await requireWorkOrder(context, workOrderId));
-  await context.platform.sharing.openFile(path, PDF_MIME).catch((cause: unknown) => {
-    throw new ViewerUnavailableError(`openFile failed for mime ${PDF_MIME}`, { cause });
-  });
+  await openInViewer(context, path, PDF_MIME);
 }
 
 /** The share sheet takes one file, so a report with attachments is shared as a ZIP archive. */

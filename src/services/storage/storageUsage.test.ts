@@ -8,9 +8,9 @@ import {
   serveMedia,
 } from '@/testing/insertReports';
 
+import { deleteRemovableFiles, getStorageUsage } from './storageUsage';
 import { openReport } from '../reports/exportReport';
 import { downloadAttachment } from '../sync/downloads';
-import { deleteRemovableFiles, getStorageUsage } from './storageUsage';
 
 let context;
 
@@ -46,7 +46,7 @@ describe('getStorageUsage', () => {
   test('reports the growth of the database', async () => {
     const { recordBytes } = await getStorageUsage(context);
 
-    await insertOrder(context, { instructions: 'x'.repeat(10_000) });
+    await insertOrder(context, { instructions: 'x'.repeat(1_000_000) });
 
     expect((await getStorageUsage(context)).recordBytes).toBeGreaterThan(recordBytes);
   });
