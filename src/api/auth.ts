@@ -10,7 +10,7 @@ export function logIn(transport: Transport, credentials: Credentials): Promise<L
 }
 
 export async function refreshTokens(transport: Transport, refreshToken: string): Promise<Tokens> {
-  const response = await transport.sendRequest({
+  const response = await transport.sendRequest<LoginResponse>({
     call: (http, init) => http.POST('/auth/refresh', { ...init, body: { refreshToken } }),
     expectedKey: 'accessToken',
   });

@@ -1,6 +1,6 @@
 import type { ApiClient } from './client';
 import { ApiError } from './errors';
-import type { PullPage, PushErrorBody, PushRequest, PushResult } from './types';
+import type { PullPage, PushErrorBody, PushRequest, PushResponse, PushResult } from './types';
 
 const PULL_TIMEOUT_MS = 45_000;
 
@@ -21,11 +21,11 @@ export function pullPage(api: ApiClient, cursor: string | undefined): Promise<Pu
 /** Rejects when the request fails as a whole, which says nothing about any of its items. */
 export async function pushItems(api: ApiClient, body: PushRequest): Promise<PushOutcome> {
   try {
-    const response = await api.sendRequest({
+    const { results } = await api.sendRequest<PushResponse>({
       call: (http, init) => http.POST('/sync/push', { ...init, body }),
       expectedKey: 'results',
     });
-    return { results: response.results, failure: null };
+    return { results, failure: null };
   } catch (error) {
     if (!(error instanceof ApiError)) throw error;
     const failure = error.response?.body as PushErrorBody | undefined;

@@ -26,6 +26,7 @@ export type PasswordChange = Schemas['PasswordChangeRequest'];
 export type PullPage = Schemas['PullPageSchema'];
 export type PushRequest = Schemas['PushRequest'];
 export type PushItem = PushRequest['items'][number];
+export type PushResponse = Schemas['PushResponseSchema'];
 export type PushResult = Schemas['PushResultSchema'];
 export type PushErrorBody = Schemas['PushErrorSchema'];
 

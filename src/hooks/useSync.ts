@@ -1,13 +1,8 @@
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 
-import { type ConflictView, listConflicts, listNotices } from '@/database/sync/conflicts';
-import {
-  getSyncSummary,
-  listPendingItems,
-  type PendingItem,
-  type SyncSummary,
-} from '@/database/queries/syncState';
+import { getSyncSummary, type SyncSummary } from '@/database/queries/syncState';
 import type { SyncNotice } from '@/database/schema/sync';
+import { type ConflictView, listConflicts, listNotices } from '@/database/sync/conflicts';
 import { dismissConflicts, dismissNotice, retrySync } from '@/services/sync/actions';
 
 import { useDatabaseQuery } from './useDatabaseQuery';
@@ -15,10 +10,6 @@ import { useServiceMutation } from './useServiceMutation';
 
 export function useSyncSummary(): UseQueryResult<SyncSummary> {
   return useDatabaseQuery(['syncSummary'], ({ database }) => getSyncSummary(database.reader));
-}
-
-export function usePendingItems(): UseQueryResult<PendingItem[]> {
-  return useDatabaseQuery(['pendingItems'], ({ database }) => listPendingItems(database.reader));
 }
 
 export function useSyncNow(): UseMutationResult<void, Error, void> {

@@ -5,11 +5,11 @@ import { SYNC_ERROR_ATTEMPT_COUNT } from '@/domain/backoff';
 
 import type { Executor } from '../connection';
 import { isUnacknowledged } from '../outbox';
+import { listCommandsByStatus } from './commands';
 import { type Attachment, attachments } from '../schema/evidence';
 import { vehicles } from '../schema/fleet';
 import { type OutboxItem, outboxItems, type SyncState, syncState } from '../schema/sync';
 import { workOrders } from '../schema/workOrders';
-import { listCommandsByStatus } from './commands';
 
 export type OrderSyncState = 'clean' | 'pending' | 'error';
 

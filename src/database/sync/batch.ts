@@ -3,11 +3,11 @@ import { and, eq, ne } from 'drizzle-orm';
 import type { PushItem, PushRequest } from '@/api/types';
 
 import type { Transaction } from '../connection';
-import { attachments } from '../schema/evidence';
-import type { OutboxItem } from '../schema/sync';
 import { findDependencyId } from './dependencies';
 import { listQueueItems, updatePendingItems } from './queues';
 import { getSyncState } from '../queries/syncState';
+import { attachments } from '../schema/evidence';
+import type { OutboxItem } from '../schema/sync';
 
 const MAX_BATCH_ITEM_COUNT = 100;
 

@@ -5,10 +5,10 @@ import type { PullPage } from '@/api/types';
 import { inJsonArray, upsertRows } from '../bulk';
 import type { Transaction } from '../connection';
 import { isUnacknowledged } from '../outbox';
+import { deleteNotices, recordNotices } from './conflicts';
 import { attachments, deviceLinks, orderNotes } from '../schema/evidence';
 import { type FilePayload, orderTombstones, outboxItems } from '../schema/sync';
 import { workOrders } from '../schema/workOrders';
-import { deleteNotices, recordNotices } from './conflicts';
 
 // Each exported function resolves to the paths of the files to delete after the commit.
 

@@ -1,8 +1,8 @@
 import { and, eq, lt, sql } from 'drizzle-orm';
 
 import type { Executor } from '../connection';
-import { type OutboxItem, outboxItems } from '../schema/sync';
 import { listPushQueues } from './queues';
+import { type OutboxItem, outboxItems } from '../schema/sync';
 
 const REFERENCE_KEYS = ['companyId', 'carrierId', 'vehicleId', 'previousVehicleId', 'deviceId'];
 

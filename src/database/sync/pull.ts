@@ -5,16 +5,16 @@ import { getCompanySearchKey, getDeviceSearchKey, getVehicleSearchKey } from '@/
 
 import { upsertRows } from '../bulk';
 import type { Executor, Transaction } from '../connection';
+import { applyChildTombstones, applyOrderTombstones, pruneOutbox } from './deletions';
+import { savePulledOrders } from './pullOrders';
+import { requeueForReplay } from './requeue';
+import { type HasUnsentChange, loadUnsentChanges, type OutboxSnapshot } from './unsentChanges';
+import { getSyncState } from '../queries/syncState';
 import { attachments } from '../schema/evidence';
 import { companies, devices, vehicles } from '../schema/fleet';
 import { libraryDocuments, templates } from '../schema/library';
 import { outboxItems, syncState } from '../schema/sync';
 import { workOrders } from '../schema/workOrders';
-import { applyChildTombstones, applyOrderTombstones, pruneOutbox } from './deletions';
-import { savePulledOrders } from './pullOrders';
-import { requeueForReplay } from './requeue';
-import { getSyncState } from '../queries/syncState';
-import { type HasUnsentChange, loadUnsentChanges, type OutboxSnapshot } from './unsentChanges';
 
 const ACKNOWLEDGED_RETENTION_MS = 30 * 24 * 60 * 60 * 1000;
 

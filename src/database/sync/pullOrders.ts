@@ -4,12 +4,12 @@ import type { ServerCommand, WorkOrderAggregate } from '@/api/types';
 
 import { inJsonArray, upsertRows } from '../bulk';
 import type { Transaction } from '../connection';
+import { HEADER_FIELDS, recordConflicts, recordNotices } from './conflicts';
+import { getStepKey, type HasUnsentChange } from './unsentChanges';
 import { attachments, deviceLinks, orderNotes, reviewFlags, stepResults } from '../schema/evidence';
 import type { OutboxItem } from '../schema/sync';
 import { commands, diagnosticRuns } from '../schema/tracker';
 import { type WorkOrder, workOrders } from '../schema/workOrders';
-import { HEADER_FIELDS, recordConflicts, recordNotices } from './conflicts';
-import { getStepKey, type HasUnsentChange } from './unsentChanges';
 
 /** The columns of an order that each entity writes. */
 const ORDER_COLUMNS: [OutboxItem['entity'], (keyof WorkOrder)[]][] = [

@@ -4,11 +4,11 @@ import type { PushResult, WorkOrderHeader } from '@/api/types';
 
 import type { Transaction } from '../connection';
 import { isUnacknowledged, supersedeOutboxItem } from '../outbox';
-import { type OutboxItem, outboxItems } from '../schema/sync';
-import { completionDrafts, workOrders } from '../schema/workOrders';
 import { deleteNotices, HEADER_FIELDS, recordConflicts, recordNotices } from './conflicts';
 import { updatePendingItems } from './queues';
 import { remapRecordId } from './remap';
+import { type OutboxItem, outboxItems } from '../schema/sync';
+import { completionDrafts, workOrders } from '../schema/workOrders';
 
 function isQueuedForSameRecord({ entity, entityId }: OutboxItem): SQL | undefined {
   return and(isUnacknowledged, eq(outboxItems.entity, entity), eq(outboxItems.entityId, entityId));

@@ -5,8 +5,8 @@ import { buildErrorResponse, createFakeServer, DEFAULT_HANDLERS } from '@/testin
 import { insertOrder } from '@/testing/insertRecords';
 import { createFakePlatform } from '@/testing/platform';
 
-import { addNote } from '../orders/notes';
 import { createSessionManager } from './sessionManager';
+import { addNote } from '../orders/notes';
 
 const CREDENTIALS = { email: 'alex@example.test', password: 'correct horse' };
 

@@ -4,9 +4,9 @@ import { logIn, logOut } from '@/api/auth';
 import { createTransport } from '@/api/transport';
 import type { Credentials } from '@/api/types';
 
-import { INITIAL_SYNC_STATUS } from '../sync/status';
 import { readStoredSession, removeStoredSession, writeStoredSession } from './storedSession';
 import { openUserSession, type SessionOptions, type UserSession } from './userSession';
+import { INITIAL_SYNC_STATUS } from '../sync/status';
 
 export interface SessionManager {
   /** Opens the stored session without the network. Does nothing while a session is open. */

@@ -9,9 +9,9 @@ import type { Clock } from '@/domain/clock';
 import type { PlatformServices } from '@/platform';
 
 import type { ServiceContext } from '../context';
+import { getStorageName, type StoredSession, writeStoredSession } from './storedSession';
 import { createSyncEngine } from '../sync/engine';
 import type { SyncStatus, UpdateSyncStatus } from '../sync/status';
-import { getStorageName, type StoredSession, writeStoredSession } from './storedSession';
 
 type UserSessionStatus = 'signed_in' | 'expired' | 'self_install_disabled';
 

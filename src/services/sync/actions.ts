@@ -1,6 +1,6 @@
+import type { SyncNotice } from '@/database/schema/sync';
 import { deleteConflicts, deleteNotices } from '@/database/sync/conflicts';
 import { requeueFailedItems } from '@/database/sync/requeue';
-import type { SyncNotice } from '@/database/schema/sync';
 
 import type { ServiceContext } from '../context';
 

@@ -13,8 +13,8 @@ import {
   DEFAULT_HANDLERS,
 } from '@/testing/fakeServer';
 
-import { addNote } from '../orders/notes';
 import { createSyncEngine } from './engine';
+import { addNote } from '../orders/notes';
 
 const SECOND_MS = 1000;
 const MINUTE_MS = 60 * SECOND_MS;

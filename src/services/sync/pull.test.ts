@@ -6,10 +6,10 @@ import { addExtraPhoto, createSyncFixture, enqueueCompletion } from '@/testing/c
 import { buildErrorResponse, buildOrderAggregate, buildPullPage } from '@/testing/fakeServer';
 import { insertCommand, insertLinkedDevice, listOutboxItems } from '@/testing/insertRecords';
 
-import { addNote, deleteNote } from '../orders/notes';
-import { saveStepResult } from '../orders/steps';
 import { dismissNotice } from './actions';
 import { pullChanges } from './pull';
+import { addNote, deleteNote } from '../orders/notes';
+import { saveStepResult } from '../orders/steps';
 
 function runPull({ context }) {
   return pullChanges(context, jest.fn(), jest.fn());

@@ -1,8 +1,8 @@
 import { getErrorCode } from '@/api/errors';
 import { pullPage } from '@/api/sync';
 import type { PullPage } from '@/api/types';
-import { applyPullPage, getReportAwaitedSince } from '@/database/sync/pull';
 import { getSyncState } from '@/database/queries/syncState';
+import { applyPullPage, getReportAwaitedSince } from '@/database/sync/pull';
 import { takeOutboxSnapshot } from '@/database/sync/unsentChanges';
 
 import type { SyncContext } from '../context';

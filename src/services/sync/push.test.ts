@@ -14,11 +14,11 @@ import {
 } from '@/testing/fakeServer';
 import { insertDevice, insertOrder } from '@/testing/insertRecords';
 
+import { dismissConflicts, retrySync } from './actions';
 import { createDevice } from '../devices/createDevice';
 import { linkDevice } from '../devices/deviceLinks';
 import { correctOrderVehicle } from '../orders/correctVehicle';
 import { addNote } from '../orders/notes';
-import { dismissConflicts, retrySync } from './actions';
 
 const NEW_DEVICE = { imei: '490154203237518', serial: 'SN1234', model: 'Teltonika FMB130' };
 

@@ -2,6 +2,7 @@ import { ApiError, getErrorCode } from '@/api/errors';
 import { pushItems } from '@/api/sync';
 import type { PushErrorBody, PushRequest } from '@/api/types';
 import type { Transaction } from '@/database/connection';
+import type { OutboxItem } from '@/database/schema/sync';
 import { claimPushBatch } from '@/database/sync/batch';
 import {
   acceptServerHeader,
@@ -11,7 +12,6 @@ import {
 } from '@/database/sync/pushResults';
 import { acknowledgeItems } from '@/database/sync/queues';
 import { requeueFiles } from '@/database/sync/requeue';
-import type { OutboxItem } from '@/database/schema/sync';
 
 import type { SyncContext } from '../context';
 import { postponeItems } from './retry';

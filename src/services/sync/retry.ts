@@ -1,6 +1,6 @@
 import { getErrorCode, getErrorStatus } from '@/api/errors';
-import { updatePendingItems } from '@/database/sync/queues';
 import type { OutboxItem } from '@/database/schema/sync';
+import { updatePendingItems } from '@/database/sync/queues';
 import { getRetryDelayMs } from '@/domain/backoff';
 
 import type { SyncContext } from '../context';

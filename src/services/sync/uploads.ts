@@ -3,10 +3,10 @@ import { eq } from 'drizzle-orm';
 
 import { getErrorCode } from '@/api/errors';
 import { uploadMedia } from '@/api/media';
-import { rejectItem } from '@/database/sync/pushResults';
-import { acknowledgeItems } from '@/database/sync/queues';
 import { attachments } from '@/database/schema/evidence';
 import type { FilePayload, OutboxItem } from '@/database/schema/sync';
+import { rejectItem } from '@/database/sync/pushResults';
+import { acknowledgeItems } from '@/database/sync/queues';
 
 import type { SyncContext } from '../context';
 import { isRejection, postponeItems } from './retry';
