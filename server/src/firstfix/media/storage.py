@@ -35,7 +35,9 @@ def create_media_store(url: str) -> MediaStore:
     if url.startswith("file:///"):
         return MediaStore(LocalStore.from_url(url, mkdir=True))
     if url.startswith("s3://"):
-        return MediaStore(S3Store.from_url(url, client_options={"timeout": _S3_TIMEOUT}))
+        # client_options replaces AWS_ALLOW_HTTP. HTTP is used only if AWS_ENDPOINT specifies it.
+        store = S3Store.from_url(url, client_options={"timeout": _S3_TIMEOUT, "allow_http": True})
+        return MediaStore(store)
     raise ValueError("MEDIA_STORAGE_URL must start with file:/// or s3://")
 
 
