@@ -28,6 +28,14 @@ async def test_omits_an_internal_input(session, client, technician):
     assert "glovebox" not in await download_text(client, order)
 
 
+@pytest.mark.parametrize("internal", [True, False])
+async def test_states_an_omission_only_if_there_is_one(session, client, technician, internal):
+    step = build_step("mount", build_requirement("position", "note", internal=internal))
+    order = await create_synced_order(session, technician, [step])
+
+    assert ("left out of this copy" in await download_text(client, order)) is internal
+
+
 async def test_omits_technician_steps_from_a_self_installation(session, create_client):
     user = await create_self_installer(session)
     step = build_step("measure", build_requirement("voltage", "number"), self_install_visible=False)

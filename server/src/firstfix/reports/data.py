@@ -15,10 +15,11 @@ from firstfix.companies.models import Company
 from firstfix.devices.models import Device, DeviceLink
 from firstfix.diagnostics.models import DiagnosticRun
 from firstfix.diagnostics.schemas import DiagnosticRunSchema
+from firstfix.orders.completion_rules import get_visible_steps
 from firstfix.orders.models import Attachment, AttachmentKind, OrderNote, StepResult, WorkOrder
 from firstfix.reports.models import INSTALLER_PROFILE_ID, InstallerProfile
 from firstfix.templates.models import GuideTemplate
-from firstfix.templates.schemas import GuideTemplateSchema
+from firstfix.templates.schemas import GuideTemplateSchema, StepSchema
 from firstfix.vehicles.models import Vehicle
 
 RecordT = TypeVar("RecordT", Attachment, ConfigCommand, OrderNote)
@@ -53,6 +54,7 @@ class ReportData:
     vehicle: Vehicle
     completed_by: User
     template: GuideTemplateSchema
+    has_omitted_inputs: bool
     devices: list[InstalledDevice]
     commands: Sequence[ConfigCommand]
     step_results: dict[str, StepResult]
@@ -67,9 +69,11 @@ async def load_report_data(
 ) -> ReportData:
     profile = await session.get(InstallerProfile, INSTALLER_PROFILE_ID)
     completed_by = await session.get_one(User, order.completed_by_id)
-    template = _build_customer_template(
-        await session.get_one(GuideTemplate, order.pinned_template_id), completed_by
+    template = GuideTemplateSchema.model_validate(
+        await session.get_one(GuideTemplate, order.pinned_template_id)
     )
+    visible_steps = get_visible_steps(template.steps, completed_by.role)
+    template.steps = [_remove_internal_inputs(step) for step in visible_steps]
     step_results = await session.scalars(select(StepResult).filter_by(work_order_id=order.id))
     attachments = await _list_order_records(session, Attachment, order.id)
     return ReportData(
@@ -82,6 +86,7 @@ async def load_report_data(
         vehicle=await session.get_one(Vehicle, order.vehicle_id),
         completed_by=completed_by,
         template=template,
+        has_omitted_inputs=template.steps != visible_steps,
         devices=await _list_installed_devices(session, order),
         commands=await _list_order_records(session, ConfigCommand, order.id),
         step_results={result.step_id: result for result in step_results},
@@ -116,13 +121,9 @@ async def _list_installed_devices(session: AsyncSession, order: WorkOrder) -> li
     return [InstalledDevice(device, runs_by_link_id.get(link_id)) for link_id, device in links]
 
 
-def _build_customer_template(record: GuideTemplate, completed_by: User) -> GuideTemplateSchema:
-    template = GuideTemplateSchema.model_validate(record)
-    if completed_by.is_self_installer:
-        template.steps = [step for step in template.steps if step.self_install_visible]
-    for step in template.steps:
-        step.requirements = [item for item in step.requirements if not item.internal]
-    return template
+def _remove_internal_inputs(step: StepSchema) -> StepSchema:
+    requirements = [requirement for requirement in step.requirements if not requirement.internal]
+    return step.model_copy(update={"requirements": requirements})
 
 
 def _list_captioned_photos(

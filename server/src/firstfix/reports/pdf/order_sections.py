@@ -9,11 +9,12 @@ from firstfix.reports.pdf.elements import Cell, build_table_section, build_text,
 from firstfix.templates.schemas import RequirementSchema, StepSchema
 
 _STEP_COLUMNS = {"Step": 0.25, "Input": 0.44, "Entry": 0.31}
+_OMISSION_NOTICE = "Internal entries, such as the tracker's position, are left out of this copy."
 
 
 def build_step_section(data: ReportData) -> list[Flowable]:
     rows = [row for step in data.template.steps for row in _build_step_rows(data, step)]
-    subtitle = "Details that would show where a tracker is hidden are left out of this copy."
+    subtitle = _OMISSION_NOTICE if data.has_omitted_inputs else ""
     return build_table_section("Installation steps", _STEP_COLUMNS, rows, subtitle)
 
 
@@ -35,6 +36,10 @@ def build_document_section(data: ReportData) -> list[Flowable]:
 
 
 def _build_step_rows(data: ReportData, step: StepSchema) -> list[list[Cell]]:
+    if not step.requirements:
+        result = data.step_results.get(step.id)
+        entry = "Done" if result and result.completed_at else ""
+        return [[build_text(step.title, theme.STRONG), "", entry]]
     return [
         [
             build_text("" if index else step.title, theme.STRONG),
