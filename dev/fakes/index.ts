@@ -9,6 +9,7 @@ import { cameraPermission, getPosition, locationPermission } from './permissions
 import { photos, pickDocument } from './pickers';
 import { scanner } from './scanner';
 import { SignaturePad } from './SignaturePad';
+import { openSqlite } from './sqlite';
 import { clearStorageAfterReset } from './storageReset';
 import { acquireTabLock } from './tabLock';
 
@@ -16,7 +17,7 @@ export async function createBrowserPlatform(): Promise<PlatformServices> {
   await acquireTabLock();
   await clearStorageAfterReset();
 
-  const { appVersion, createUuid, lifecycle, openSqlite, settingsStore } = expoPlatform;
+  const { appVersion, createUuid, lifecycle, settingsStore } = expoPlatform;
   return {
     appVersion,
     createUuid,

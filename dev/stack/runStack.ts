@@ -1,10 +1,11 @@
-import { concurrently } from 'concurrently';
+import { createConcurrently, LogError, Logger, LogOutput } from 'concurrently';
 
 import { SetupError } from './errors';
 import { waitForPorts } from './ports';
 import { getServerCommands, type StackCommand } from './server';
 import { EXPO_CLI_ENVIRONMENT, getUrl, ROOT_DIRECTORY, type StackSettings } from './settings';
 
+const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'] as const;
 const KILL_TIMEOUT_MS = 5_000;
 
 export function getExpoEnvironment(
@@ -26,26 +27,38 @@ export async function runStack(
   readyMessage: string,
 ): Promise<void> {
   // "exec" replaces the shell, so that signals and exit codes belong to the process itself.
-  const commands = [...getServerCommands(settings), appCommand].map((info) => ({
+  const commandInputs = [...getServerCommands(settings), appCommand].map((info) => ({
     ...info,
     command: `exec ${info.command}`,
   }));
-  const { result } = concurrently(commands, {
+  // The library's own signal handling repeats Ctrl-C, which makes uvicorn skip its shutdown.
+  const logger = new Logger({});
+  const { commands, result } = createConcurrently(commandInputs, {
     cwd: ROOT_DIRECTORY,
-    killOthersOn: ['failure', 'success'],
-    killTimeout: KILL_TIMEOUT_MS,
+    logger,
+    outputStream: process.stdout,
     prefixColors: ['auto'],
+    controllers: [new LogError({ logger }), new LogOutput({ logger })],
   });
-  const exitController = new AbortController();
-  const isCleanExit = result
-    .then(
-      () => true,
-      () => false,
-    )
-    .finally(() => exitController.abort());
+  const stopController = new AbortController();
 
-  if (await waitForPorts(Object.values(settings.ports), exitController.signal)) {
+  function stopCommands(reason?: SetupError): void {
+    if (stopController.signal.aborted) return;
+    stopController.abort(reason);
+    commands.forEach((command) => command.kill('SIGTERM'));
+    setTimeout(() => commands.forEach((command) => command.kill('SIGKILL')), KILL_TIMEOUT_MS).unref();
+  }
+
+  for (const signal of STOP_SIGNALS) process.on(signal, () => stopCommands());
+  for (const { name, close } of commands) {
+    close.subscribe(({ exitCode }) => {
+      stopCommands(new SetupError(`Process "${name}" exited with ${exitCode}. See its log above.`));
+    });
+  }
+
+  if (await waitForPorts(Object.values(settings.ports), stopController.signal)) {
     console.log(readyMessage);
   }
-  if (!(await isCleanExit)) throw new SetupError('A process exited, so the others were stopped.');
+  await Promise.allSettled([result]);
+  if (stopController.signal.reason instanceof SetupError) throw stopController.signal.reason;
 }
