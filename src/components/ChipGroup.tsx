@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/theme';
 
 import { Chip } from './Chip';
-import { Row } from './Layout';
 
 interface ChipGroupProps {
   options: readonly string[];
@@ -20,7 +19,7 @@ export function ChipGroup({
   onSelect,
 }: ChipGroupProps): ReactElement {
   return (
-    <Row role="radiogroup" aria-label={accessibilityLabel} wrap gap="none" style={styles.group}>
+    <View role="radiogroup" aria-label={accessibilityLabel} style={styles.group}>
       {options.map((option) => (
         <Chip
           key={option}
@@ -29,8 +28,8 @@ export function ChipGroup({
           onPress={() => onSelect(option)}
         />
       ))}
-    </Row>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ group: { columnGap: spacing.sm } });
+const styles = StyleSheet.create({ group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm } });

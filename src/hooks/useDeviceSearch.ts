@@ -8,6 +8,7 @@ import {
 } from '@/database/queries/deviceSearch';
 import { normalizeIdentifier } from '@/domain/identifiers';
 import { cacheServerDevices } from '@/services/devices/serverSearch';
+import { useSyncStatusStore } from '@/store/syncStatusStore';
 
 import { useDatabaseQuery } from './useDatabaseQuery';
 import { useServiceContext } from './useServiceContext';
@@ -38,8 +39,10 @@ export function useDeviceSearch(searchText: string): DeviceSearch {
     { placeholderData: keepPreviousData },
   );
   const isServerSearchable = key.length >= MIN_SERVER_SEARCH_LENGTH;
+  // Part of the query key, so that a search typed offline repeats on reconnect.
+  const isOnline = useSyncStatusStore((status) => status.isOnline);
   const serverQuery = useQuery({
-    queryKey: ['serverDeviceSearch', key],
+    queryKey: ['serverDeviceSearch', key, isOnline],
     queryFn: () => cacheServerDevices(context, key),
     enabled: isServerSearchable && key === debouncedKey,
     gcTime: 0,

@@ -5,8 +5,8 @@ export const completion = {
   fixBlockers: 'Fix the items marked with a cross to complete',
   totals: { steps: 'Steps', checks: 'Checks', photos_one: 'Photo', photos_other: 'Photos' },
   steps: {
-    incomplete_one: '{{count}} step is not finished',
-    incomplete_other: '{{count}} steps are not finished',
+    incomplete_one: '{{count}} step needs your input',
+    incomplete_other: '{{count}} steps need your input',
     next: 'Continue at “{{title}}”',
   },
   device: { missing: 'No device linked', missingHint: 'Add the tracker that you fitted' },

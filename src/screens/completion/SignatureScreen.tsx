@@ -1,3 +1,4 @@
+import { StackActions } from '@react-navigation/native';
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -45,6 +46,12 @@ export function SignatureScreen({ navigation, route }: RootScreenProps<'Signatur
     setHasStrokes(false);
   }
 
+  // Unlike goBack, popTo passes the DiscardGuard without a question.
+  function closeScreen(): void {
+    const previous = navigation.getState().routes.at(-2);
+    if (previous) navigation.dispatch(StackActions.popTo(previous.name, previous.params));
+  }
+
   const header = (
     <ScreenHeader
       title={t('completion.signature.title')}
@@ -66,7 +73,7 @@ export function SignatureScreen({ navigation, route }: RootScreenProps<'Signatur
         isDisabled={!hasStrokes}
         isLoading={save.isPending}
         onPress={() =>
-          save.mutate(undefined, { onSuccess: () => navigation.popTo('Complete', { workOrderId }) })
+          save.mutate(undefined, { onSuccess: closeScreen })
         }
       />
     </Row>

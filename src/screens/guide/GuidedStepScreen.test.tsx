@@ -1,0 +1,90 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { readWorkOrder } from '@/services/orders/orderDetail';
+import { buildRequirement } from '@/testing/builders';
+import { createTestContext } from '@/testing/createTestContext';
+import { insertDiagnosticRun, insertLinkedDevice } from '@/testing/insertRecords';
+import { pressButton } from '@/testing/interactions';
+import { insertGuideOrder, renderGuide } from '@/testing/renderGuide';
+
+let context;
+beforeEach(async () => {
+  context = await createTestContext();
+});
+
+test('remembers the step that Next leads to', async () => {
+  const order = await insertGuideOrder(context);
+  await renderGuide(context, order);
+
+  await pressButton('Next');
+
+  await waitFor(async () => expect((await readWorkOrder(context, order.id)).order.currentStepId).toBe('trim'));
+});
+
+test('opens at the remembered step', async () => {
+  await renderGuide(context, await insertGuideOrder(context, {}, { currentStepId: 'trim' }));
+
+  expect(screen.getByText('Step 2 of 2')).toBeOnTheScreen();
+});
+
+test('opens the step chosen in the overview', async () => {
+  await renderGuide(context, await insertGuideOrder(context));
+
+  await pressButton('All steps');
+  await pressButton(/Refit the trim/);
+
+  expect(await screen.findByText('Step 2 of 2')).toBeOnTheScreen();
+});
+
+test('leads from the last step to Complete', async () => {
+  await renderGuide(context, await insertGuideOrder(context, {}, { currentStepId: 'trim' }));
+
+  await pressButton('Finish');
+
+  expect(await screen.findByRole('heading', { name: 'Complete intervention' })).toBeOnTheScreen();
+});
+
+test('hides technician-only steps from a self-installer', async () => {
+  context.user.role = 'self_installer';
+
+  await renderGuide(context, await insertGuideOrder(context, { selfInstallVisible: false }));
+
+  expect(screen.getByText('Step 1 of 1')).toBeOnTheScreen();
+});
+
+test('requires a device on a link_device step', async () => {
+  await renderGuide(context, await insertGuideOrder(context, { action: 'link_device' }));
+
+  await pressButton('Next');
+
+  expect(await screen.findByText('Add the tracker to continue')).toBeOnTheScreen();
+});
+
+test('shows the diagnostics result on a test_device step', async () => {
+  const order = await insertGuideOrder(context, { action: 'test_device' });
+  await insertDiagnosticRun(context, await insertLinkedDevice(context, order));
+
+  await renderGuide(context, order);
+
+  expect(screen.getByText('All checks passed')).toBeOnTheScreen();
+});
+
+test('explains a picture that cannot be downloaded', async () => {
+  await renderGuide(context, await insertGuideOrder(context, { imageUrls: ['/images/a.svg'] }));
+
+  expect(await screen.findByText('This picture is not on your phone yet.')).toBeOnTheScreen();
+});
+
+test('holds a wake lock', async () => {
+  await renderGuide(context, await insertGuideOrder(context));
+
+  expect(context.platform.fake.wakeLockCount).toBe(1);
+});
+
+test('disables the inputs of a completed order', async () => {
+  const firstStep = { requirements: [buildRequirement({ type: 'check' })] };
+
+  await renderGuide(context, await insertGuideOrder(context, firstStep, { progress: 'completed' }));
+
+  expect(screen.getByRole('checkbox')).toBeDisabled();
+});
