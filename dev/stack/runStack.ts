@@ -46,7 +46,10 @@ export async function runStack(
     if (stopController.signal.aborted) return;
     stopController.abort(reason);
     commands.forEach((command) => command.kill('SIGTERM'));
-    setTimeout(() => commands.forEach((command) => command.kill('SIGKILL')), KILL_TIMEOUT_MS).unref();
+    setTimeout(
+      () => commands.forEach((command) => command.kill('SIGKILL')),
+      KILL_TIMEOUT_MS,
+    ).unref();
   }
 
   for (const signal of STOP_SIGNALS) process.on(signal, () => stopCommands());

@@ -35,7 +35,7 @@ function formatSummary(settings: StackSettings): string {
   return `
 FirstFix is running. Press Ctrl-C to stop.
 
-  App        ${getBrowserUrl(settings)}
+  App        ${getBrowserUrl(settings)} (the first load waits for Metro to compile)
   API        ${getUrl(settings, 'api')}
   Gateway    tcp://${LOOPBACK_HOST}:${ports.gateway.number}
   Simulator  ${getUrl(settings, 'simulator')}/trackers
