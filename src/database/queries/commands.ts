@@ -28,11 +28,23 @@ export function getQueuedCommand(
     .get();
 }
 
-export async function insertCommands(
+export function listDeviceCommands(
+  executor: Executor,
+  workOrderId: string,
+  deviceId: string,
+): Promise<ConfigCommand[]> {
+  return executor
+    .select()
+    .from(commands)
+    .where(and(eq(commands.workOrderId, workOrderId), eq(commands.deviceId, deviceId)))
+    .orderBy(sql`rowid`);
+}
+
+export async function insertCommand(
   transaction: Transaction,
-  rows: (typeof commands.$inferInsert)[],
+  row: typeof commands.$inferInsert,
 ): Promise<void> {
-  await transaction.insert(commands).values(rows);
+  await transaction.insert(commands).values(row);
 }
 
 /** Resolves to false if the command was deleted or changed its status since it was read. */

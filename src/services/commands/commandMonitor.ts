@@ -5,8 +5,8 @@ import type { ConfigCommand } from '@/database/schema/tracker';
 import { getRemainingTimeoutMs } from '@/domain/commands';
 
 import type { SyncContext } from '../context';
-import { createSyncWorker, type SyncWorker } from '../sync/worker';
 import { saveCommandResponse } from './commandResponse';
+import { createSyncWorker, type SyncWorker } from '../sync/worker';
 
 const POLL_RESTART_DELAY_MS = 3_000;
 

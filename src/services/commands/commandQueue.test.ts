@@ -1,10 +1,10 @@
 import { COMMAND_TIMEOUT_MS, createTrackerFixture } from '@/testing/createTrackerFixture';
 import { buildErrorResponse } from '@/testing/fakeServer';
 
-import { addNote } from '../orders/notes';
-import { createSyncEngine } from '../sync/engine';
 import { cancelQueuedCommands } from './cancelCommands';
 import { COMMAND_RETRY_DELAY_MS } from './commandSender';
+import { addNote } from '../orders/notes';
+import { createSyncEngine } from '../sync/engine';
 
 const FIRMWARE_CHECK = { kind: 'firmware_check', payload: {} };
 const APN_CHANGE = { kind: 'set_param', payload: { parameter: 'apn', value: 'iot.example' } };
@@ -54,6 +54,24 @@ describe('sending', () => {
     await sendActions(FIRMWARE_CHECK, APN_CHANGE);
 
     expect(server.listInputs('/commands')).toMatchObject([FIRMWARE_CHECK, APN_CHANGE]);
+  });
+
+  test('ignores a duplicate of a pending command', async () => {
+    const { sendActions, readCommandsAfter } = await startQueue();
+    await sendActions(APN_CHANGE);
+
+    await sendActions(APN_CHANGE);
+
+    expect(await readCommandsAfter(0)).toHaveLength(1);
+  });
+
+  test('sends an earlier value again after a different one', async () => {
+    const { sendActions, readCommandsAfter } = await startQueue();
+    await sendActions(APN_CHANGE, { ...APN_CHANGE, payload: { parameter: 'apn', value: 'other' } });
+
+    await sendActions(APN_CHANGE);
+
+    expect(await readCommandsAfter(0)).toHaveLength(3);
   });
 
   test('waits until the pending items of the order are pushed', async () => {

@@ -1,7 +1,7 @@
 import type { SyncContext } from '../context';
-import type { SyncWorker } from '../sync/worker';
 import { createCommandMonitor } from './commandMonitor';
 import { createCommandSender, type PushOrder } from './commandSender';
+import type { SyncWorker } from '../sync/worker';
 
 /** Its state is the `commands` table, so `runTask` must follow every commit. */
 export function createCommandQueue(context: SyncContext, pushOrder: PushOrder): SyncWorker {

@@ -6,9 +6,9 @@ import { isAttemptDue } from '@/domain/backoff';
 import { getCommandAction } from '@/domain/commands';
 
 import type { SyncContext } from '../context';
+import { saveCommandResponse } from './commandResponse';
 import { isRejection } from '../sync/retry';
 import { createSyncWorker, type RunOptions, type SyncWorker } from '../sync/worker';
-import { saveCommandResponse } from './commandResponse';
 
 // The delay does not grow as the outbox's does, because the user is waiting at the vehicle.
 export const COMMAND_RETRY_DELAY_MS = 30_000;

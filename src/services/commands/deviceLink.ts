@@ -1,3 +1,4 @@
+import type { Executor } from '@/database/connection';
 import { getLinkedDeviceId } from '@/database/queries/trackerState';
 
 import type { ServiceContext } from '../context';
@@ -9,12 +10,19 @@ export interface DeviceLinkReference {
   deviceLinkId: string;
 }
 
+export async function requireLinkedDeviceId(
+  executor: Executor,
+  deviceLinkId: string,
+): Promise<string> {
+  const deviceId = await getLinkedDeviceId(executor, deviceLinkId);
+  return requireRecord(deviceId, `Device link ${deviceLinkId}`);
+}
+
 /** Pushes the order's pending items, and resolves to the server's id of the linked device. */
 export async function pushDeviceLink(
   { sync, database }: ServiceContext,
   { workOrderId, deviceLinkId }: DeviceLinkReference,
 ): Promise<string> {
   await sync.pushOrder(workOrderId);
-  const deviceId = await getLinkedDeviceId(database.reader, deviceLinkId);
-  return requireRecord(deviceId, `Device link ${deviceLinkId}`);
+  return requireLinkedDeviceId(database.reader, deviceLinkId);
 }

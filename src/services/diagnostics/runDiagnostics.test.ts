@@ -1,9 +1,9 @@
 import { createTrackerFixture } from '@/testing/createTrackerFixture';
 import { buildPushResult } from '@/testing/fakeServer';
 
+import { runDiagnostics } from './runDiagnostics';
 import { createDevice } from '../devices/createDevice';
 import { linkDevice } from '../devices/deviceLinks';
-import { runDiagnostics } from './runDiagnostics';
 
 test('stores the run under the id that the phone sent', async () => {
   const { context, link, server, readOrder } = await createTrackerFixture();
