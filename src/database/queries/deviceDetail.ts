@@ -3,10 +3,10 @@ import { desc, eq } from 'drizzle-orm';
 import type { Vehicle } from '@/api/types';
 
 import type { Executor } from '../connection';
+import { type DeviceSummary, findDevice } from './deviceSearch';
 import { deviceLinks } from '../schema/evidence';
 import { companies, devices, vehicles } from '../schema/fleet';
 import { workOrders } from '../schema/workOrders';
-import { type DeviceSummary, findDevice } from './deviceSearch';
 
 interface DeviceLinkSummary {
   id: string;

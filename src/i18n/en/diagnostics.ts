@@ -18,8 +18,8 @@ export const diagnostics = {
     running: { title: 'Asking the tracker', message: 'A fresh report can take 15 seconds.' },
     passed: {
       title: 'All checks passed',
-      message_one: 'Run at {{time}}. Valid for 1 more minute.',
-      message_other: 'Run at {{time}}. Valid for {{count}} more minutes.',
+      message_one: 'Run at {{time}}.\nValid for 1 more minute.',
+      message_other: 'Run at {{time}}.\nValid for {{count}} more minutes.',
     },
     failed: {
       title_one: '1 check failed',

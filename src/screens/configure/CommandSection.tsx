@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListCard } from '@/components/ListCard';
@@ -9,27 +9,14 @@ import { FinishedCommandRow } from './FinishedCommandRow';
 import { PendingCommandRow } from './PendingCommandRow';
 import type { SectionProps } from './sectionProps';
 
-// The new row has to be laid out before the scroll view can reach it.
-const LAYOUT_DELAY_MS = 100;
-
 export function CommandSection({
   commands,
   isReadOnly,
   onEnqueue,
-  onCommandAdded,
-}: SectionProps & { onCommandAdded: () => void }): ReactElement | null {
+}: SectionProps): ReactElement | null {
   const { t } = useTranslation();
-  const commandCount = commands.length;
-  const [initialCount] = useState(commandCount);
-  const notifyCommandAdded = useEffectEvent(onCommandAdded);
+  if (commands.length === 0) return null;
 
-  useEffect(() => {
-    if (commandCount <= initialCount) return;
-    const timer = setTimeout(() => notifyCommandAdded(), LAYOUT_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [commandCount, initialCount]);
-
-  if (commandCount === 0) return null;
   // Retrying a command that a later one has replaced would restore an old value.
   const latestByTarget = new Map(commands.map((command) => [getCommandTarget(command), command]));
   const retryableCommands = isReadOnly ? [] : [...latestByTarget.values()];

@@ -156,3 +156,11 @@ test('offers a self-installer calibration only', async () => {
   expect(screen.getByRole('button', { name: 'Calibrate accelerometer' })).toBeOnTheScreen();
   expect(screen.queryByLabelText(/Reporting interval|APN|Check firmware|Send/)).toBeNull();
 });
+
+test('leads to Diagnostics when nothing is left to send', async () => {
+  await renderConfigure();
+
+  await pressButton('Diagnostics');
+
+  expect(await screen.findByText('Not run yet')).toBeOnTheScreen();
+});

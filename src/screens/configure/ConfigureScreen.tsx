@@ -1,24 +1,24 @@
 import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, type LayoutChangeEvent } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
 import { DiscardGuard } from '@/components/DiscardGuard';
 import { ErrorBanner } from '@/components/ErrorBanner';
-import { Column } from '@/components/Layout';
+import { Column, Row } from '@/components/Layout';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
-import type { CommandAction } from '@/domain/commands';
+import { type CommandAction, isCommandPending } from '@/domain/commands';
 import type { ParameterChange } from '@/domain/parameters';
 import { useDeviceState } from '@/hooks/useDeviceState';
 import { useIsTechnician } from '@/hooks/useIsTechnician';
 import { useServiceMutation } from '@/hooks/useServiceMutation';
 import type { RootScreenProps } from '@/navigation/routes';
+import { useRootNavigation } from '@/navigation/useRootNavigation';
 import { enqueueCommands } from '@/services/commands/enqueueCommands';
 
-import { DeviceSelector } from '../devices/DeviceSelector';
-import { getDeviceCaption } from '../devices/deviceText';
-import { type DeviceSelection, LinkedDeviceLoader } from '../devices/LinkedDeviceLoader';
 import { CommandSection } from './CommandSection';
 import { ConnectionBadge, ConnectionBanner } from './ConnectionStatus';
 import { FirmwareCard } from './FirmwareCard';
@@ -26,6 +26,9 @@ import { ParameterCard } from './ParameterCard';
 import { SendButton } from './SendButton';
 import { SensorSection } from './SensorSection';
 import { useParameterForm } from './useParameterForm';
+import { DeviceSelector } from '../devices/DeviceSelector';
+import { getDeviceCaption } from '../devices/deviceText';
+import { type DeviceSelection, LinkedDeviceLoader } from '../devices/LinkedDeviceLoader';
 
 export function ConfigureScreen({ route }: RootScreenProps<'Configure'>): ReactElement {
   const { t } = useTranslation();
@@ -39,18 +42,27 @@ export function ConfigureScreen({ route }: RootScreenProps<'Configure'>): ReactE
 function DeviceConfiguration(selection: DeviceSelection): ReactElement {
   const { detail, device } = selection;
   const { isReadOnly } = detail;
+  const workOrderId = detail.order.id;
   const { t } = useTranslation();
+  const navigation = useRootNavigation();
   const isTechnician = useIsTechnician();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
-  const commandsOffsetRef = useRef(0);
+  const isScrollPendingRef = useRef(false);
   const liveState = useDeviceState(detail, device);
   const enqueueing = useServiceMutation(enqueueCommands);
   const commands = detail.commands.filter(({ deviceId }) => deviceId === device.id);
   const form = useParameterForm(liveState.state, commands);
 
   function enqueueActions(actions: CommandAction[], onSuccess?: () => void): void {
-    const link = { workOrderId: detail.order.id, deviceLinkId: device.deviceLinkId };
+    const link = { workOrderId, deviceLinkId: device.deviceLinkId };
+    isScrollPendingRef.current = true;
     enqueueing.mutate({ ...link, actions }, { onSuccess });
+  }
+
+  function scrollToNewCommand({ nativeEvent }: LayoutChangeEvent): void {
+    if (!isScrollPendingRef.current || !commands.some(isCommandPending)) return;
+    isScrollPendingRef.current = false;
+    scrollRef.current?.scrollTo({ y: nativeEvent.layout.y });
   }
 
   function sendChanges(changes: ParameterChange[]): void {
@@ -67,26 +79,38 @@ function DeviceConfiguration(selection: DeviceSelection): ReactElement {
       trailing={!isReadOnly && <ConnectionBadge {...liveState} />}
     />
   );
-  const footer = isTechnician && !isReadOnly && (
-    <SendButton form={form} isSending={enqueueing.isPending} onSend={sendChanges} />
+  const hasChanges = form.changeCount > 0;
+  const footer = !isReadOnly && (
+    <Row align="stretch">
+      {isTechnician && (
+        <SendButton form={form} isSending={enqueueing.isPending} onSend={sendChanges} />
+      )}
+      {!hasChanges && (
+        <Button
+          flex={3}
+          trailingIcon="arrow-right"
+          label={t('diagnostics.title')}
+          onPress={() => navigation.popTo('Diagnostics', { workOrderId, deviceId: device.id })}
+        />
+      )}
+    </Row>
   );
   return (
     <Screen header={header} footer={footer} scrollRef={scrollRef}>
-      <DeviceSelector {...selection} hasChanges={form.changeCount > 0} />
-      {!isReadOnly && <ConnectionBanner {...liveState} />}
+      <DeviceSelector {...selection} hasChanges={hasChanges} />
+      {isReadOnly ? (
+        <Banner tone="neutral" icon="lock" message={t('errors.order_read_only')} />
+      ) : (
+        <ConnectionBanner {...liveState} />
+      )}
       <ErrorBanner error={enqueueing.error} />
       <FirmwareCard {...selection} {...sectionProps} isTechnician={isTechnician} />
-      {isTechnician && (
-        <ParameterCard form={form} isReading={liveState.isReading} isReadOnly={isReadOnly} />
-      )}
-      <SensorSection {...sectionProps} />
-      <Column onLayout={(event) => (commandsOffsetRef.current = event.nativeEvent.layout.y)}>
-        <CommandSection
-          {...sectionProps}
-          onCommandAdded={() => scrollRef.current?.scrollTo({ y: commandsOffsetRef.current })}
-        />
+      {isTechnician && !isReadOnly && <ParameterCard form={form} isReading={liveState.isReading} />}
+      {!isReadOnly && <SensorSection {...sectionProps} />}
+      <Column onLayout={scrollToNewCommand}>
+        <CommandSection {...sectionProps} />
       </Column>
-      <DiscardGuard hasChanges={form.changeCount > 0} />
+      <DiscardGuard hasChanges={hasChanges} />
     </Screen>
   );
 }

@@ -7,8 +7,8 @@ import { TextButton } from '@/components/TextButton';
 import type { ConfigCommand } from '@/database/schema/tracker';
 import { joinDetails } from '@/i18n/format';
 
-import { formatRecentTime } from '../devices/deviceText';
 import { getCommandErrorText, getCommandTitle } from './commandText';
+import { formatRecentTime } from '../devices/deviceText';
 
 interface FinishedCommandRowProps {
   command: ConfigCommand;

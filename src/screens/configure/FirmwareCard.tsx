@@ -13,10 +13,10 @@ import { isFirmwareSufficient } from '@/domain/firmware';
 import type { LinkedDevice } from '@/services/orders/orderDetail';
 import { useTheme } from '@/theme';
 
-import { InsetNote } from '../devices/InsetNote';
-import type { DeviceSelection } from '../devices/LinkedDeviceLoader';
 import { OverrideButton } from './OverrideButton';
 import type { SectionProps } from './sectionProps';
+import { InsetNote } from '../devices/InsetNote';
+import type { DeviceSelection } from '../devices/LinkedDeviceLoader';
 
 const STATUS_ICONS = {
   sufficient: { name: 'circle-check', color: 'success' },

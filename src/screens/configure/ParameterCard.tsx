@@ -18,15 +18,14 @@ const MIN_FIELD_WIDTH = 120;
 interface ParameterCardProps {
   form: ParameterForm;
   isReading: boolean;
-  isReadOnly: boolean;
 }
 
 function ParameterField({
   form,
   isReading,
-  isReadOnly,
   parameter,
   hint,
+  unit,
   ...fieldProps
 }: ParameterCardProps & TextFieldProps & { parameter: ParameterName }): ReactElement {
   const { t } = useTranslation();
@@ -40,8 +39,9 @@ function ParameterField({
         variant="inset"
         label={t(`configure.parameter.${parameter}.label`)}
         placeholder={isReading ? t('configure.field.reading') : t('configure.field.notRead')}
-        hint={isChanged || isReadOnly ? undefined : hint}
-        readOnly={isReadOnly}
+        hint={isChanged ? undefined : hint}
+        // A narrow field has no room for both the placeholder and the unit.
+        unit={value === '' && !isChanged ? undefined : unit}
         selectTextOnFocus
         {...fieldProps}
       />

@@ -6,8 +6,8 @@ import { Button } from '@/components/Button';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import type { ParameterChange } from '@/domain/parameters';
 
-import { InsetNote } from '../devices/InsetNote';
 import type { ParameterForm } from './useParameterForm';
+import { InsetNote } from '../devices/InsetNote';
 
 interface SendButtonProps {
   form: ParameterForm;
@@ -34,6 +34,7 @@ export function SendButton({ form, isSending, onSend }: SendButtonProps): ReactE
   return (
     <>
       <Button
+        flex={2}
         icon="paper-plane"
         label={count === 0 ? t('configure.send') : t('configure.sendChanges', { count })}
         isDisabled={count === 0}

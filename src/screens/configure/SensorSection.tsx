@@ -12,7 +12,7 @@ import { isCommandPending } from '@/domain/commands';
 
 import type { SectionProps } from './sectionProps';
 
-export function SensorSection({ commands, isReadOnly, onEnqueue }: SectionProps): ReactElement {
+export function SensorSection({ commands, onEnqueue }: SectionProps): ReactElement {
   const { t } = useTranslation();
   const calibration = commands.findLast(({ kind }) => kind === 'calibrate');
   const isStarted = calibration?.status === 'acknowledged';
@@ -20,7 +20,7 @@ export function SensorSection({ commands, isReadOnly, onEnqueue }: SectionProps)
     <>
       <SectionHeader title={t('configure.sensors')} />
       <Card>
-        <Row justify="flex-end" wrap>
+        <Row wrap>
           <IconTile icon="arrows-to-dot" tone={isStarted ? 'success' : 'info'} />
           <Column gap="none" style={styles.description}>
             <Text variant="bodyStrong">{t('configure.sensor.accelerometer.title')}</Text>
@@ -28,7 +28,7 @@ export function SensorSection({ commands, isReadOnly, onEnqueue }: SectionProps)
               {t(`configure.sensor.accelerometer.${isStarted ? 'started' : 'hint'}`)}
             </Text>
           </Column>
-          {!isReadOnly && (
+          <Column style={styles.action}>
             <Button
               variant="secondary"
               size="small"
@@ -39,11 +39,15 @@ export function SensorSection({ commands, isReadOnly, onEnqueue }: SectionProps)
                 onEnqueue([{ kind: 'calibrate', payload: { sensor: 'accelerometer' } }])
               }
             />
-          )}
+          </Column>
         </Row>
       </Card>
     </>
   );
 }
 
-const styles = StyleSheet.create({ description: { flexGrow: 1, flexBasis: 120 } });
+// The text takes nearly all spare width, so the button grows only on a line of its own.
+const styles = StyleSheet.create({
+  description: { flexGrow: 100, flexBasis: 120 },
+  action: { flexGrow: 1 },
+});

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Badge } from '@/components/Badge';
 import { Divider } from '@/components/Divider';
@@ -26,21 +27,21 @@ function DeviceHero({ device, vehicle }: DeviceDetail): ReactElement {
   const isInStock = device.vehicleId === null;
   return (
     <HeroCard>
-      <Column gap="xs">
-        <Row justify="space-between" gap="xs" wrap>
+      <Row align="flex-start" justify="space-between" gap="sm" wrap>
+        <Column gap="xs" style={styles.identity}>
           <Text role="heading" variant="heading" color="onHero">
             {getModelName(device)}
           </Text>
-          <Badge
-            tone="onHero"
-            icon={isInStock ? 'box' : 'link'}
-            label={isInStock ? t('devices.link.inStock') : t('devices.link.installed')}
-          />
-        </Row>
-        <Text variant="monospace" color="onHero" selectable>
-          {formatImei(device.imei)}
-        </Text>
-      </Column>
+          <Text variant="monospace" color="onHero" selectable>
+            {formatImei(device.imei)}
+          </Text>
+        </Column>
+        <Badge
+          tone="onHero"
+          icon={isInStock ? 'box' : 'link'}
+          label={isInStock ? t('devices.link.inStock') : t('devices.link.installed')}
+        />
+      </Row>
       {vehicle && (
         <>
           <Divider color="heroTrack" />
@@ -124,3 +125,5 @@ export function DeviceDetailScreen({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ identity: { flexShrink: 1 } });

@@ -7,9 +7,9 @@ import { ListCard } from '@/components/ListCard';
 import { SectionHeader } from '@/components/SectionHeader';
 import { useServiceContext } from '@/hooks/useServiceContext';
 
-import { InsetNote } from '../devices/InsetNote';
 import { CheckRow } from './CheckRow';
 import { getRemediationText } from './checkText';
+import { InsetNote } from '../devices/InsetNote';
 
 interface ChecksProps {
   checks: DiagnosticCheck[];

@@ -13,14 +13,16 @@ import { getDeviceDiagnosticsState, getServerTimeMs } from '@/services/completio
 import { runDiagnostics } from '@/services/diagnostics/runDiagnostics';
 import { useSyncStatusStore } from '@/store/syncStatusStore';
 
-import { DeviceSelector } from '../devices/DeviceSelector';
-import { getDeviceCaption } from '../devices/deviceText';
-import { type DeviceSelection, LinkedDeviceLoader } from '../devices/LinkedDeviceLoader';
 import { CheckPreview } from './CheckPreview';
 import { CheckResults } from './CheckResults';
 import { DiagnosticsActions } from './DiagnosticsActions';
 import { FirmwareWarning } from './FirmwareWarning';
 import { SummaryCard } from './SummaryCard';
+import { DeviceSelector } from '../devices/DeviceSelector';
+import { getDeviceCaption } from '../devices/deviceText';
+import { type DeviceSelection, LinkedDeviceLoader } from '../devices/LinkedDeviceLoader';
+
+const CLOCK_INTERVAL_MS = 5_000;
 
 export function DiagnosticsScreen({ route }: RootScreenProps<'Diagnostics'>): ReactElement {
   const { t } = useTranslation();
@@ -31,8 +33,6 @@ export function DiagnosticsScreen({ route }: RootScreenProps<'Diagnostics'>): Re
   );
 }
 
-const CLOCK_INTERVAL_MS = 5_000;
-
 function DeviceDiagnostics(selection: DeviceSelection): ReactElement {
   const { detail, device } = selection;
   const { t } = useTranslation();
@@ -40,7 +40,12 @@ function DeviceDiagnostics(selection: DeviceSelection): ReactElement {
   const isOnline = useSyncStatusStore((status) => status.isOnline);
   const now = useCurrentTime(CLOCK_INTERVAL_MS);
   const diagnostics = useServiceMutation(runDiagnostics);
-  const run = diagnostics.isPending ? null : device.latestRun;
+  const newRunId = diagnostics.data?.id;
+  // The previous result must not reappear between the new run's commit and the next read.
+  const isUnread =
+    newRunId !== undefined && !detail.diagnosticRuns.some(({ id }) => id === newRunId);
+  const isRunning = diagnostics.isPending || isUnread;
+  const run = isRunning ? null : device.latestRun;
 
   function startRun(): void {
     diagnostics.mutate(
@@ -52,12 +57,7 @@ function DeviceDiagnostics(selection: DeviceSelection): ReactElement {
   const footer = !detail.isReadOnly && (
     <>
       <ErrorBanner error={diagnostics.error} />
-      <DiagnosticsActions
-        {...selection}
-        now={now}
-        isRunning={diagnostics.isPending}
-        onRun={startRun}
-      />
+      <DiagnosticsActions {...selection} now={now} isRunning={isRunning} onRun={startRun} />
     </>
   );
   return (
@@ -73,7 +73,7 @@ function DeviceDiagnostics(selection: DeviceSelection): ReactElement {
         run={run}
         state={getDeviceDiagnosticsState(detail, device, now)}
         serverTimeMs={getServerTimeMs(detail, now)}
-        isRunning={diagnostics.isPending}
+        isRunning={isRunning}
         isReadOnly={detail.isReadOnly}
       />
       {run && <FirmwareWarning {...selection} />}

@@ -8,8 +8,8 @@ import { type DiagnosticsState, getRemainingValidityMs } from '@/domain/diagnost
 import { i18n } from '@/i18n';
 import { formatDateTime } from '@/i18n/format';
 
-import { formatRecentTime } from '../devices/deviceText';
 import { ResultRing } from './ResultRing';
+import { formatRecentTime } from '../devices/deviceText';
 
 interface SummaryCardProps {
   /** Null before the first run and during a run. */
@@ -20,14 +20,15 @@ interface SummaryCardProps {
   isReadOnly: boolean;
 }
 
-function getResultTitle({ checks, passed, lastSeenAt }: DiagnosticRun): string {
+function getResultTitle({ checks, passed, status, lastSeenAt }: DiagnosticRun): string {
   if (passed) return i18n.t('diagnostics.summary.passed.title');
   const cause = checks.find(({ name }) => name === 'last_report')?.remediationKey;
   if (cause === 'never_connected' || cause === 'sleep_mode') {
     return i18n.t(`diagnostics.summary.failed.${cause}`);
   }
-  if (cause === 'connection_lost' && lastSeenAt !== null) {
-    return i18n.t(`diagnostics.summary.failed.${cause}`, { time: formatRecentTime(lastSeenAt) });
+  const lastReportAt = status?.timestamp ?? lastSeenAt;
+  if (cause === 'connection_lost' && lastReportAt !== null) {
+    return i18n.t(`diagnostics.summary.failed.${cause}`, { time: formatRecentTime(lastReportAt) });
   }
   const count = checks.filter((check) => !check.pass).length;
   return i18n.t('diagnostics.summary.failed.title', { count });
