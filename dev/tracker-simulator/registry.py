@@ -1,7 +1,7 @@
 """The simulated trackers: one for each device that is linked on an unfinished order."""
 
 import asyncio
-from contextlib import suppress
+import logging
 
 import psycopg
 from scenarios import DEFAULT_SCENARIO_ID, SCENARIOS
@@ -28,6 +28,8 @@ RESET_STATE = """
     FROM devices WHERE devices.id = device_id AND imei = %s
 """
 
+logger = logging.getLogger(__name__)
+
 
 class TrackerRegistry:
     def __init__(self, environment: Environment, database_url: str) -> None:
@@ -46,8 +48,11 @@ class TrackerRegistry:
 
     async def discover_devices(self) -> None:
         while True:
-            with suppress(psycopg.OperationalError):
+            try:
                 await self._watch_links()
+            except psycopg.Error as error:
+                # The tables are missing while the database is reset or restored.
+                logger.warning("Device discovery failed: %s", str(error).partition("\n")[0])
             await asyncio.sleep(DISCOVERY_INTERVAL_SECONDS)
 
     async def _delete_history(self, imei: str) -> None:
