@@ -13,7 +13,7 @@ export const sync = {
   },
   banner: {
     offline: 'Offline. Your work is saved on this phone.',
-    expired: 'Your session has expired. Your work is safe; sign in again to sync it.',
+    expired: 'Sign in again to sync. Your work is safe.',
     orderError_one: '{{count}} order could not sync.',
     orderError_other: '{{count}} orders could not sync.',
     pullError: 'Updates from your office did not arrive.',

@@ -1,4 +1,4 @@
-import { act, renderAsync, screen } from '@testing-library/react-native';
+import { act, configure, renderAsync, screen } from '@testing-library/react-native';
 
 import { App } from '@/App';
 import { useSessionStore } from '@/store/sessionStore';
@@ -7,6 +7,9 @@ import { buildErrorResponse, createFakeServer, DEFAULT_HANDLERS } from '@/testin
 import { insertOrder } from '@/testing/insertRecords';
 import { fillField, pressButton } from '@/testing/interactions';
 import { createFakePlatform } from '@/testing/platform';
+
+// Signing in opens and migrates a database, which can exceed the default timeout of 1 s.
+configure({ asyncUtilTimeout: 10_000 });
 
 const PASSWORD = 'correct-password';
 

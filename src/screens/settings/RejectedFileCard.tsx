@@ -40,7 +40,7 @@ export function RejectedFileCard({
   const { t } = useTranslation();
   const { id: replacedAttachmentId, workOrderId, kind, stepId, requirementId } = attachment;
   const navigation = useRootNavigation();
-  const { data: detail } = useWorkOrder(workOrderId);
+  const { data: detail, isPending } = useWorkOrder(workOrderId);
   const capture = usePhotoCapture({ workOrderId, stepId, requirementId, replacedAttachmentId });
   const picking = useServiceMutation(attachPickedDocument);
   const title = useAttachmentTitle(attachment);
@@ -65,18 +65,20 @@ export function RejectedFileCard({
         </Column>
       </Row>
       <ErrorBanner error={capture.error ?? picking.error} />
-      <Row gap="sm" align="stretch">
-        {detail && isAttachmentOptional(detail, attachment) && (
-          <RemoveButton attachment={attachment} />
-        )}
-        <Button
-          flex={1}
-          size="small"
-          label={t('sync.file.replace')}
-          isLoading={capture.pendingSource !== null || picking.isPending}
-          onPress={replaceFile}
-        />
-      </Row>
+      {!isPending && (
+        <Row gap="sm" align="stretch">
+          {detail && isAttachmentOptional(detail, attachment) && (
+            <RemoveButton attachment={attachment} />
+          )}
+          <Button
+            flex={1}
+            size="small"
+            label={t('sync.file.replace')}
+            isLoading={capture.pendingSource !== null || picking.isPending}
+            onPress={replaceFile}
+          />
+        </Row>
+      )}
       <CameraAccessSheet capture={capture} />
     </Card>
   );
