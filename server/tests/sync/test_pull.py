@@ -3,7 +3,15 @@ import pytest
 from firstfix.orders.service import cancel_order, update_order_header
 from firstfix.sync.changes import reset_epoch
 from tests.factories import create_device, create_link, create_order
-from tests.sync.protocol import build_note_item, get_error, get_ids, pull, push_successfully
+from tests.sync.protocol import (
+    build_delete_item,
+    build_link_item,
+    build_note_item,
+    get_error,
+    get_ids,
+    pull,
+    push_successfully,
+)
 
 
 @pytest.fixture
@@ -83,6 +91,32 @@ async def test_reassigned_order_is_a_tombstone_for_the_former_assignee(
 
     assert page["workOrders"] == []
     assert page["tombstones"] == [{"entity": "workOrder", "entityId": str(order.id)}]
+
+
+async def test_former_assignee_receives_the_tombstones_of_children(
+    session, client, other_client, other_technician, order
+):
+    note = build_note_item(order)
+    await push_successfully(client, note)
+    await update_order_header(session, order.id, assignee_id=other_technician.id)
+    await session.commit()
+
+    await push_successfully(other_client, build_delete_item(order, "orderNote", note["entityId"]))
+
+    tombstones = (await pull(client))["tombstones"]
+    assert {"entity": "orderNote", "entityId": note["entityId"]} in tombstones
+
+
+async def test_replay_of_a_removed_link_resends_its_device(session, client, order):
+    device = await create_device(session)
+    link = build_link_item(order, device.id)
+    items = link, build_delete_item(order, "deviceLink", link["entityId"])
+    await push_successfully(client, *items)
+    previous_page = await pull(client)
+
+    await push_successfully(client, *items)
+
+    assert get_ids((await pull(client, previous_page))["devices"]) == {str(device.id)}
 
 
 async def test_new_assignee_receives_the_earlier_work(

@@ -1,25 +1,22 @@
 from uuid import UUID
 
-from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from firstfix.auth.models import User
 from firstfix.clock import get_current_time
 from firstfix.orders.aggregates import load_aggregates
 from firstfix.orders.children import is_child_deleted
+from firstfix.orders.completion_blockers import check_blockers
 from firstfix.orders.completion_evidence import collect_evidence
-from firstfix.orders.completion_rules import CompletionEvidence, find_completion_blockers
-from firstfix.orders.errors import CompletionRefusedError, FilesMissingError
+from firstfix.orders.completion_rules import CompletionEvidence
+from firstfix.orders.errors import FilesMissingError
 from firstfix.orders.intervention import get_permitted_template, lock_order_for_work
 from firstfix.orders.models import OrderProgress, ReviewFlagKind, WorkOrder
 from firstfix.orders.payloads import CompletionPayload
 from firstfix.orders.review_flags import add_review_flag, flag_template_change
 from firstfix.orders.schemas import WorkOrderAggregateSchema
-from firstfix.sync.models import PushReceipt
 from firstfix.templates.schemas import GuideTemplateSchema
 
-# Another assignee can cause these by overwriting a value or deleting a record.
-_SHARED_EVIDENCE_BLOCKER_CODES = {"step_incomplete", "signature_missing", "firmware_too_old"}
 _EVIDENCE_FIELD_NAMES = {"device_link_ids", "diagnostic_run_ids", "attachment_ids"}
 
 
@@ -39,7 +36,7 @@ async def complete_order(
     evidence = await collect_evidence(
         session, aggregate, payload, GuideTemplateSchema.model_validate(template), user.role
     )
-    await _check_rules(session, user, order, evidence)
+    await check_blockers(session, user, aggregate, payload, evidence)
 
     for field_name, value in payload.model_dump(exclude=_EVIDENCE_FIELD_NAMES).items():
         setattr(order, field_name, value)
@@ -73,27 +70,10 @@ async def _check_files(
         raise FilesMissingError(missing_ids)
 
 
-async def _check_rules(
-    session: AsyncSession, user: User, order: WorkOrder, evidence: CompletionEvidence
-) -> None:
-    blockers = list(find_completion_blockers(evidence))
-    if not blockers:
-        return
-    has_other_writer = await session.scalar(
-        select(
-            exists().where(PushReceipt.work_order_id == order.id, PushReceipt.user_id != user.id)
-        )
-    )
-    codes = {blocker.code for blocker in blockers}
-    if not (has_other_writer and codes <= _SHARED_EVIDENCE_BLOCKER_CODES):
-        raise CompletionRefusedError(f"completion is blocked by {', '.join(map(str, blockers))}")
-    await add_review_flag(session, order.id, ReviewFlagKind.EVIDENCE_CHANGED)
-
-
 def _get_review_flag_kinds(
     aggregate: WorkOrderAggregateSchema, payload: CompletionPayload, evidence: CompletionEvidence
 ) -> list[ReviewFlagKind]:
-    ran_at = max(run.ran_at for run in evidence.diagnostic_runs)
+    ran_at = max((run.ran_at for run in evidence.diagnostic_runs), default=payload.completed_at)
     conditions = {
         ReviewFlagKind.CLOCK_MISMATCH: not ran_at <= payload.completed_at <= get_current_time(),
         ReviewFlagKind.NO_LOCATION: None in (payload.completed_lat, payload.completed_lng),

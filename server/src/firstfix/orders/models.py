@@ -131,6 +131,7 @@ class ReviewFlagKind(StrEnum):
     LINK_CONFLICT = "link_conflict"
     DEVICE_FROM_OTHER_COMPANY = "device_from_other_company"
     EVIDENCE_CHANGED = "evidence_changed"
+    DIAGNOSTICS_LOST = "diagnostics_lost"
     WORK_AFTER_COMPLETION = "work_after_completion"
     CLOCK_MISMATCH = "clock_mismatch"
     FIRMWARE_OVERRIDE = "firmware_override"

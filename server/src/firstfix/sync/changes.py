@@ -11,6 +11,7 @@ from sqlalchemy import event, text, update
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Session, SessionTransaction
 
+from firstfix.clock import get_current_time
 from firstfix.sync.models import SyncCounter, SyncEntity
 
 _PENDING_CHANGES_KEY = "pending_sync_changes"
@@ -37,7 +38,9 @@ def record_change(session: AsyncSession, entity: SyncEntity, entity_id: UUID) ->
 async def reset_epoch(session: AsyncSession) -> UUID:
     """Invalidate every cursor, so that phones replay their items and pull from the start."""
     epoch = uuid4()
-    await session.execute(update(SyncCounter).values(epoch=epoch))
+    await session.execute(
+        update(SyncCounter).values(epoch=epoch, epoch_reset_at=get_current_time())
+    )
     return epoch
 
 

@@ -31,6 +31,7 @@ class SyncCounter(Base):
     id: Mapped[int] = mapped_column(primary_key=True, autoincrement=False)
     epoch: Mapped[UUID]
     last_number: Mapped[int] = mapped_column(BigInteger)
+    epoch_reset_at: Mapped[datetime | None]
 
 
 class SyncChange(Base):

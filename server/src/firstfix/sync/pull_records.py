@@ -52,8 +52,9 @@ async def _load_orders(
     orders = await session.scalars(select_visible_orders(user).where(WorkOrder.id.in_(order_ids)))
     aggregates = await load_aggregates(session, orders.all())
     visible_ids = {aggregate.id for aggregate in aggregates}
+    # A former assignee needs these too, to drop the upload of a deleted attachment.
     deleted_children = await session.scalars(
-        select(Tombstone).where(Tombstone.work_order_id.in_(visible_ids))
+        select(Tombstone).where(Tombstone.work_order_id.in_(order_ids))
     )
     tombstones = [TombstoneSchema.model_validate(child) for child in deleted_children]
     tombstones += [

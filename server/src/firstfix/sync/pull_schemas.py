@@ -1,7 +1,9 @@
+from datetime import datetime
 from uuid import UUID
 
 from pydantic import Field
 
+from firstfix.clock import get_current_time
 from firstfix.companies.schemas import CompanySchema
 from firstfix.devices.schemas import DeviceSchema
 from firstfix.documents.schemas import LibraryDocumentSchema
@@ -22,6 +24,7 @@ class TombstoneSchema(Schema):
 class PullPageSchema(Schema):
     cursor: str
     epoch: UUID
+    server_time: datetime = Field(default_factory=get_current_time)
     has_more: bool = False
     remaining_count: int = Field(default=0, description="Records after this page; an estimate.")
     companies: list[CompanySchema] = Field(default_factory=list)

@@ -19,6 +19,7 @@ from firstfix.sync.push_errors import StaleEpochError
 from firstfix.sync.push_schemas import (
     CompanyItem,
     DeviceItem,
+    DeviceLinkItem,
     InvalidItem,
     PushItem,
     PushResultSchema,
@@ -83,6 +84,8 @@ def _record_item_change(session: AsyncSession, item: PushItem, result: PushResul
         record_change(session, SyncEntity.WORK_ORDER, order_id)
     else:
         record_change(session, SyncEntity(item.entity), result.entity_id)
+    if isinstance(item, DeviceLinkItem):
+        record_change(session, SyncEntity.DEVICE, item.payload.device_id)
 
 
 def _get_order_id(item: PushItem) -> UUID | None:

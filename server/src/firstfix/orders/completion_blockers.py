@@ -1,0 +1,68 @@
+"""Refuses a completion, unless its blockers come from events that the phone could not know of."""
+
+from sqlalchemy import exists, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from firstfix.auth.models import User
+from firstfix.orders.completion_rules import (
+    DIAGNOSTICS_VALIDITY,
+    CompletionEvidence,
+    find_completion_blockers,
+)
+from firstfix.orders.errors import CompletionRefusedError
+from firstfix.orders.models import ReviewFlagKind
+from firstfix.orders.payloads import CompletionPayload
+from firstfix.orders.review_flags import add_review_flag
+from firstfix.orders.schemas import WorkOrderAggregateSchema
+from firstfix.sync.models import PushReceipt, SyncCounter
+
+_DELETED_ATTACHMENT_CODES = {"step_incomplete", "signature_missing"}
+# Another assignee can also overwrite a value or reconfigure the tracker.
+_OTHER_WRITER_CODES = _DELETED_ATTACHMENT_CODES | {"firmware_too_old", "diagnostics_stale"}
+# A run also holds the firmware version that the phone saw.
+_LOST_RUN_CODES = {"diagnostics_missing", "firmware_too_old"}
+
+
+async def check_blockers(
+    session: AsyncSession,
+    user: User,
+    order: WorkOrderAggregateSchema,
+    payload: CompletionPayload,
+    evidence: CompletionEvidence,
+) -> None:
+    blockers = list(find_completion_blockers(evidence))
+    codes = {blocker.code for blocker in blockers}
+    if codes & _LOST_RUN_CODES and await _has_lost_run(session, order, payload):
+        await add_review_flag(session, order.id, ReviewFlagKind.DIAGNOSTICS_LOST)
+        codes -= _LOST_RUN_CODES
+    if not codes:
+        return
+    if not codes <= await _get_concurrent_edit_codes(session, user, order, payload):
+        raise CompletionRefusedError(f"completion is blocked by {', '.join(map(str, blockers))}")
+    await add_review_flag(session, order.id, ReviewFlagKind.EVIDENCE_CHANGED)
+
+
+async def _has_lost_run(
+    session: AsyncSession, order: WorkOrderAggregateSchema, payload: CompletionPayload
+) -> bool:
+    """Tell whether a named run is unknown, and can date from before a restore from backup."""
+    epoch_reset_at = await session.scalar(select(SyncCounter.epoch_reset_at))
+    return (
+        epoch_reset_at is not None
+        and payload.completed_at < epoch_reset_at + DIAGNOSTICS_VALIDITY
+        and not {run.id for run in order.diagnostic_runs}.issuperset(payload.diagnostic_run_ids)
+    )
+
+
+async def _get_concurrent_edit_codes(
+    session: AsyncSession, user: User, order: WorkOrderAggregateSchema, payload: CompletionPayload
+) -> set[str]:
+    """Return the codes of the blockers that another phone can have caused."""
+    other_receipts = exists().where(
+        PushReceipt.work_order_id == order.id, PushReceipt.user_id != user.id
+    )
+    if await session.scalar(select(other_receipts)):
+        return _OTHER_WRITER_CODES
+    # Receipts do not tell two phones of one user apart.
+    attachment_ids = {attachment.id for attachment in order.attachments}
+    return set() if attachment_ids.issuperset(payload.attachment_ids) else _DELETED_ATTACHMENT_CODES

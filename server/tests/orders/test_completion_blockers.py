@@ -1,0 +1,61 @@
+from datetime import timedelta
+from uuid import uuid4
+
+import pytest
+
+from firstfix.clock import get_current_time
+from firstfix.sync.changes import reset_epoch
+from tests.sync.protocol import (
+    build_delete_item,
+    get_error,
+    pull_flag_kinds,
+    pull_order,
+    push,
+    push_successfully,
+)
+
+
+@pytest.fixture
+async def restored_database(session):
+    await reset_epoch(session)
+    await session.commit()
+
+
+@pytest.mark.usefixtures("restored_database")
+async def test_run_lost_in_a_restore_flags_the_completion(client, build_completion):
+    completion = build_completion(diagnosticRunIds=[uuid4()])
+
+    await push_successfully(client, completion)
+
+    order = await pull_order(client)
+    assert order["signatureMediaId"] == completion["payload"]["signatureMediaId"]
+    assert order["attachments"][-1]["kind"] == "report"
+    assert await pull_flag_kinds(client) == {"diagnostics_lost"}
+
+
+@pytest.mark.usefixtures("restored_database")
+async def test_restore_does_not_excuse_a_completion_without_a_run(client, build_completion):
+    response = await push(client, build_completion(diagnosticRunIds=[]))
+
+    assert get_error(response) == (422, "completion_refused")
+
+
+@pytest.mark.usefixtures("restored_database")
+async def test_restore_does_not_excuse_an_unknown_run_made_after_it(client, build_completion):
+    completed_at = get_current_time() + timedelta(minutes=31)
+
+    response = await push(
+        client, build_completion(diagnosticRunIds=[uuid4()], completedAt=completed_at)
+    )
+
+    assert get_error(response) == (422, "completion_refused")
+
+
+async def test_photo_deleted_on_the_users_other_phone_flags_the_completion(
+    client, order, photo, build_completion
+):
+    deletion = build_delete_item(order, "attachment", photo.id)
+
+    await push_successfully(client, deletion, build_completion())
+
+    assert await pull_flag_kinds(client) == {"evidence_changed"}
