@@ -51,7 +51,7 @@ export function addExtraPhoto(context, workOrderId, replacedAttachmentId = null)
 }
 
 /** Skips the completion rules, which the sync engine does not evaluate. */
-export function enqueueCompletion(context, workOrderId) {
+export function enqueueCompletion(context, workOrderId, attachmentIds = []) {
   const payload = { completedAt: context.clock.now().toISOString(), customerContactName: 'Dana' };
   return editOrder(context, workOrderId, async (change) => {
     await updateOrderRow(change, { ...payload, progress: 'completed' });
@@ -59,7 +59,7 @@ export function enqueueCompletion(context, workOrderId) {
       entity: 'completion',
       entityId: workOrderId,
       op: 'upsert',
-      payload,
+      payload: { ...payload, attachmentIds },
     });
   });
 }

@@ -5,6 +5,7 @@ export function buildPullPage(overrides = {}) {
   return {
     cursor: 'cursor-1',
     epoch: 'epoch-1',
+    serverTime: '2026-03-02T09:00:00Z',
     hasMore: false,
     remainingCount: 0,
     companies: [],

@@ -21,7 +21,7 @@ export const commands = sqliteTable(
     finishedAt: text(),
     /** Set before the first request: from then on, the server may hold the command. */
     isAttempted: integer({ mode: 'boolean' }).notNull().default(false),
-    /** Server time minus phone time at the first response. Null for a command that was pulled. */
+    /** Server time minus phone time at the first response or pull. Null while queued. */
     clockOffsetMs: integer(),
   },
   (table) => [
@@ -50,7 +50,7 @@ export const diagnosticRuns = sqliteTable(
     status: text({ mode: 'json' }).$type<ServerDiagnosticRun['status']>(),
     checks: text({ mode: 'json' }).$type<ServerDiagnosticRun['checks']>().notNull(),
     passed: integer({ mode: 'boolean' }).notNull(),
-    /** Server time minus phone time when the result arrived. Null for a run that was pulled. */
+    /** Server time minus phone time when the result arrived. */
     clockOffsetMs: integer(),
   },
   (table) => [index('diagnostic_runs_work_order_id_index').on(table.workOrderId)],

@@ -1,4 +1,4 @@
-import { and, eq, ne } from 'drizzle-orm';
+import { and, eq, inArray, ne } from 'drizzle-orm';
 
 import type { PushItem, PushRequest } from '@/api/types';
 
@@ -7,7 +7,7 @@ import { findDependencyId } from './dependencies';
 import { listQueueItems, updatePendingItems } from './queues';
 import { getSyncState } from '../queries/syncState';
 import { attachments } from '../schema/evidence';
-import type { OutboxItem } from '../schema/sync';
+import { type OutboxItem, outboxItems } from '../schema/sync';
 
 const MAX_BATCH_ITEM_COUNT = 100;
 
@@ -31,6 +31,16 @@ function selectBatchItems(queue: OutboxItem[]): OutboxItem[] {
   return lastIndex === -1 ? items : items.slice(0, lastIndex + 1);
 }
 
+/** An id that another phone deleted stays, which tells the server why its evidence is gone. */
+async function omitLocallyDeletedIds(transaction: Transaction, ids: string[]): Promise<string[]> {
+  const { entity, entityId, op } = outboxItems;
+  const deletions = await transaction
+    .select({ entityId })
+    .from(outboxItems)
+    .where(and(eq(entity, 'attachment'), inArray(entityId, ids), eq(op, 'delete')));
+  return ids.filter((id) => !deletions.some((deletion) => deletion.entityId === id));
+}
+
 async function buildPushItem(transaction: Transaction, item: OutboxItem): Promise<PushItem> {
   const { id, entity, entityId, op, version, payload } = item;
   const pushItem = { id, entity, entityId, op, version, payload } as PushItem;
@@ -41,7 +51,8 @@ async function buildPushItem(transaction: Transaction, item: OutboxItem): Promis
     .select({ id: attachments.id, kind: attachments.kind })
     .from(attachments)
     .where(and(eq(attachments.workOrderId, entityId), ne(attachments.kind, 'report')));
-  const attachmentIds = rows.map((row) => row.id);
+  const namedIds = await omitLocallyDeletedIds(transaction, pushItem.payload.attachmentIds);
+  const attachmentIds = [...new Set([...namedIds, ...rows.map((row) => row.id)])];
   let { signatureMediaId } = pushItem.payload;
   if (signatureMediaId && !attachmentIds.includes(signatureMediaId)) {
     signatureMediaId = rows.find((row) => row.kind === 'signature')?.id ?? null;

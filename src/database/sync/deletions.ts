@@ -6,7 +6,7 @@ import { inJsonArray, upsertRows } from '../bulk';
 import type { Transaction } from '../connection';
 import { isUnacknowledged } from '../outbox';
 import { deleteNotices, recordNotices } from './conflicts';
-import { attachments, deviceLinks, orderNotes } from '../schema/evidence';
+import { attachments, deviceLinks, orderNotes, reviewFlags } from '../schema/evidence';
 import { type FilePayload, orderTombstones, outboxItems } from '../schema/sync';
 import { workOrders } from '../schema/workOrders';
 
@@ -91,6 +91,16 @@ export async function applyOrderTombstones(
     );
   await transaction.delete(workOrders).where(inJsonArray(workOrders.id, orderIds));
   return downloads.flatMap((row) => row.localUri ?? []);
+}
+
+/** A restore from backup leaves no tombstones. The next pull brings back the rows that it kept. */
+export async function deleteServerCreatedRows(transaction: Transaction): Promise<string[]> {
+  await transaction.delete(reviewFlags);
+  const reports = await transaction
+    .delete(attachments)
+    .where(eq(attachments.kind, 'report'))
+    .returning({ localUri: attachments.localUri });
+  return reports.flatMap((row) => row.localUri ?? []);
 }
 
 export async function pruneOutbox(

@@ -1,8 +1,13 @@
 import { and, eq, isNotNull, isNull } from 'drizzle-orm';
 
-import type { Executor } from '../connection';
+import type { WorkOrderAggregate } from '@/api/types';
+
+import { inJsonArray } from '../bulk';
+import type { Executor, Transaction } from '../connection';
+import { isUnacknowledged } from '../outbox';
 import { attachments } from '../schema/evidence';
 import { templates } from '../schema/library';
+import { outboxItems } from '../schema/sync';
 import { workOrders } from '../schema/workOrders';
 
 export async function listGuideImageUrls(executor: Executor): Promise<string[]> {
@@ -20,4 +25,22 @@ export async function listPrefetchAttachmentIds(executor: Executor): Promise<str
     .where(and(isUnfinished, isNull(attachments.localUri), isNotNull(attachments.remoteKey)))
     .orderBy(attachments.sizeBytes);
   return rows.map((row) => row.id);
+}
+
+/** A `remoteKey` proves that the upload arrived, even if its response did not. */
+export async function acknowledgeStoredFiles(
+  transaction: Transaction,
+  orders: WorkOrderAggregate[],
+  now: Date,
+): Promise<void> {
+  const storedIds = orders
+    .flatMap((order) => order.attachments)
+    .filter((row) => row.remoteKey !== null)
+    .map((row) => row.id);
+  if (storedIds.length === 0) return;
+  const isFile = eq(outboxItems.entity, 'file');
+  await transaction
+    .update(outboxItems)
+    .set({ state: 'acknowledged', acknowledgedAt: now.toISOString() })
+    .where(and(isUnacknowledged, isFile, inJsonArray(outboxItems.entityId, storedIds)));
 }

@@ -5,10 +5,23 @@ import { getCompanySearchKey, getDeviceSearchKey, getVehicleSearchKey } from '@/
 
 import { upsertRows } from '../bulk';
 import type { Executor, Transaction } from '../connection';
-import { applyChildTombstones, applyOrderTombstones, pruneOutbox } from './deletions';
+import {
+  applyChildTombstones,
+  applyOrderTombstones,
+  deleteServerCreatedRows,
+  pruneOutbox,
+} from './deletions';
+import { acknowledgeStoredFiles } from './files';
 import { savePulledOrders } from './pullOrders';
+import { saveTrackerRecords } from './pullTrackerRecords';
 import { requeueForReplay } from './requeue';
-import { type HasUnsentChange, loadUnsentChanges, type OutboxSnapshot } from './unsentChanges';
+import {
+  createUnsentChangeLookup,
+  hasOverlappingPush,
+  type HasUnsentChange,
+  listUnsentItems,
+  type OutboxSnapshot,
+} from './unsentChanges';
 import { getSyncState } from '../queries/syncState';
 import { attachments } from '../schema/evidence';
 import { companies, devices, vehicles } from '../schema/fleet';
@@ -37,32 +50,57 @@ async function saveFleetRecords(
   await upsertRows(transaction, devices, deviceRows);
 }
 
+export interface PullConditions {
+  snapshot: OutboxSnapshot;
+  isPushRunning: boolean;
+  now: Date;
+}
+
+export interface AppliedPage {
+  /** The cursor has not advanced, so the next request returns the skipped records again. */
+  isRepeatRequired: boolean;
+  /** The files to delete after the commit. */
+  obsoletePaths: string[];
+}
+
+/** Resolves to the paths of the files to delete after the commit. */
+async function startNewEpoch(transaction: Transaction): Promise<string[]> {
+  await requeueForReplay(transaction);
+  return deleteServerCreatedRows(transaction);
+}
+
 /**
- * Stores the page with its cursor, and resolves to the paths of the files to delete after the
- * commit. A record with an unsent change is skipped: the server sends it again after the push.
+ * Stores the page with its cursor. A record with an unsent change is skipped: the server sends it
+ * again after the push.
  */
 export async function applyPullPage(
   transaction: Transaction,
   page: PullPage,
-  snapshot: OutboxSnapshot,
-  now: Date,
-): Promise<string[]> {
-  const { cursor, epoch, hasMore } = page;
+  { snapshot, isPushRunning, now }: PullConditions,
+): Promise<AppliedPage> {
+  const { epoch, hasMore, serverTime } = page;
   const state = await getSyncState(transaction);
-  if (state && state.epoch !== epoch) await requeueForReplay(transaction);
+  const reportPaths = state && state.epoch !== epoch ? await startNewEpoch(transaction) : [];
+  const unsentItems = await listUnsentItems(transaction, snapshot);
+  const isRepeatRequired = hasOverlappingPush(page, unsentItems, isPushRunning);
+  const cursor = isRepeatRequired ? (state?.cursor ?? '') : page.cursor;
   const lastPulledAt = hasMore ? state?.lastPulledAt : now.toISOString();
   await upsertRows(transaction, syncState, [{ id: 1, cursor, epoch, lastPulledAt }]);
 
-  const hasUnsentChange = await loadUnsentChanges(transaction, snapshot);
+  const hasUnsentChange = createUnsentChangeLookup(unsentItems);
   await saveFleetRecords(transaction, page, hasUnsentChange);
   await upsertRows(transaction, templates, page.templates);
   await upsertRows(transaction, libraryDocuments, page.libraryDocuments);
   await savePulledOrders(transaction, page.workOrders, hasUnsentChange);
-  return [
+  await saveTrackerRecords(transaction, page.workOrders, Date.parse(serverTime) - now.getTime());
+  await acknowledgeStoredFiles(transaction, page.workOrders, now);
+  const obsoletePaths = [
+    ...reportPaths,
     ...(await applyChildTombstones(transaction, page)),
     ...(await applyOrderTombstones(transaction, page)),
     ...(await pruneOutbox(transaction, new Date(now.getTime() - ACKNOWLEDGED_RETENTION_MS))),
   ];
+  return { isRepeatRequired, obsoletePaths };
 }
 
 /** When the server last accepted a completion whose report has not been pulled yet. */

@@ -1,6 +1,4 @@
-import { and, isNotNull } from 'drizzle-orm';
-
-import type { ServerCommand, WorkOrderAggregate } from '@/api/types';
+import type { WorkOrderAggregate } from '@/api/types';
 
 import { inJsonArray, upsertRows } from '../bulk';
 import type { Transaction } from '../connection';
@@ -8,7 +6,6 @@ import { HEADER_FIELDS, recordConflicts, recordNotices } from './conflicts';
 import { getStepKey, type HasUnsentChange } from './unsentChanges';
 import { attachments, deviceLinks, orderNotes, reviewFlags, stepResults } from '../schema/evidence';
 import type { OutboxItem } from '../schema/sync';
-import { commands, diagnosticRuns } from '../schema/tracker';
 import { type WorkOrder, workOrders } from '../schema/workOrders';
 
 /** The columns of an order that each entity writes. */
@@ -75,21 +72,6 @@ async function saveOrderRows(
   await upsertRows(transaction, workOrders, [...rowsById.values()]);
 }
 
-/** A page can be older than the result that the phone got by polling the command. */
-async function saveCommands(transaction: Transaction, rows: ServerCommand[]): Promise<void> {
-  const sentIds = rows.filter((row) => row.status === 'sent').map((row) => row.id);
-  const finishedRows = await transaction
-    .select({ id: commands.id })
-    .from(commands)
-    .where(and(inJsonArray(commands.id, sentIds), isNotNull(commands.finishedAt)));
-  const finishedIds = new Set(finishedRows.map((row) => row.id));
-  await upsertRows(
-    transaction,
-    commands,
-    rows.filter((row) => !finishedIds.has(row.id)),
-  );
-}
-
 export async function savePulledOrders(
   transaction: Transaction,
   orders: WorkOrderAggregate[],
@@ -108,9 +90,8 @@ export async function savePulledOrders(
   const attachmentRows = orders
     .flatMap((order) => order.attachments)
     .filter((row) => !hasUnsentChange('attachment', row.id))
+    .filter((row) => row.remoteKey !== null || !hasUnsentChange('file', row.id))
     .map((row) => ({ ...row, uploadState: row.remoteKey ? 'uploaded' : 'pending' }) as const);
-  const commandRows = orders.flatMap((order) => order.commands);
-  const runRows = orders.flatMap((order) => order.diagnosticRuns);
   const flagRows = orders.flatMap((order) => order.reviewFlags);
 
   await saveOrderRows(transaction, orders, hasUnsentChange);
@@ -118,7 +99,5 @@ export async function savePulledOrders(
   await upsertRows(transaction, stepResults, stepRows);
   await upsertRows(transaction, orderNotes, noteRows);
   await upsertRows(transaction, attachments, attachmentRows);
-  await saveCommands(transaction, commandRows);
-  await upsertRows(transaction, diagnosticRuns, runRows);
   await upsertRows(transaction, reviewFlags, flagRows);
 }

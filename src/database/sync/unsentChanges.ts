@@ -1,5 +1,7 @@
 import { gt, max, or } from 'drizzle-orm';
 
+import type { PullPage } from '@/api/types';
+
 import { inJsonArray } from '../bulk';
 import type { Executor } from '../connection';
 import { isUnacknowledged } from '../outbox';
@@ -22,7 +24,7 @@ function getChangeKeys({ entity, entityId, payload }: OutboxItem): string[] {
   if ('values' in payload) return [`stepResult:${getStepKey(payload)}`];
   // Linking also moves the device to the order's vehicle.
   if ('linkedAt' in payload) return [`deviceLink:${entityId}`, `device:${payload.deviceId}`];
-  return [`${entity === 'file' ? 'attachment' : entity}:${entityId}`];
+  return [`${entity}:${entityId}`];
 }
 
 export async function takeOutboxSnapshot(executor: Executor): Promise<OutboxSnapshot> {
@@ -36,12 +38,12 @@ export async function takeOutboxSnapshot(executor: Executor): Promise<OutboxSnap
 }
 
 /** Includes items acknowledged since `snapshot`, because the response can be older than they are. */
-export async function loadUnsentChanges(
+export function listUnsentItems(
   executor: Executor,
   snapshot: OutboxSnapshot,
-): Promise<HasUnsentChange> {
+): Promise<OutboxItem[]> {
   const { sequence } = outboxItems;
-  const items = await executor
+  return executor
     .select()
     .from(outboxItems)
     .where(
@@ -51,6 +53,30 @@ export async function loadUnsentChanges(
         gt(sequence, snapshot.lastSequence),
       ),
     );
+}
+
+export function createUnsentChangeLookup(items: OutboxItem[]): HasUnsentChange {
   const keys = new Set(items.flatMap(getChangeKeys));
   return (entity, key) => keys.has(`${entity}:${key}`);
+}
+
+/**
+ * The server sends a skipped record again only if it applies a push after it read `page`. For a
+ * push that overlapped the pull, the phone cannot tell which came first.
+ */
+export function hasOverlappingPush(
+  page: PullPage,
+  unsentItems: OutboxItem[],
+  isPushRunning: boolean,
+): boolean {
+  const pushedItems = unsentItems.filter(
+    ({ state, isSent }) => state === 'acknowledged' || (isSent && isPushRunning),
+  );
+  const hasPushedChange = createUnsentChangeLookup(pushedItems);
+  return (
+    page.workOrders.some(({ id }) => pushedItems.some((item) => item.workOrderId === id)) ||
+    page.companies.some(({ id }) => hasPushedChange('company', id)) ||
+    page.vehicles.some(({ id }) => hasPushedChange('vehicle', id)) ||
+    page.devices.some(({ id }) => hasPushedChange('device', id))
+  );
 }

@@ -7,6 +7,7 @@ import { insertAttachment, insertOrder, insertTemplate } from '@/testing/insertR
 import { downloadAttachment, downloadGuideImage, downloadReport } from './downloads';
 
 const CONTENT = 'file content';
+const PDF = '%PDF-1.4\n1 0 obj\nendobj\n%%EOF\n';
 const SHA256 = createHash('sha256').update(CONTENT).digest('hex');
 const DOCUMENT = { kind: 'document', remoteKey: 'manual.pdf', sha256: SHA256 };
 
@@ -72,9 +73,22 @@ test('a download refreshes an expired access token', async () => {
 
 test('requests a report that has not been pulled from its own endpoint', async () => {
   const { server, context, workOrderId } = await createSyncFixture();
-  server.handlers[`/orders/${workOrderId}/report`] = serveContent;
+  server.handlers[`/orders/${workOrderId}/report`] = () => new Response(PDF);
 
   const path = await downloadReport(context, workOrderId);
 
-  expect(await context.platform.files.readText(path)).toBe(CONTENT);
+  expect(await context.platform.files.readText(path)).toBe(PDF);
+});
+
+test.each([
+  ["a captive portal's page", '<html>Log in to the Wi-Fi</html>'],
+  ['a truncated file', PDF.slice(0, 12)],
+])('discards %s from the report endpoint', async (_description, body) => {
+  const { server, context, workOrderId } = await createSyncFixture();
+  server.handlers[`/orders/${workOrderId}/report`] = () => new Response(body);
+
+  const download = downloadReport(context, workOrderId);
+
+  await expect(download).rejects.toMatchObject({ code: 'download_failed' });
+  expect(context.platform.fake.storedFiles.size).toBe(0);
 });

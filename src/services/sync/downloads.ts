@@ -1,4 +1,5 @@
 import { and, eq } from 'drizzle-orm';
+import { strFromU8 } from 'fflate';
 
 import { ApiError } from '@/api/errors';
 import { downloadMedia } from '@/api/media';
@@ -9,6 +10,8 @@ import type { SyncContext } from '../context';
 import { getExportDirectory } from '../storage/exportDirectory';
 
 // Each exported function resolves to a `FileStore` path, without a request if the file is there.
+
+const PDF_MARKER_RANGE_BYTES = 16;
 
 interface Download {
   urlPath: string;
@@ -63,6 +66,12 @@ export async function downloadAttachment(
   return localUri;
 }
 
+function isCompletePdf(bytes: Uint8Array): boolean {
+  const header = strFromU8(bytes.subarray(0, PDF_MARKER_RANGE_BYTES), true);
+  const trailer = strFromU8(bytes.subarray(-PDF_MARKER_RANGE_BYTES), true);
+  return header.startsWith('%PDF-') && trailer.includes('%%EOF');
+}
+
 export async function downloadReport(context: SyncContext, workOrderId: string): Promise<string> {
   const { api, database, platform } = context;
   const report = await database.reader
@@ -74,6 +83,10 @@ export async function downloadReport(context: SyncContext, workOrderId: string):
 
   // This request renders the report if the server's background task was lost.
   const path = `${getExportDirectory(context)}/${workOrderId}.pdf`;
-  await downloadMedia(api, platform.files, { urlPath: `/orders/${workOrderId}/report`, path });
-  return path;
+  const urlPath = `/orders/${workOrderId}/report`;
+  await downloadMedia(api, platform.files, { urlPath, path });
+  // Without the report's row, the phone has no digest to compare.
+  if (isCompletePdf(await platform.files.readBytes(path))) return path;
+  await platform.files.deleteFile(path);
+  throw new ApiError('download_failed', `The body of ${urlPath} is not a complete PDF`);
 }

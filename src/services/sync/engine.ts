@@ -58,7 +58,11 @@ export function createSyncEngine(
     void push.runTask();
   });
   const pull = createSyncWorker(clock, () =>
-    pullChanges(context, updateStatus, () => void prefetch.runTask()),
+    pullChanges(context, {
+      updateStatus,
+      requestPrefetch: () => void prefetch.runTask(),
+      getIsPushRunning: () => pushMutex.isLocked(),
+    }),
   );
   const prefetch = createSyncWorker(clock, () => prefetchFiles(context));
   const commands = createCommandQueue(context, pushExclusively);

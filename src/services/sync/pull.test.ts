@@ -12,7 +12,8 @@ import { addNote, deleteNote } from '../orders/notes';
 import { saveStepResult } from '../orders/steps';
 
 function runPull({ context }) {
-  return pullChanges(context, jest.fn(), jest.fn());
+  const callbacks = { updateStatus: jest.fn(), requestPrefetch: jest.fn() };
+  return pullChanges(context, { ...callbacks, getIsPushRunning: () => false });
 }
 
 function pullPage(fixture, overrides) {

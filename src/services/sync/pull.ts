@@ -10,17 +10,31 @@ import type { UpdateSyncStatus } from './status';
 import { SYNC_INTERVAL_MS } from './worker';
 
 const PULL_RETRY_DELAY_MS = 30_000;
+const PAGE_REPEAT_DELAY_MS = 1_000;
 const MIN_REPORT_POLL_DELAY_MS = 200;
 
-async function pullNextPage({ api, database, platform, clock }: SyncContext): Promise<PullPage> {
+export interface PullCallbacks {
+  updateStatus: UpdateSyncStatus;
+  requestPrefetch: () => void;
+  getIsPushRunning: () => boolean;
+}
+
+async function pullNextPage(
+  { api, database, platform, clock }: SyncContext,
+  getIsPushRunning: () => boolean,
+): Promise<{ page: PullPage; isRepeatRequired: boolean }> {
   const state = await getSyncState(database.reader);
   const snapshot = await takeOutboxSnapshot(database.reader);
   const page = await pullPage(api, state?.cursor);
-  const obsoletePaths = await database.runTransaction((transaction) =>
-    applyPullPage(transaction, page, snapshot, clock.now()),
+  const { isRepeatRequired, obsoletePaths } = await database.runTransaction((transaction) =>
+    applyPullPage(transaction, page, {
+      snapshot,
+      isPushRunning: getIsPushRunning(),
+      now: clock.now(),
+    }),
   );
   await Promise.all(obsoletePaths.map((path) => platform.files.deleteFile(path)));
-  return page;
+  return { page, isRepeatRequired };
 }
 
 function countRecords(page: PullPage): number {
@@ -39,18 +53,18 @@ async function getNextPullDelayMs({ database, clock }: SyncContext): Promise<num
 /** Pulls every page, and resolves to the delay before the next pull. */
 export async function pullChanges(
   context: SyncContext,
-  updateStatus: UpdateSyncStatus,
-  requestPrefetch: () => void,
+  { updateStatus, requestPrefetch, getIsPushRunning }: PullCallbacks,
 ): Promise<number> {
   let pulledCount = 0;
   try {
     for (;;) {
-      const page = await pullNextPage(context);
+      const { page, isRepeatRequired } = await pullNextPage(context, getIsPushRunning);
       const { hasMore, remainingCount } = page;
       pulledCount += countRecords(page);
       const pullProgress = hasMore ? { pulledCount, remainingCount } : null;
       updateStatus({ isOnline: true, pullErrorCode: null, pullProgress });
       if (page.templates.length > 0 || page.workOrders.length > 0) requestPrefetch();
+      if (isRepeatRequired) return PAGE_REPEAT_DELAY_MS;
       if (!hasMore) return await getNextPullDelayMs(context);
     }
   } catch (error) {
