@@ -7,6 +7,7 @@ import { SetupError } from './errors';
 import { getBrowserUrl, LOOPBACK_HOST, ROOT_DIRECTORY, type StackSettings } from './settings';
 
 export const PYTHON = 'server/.venv/bin/python';
+// Always run through PYTHON, because "poetry -C server install" writes a relative shebang.
 export const FIRSTFIX = 'server/.venv/bin/firstfix';
 const DATABASE_SCRIPT = 'dev/stack/manage_database.py';
 const INSTALL_INSTRUCTION = 'Run "poetry -C server install".';
@@ -27,16 +28,12 @@ function getServerEnvironment(settings: StackSettings): Record<string, string> {
   };
 }
 
-/** Returns the program's standard output. */
-export function runServerProgram(
-  settings: StackSettings,
-  program: string,
-  ...args: string[]
-): string {
+/** Returns the script's standard output. */
+export function runPython(settings: StackSettings, ...args: string[]): string {
   if (!existsSync(join(ROOT_DIRECTORY, FIRSTFIX))) {
     throw new SetupError(`The server's packages are not installed. ${INSTALL_INSTRUCTION}`);
   }
-  const result = spawnSync(program, args, {
+  const result = spawnSync(PYTHON, args, {
     cwd: ROOT_DIRECTORY,
     env: { ...process.env, ...getServerEnvironment(settings) },
     encoding: 'utf8',
@@ -53,15 +50,15 @@ export function runServerProgram(
 
 /** Creates, migrates and seeds the database as needed. Returns its PostgreSQL object id. */
 export function prepareData(settings: StackSettings): string {
-  const databaseId = runServerProgram(settings, PYTHON, DATABASE_SCRIPT, 'create');
+  const databaseId = runPython(settings, DATABASE_SCRIPT, 'create');
   mkdirSync(settings.mediaDirectory, { recursive: true });
-  runServerProgram(settings, FIRSTFIX, 'migrate-database');
-  runServerProgram(settings, PYTHON, 'dev/seed');
+  runPython(settings, FIRSTFIX, 'migrate-database');
+  runPython(settings, 'dev/seed');
   return databaseId;
 }
 
 export function deleteData(settings: StackSettings): void {
-  runServerProgram(settings, PYTHON, DATABASE_SCRIPT, 'drop');
+  runPython(settings, DATABASE_SCRIPT, 'drop');
   rmSync(settings.mediaDirectory, { recursive: true, force: true });
 }
 
@@ -69,8 +66,8 @@ export function getServerCommands(settings: StackSettings): StackCommand[] {
   const { api, gateway, simulator } = settings.ports;
   const host = settings.lanAddress ? '0.0.0.0' : LOOPBACK_HOST;
   const commands = {
-    api: `${FIRSTFIX} run-api --host ${host} --port ${api.number}`,
-    gateway: `${FIRSTFIX} run-gateway --host ${LOOPBACK_HOST} --port ${gateway.number}`,
+    api: `${PYTHON} ${FIRSTFIX} run-api --host ${host} --port ${api.number}`,
+    gateway: `${PYTHON} ${FIRSTFIX} run-gateway --host ${LOOPBACK_HOST} --port ${gateway.number}`,
     simulator:
       `${PYTHON} dev/tracker-simulator --gateway-port ${gateway.number} ` +
       `--control-host ${host} --control-port ${simulator.number}`,

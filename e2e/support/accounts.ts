@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, type Page } from '@playwright/test';
 
 import { e2eSettings } from './settings';
-import { FIRSTFIX, runServerProgram } from '../../dev/stack/server';
+import { FIRSTFIX, runPython } from '../../dev/stack/server';
 import testData from '../../dev/test-data.json';
 
 interface Login {
@@ -21,7 +21,7 @@ export function getTestLogin(email: string): Login {
 export function createTechnician(): Login {
   const login = { email: `${randomUUID()}@example.com`, password: randomUUID() };
   const options = [login.email, `--password=${login.password}`, '--name=Alex Moreau'];
-  runServerProgram(e2eSettings, FIRSTFIX, 'create-user', ...options);
+  runPython(e2eSettings, FIRSTFIX, 'create-user', ...options);
   return login;
 }
 

@@ -1,5 +1,16 @@
+import { execFileSync } from 'node:child_process';
+
 import type { Locator } from '@playwright/test';
-import { extractText } from 'unpdf';
+
+import { PYTHON } from '../../dev/stack/server';
+import { ROOT_DIRECTORY } from '../../dev/stack/settings';
+
+// The server's pypdf is used because PDF.js no longer runs on Node 20.
+const EXTRACT_TEXT_SCRIPT = `
+import io, sys, pypdf
+for page in pypdf.PdfReader(io.BytesIO(sys.stdin.buffer.read())).pages:
+    print(page.extract_text())
+`;
 
 /** Clicks a control that opens a PDF in a new tab, and returns the text of that PDF. */
 export async function readOpenedPdfText(control: Locator) {
@@ -11,5 +22,9 @@ export async function readOpenedPdfText(control: Locator) {
     tab.url(),
   );
   await tab.close();
-  return (await extractText(new Uint8Array(bytes), { mergePages: true })).text;
+  return execFileSync(PYTHON, ['-c', EXTRACT_TEXT_SCRIPT], {
+    cwd: ROOT_DIRECTORY,
+    input: bytes,
+    encoding: 'utf8',
+  });
 }
