@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { EXPO_CLI_ENVIRONMENT } from '../dev/stack/settings';
+import testData from '../dev/test-data.json';
 
 const PLATFORMS = ['android', 'ios'] as const;
 const OUTPUT_DIRECTORY = 'dist';
@@ -26,6 +27,10 @@ function checkBundleSources(bundlePath: string): void {
     throw new Error(`The source map of ${bundlePath} does not list "${ENTRY_SOURCE}"`);
   }
   const forbiddenSources = sources.filter((source) => FORBIDDEN_SOURCE.test(source));
+  // A source map omits JSON modules, so the test logins are found by their content.
+  if (readFileSync(join(OUTPUT_DIRECTORY, bundlePath)).includes(testData.officeLogin.password)) {
+    forbiddenSources.push('/dev/test-data.json');
+  }
   if (forbiddenSources.length > 0) {
     throw new Error(`${bundlePath} contains development code: ${forbiddenSources.join(', ')}`);
   }

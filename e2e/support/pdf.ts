@@ -25,6 +25,7 @@ export async function readOpenedPdfText(control: Locator) {
   return execFileSync(PYTHON, ['-c', EXTRACT_TEXT_SCRIPT], {
     cwd: ROOT_DIRECTORY,
     input: bytes,
+    stdio: 'pipe',
     encoding: 'utf8',
   });
 }
