@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, Pressable } from 'react-native';
 
 import { type ColorName, createThemedStyles, radii, sizes, spacing, useTheme } from '@/theme';
 
@@ -47,20 +47,19 @@ export function Button({
   const styles = useStyles();
   const { colors } = useTheme();
   const color = isDisabled ? 'muted' : LABEL_COLORS[variant];
-  return (
+  const isWrapped = isDisabled && onDisabledPress !== undefined;
+  const button = (
     <Touchable
       aria-label={accessibilityLabel}
-      aria-disabled={isDisabled}
       aria-busy={isLoading}
-      // Pressable replaces aria-disabled with any defined `disabled`, including false.
-      disabled={isLoading || (isDisabled && !onDisabledPress) || undefined}
-      onPress={isDisabled ? onDisabledPress : onPress}
+      disabled={isDisabled || isLoading}
+      onPress={onPress}
       style={[
         styles.button,
         styles[variant],
         styles[size],
         isDisabled && styles.disabled,
-        { flex },
+        isWrapped ? styles.wrapped : { flex },
       ]}
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[color]} />}
@@ -75,6 +74,12 @@ export function Button({
       </Text>
       {trailingIcon && <Icon name={trailingIcon} size={15} color={color} />}
     </Touchable>
+  );
+  if (!isWrapped) return button;
+  return (
+    <Pressable accessible={false} tabIndex={-1} onPress={onDisabledPress} style={{ flex }}>
+      {button}
+    </Pressable>
   );
 }
 
@@ -94,5 +99,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   secondary: { backgroundColor: colors.inset, borderColor: colors.border },
   danger: { backgroundColor: colors.inset, borderColor: colors.border },
   disabled: { backgroundColor: colors.border, borderColor: colors.border },
+  wrapped: { flexGrow: 1, pointerEvents: 'none' },
   label: { flexShrink: 1 },
 }));
