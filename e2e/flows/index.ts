@@ -1,0 +1,4 @@
+export * from './intervention';
+export * from './locators';
+export * from './orders';
+export * from './serverRecords';

@@ -1,0 +1,20 @@
+import createClient from 'openapi-fetch';
+
+import type { paths } from '@/api/schema';
+import type { Credentials } from '@/api/types';
+
+import { getUrl } from '../../dev/stack/settings';
+import { e2eSettings } from '../support/settings';
+
+/** Resolves to what the server holds for `login`, independently of the app. */
+export async function fetchServerRecords({ email, password }: Credentials) {
+  const client = createClient<paths>({ baseUrl: getUrl(e2eSettings, 'api') });
+  const tokens = await client.POST('/auth/login', { body: { email, password } });
+  const headers = { Authorization: `Bearer ${tokens.data.accessToken}` };
+  return (await client.GET('/sync/pull', { headers })).data;
+}
+
+export async function fetchTemplate(login: Credentials, name: string) {
+  const { templates } = await fetchServerRecords(login);
+  return templates.find((template) => template.name === name);
+}
