@@ -66,7 +66,7 @@ const useStyles = createThemedStyles(({ colors, tints }) => ({
     backgroundColor: colors.inset,
   },
   wide: { flexDirection: 'row', gap: spacing.md, minHeight: 84, padding: spacing.md },
-  tile: { gap: spacing.xs, aspectRatio: 1 },
+  tile: { gap: spacing.xs, aspectRatio: 1, paddingHorizontal: spacing.xs },
   invalid: { borderWidth: 2, borderColor: colors.danger, backgroundColor: tints.danger },
   label: { flexShrink: 1 },
 }));

@@ -32,4 +32,6 @@ export function ChipGroup({
   );
 }
 
-const styles = StyleSheet.create({ group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm } });
+const styles = StyleSheet.create({
+  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+});

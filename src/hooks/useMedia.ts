@@ -30,5 +30,6 @@ export function useGuideImage(imageUrl: string): UseQueryResult<GuideImage> {
     },
     // An image URL names its content, so the result never changes.
     staleTime: Infinity,
+    gcTime: Infinity,
   });
 }

@@ -61,5 +61,5 @@ export function PhotoGrid({ detail }: { detail: OrderDetail }): ReactElement {
 
 const styles = StyleSheet.create({
   grid: { margin: -spacing.xs },
-  cell: { width: '25%', minWidth: 88, padding: spacing.xs },
+  cell: { width: '25%', padding: spacing.xs },
 });

@@ -108,36 +108,43 @@ export async function listOrderChildren(
   executor: Executor,
   workOrderId: string,
 ): Promise<OrderChildren> {
+  const [deviceRows, resultRows, noteRows, attachmentRows, commandRows, runRows, flagRows] =
+    await Promise.all([
+      listOrderDevices(executor, workOrderId),
+      executor.select().from(stepResults).where(eq(stepResults.workOrderId, workOrderId)),
+      executor
+        .select()
+        .from(orderNotes)
+        .where(eq(orderNotes.workOrderId, workOrderId))
+        .orderBy(orderNotes.createdAt, insertionOrder),
+      executor
+        .select()
+        .from(attachments)
+        .where(eq(attachments.workOrderId, workOrderId))
+        .orderBy(attachments.createdAt, insertionOrder),
+      executor
+        .select()
+        .from(commands)
+        .where(eq(commands.workOrderId, workOrderId))
+        .orderBy(commands.createdAt, insertionOrder),
+      executor
+        .select()
+        .from(diagnosticRuns)
+        .where(eq(diagnosticRuns.workOrderId, workOrderId))
+        .orderBy(diagnosticRuns.ranAt),
+      executor
+        .select()
+        .from(reviewFlags)
+        .where(eq(reviewFlags.workOrderId, workOrderId))
+        .orderBy(reviewFlags.createdAt),
+    ]);
   return {
-    devices: await listOrderDevices(executor, workOrderId),
-    stepResults: await executor
-      .select()
-      .from(stepResults)
-      .where(eq(stepResults.workOrderId, workOrderId)),
-    notes: await executor
-      .select()
-      .from(orderNotes)
-      .where(eq(orderNotes.workOrderId, workOrderId))
-      .orderBy(orderNotes.createdAt, insertionOrder),
-    attachments: await executor
-      .select()
-      .from(attachments)
-      .where(eq(attachments.workOrderId, workOrderId))
-      .orderBy(attachments.createdAt, insertionOrder),
-    commands: await executor
-      .select()
-      .from(commands)
-      .where(eq(commands.workOrderId, workOrderId))
-      .orderBy(commands.createdAt, insertionOrder),
-    diagnosticRuns: await executor
-      .select()
-      .from(diagnosticRuns)
-      .where(eq(diagnosticRuns.workOrderId, workOrderId))
-      .orderBy(diagnosticRuns.ranAt),
-    reviewFlags: await executor
-      .select()
-      .from(reviewFlags)
-      .where(eq(reviewFlags.workOrderId, workOrderId))
-      .orderBy(reviewFlags.createdAt),
+    devices: deviceRows,
+    stepResults: resultRows,
+    notes: noteRows,
+    attachments: attachmentRows,
+    commands: commandRows,
+    diagnosticRuns: runRows,
+    reviewFlags: flagRows,
   };
 }

@@ -3,8 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { createTestContext } from '@/testing/createTestContext';
 import { insertOrder, insertRow } from '@/testing/insertRecords';
 
-import { outboxItems } from '../schema/sync';
 import { countOrders, listOrderSummaries } from './orderSummaries';
+import { outboxItems } from '../schema/sync';
 
 const SYNCED = { progress: 'completed', syncedAt: '2026-03-01T12:00:00Z' };
 const CANCELLED = { cancelledAt: '2026-03-01T12:00:00Z' };
@@ -42,7 +42,11 @@ test('applies the limit across current and synced orders', async () => {
 
 test.each(['gh 482', 'freres', 'wo-77'])('finds an order by "%s"', async (searchText) => {
   await insertOrder(context);
-  await insertOrder(context, { number: 'WO-77', vehicle: { plate: 'GH-482-KL' }, company: { name: 'Dubois Frères' } });
+  await insertOrder(context, {
+    number: 'WO-77',
+    vehicle: { plate: 'GH-482-KL' },
+    company: { name: 'Dubois Frères' },
+  });
 
   expect(await listNumbers({ searchText })).toEqual(['WO-77']);
 });

@@ -1,4 +1,4 @@
-const noLocationHint = 'You can still complete. The order is flagged “no location”.';
+const noLocationHint = 'You can complete, flagged “no location”';
 
 export const completion = {
   title: 'Complete intervention',
@@ -37,7 +37,7 @@ export const completion = {
       hint: 'The report shows where the work was done',
       action: 'Allow',
     },
-    denied: { title: 'Location access is off', hint: noLocationHint, action: 'Settings' },
+    denied: { title: 'Location is off', hint: noLocationHint, action: 'Settings' },
     unavailable: { title: 'Location not found', hint: noLocationHint, action: 'Retry' },
   },
   commands: {

@@ -4,7 +4,12 @@ import { saveSignature } from '@/services/completion/draft';
 import { readWorkOrder } from '@/services/orders/orderDetail';
 import { buildRequirement } from '@/testing/builders';
 import { createTestContext } from '@/testing/createTestContext';
-import { insertCommand, insertDiagnosticRun, insertLinkedDevice, insertOrder } from '@/testing/insertRecords';
+import {
+  insertCommand,
+  insertDiagnosticRun,
+  insertLinkedDevice,
+  insertOrder,
+} from '@/testing/insertRecords';
 import { fillField, pressButton } from '@/testing/interactions';
 import { renderApp } from '@/testing/renderApp';
 import { insertGuideOrder } from '@/testing/renderGuide';
@@ -117,7 +122,9 @@ describe('with a signature', () => {
 
     await fillField('Contact name', 'Sam Ok');
 
-    await waitFor(async () => expect((await readWorkOrder(context, workOrderId)).draft.customerContactName).toBe('Sam Ok'));
+    await waitFor(async () =>
+      expect((await readWorkOrder(context, workOrderId)).draft.customerContactName).toBe('Sam Ok'),
+    );
   });
 
   test('does not prompt for the location before a tap', async () => {

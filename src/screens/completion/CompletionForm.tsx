@@ -8,6 +8,7 @@ import { ErrorBanner } from '@/components/ErrorBanner';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { getCompletionBlockers } from '@/domain/completion';
+import { useAutosave } from '@/hooks/useAutosave';
 import { useCompletionLocation } from '@/hooks/useCompletionLocation';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { usePlatform } from '@/hooks/usePlatform';
@@ -42,7 +43,7 @@ export function CompletionForm({ detail }: { detail: OrderDetail }): ReactElemen
   const [isHighlighted, setIsHighlighted] = useState(false);
 
   const workOrderId = detail.order.id;
-  const contactSave = useServiceMutation(saveCustomerContact);
+  const contactSave = useAutosave(saveCustomerContact);
   const completion = useServiceMutation(async (context) => {
     // Saved once more, in case the save of a keystroke failed.
     await saveCustomerContact(context, { ...contact, workOrderId });

@@ -18,7 +18,9 @@ beforeEach(async () => {
 });
 
 function updateOrder(values) {
-  return act(() => context.database.runTransaction((transaction) => transaction.update(workOrders).set(values)));
+  return act(() =>
+    context.database.runTransaction((transaction) => transaction.update(workOrders).set(values)),
+  );
 }
 
 test('keeps its heading when the report is ready', async () => {

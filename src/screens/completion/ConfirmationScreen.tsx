@@ -73,12 +73,12 @@ export function ConfirmationScreen({
   );
 }
 
-const useStyles = createThemedStyles(({ tints }) => ({
+const useStyles = createThemedStyles(({ colors }) => ({
   heading: {
     flexGrow: 1,
     justifyContent: 'center',
     paddingTop: spacing.xl,
     paddingBottom: spacing.md,
   },
-  checkMark: { padding: spacing.lg, borderRadius: radii.full, backgroundColor: tints.success },
+  checkMark: { padding: spacing.lg, borderRadius: radii.full, backgroundColor: colors.card },
 }));

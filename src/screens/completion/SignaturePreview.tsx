@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AttachmentImage } from '@/components/photos/AttachmentImage';
-import { fixedColors, radii } from '@/theme';
+import { fixedColors, radii, spacing } from '@/theme';
 
 export function SignaturePreview({ attachmentId }: { attachmentId: string }): ReactElement {
   const { t } = useTranslation();
@@ -21,6 +21,7 @@ export function SignaturePreview({ attachmentId }: { attachmentId: string }): Re
 const styles = StyleSheet.create({
   preview: {
     height: 132,
+    padding: spacing.lg,
     overflow: 'hidden',
     borderRadius: radii.input,
     borderWidth: 1,

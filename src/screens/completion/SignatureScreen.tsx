@@ -72,9 +72,7 @@ export function SignatureScreen({ navigation, route }: RootScreenProps<'Signatur
         label={t('completion.signature.save')}
         isDisabled={!hasStrokes}
         isLoading={save.isPending}
-        onPress={() =>
-          save.mutate(undefined, { onSuccess: closeScreen })
-        }
+        onPress={() => save.mutate(undefined, { onSuccess: closeScreen })}
       />
     </Row>
   );

@@ -48,10 +48,11 @@ export function UploadCard({ detail }: { detail: OrderDetail }): ReactElement {
         {!isReady && <Icon name="chevron-right" size={13} color="muted" />}
       </Row>
       {isReady && <ReportActions workOrderId={detail.order.id} />}
-      {!isReady && attachments.length > 0 && (
+      {!isReady && (
         <SegmentedProgress
           value={attachments.filter(({ uploadState }) => uploadState === 'uploaded').length}
-          total={attachments.length}
+          // The last segment is the completion, which is sent after the files.
+          total={attachments.length + 1}
           accessibilityLabel={t('reports.upload.progressLabel')}
         />
       )}

@@ -18,7 +18,9 @@ test('remembers the step that Next leads to', async () => {
 
   await pressButton('Next');
 
-  await waitFor(async () => expect((await readWorkOrder(context, order.id)).order.currentStepId).toBe('trim'));
+  await waitFor(async () =>
+    expect((await readWorkOrder(context, order.id)).order.currentStepId).toBe('trim'),
+  );
 });
 
 test('opens at the remembered step', async () => {

@@ -31,7 +31,7 @@ function Guide({
   const { mutate: rememberStep } = useServiceMutation(saveCurrentStep);
   const [isOverviewVisible, setIsOverviewVisible] = useState(false);
   // Read once, because filling in a step can change which one is the first unfinished.
-  const [initialIndex] = useState(detail.currentStepIndex);
+  const [initialIndex] = useState(detail.isReadOnly ? 0 : detail.currentStepIndex);
 
   const { workOrderId, stepId } = route.params;
   const { steps, isReadOnly } = detail;

@@ -101,5 +101,5 @@ const styles = StyleSheet.create({
   card: { padding: spacing.sm },
   frame: { width: '100%', aspectRatio: IMAGE_ASPECT_RATIO },
   bitmap: { flex: 1 },
-  zoomHint: { position: 'absolute', top: 10, right: 10 },
+  zoomHint: { position: 'absolute', bottom: spacing.sm, right: spacing.sm },
 });

@@ -60,6 +60,7 @@ export function StepPage({
     scrollView.current?.scrollTo({ y: inputOffsets.current.get(firstInvalidKey) });
   }
 
+  const lastLabelKey = isReadOnly ? 'common.done' : 'guide.finish';
   const footer = (
     <>
       <ErrorBanner error={form.saveError} />
@@ -67,7 +68,7 @@ export function StepPage({
         <Button flex={1} variant="secondary" label={t('guide.back')} onPress={onBack} />
         <Button
           flex={2.3}
-          label={t(isLastStep ? 'guide.finish' : 'guide.next')}
+          label={t(isLastStep ? lastLabelKey : 'guide.next')}
           trailingIcon="arrow-right"
           isDisabled={!isReadOnly && firstInvalidKey !== undefined}
           onDisabledPress={highlightInvalidInputs}

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import type { Step } from '@/database/schema/library';
 import type { RequirementError, StepValue, StepValues } from '@/domain/requirements';
 import { getStepErrors } from '@/domain/steps';
-import { useServiceMutation } from '@/hooks/useServiceMutation';
+import { useAutosave } from '@/hooks/useAutosave';
 import type { OrderDetail } from '@/services/orders/orderDetail';
 import { saveStepResult } from '@/services/orders/steps';
 
@@ -12,50 +12,45 @@ interface StepForm {
   errors: Map<string, RequirementError>;
   saveError: Error | null;
   setValue: (requirementId: string, value: StepValue) => void;
-  /** Calls `onConfirmed` once everything on the step is stored. */
+  /** Calls `onConfirmed` once every edit is stored. */
   confirmStep: (onConfirmed: () => void) => void;
 }
 
 /** Saves each change at once. Edits are also kept in state, so that typing never waits for SQLite. */
 export function useStepForm(detail: OrderDetail, step: Step): StepForm {
-  const { mutate: saveResult, error: saveError } = useServiceMutation(saveStepResult);
+  const { mutate: saveResult, error: saveError, isPending } = useAutosave(saveStepResult);
   const [edits, setEdits] = useState<StepValues>({});
 
   const workOrderId = detail.order.id;
   const stepId = step.id;
-  const values = {
-    ...detail.stepResults.find((result) => result.stepId === stepId)?.values,
-    ...edits,
-  };
+  const storedValues = detail.stepResults.find((result) => result.stepId === stepId)?.values;
+  const values = { ...storedValues, ...edits };
 
-  const deviceSerial = detail.isReadOnly ? undefined : detail.devices[0]?.serial;
-  const emptyPrefillId = step.requirements.find(
-    ({ id, prefill }) => prefill === 'device_serial' && values[id] === undefined,
-  )?.id;
+  // Every save carries all edits, so that it also covers a save that was skipped or failed.
   useEffect(() => {
-    if (emptyPrefillId === undefined || deviceSerial === undefined) return;
-    saveResult({ workOrderId, stepId, values: { [emptyPrefillId]: deviceSerial } });
-  }, [deviceSerial, emptyPrefillId, saveResult, stepId, workOrderId]);
+    if (Object.keys(edits).length > 0) saveResult({ workOrderId, stepId, values: edits });
+  }, [edits, saveResult, stepId, workOrderId]);
 
-  // Every save carries all edits, so that it also repairs an earlier save that failed.
   function setValue(requirementId: string, value: StepValue): void {
-    const nextEdits = { ...edits, [requirementId]: value };
-    setEdits(nextEdits);
-    saveResult({ workOrderId, stepId, values: nextEdits });
+    setEdits((previousEdits) => ({ ...previousEdits, [requirementId]: value }));
   }
+
+  const [device] = detail.devices;
+  const emptySerialInput = step.requirements.find(
+    ({ id, prefill }) => prefill === 'device_serial' && values[id] === undefined,
+  );
+  if (device && emptySerialInput && !detail.isReadOnly)
+    setValue(emptySerialInput.id, device.serial);
 
   function confirmStep(onConfirmed: () => void): void {
+    const hasUnsavedEdits = isPending || saveError !== null;
     saveResult(
       { workOrderId, stepId, values: edits, isConfirmed: true },
-      { onSuccess: onConfirmed },
+      { onSuccess: hasUnsavedEdits ? onConfirmed : undefined },
     );
+    if (!hasUnsavedEdits) onConfirmed();
   }
 
-  return {
-    values,
-    errors: getStepErrors(step, values, detail.photos),
-    saveError,
-    setValue,
-    confirmStep,
-  };
+  const errors = getStepErrors(step, values, detail.photos);
+  return { values, errors, saveError, setValue, confirmStep };
 }

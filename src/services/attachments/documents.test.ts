@@ -4,8 +4,8 @@ import { buildLibraryDocument } from '@/testing/builders';
 import { createTestContext } from '@/testing/createTestContext';
 import { insertOrder, insertRow, listOutboxItems } from '@/testing/insertRecords';
 
-import { readWorkOrder } from '../orders/orderDetail';
 import { attachLibraryDocument, attachPickedDocument } from './documents';
+import { readWorkOrder } from '../orders/orderDetail';
 
 let context;
 let workOrderId;
@@ -16,7 +16,10 @@ beforeEach(async () => {
 
 function pickDocument(overrides = {}) {
   const { fake } = context.platform;
-  fake.pickedDocument = { ...fake.createTemporaryFile('Permit.pdf', 'application/pdf', '%PDF'), ...overrides };
+  fake.pickedDocument = {
+    ...fake.createTemporaryFile('Permit.pdf', 'application/pdf', '%PDF'),
+    ...overrides,
+  };
   return attachPickedDocument(context, { workOrderId });
 }
 

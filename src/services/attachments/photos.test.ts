@@ -2,9 +2,9 @@ import { MAX_PHOTO_COUNT } from '@/domain/photos';
 import { createTestContext } from '@/testing/createTestContext';
 import { insertAttachment, insertOrder, listOutboxItems } from '@/testing/insertRecords';
 
-import { readWorkOrder } from '../orders/orderDetail';
 import { deleteAttachment } from './attachmentStore';
 import { addPhoto, recoverPendingPhoto } from './photos';
+import { readWorkOrder } from '../orders/orderDetail';
 
 const TARGET = { stepId: 'power', requirementId: 'joints' };
 
@@ -25,7 +25,9 @@ async function listPhotos() {
 }
 
 function insertMaximumPhotos() {
-  return Promise.all(Array.from({ length: MAX_PHOTO_COUNT }, () => insertAttachment(context, order)));
+  return Promise.all(
+    Array.from({ length: MAX_PHOTO_COUNT }, () => insertAttachment(context, order)),
+  );
 }
 
 test('stores the file in the media directory', async () => {
@@ -116,7 +118,9 @@ describe('on a completed order', () => {
   test('refuses a retake and leaves no file behind', async () => {
     const { id } = await insertAttachment(context, order);
 
-    await expect(takePhoto({ replacedAttachmentId: id })).rejects.toMatchObject({ code: 'order_read_only' });
+    await expect(takePhoto({ replacedAttachmentId: id })).rejects.toMatchObject({
+      code: 'order_read_only',
+    });
 
     expect(context.platform.fake.storedFiles.size).toBe(0);
   });

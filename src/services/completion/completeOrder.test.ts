@@ -1,10 +1,16 @@
 import { DIAGNOSTICS_VALIDITY_MS } from '@/domain/diagnosticsState';
 import { createTestContext } from '@/testing/createTestContext';
-import { insertCommand, insertDiagnosticRun, insertLinkedDevice, insertOrder, listOutboxItems } from '@/testing/insertRecords';
+import {
+  insertCommand,
+  insertDiagnosticRun,
+  insertLinkedDevice,
+  insertOrder,
+  listOutboxItems,
+} from '@/testing/insertRecords';
 
-import { readWorkOrder } from '../orders/orderDetail';
 import { completeOrder } from './completeOrder';
 import { saveCustomerContact, saveSignature, saveUnsignedReason } from './draft';
+import { readWorkOrder } from '../orders/orderDetail';
 
 const POSITION = { latitude: 45.764, longitude: 4.8357, accuracyMeters: 8 };
 const HOUR_MS = 3_600_000;
@@ -45,24 +51,41 @@ test('enqueues the completion with the evidence that it relied on', async () => 
 
   expect((await listOutboxItems(context)).at(-1)).toMatchObject({
     entity: 'completion',
-    payload: { signatureMediaId: signature.id, deviceLinkIds: [device.deviceLinkId], diagnosticRunIds: [run.id] },
+    payload: {
+      signatureMediaId: signature.id,
+      deviceLinkIds: [device.deviceLinkId],
+      diagnosticRunIds: [run.id],
+    },
   });
 });
 
 test('completes without a location', async () => {
-  expect((await completeAndReadOrder(null)).order).toMatchObject({ progress: 'completed', completedLat: null });
+  expect((await completeAndReadOrder(null)).order).toMatchObject({
+    progress: 'completed',
+    completedLat: null,
+  });
 });
 
 test('prefers the typed contact', async () => {
-  await saveCustomerContact(context, { workOrderId, customerContactName: ' Sam Okoro ', customerContactPhone: '' });
+  await saveCustomerContact(context, {
+    workOrderId,
+    customerContactName: ' Sam Okoro ',
+    customerContactPhone: '',
+  });
 
-  expect((await completeAndReadOrder()).order).toMatchObject({ customerContactName: 'Sam Okoro', customerContactPhone: null });
+  expect((await completeAndReadOrder()).order).toMatchObject({
+    customerContactName: 'Sam Okoro',
+    customerContactPhone: null,
+  });
 });
 
 test('replaces the signature with the reason why nobody signed', async () => {
   await saveUnsignedReason(context, { workOrderId, reason: 'Depot closed' });
 
-  expect((await completeAndReadOrder()).order).toMatchObject({ signatureMediaId: null, unsignedReason: 'Depot closed' });
+  expect((await completeAndReadOrder()).order).toMatchObject({
+    signatureMediaId: null,
+    unsignedReason: 'Depot closed',
+  });
 });
 
 test('drops the reason once somebody signs', async () => {
@@ -86,7 +109,11 @@ test('refuses expired diagnostics', async () => {
 
 test('refuses diagnostics that an APN change made stale', async () => {
   const payload = { parameter: 'apn', value: 'm2m.example' };
-  await insertCommand(context, device, { kind: 'set_param', payload, finishedAt: '2026-03-02T09:00:01Z' });
+  await insertCommand(context, device, {
+    kind: 'set_param',
+    payload,
+    finishedAt: '2026-03-02T09:00:01Z',
+  });
 
   await expect(completeAndReadOrder()).rejects.toThrow('diagnostics_stale');
 });

@@ -1,8 +1,15 @@
 import { createTestContext } from '@/testing/createTestContext';
-import { insertCommand, insertCompany, insertDevice, insertLinkedDevice, insertOrder, listOutboxItems } from '@/testing/insertRecords';
+import {
+  insertCommand,
+  insertCompany,
+  insertDevice,
+  insertLinkedDevice,
+  insertOrder,
+  listOutboxItems,
+} from '@/testing/insertRecords';
 
-import { readWorkOrder } from '../orders/orderDetail';
 import { linkDevice, unlinkDevice } from './deviceLinks';
+import { readWorkOrder } from '../orders/orderDetail';
 
 let context;
 let order;
@@ -92,6 +99,8 @@ describe('for a self-installer', () => {
   test('refuses a confirmed relink', async () => {
     const device = await insertDevice(context, { companyId: order.companyId, vehicleId: 'other' });
 
-    await expect(linkAndReadOrder(device, { isRelinkConfirmed: true })).rejects.toMatchObject({ code: 'device_not_available' });
+    await expect(linkAndReadOrder(device, { isRelinkConfirmed: true })).rejects.toMatchObject({
+      code: 'device_not_available',
+    });
   });
 });

@@ -1,5 +1,11 @@
 import { createTestContext } from '@/testing/createTestContext';
-import { insertCompany, insertOrder, insertTemplate, insertVehicle, listOutboxItems } from '@/testing/insertRecords';
+import {
+  insertCompany,
+  insertOrder,
+  insertTemplate,
+  insertVehicle,
+  listOutboxItems,
+} from '@/testing/insertRecords';
 
 import { createOrder, readNewOrderOptions } from './createOrder';
 import { readWorkOrder } from './orderDetail';
@@ -79,5 +85,8 @@ test('offers the current revision of the kit that was used last', async () => {
   await insertOrder(context, { template: { revision: 1 } });
   const template = await insertTemplate(context, { revision: 2 });
 
-  expect(await readNewOrderOptions(context)).toMatchObject({ templates: [template], lastTemplateId: template.id });
+  expect(await readNewOrderOptions(context)).toMatchObject({
+    templates: [template],
+    lastTemplateId: template.id,
+  });
 });

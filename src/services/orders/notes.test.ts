@@ -38,13 +38,17 @@ test('attaches a firmware override to its device', async () => {
 });
 
 test('refuses a blank firmware override', async () => {
-  await expect(overrideFirmware(context, { ...override, text: ' ' })).rejects.toMatchObject({ code: 'text_required' });
+  await expect(overrideFirmware(context, { ...override, text: ' ' })).rejects.toMatchObject({
+    code: 'text_required',
+  });
 });
 
 test('refuses a firmware override by a self-installer', async () => {
   context.user.role = 'self_installer';
 
-  await expect(overrideFirmware(context, override)).rejects.toMatchObject({ code: 'technician_only' });
+  await expect(overrideFirmware(context, override)).rejects.toMatchObject({
+    code: 'technician_only',
+  });
 });
 
 test('refuses to delete a firmware override', async () => {

@@ -57,9 +57,12 @@ export async function readWorkOrder(
   workOrderId: string,
   executor: Executor = context.database.reader,
 ): Promise<OrderDetail | null> {
-  const references = await findOrderWithReferences(executor, workOrderId);
+  // The statements are queued together, so that the read does not wait behind a write for each.
+  const [references, children] = await Promise.all([
+    findOrderWithReferences(executor, workOrderId),
+    listOrderChildren(executor, workOrderId),
+  ]);
   if (!references) return null;
-  const children = await listOrderChildren(executor, workOrderId);
 
   const { order, template, syncState } = references;
   const { attachments, stepResults, diagnosticRuns } = children;

@@ -17,10 +17,16 @@ function saveValues(values, options = {}) {
 }
 
 test('merges overlapping saves by requirement, in call order', async () => {
-  await Promise.all([saveValues({ voltage: '1' }), saveValues({ fused: true }), saveValues({ voltage: '12,' })]);
+  await Promise.all([
+    saveValues({ voltage: '1' }),
+    saveValues({ fused: true }),
+    saveValues({ voltage: '12,' }),
+  ]);
 
   const { stepResults } = await readWorkOrder(context, order.id);
-  expect(stepResults).toMatchObject([{ values: { voltage: '12,', fused: true }, completedAt: null }]);
+  expect(stepResults).toMatchObject([
+    { values: { voltage: '12,', fused: true }, completedAt: null },
+  ]);
 });
 
 test('enqueues the start of the intervention before the first value', async () => {
@@ -43,7 +49,9 @@ test('keeps the pinned revision when the office changes the template', async () 
   await saveCurrentStep(context, { workOrderId: order.id, stepId: 'power' });
   const templateId = (await insertTemplate(context, { revision: 2 })).id;
 
-  await context.database.runTransaction((transaction) => transaction.update(workOrders).set({ templateId }));
+  await context.database.runTransaction((transaction) =>
+    transaction.update(workOrders).set({ templateId }),
+  );
 
   expect((await readWorkOrder(context, order.id)).template.revision).toBe(1);
 });

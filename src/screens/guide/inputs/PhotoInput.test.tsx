@@ -82,7 +82,11 @@ test('empties the input when its photo is deleted in the viewer', async () => {
 
 test('reopens the step with the photo taken while the app was killed', async () => {
   const { fake } = context.platform;
-  await insertRow(context, photoRequests, { workOrderId: order.id, stepId: 'power', requirementId: 'joints' });
+  await insertRow(context, photoRequests, {
+    workOrderId: order.id,
+    stepId: 'power',
+    requirementId: 'joints',
+  });
   fake.pendingPhotoUri = fake.createPhoto().uri;
 
   await renderApp(context);

@@ -52,7 +52,9 @@ test('stores a half-typed number', async () => {
   await fillField('Voltage', '12,');
 
   await waitFor(async () =>
-    expect((await readWorkOrder(context, order.id)).stepResults).toMatchObject([{ values: { voltage: '12,' } }]),
+    expect((await readWorkOrder(context, order.id)).stepResults).toMatchObject([
+      { values: { voltage: '12,' } },
+    ]),
   );
 });
 
@@ -95,7 +97,11 @@ test('prefills the serial of the linked device', async () => {
 
 test('offers the linked serial in place of a different one', async () => {
   const order = await insertOrderWithInput(SERIAL);
-  await saveStepResult(context, { workOrderId: order.id, stepId: 'power', values: { serial: 'SN0001' } });
+  await saveStepResult(context, {
+    workOrderId: order.id,
+    stepId: 'power',
+    values: { serial: 'SN0001' },
+  });
   await insertLinkedDevice(context, order, { serial: 'SN7701' });
   await renderGuide(context, order);
 
