@@ -18,6 +18,8 @@ export interface Links {
   /** Rejects when no installed app handles `url`. */
   openUrl: (url: string) => Promise<void>;
   openMap: (address: string) => Promise<void>;
+  /** Opens the SMS app with a draft, which the user sends. */
+  openSms: (phoneNumber: string, body: string) => Promise<void>;
   /** Opens the app's page in the system settings. */
   openSettings: () => Promise<void>;
 }

@@ -26,6 +26,7 @@ export class FakePhone {
   openSettingsCount = 0;
   readonly openedUrls: string[] = [];
   readonly openedAddresses: string[] = [];
+  readonly openedMessages: { phoneNumber: string; body: string }[] = [];
   readonly openedPaths: string[] = [];
   readonly sharedPaths: string[] = [];
   readonly haptics: HapticKind[] = [];

@@ -123,6 +123,7 @@ export function createFakePlatform(options: { fetch?: Fetch } = {}): FakePlatfor
     links: {
       openUrl: async (url) => void phone.openedUrls.push(url),
       openMap: async (address) => void phone.openedAddresses.push(address),
+      openSms: async (phoneNumber, body) => void phone.openedMessages.push({ phoneNumber, body }),
       openSettings: async () => void phone.openSettingsCount++,
     },
     backgroundSync: {
