@@ -12,9 +12,18 @@ export function createQueryClient(): QueryClient {
   });
 }
 
-export async function invalidateDatabaseQueries(queryClient: QueryClient): Promise<void> {
-  const filters = { queryKey: [DATABASE_QUERY_KEY] };
-  // Invalidation alone reuses a running first fetch, which may have read before the commit.
-  await queryClient.cancelQueries(filters);
-  await queryClient.invalidateQueries(filters);
+/**
+ * A running read can predate the commit, so it is followed by another. It is not cancelled, because
+ * a burst of commits would then keep every read from finishing.
+ */
+export function invalidateDatabaseQueries(queryClient: QueryClient): void {
+  for (const query of queryClient.getQueryCache().findAll({ queryKey: [DATABASE_QUERY_KEY] })) {
+    const invalidateQuery = (): Promise<void> =>
+      queryClient.invalidateQueries(
+        { queryKey: query.queryKey, exact: true },
+        { cancelRefetch: false },
+      );
+    if (query.state.fetchStatus === 'idle') void invalidateQuery();
+    else void query.promise?.then(invalidateQuery, invalidateQuery);
+  }
 }

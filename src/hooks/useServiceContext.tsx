@@ -22,7 +22,7 @@ export function ServiceContextProvider({
   const database = context?.database;
 
   useEffect(
-    () => database?.addCommitListener(() => void invalidateDatabaseQueries(queryClient)),
+    () => database?.addCommitListener(() => invalidateDatabaseQueries(queryClient)),
     [database, queryClient],
   );
 
