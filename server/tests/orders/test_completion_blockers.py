@@ -4,7 +4,9 @@ from uuid import uuid4
 import pytest
 
 from firstfix.clock import get_current_time
+from firstfix.orders.models import AttachmentKind
 from firstfix.sync.changes import reset_epoch
+from tests.factories import create_attachment
 from tests.sync.protocol import (
     build_delete_item,
     get_error,
@@ -59,3 +61,20 @@ async def test_photo_deleted_on_the_users_other_phone_flags_the_completion(
     await push_successfully(client, deletion, build_completion())
 
     assert await pull_flag_kinds(client) == {"evidence_changed"}
+
+
+async def test_completion_does_not_await_the_files_of_another_phone(
+    session, client, order, build_completion
+):
+    photo = await create_attachment(session, order, step_id="mount", requirement_id="unit")
+    signature = await create_attachment(session, order, kind=AttachmentKind.SIGNATURE)
+    ids = [photo.id, signature.id]
+
+    await push_successfully(
+        client,
+        build_completion(
+            attachmentIds=ids, nonLocalAttachmentIds=ids, signatureMediaId=signature.id
+        ),
+    )
+
+    assert await pull_flag_kinds(client) == {"evidence_changed", "unsigned"}

@@ -48,7 +48,7 @@ async function buildPushItem(transaction: Transaction, item: OutboxItem): Promis
 
   // A refused file can be replaced after completion, so the list is read when it is sent.
   const rows = await transaction
-    .select({ id: attachments.id, kind: attachments.kind })
+    .select({ id: attachments.id, kind: attachments.kind, localUri: attachments.localUri })
     .from(attachments)
     .where(and(eq(attachments.workOrderId, entityId), ne(attachments.kind, 'report')));
   const namedIds = await omitLocallyDeletedIds(transaction, pushItem.payload.attachmentIds);
@@ -57,7 +57,10 @@ async function buildPushItem(transaction: Transaction, item: OutboxItem): Promis
   if (signatureMediaId && !attachmentIds.includes(signatureMediaId)) {
     signatureMediaId = rows.find((row) => row.kind === 'signature')?.id ?? null;
   }
-  return { ...pushItem, payload: { ...pushItem.payload, attachmentIds, signatureMediaId } };
+  // The phone that holds such a file may never upload it.
+  const nonLocalAttachmentIds = rows.filter((row) => row.localUri === null).map((row) => row.id);
+  const files = { attachmentIds, nonLocalAttachmentIds, signatureMediaId };
+  return { ...pushItem, payload: { ...pushItem.payload, ...files } };
 }
 
 /** Marks the items of a request as sent, so that no later edit coalesces into them. */

@@ -98,6 +98,17 @@ test('a completion still names an attachment that another phone deleted', async 
   expect(server.listPushedItems().at(-1).payload.attachmentIds).toEqual([entityId]);
 });
 
+test('a completion lists the files that only another phone can upload', async () => {
+  const { server, context, order } = await createSyncFixture();
+  const { id } = await insertAttachment(context, order, { remoteKey: null, localUri: null });
+  await addExtraPhoto(context, order.id);
+  await enqueueCompletion(context, order.id);
+
+  await context.sync.syncNow();
+
+  expect(server.listPushedItems().at(-1).payload.nonLocalAttachmentIds).toEqual([id]);
+});
+
 test('a new epoch removes a report that the restored server lacks', async () => {
   const fixture = await createSyncFixture();
   const { context, order, readOrder } = fixture;

@@ -51,7 +51,7 @@ async function sendBatch(
     }
     if (failure && failedItem) await applyFailure(transaction, failedItem, failure);
   });
-  // The completion needs a backoff, because a missing file can be another phone's to upload.
+  // The completion needs a backoff, because a missing file may have no outbox item left.
   if (failure?.code === 'files_missing') throw new ApiError(failure.code, failure.message);
 }
 

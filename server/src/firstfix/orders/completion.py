@@ -7,7 +7,7 @@ from firstfix.clock import get_current_time
 from firstfix.orders.aggregates import load_aggregates
 from firstfix.orders.children import is_child_deleted
 from firstfix.orders.completion_blockers import check_blockers
-from firstfix.orders.completion_evidence import collect_evidence
+from firstfix.orders.completion_evidence import collect_evidence, get_uploaded_ids
 from firstfix.orders.completion_rules import CompletionEvidence
 from firstfix.orders.errors import FilesMissingError
 from firstfix.orders.intervention import get_permitted_template, lock_order_for_work
@@ -17,7 +17,12 @@ from firstfix.orders.review_flags import add_review_flag, flag_template_change
 from firstfix.orders.schemas import WorkOrderAggregateSchema
 from firstfix.templates.schemas import GuideTemplateSchema
 
-_EVIDENCE_FIELD_NAMES = {"device_link_ids", "diagnostic_run_ids", "attachment_ids"}
+_EVIDENCE_FIELD_NAMES = {
+    "device_link_ids",
+    "diagnostic_run_ids",
+    "attachment_ids",
+    "non_local_attachment_ids",
+}
 
 
 async def complete_order(
@@ -60,10 +65,10 @@ async def _check_files(
     named_ids = set(payload.attachment_ids)
     if payload.signature_media_id is not None:
         named_ids.add(payload.signature_media_id)
-    uploaded_ids = {attachment.id for attachment in aggregate.attachments if attachment.remote_key}
+    awaited_ids = named_ids.difference(payload.non_local_attachment_ids)
     missing_ids = [
         attachment_id
-        for attachment_id in sorted(named_ids - uploaded_ids)
+        for attachment_id in sorted(awaited_ids - get_uploaded_ids(aggregate))
         if not await is_child_deleted(session, order, attachment_id)
     ]
     if missing_ids:
@@ -88,10 +93,9 @@ def _get_review_flag_kinds(
 
 def _has_evidence_changed(aggregate: WorkOrderAggregateSchema, payload: CompletionPayload) -> bool:
     link_ids = {link.id for link in aggregate.device_links}
-    attachment_ids = {attachment.id for attachment in aggregate.attachments}
     latest_runs = {run.device_link_id: run for run in aggregate.diagnostic_runs}.values()
     return (
         link_ids != set(payload.device_link_ids)
-        or not attachment_ids.issuperset(payload.attachment_ids)
+        or not get_uploaded_ids(aggregate).issuperset(payload.attachment_ids)
         or any(not run.passed for run in latest_runs if run.device_link_id in link_ids)
     )

@@ -4,6 +4,7 @@ from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from firstfix.auth.models import User
+from firstfix.orders.completion_evidence import get_uploaded_ids
 from firstfix.orders.completion_rules import (
     DIAGNOSTICS_VALIDITY,
     CompletionEvidence,
@@ -16,9 +17,9 @@ from firstfix.orders.review_flags import add_review_flag
 from firstfix.orders.schemas import WorkOrderAggregateSchema
 from firstfix.sync.models import PushReceipt, SyncCounter
 
-_DELETED_ATTACHMENT_CODES = {"step_incomplete", "signature_missing"}
+_MISSING_FILE_CODES = {"step_incomplete", "signature_missing"}
 # Another assignee can also overwrite a value or reconfigure the tracker.
-_OTHER_WRITER_CODES = _DELETED_ATTACHMENT_CODES | {"firmware_too_old", "diagnostics_stale"}
+_OTHER_WRITER_CODES = _MISSING_FILE_CODES | {"firmware_too_old", "diagnostics_stale"}
 # A run also holds the firmware version that the phone saw.
 _LOST_RUN_CODES = {"diagnostics_missing", "firmware_too_old"}
 
@@ -64,5 +65,5 @@ async def _get_concurrent_edit_codes(
     if await session.scalar(select(other_receipts)):
         return _OTHER_WRITER_CODES
     # Receipts do not tell two phones of one user apart.
-    attachment_ids = {attachment.id for attachment in order.attachments}
-    return set() if attachment_ids.issuperset(payload.attachment_ids) else _DELETED_ATTACHMENT_CODES
+    has_every_file = get_uploaded_ids(order).issuperset(payload.attachment_ids)
+    return set() if has_every_file else _MISSING_FILE_CODES

@@ -1,5 +1,7 @@
 """Selects, from the server's records, the evidence that a completion names."""
 
+from uuid import UUID
+
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -19,6 +21,10 @@ from firstfix.orders.models import AttachmentKind, NoteKind
 from firstfix.orders.payloads import CompletionPayload
 from firstfix.orders.schemas import WorkOrderAggregateSchema
 from firstfix.templates.schemas import GuideTemplateSchema
+
+
+def get_uploaded_ids(order: WorkOrderAggregateSchema) -> set[UUID]:
+    return {attachment.id for attachment in order.attachments if attachment.remote_key}
 
 
 async def collect_evidence(
@@ -54,7 +60,7 @@ async def collect_evidence(
         has_signature=any(
             attachment.id == payload.signature_media_id
             for attachment in order.attachments
-            if attachment.kind == AttachmentKind.SIGNATURE
+            if attachment.kind == AttachmentKind.SIGNATURE and attachment.remote_key
         ),
         unsigned_reason=payload.unsigned_reason or "",
     )

@@ -85,3 +85,8 @@ class CompletionPayload(Schema):
     device_link_ids: list[UUID] = Field(max_length=MAX_DEVICE_COUNT)
     diagnostic_run_ids: list[UUID] = Field(max_length=MAX_DEVICE_COUNT)
     attachment_ids: list[UUID] = Field(max_length=MAX_ATTACHMENT_COUNT)
+    non_local_attachment_ids: list[UUID] = Field(
+        default_factory=list,
+        max_length=MAX_ATTACHMENT_COUNT,
+        description="Named files that this phone cannot upload, so the server does not await them.",
+    )
