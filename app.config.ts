@@ -16,6 +16,18 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   primaryColor: AMBER,
   icon: './assets/icon.png',
+  locales: {
+    fr: {
+      ios: {
+        NSCameraUsageDescription:
+          'FirstFix utilise l’appareil photo pour scanner l’étiquette des traceurs et photographier votre travail.',
+        NSPhotoLibraryUsageDescription:
+          'FirstFix joint les photos de votre choix à une intervention.',
+        NSLocationWhenInUseUsageDescription:
+          'FirstFix enregistre le lieu où une installation a été terminée.',
+      },
+    },
+  },
   ios: {
     bundleIdentifier: APPLICATION_ID,
     config: { usesNonExemptEncryption: false },
@@ -33,7 +45,7 @@ const config: ExpoConfig = {
   },
   plugins: [
     'expo-background-task',
-    'expo-localization',
+    ['expo-localization', { supportedLocales: ['en', 'fr'] }],
     [
       'expo-camera',
       { cameraPermission: CAMERA_USAGE, microphonePermission: false, recordAudioAndroid: false },

@@ -1,5 +1,7 @@
+import { useLocales } from 'expo-localization';
 import { type ReactNode, useEffect } from 'react';
 
+import { applyLanguage } from '@/i18n/language';
 import type { PlatformServices } from '@/platform';
 import { loadPreferences, usePreferencesStore } from '@/store/preferencesStore';
 import { releaseSession, retainSession, useSessionStore } from '@/store/sessionStore';
@@ -25,6 +27,7 @@ export function AppServicesProvider({
   const context = useSessionStore((session) => session.context);
   const isRestoring = useSessionStore((session) => session.status === 'restoring');
   const hasPreferences = usePreferencesStore((preferences) => preferences.isLoaded);
+  const phoneLocales = useLocales();
   const userId = context?.user.id;
 
   useEffect(() => {
@@ -39,6 +42,11 @@ export function AppServicesProvider({
     const registration = userId ? backgroundSync.registerTask() : backgroundSync.unregisterTask();
     registration.catch((error) => console.warn('Background task registration failed', error));
   }, [platform, isRestoring, userId]);
+
+  // Android does not restart the app when the phone's language changes.
+  useEffect(() => {
+    void applyLanguage(usePreferencesStore.getState().language);
+  }, [phoneLocales]);
 
   if (isRestoring || !hasPreferences) return null;
   return (

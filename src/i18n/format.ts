@@ -5,29 +5,51 @@ import { i18n } from '.';
 
 type DateInput = string | number | Date;
 
-const locale = getLocales()[0].languageTag;
-const { uses24hourClock } = getCalendars()[0];
+interface Formatters {
+  time: Intl.DateTimeFormat;
+  day: Intl.DateTimeFormat;
+  dayWithYear: Intl.DateTimeFormat;
+  number: Intl.NumberFormat;
+  ungroupedNumber: Intl.NumberFormat;
+  size: Intl.NumberFormat;
+}
 
-// Constructing an Intl formatter is slow on Hermes, so each is built once.
-const timeFormat = new Intl.DateTimeFormat(locale, {
-  timeStyle: 'short',
-  hourCycle: uses24hourClock ? 'h23' : undefined,
+function createFormatters(locale: string): Formatters {
+  // With timeStyle, Hermes ignores hourCycle on iOS and formats 00:30 as 24:30 on Android.
+  const hourOptions: Intl.DateTimeFormatOptions = getCalendars()[0].uses24hourClock
+    ? { hour: '2-digit', hourCycle: 'h23' }
+    : { hour: 'numeric' };
+  const dayOptions = { day: 'numeric', month: 'short' } as const;
+  return {
+    time: new Intl.DateTimeFormat(locale, { ...hourOptions, minute: '2-digit' }),
+    day: new Intl.DateTimeFormat(locale, { ...dayOptions, weekday: 'short' }),
+    dayWithYear: new Intl.DateTimeFormat(locale, { ...dayOptions, year: 'numeric' }),
+    number: new Intl.NumberFormat(locale, { maximumFractionDigits: 2 }),
+    ungroupedNumber: new Intl.NumberFormat(locale, {
+      maximumFractionDigits: 10,
+      useGrouping: false,
+    }),
+    size: new Intl.NumberFormat(locale, { maximumFractionDigits: 1 }),
+  };
+}
+
+// Constructing an Intl formatter is slow on Hermes, so they are built only when the locale changes.
+let formatters = createFormatters(i18n.language);
+i18n.on('languageChanged', (locale) => {
+  formatters = createFormatters(locale);
 });
-const dayFormat = new Intl.DateTimeFormat(locale, {
-  weekday: 'short',
-  day: 'numeric',
-  month: 'short',
-});
-const dayWithYearFormat = new Intl.DateTimeFormat(locale, { dateStyle: 'medium' });
-const numberFormat = new Intl.NumberFormat(locale, { maximumFractionDigits: 2 });
-const sizeFormat = new Intl.NumberFormat(locale, { maximumFractionDigits: 1 });
 
 export function formatNumber(value: number): string {
-  return numberFormat.format(value);
+  return formatters.number.format(value);
+}
+
+/** For a number that a user may copy into an input, where a comma is a decimal separator. */
+export function formatUngroupedNumber(value: number): string {
+  return formatters.ungroupedNumber.format(value);
 }
 
 export function formatTime(date: DateInput): string {
-  return timeFormat.format(new Date(date));
+  return formatters.time.format(new Date(date));
 }
 
 /** "Today", "Tomorrow", "Yesterday" or the date. */
@@ -36,7 +58,9 @@ export function formatDay(date: DateInput): string {
   if (today.isSame(date, 'day')) return i18n.t('common.day.today');
   if (today.add(1, 'day').isSame(date, 'day')) return i18n.t('common.day.tomorrow');
   if (today.subtract(1, 'day').isSame(date, 'day')) return i18n.t('common.day.yesterday');
-  return (today.isSame(date, 'year') ? dayFormat : dayWithYearFormat).format(new Date(date));
+  return (today.isSame(date, 'year') ? formatters.day : formatters.dayWithYear).format(
+    new Date(date),
+  );
 }
 
 export function formatDateTime(date: DateInput): string {
@@ -45,12 +69,14 @@ export function formatDateTime(date: DateInput): string {
 
 export function formatFileSize(sizeBytes: number): string {
   if (sizeBytes >= 1e9) {
-    return i18n.t('common.size.gigabytes', { value: sizeFormat.format(sizeBytes / 1e9) });
+    return i18n.t('common.size.gigabytes', { value: formatters.size.format(sizeBytes / 1e9) });
   }
   if (sizeBytes >= 1e6) {
-    return i18n.t('common.size.megabytes', { value: sizeFormat.format(sizeBytes / 1e6) });
+    return i18n.t('common.size.megabytes', { value: formatters.size.format(sizeBytes / 1e6) });
   }
-  return i18n.t('common.size.kilobytes', { value: sizeFormat.format(Math.ceil(sizeBytes / 1e3)) });
+  return i18n.t('common.size.kilobytes', {
+    value: formatters.size.format(Math.ceil(sizeBytes / 1e3)),
+  });
 }
 
 /** Joins the parts that are present into one caption, as in "WO-1042 · 08:30". */

@@ -101,6 +101,7 @@ export const orders = {
   conflicts: {
     title: 'Your office changed this order',
     reassigned: 'It is now assigned to someone else.',
+    oldValue: '{{field}}: {{value}}',
     emptyValue: 'None',
     fields: {
       vehicleId: 'Vehicle',

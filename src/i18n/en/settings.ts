@@ -16,6 +16,7 @@ export const settings = {
     nothingToFree: 'Nothing to free up',
   },
   theme: { title: 'Theme', system: 'Automatic', light: 'Light', dark: 'Dark' },
+  language: { title: 'Language', system: 'Automatic' },
   password: {
     title: 'Change password',
     current: 'Current password',

@@ -15,5 +15,8 @@ function buildIdentifierSchema(validateText: (text: string) => string | null): z
 export const newDeviceSchema = z.object({
   imei: buildIdentifierSchema(validateImei),
   serial: buildIdentifierSchema(validateSerial),
-  model: z.string().trim().min(1, i18n.t('devices.new.modelRequired')),
+  model: z
+    .string()
+    .trim()
+    .min(1, { error: () => i18n.t('devices.new.modelRequired') }),
 });

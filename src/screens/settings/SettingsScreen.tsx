@@ -12,6 +12,7 @@ import { Text } from '@/components/Text';
 import { useServiceContext } from '@/hooks/useServiceContext';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 
+import { LanguagePicker } from './LanguagePicker';
 import { SignOutSheet } from './SignOutSheet';
 import { StorageCard } from './StorageCard';
 import { SyncStatusCard } from './SyncStatusCard';
@@ -46,6 +47,9 @@ export function SettingsScreen(): ReactElement {
 
       <SectionHeader title={t('settings.theme.title')} />
       <ThemePicker />
+
+      <SectionHeader title={t('settings.language.title')} />
+      <LanguagePicker />
 
       <Button
         variant="danger"

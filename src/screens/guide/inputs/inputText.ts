@@ -1,16 +1,17 @@
 import type { Requirement } from '@/database/schema/library';
 import type { RequirementError } from '@/domain/requirements';
 import { i18n } from '@/i18n';
+import { formatUngroupedNumber } from '@/i18n/format';
 
 function formatQuantity(value: number, unit: string | null): string {
-  return unit === null ? String(value) : `${value} ${unit}`;
+  const text = formatUngroupedNumber(value);
+  return unit === null ? text : `${text} ${unit}`;
 }
 
-/** Digits are not grouped, because a comma copied into the input is read as a decimal separator. */
 export function formatRange({ min, max, unit }: Requirement): string {
   if (min !== null && max !== null) {
     return i18n.t('guide.range.between', {
-      min,
+      min: formatUngroupedNumber(min),
       max: formatQuantity(max, unit),
     });
   }

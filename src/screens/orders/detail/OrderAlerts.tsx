@@ -22,8 +22,11 @@ function ConflictLine({ field, oldValue, newValue }: ConflictView): ReactElement
 
   return (
     <Text variant="caption">
-      {t(`orders.conflicts.fields.${field}`)}: {formatValue(oldValue)} →{' '}
-      <Text variant="label">{formatValue(newValue)}</Text>
+      {t('orders.conflicts.oldValue', {
+        field: t(`orders.conflicts.fields.${field}`),
+        value: formatValue(oldValue),
+      })}{' '}
+      → <Text variant="label">{formatValue(newValue)}</Text>
     </Text>
   );
 }

@@ -1,0 +1,30 @@
+import type { en } from '../en';
+import type { Translation } from '../translation';
+import { apiErrors } from './apiErrors';
+import { auth } from './auth';
+import { common } from './common';
+import { completion } from './completion';
+import { configure } from './configure';
+import { devices } from './devices';
+import { diagnostics } from './diagnostics';
+import { guide } from './guide';
+import { orders } from './orders';
+import { recordErrors } from './recordErrors';
+import { reports } from './reports';
+import { settings } from './settings';
+import { sync } from './sync';
+
+export const fr: Translation<typeof en> = {
+  auth,
+  common,
+  completion,
+  configure,
+  devices,
+  diagnostics,
+  errors: { ...apiErrors, ...recordErrors },
+  guide,
+  orders,
+  reports,
+  settings,
+  sync,
+};

@@ -1,0 +1,4 @@
+/** The keys of the English `Source`, each with any text. */
+export type Translation<Source> = {
+  [Key in keyof Source]: Source[Key] extends string ? string : Translation<Source[Key]>;
+};
