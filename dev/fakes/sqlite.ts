@@ -1,7 +1,6 @@
-import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
-
 import type { SqliteConnection } from '@/platform';
 import { expoPlatform } from '@/platform/expo';
+import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 
 // In a browser, expo-sqlite cannot open a path longer than 64 characters, journal suffix included.
 const NAME_LENGTH = 32;
