@@ -6,6 +6,7 @@ import { e2eSettings, READY_MESSAGE } from './e2e/support/settings';
 
 export default defineConfig({
   testDir: 'e2e',
+  testIgnore: 'e2e/screenshots/**',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',

@@ -5,10 +5,12 @@ import testData from './test-data.json';
 
 const STORAGE_KEY = 'dev.controls';
 
-interface DevControls {
+export interface DevControls {
   isAirplaneModeOn: boolean;
   isCameraDenied: boolean;
   isLocationDenied: boolean;
+  /** Acts as a fresh install until the app requests a permission. */
+  isPermissionUndetermined: boolean;
   /** The IMEI on the label that the browser's scanner shows. */
   labelImei: string;
 }
@@ -17,6 +19,7 @@ export const useDevControls = create<DevControls>()(() => ({
   isAirplaneModeOn: false,
   isCameraDenied: false,
   isLocationDenied: false,
+  isPermissionUndetermined: false,
   labelImei: testData.spareImeis[0] ?? testData.selfInstallImei,
 }));
 

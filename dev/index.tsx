@@ -9,6 +9,7 @@ import { type ReactElement, Suspense, use } from 'react';
 import { Platform } from 'react-native';
 
 import { addAirplaneMode } from './airplaneMode';
+import { exposeAutomation } from './automation';
 import { restoreDevControls } from './devControls';
 import { DevToolbar } from './DevToolbar';
 import { apiUrl } from './environment';
@@ -37,5 +38,6 @@ function DevApp(): ReactElement {
   );
 }
 
+exposeAutomation();
 defineBackgroundSyncTask(async () => runBackgroundSync(await platformPromise, apiUrl));
 registerRootComponent(DevApp);

@@ -6,8 +6,14 @@ import testData from '../test-data.json';
 function createPermission(controlName: 'isCameraDenied' | 'isLocationDenied'): Permission {
   const isDenied = (): boolean => useDevControls.getState()[controlName];
   return {
-    getStatus: async () => (isDenied() ? 'denied' : 'granted'),
-    requestAccess: async () => !isDenied(),
+    getStatus: async () => {
+      if (useDevControls.getState().isPermissionUndetermined) return 'undetermined';
+      return isDenied() ? 'denied' : 'granted';
+    },
+    requestAccess: async () => {
+      useDevControls.setState({ isPermissionUndetermined: false });
+      return !isDenied();
+    },
   };
 }
 

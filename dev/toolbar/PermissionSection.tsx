@@ -10,6 +10,13 @@ export function PermissionSection(): ReactElement {
     <>
       <SectionHeader title="Permissions" />
       <Checkbox
+        label="Not asked yet"
+        isChecked={controls.isPermissionUndetermined}
+        onChange={(isPermissionUndetermined) =>
+          useDevControls.setState({ isPermissionUndetermined })
+        }
+      />
+      <Checkbox
         label="Deny camera"
         isChecked={controls.isCameraDenied}
         onChange={(isCameraDenied) => useDevControls.setState({ isCameraDenied })}

@@ -1,0 +1,13 @@
+import { defineConfig } from '@playwright/test';
+
+import { ROOT_DIRECTORY } from '../../dev/stack/settings';
+import e2eConfig from '../../playwright.config';
+
+export default defineConfig({
+  ...e2eConfig,
+  testDir: '.',
+  testIgnore: [],
+  timeout: 360_000,
+  use: { ...e2eConfig.use, trace: 'off', reducedMotion: 'reduce' },
+  webServer: { ...e2eConfig.webServer, cwd: ROOT_DIRECTORY },
+});
