@@ -14,12 +14,16 @@ from firstfix.devices.router import router as devices_router
 from firstfix.diagnostics.router import router as diagnostics_router
 from firstfix.error_handlers import register_error_handlers
 from firstfix.errors import DatabaseUnavailableError, InvalidRequestError, describe_errors
+from firstfix.handovers.expiry import run_handover_expiry
+from firstfix.handovers.router import router as handovers_router
 from firstfix.health import router as health_router
+from firstfix.input_tests.router import router as input_tests_router
 from firstfix.media.router import router as media_router
 from firstfix.media.storage import create_media_store
 from firstfix.reports.router import router as reports_router
 from firstfix.settings import ApiSettings
 from firstfix.sync.router import router as sync_router
+from firstfix.tasks import run_in_background
 from firstfix.templates.router import router as templates_router
 
 MAX_JSON_BODY_BYTES = 4 * 1024 * 1024
@@ -30,6 +34,8 @@ ROUTERS = (
     devices_router,
     commands_router,
     diagnostics_router,
+    input_tests_router,
+    handovers_router,
     templates_router,
     reports_router,
     health_router,
@@ -39,6 +45,7 @@ ROUTERS = (
 def create_app(settings: ApiSettings) -> FastAPI:
     app = create_unconfigured_app()
     app.state.database_url = settings.database_url
+    app.state.gateway_public_address = settings.gateway_public_address
     app.state.media_store = create_media_store(settings.media_storage_url)
     app.add_middleware(
         GZipMiddleware,
@@ -79,6 +86,7 @@ async def _open_connections(app: FastAPI) -> AsyncIterator[None]:
     async with (
         open_database(app.state.database_url) as session_factory,
         open_listener(app.state.database_url, Channel.DEVICE_UPDATES) as device_listener,
+        run_in_background(run_handover_expiry(session_factory)),
     ):
         app.state.session_factory = session_factory
         app.state.device_listener = device_listener

@@ -54,6 +54,23 @@ def parse_plate(text: str) -> str:
     return plate
 
 
+def parse_iccid(text: str) -> str:
+    # Some operators print the ICCID without its check digit, so the digit is not verified.
+    iccid = normalize_identifier(text)
+    if not re.fullmatch(r"[0-9]{18,22}", iccid):
+        raise ValueError("iccid must have 18 to 22 digits")
+    return iccid
+
+
+def parse_phone_number(text: str) -> str:
+    phone_number = re.sub(r"[()]", "", normalize_identifier(text))
+    if not re.fullmatch(r"\+?[0-9]{5,15}", phone_number):
+        raise ValueError("phone number must have 5 to 15 digits after an optional +")
+    return phone_number
+
+
+Iccid = Annotated[ShortText, AfterValidator(parse_iccid)]
+PhoneNumber = Annotated[ShortText, AfterValidator(parse_phone_number)]
 Imei = Annotated[ShortText, AfterValidator(parse_imei)]
 Serial = Annotated[ShortText, AfterValidator(parse_serial)]
 Plate = Annotated[ShortText, AfterValidator(parse_plate)]

@@ -3,6 +3,8 @@
 from pydantic import Field
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
+from firstfix.addresses import ServerAddress
+
 
 class DatabaseSettings(BaseSettings):
     # A URL can contain a password.
@@ -14,3 +16,4 @@ class DatabaseSettings(BaseSettings):
 class ApiSettings(DatabaseSettings):
     media_storage_url: str = Field(pattern=r"^(file:///|s3://)")
     cors_origins: list[str] = []
+    gateway_public_address: ServerAddress | None = None

@@ -5,7 +5,7 @@ from sqlalchemy import select
 
 from firstfix.clock import get_current_time
 from firstfix.diagnostics.models import DeviceStatus
-from firstfix.diagnostics.statuses import get_latest_status, record_device_statuses
+from firstfix.diagnostics.statuses import get_merged_status, record_device_statuses
 from tests.diagnostics.builders import build_status
 from tests.factories import create_device
 
@@ -14,7 +14,7 @@ async def merge_statuses(session, *statuses):
     device = await create_device(session)
     for status in statuses:
         await record_device_statuses(session, device.id, [status])
-    return await get_latest_status(session, device.id, get_current_time())
+    return await get_merged_status(session, device.id, get_current_time())
 
 
 async def test_buffered_record_does_not_replace_a_newer_one(session):

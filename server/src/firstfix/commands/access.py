@@ -1,5 +1,6 @@
 """A user reaches a tracker only through its active link on their own unfinished order."""
 
+from typing import TypeVar
 from uuid import UUID
 
 from sqlalchemy import select
@@ -7,7 +8,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from firstfix.auth.models import User
 from firstfix.commands.errors import DeviceNotLinkedError, OrderFinishedError
-from firstfix.commands.schemas import TrackerRequest
+from firstfix.commands.schemas import TrackerReference
+from firstfix.database import Base
 from firstfix.devices.models import DeviceLink
 from firstfix.errors import NotFoundError
 from firstfix.orders.access import get_visible_order, select_visible_order_ids
@@ -15,9 +17,11 @@ from firstfix.orders.models import WorkOrder
 
 ACCESS_ERRORS = (NotFoundError, DeviceNotLinkedError, OrderFinishedError)
 
+RecordT = TypeVar("RecordT", bound=Base)
+
 
 async def authorize_request(
-    session: AsyncSession, user: User, request: TrackerRequest
+    session: AsyncSession, user: User, request: TrackerReference
 ) -> tuple[WorkOrder, DeviceLink]:
     order = await _get_unfinished_order(session, user, request.work_order_id)
     link = await _get_active_link(session, user, request.device_id)
@@ -29,6 +33,21 @@ async def authorize_request(
 async def authorize_device(session: AsyncSession, user: User, device_id: UUID) -> None:
     link = await _get_active_link(session, user, device_id)
     await _get_unfinished_order(session, user, link.work_order_id)
+
+
+async def get_visible_record(
+    session: AsyncSession, user: User, model: type[RecordT], record_id: UUID
+) -> RecordT:
+    """Return a child of one of the user's orders, finished or not."""
+    columns = model.__table__.c
+    record = await session.scalar(
+        select(model).where(
+            columns.id == record_id, columns.work_order_id.in_(select_visible_order_ids(user))
+        )
+    )
+    if record is None:
+        raise NotFoundError(f"{model.__name__} {record_id} not found")
+    return record
 
 
 async def _get_unfinished_order(session: AsyncSession, user: User, order_id: UUID) -> WorkOrder:

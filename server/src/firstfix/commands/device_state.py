@@ -8,6 +8,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from firstfix.clock import get_current_time
+from firstfix.commands.kit_settings import ReadingSettingsSchema
 from firstfix.commands.models import DeviceState
 from firstfix.commands.notifications import Channel, DeviceListener, send_notification
 from firstfix.commands.schemas import DeviceStateSchema
@@ -24,15 +25,21 @@ async def get_device_state(session: AsyncSession, device_id: UUID) -> DeviceStat
 
 
 async def refresh_device_state(
-    session: AsyncSession, listener: DeviceListener, device_id: UUID
+    session: AsyncSession,
+    listener: DeviceListener,
+    device_id: UUID,
+    settings: ReadingSettingsSchema | None = None,
 ) -> DeviceStateSchema:
     """Request a new record, the firmware and the parameters, and wait until read or timed out.
 
-    Commits before each wait, which returns the session's connection to the pool.
+    `settings` are applied first. Commits before each wait, which releases the connection.
     """
     requested_at = get_current_time()
+    values: dict[str, object] = {"refresh_requested_at": requested_at}
+    if settings:
+        values["refresh_settings"] = settings.model_dump(by_alias=True)
     with listener.subscribe_to_device(device_id) as subscription:
-        await _upsert_state(session, device_id, refresh_requested_at=requested_at)
+        await _upsert_state(session, device_id, **values)
         await send_notification(session, Channel.DEVICE_REQUESTS, device_id)
         while True:
             state = await session.get_one(DeviceState, device_id, populate_existing=True)

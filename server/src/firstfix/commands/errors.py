@@ -11,3 +11,8 @@ class OrderFinishedError(ApiError):
 class DeviceNotLinkedError(ApiError):
     status_code = HTTPStatus.CONFLICT
     code = "device_not_linked"
+
+
+class GatewayAddressMissingError(ApiError):
+    status_code = HTTPStatus.CONFLICT
+    code = "gateway_address_missing"

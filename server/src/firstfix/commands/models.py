@@ -4,7 +4,7 @@ from typing import Literal
 from uuid import UUID
 
 from pydantic import JsonValue
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -21,6 +21,7 @@ class CommandKind(StrEnum):
     SET_PARAM = "set_param"
     FIRMWARE_CHECK = "firmware_check"
     CALIBRATE = "calibrate"
+    APPLY_KIT_SETTINGS = "apply_kit_settings"
 
 
 class CommandStatus(StrEnum):
@@ -48,7 +49,7 @@ class ConfigCommand(Base):
     """Its status is derived when read, so it fails at the deadline with no process running."""
 
     __tablename__ = "config_commands"
-    __table_args__ = (Index(None, "device_id", "deadline_at"),)
+    __table_args__ = (Index(None, "device_id", "deadline_at"), Index(None, "deadline_at"))
 
     id: Mapped[UUID] = mapped_column(primary_key=True)
     work_order_id: Mapped[UUID] = mapped_column(ForeignKey("work_orders.id"), index=True)
@@ -91,6 +92,15 @@ class DeviceState(Base):
     """A tracker's connection and its last responses. It changes too often to be in the pull."""
 
     __tablename__ = "device_states"
+    __table_args__ = (
+        Index(
+            "ix_device_states_pending",
+            "device_id",
+            postgresql_where=text(
+                "refresh_requested_at IS NOT NULL OR previous_sleep_mode IS NOT NULL"
+            ),
+        ),
+    )
 
     device_id: Mapped[UUID] = mapped_column(ForeignKey("devices.id"), primary_key=True)
     # The newest open connection. Only it delivers commands, since an older one can be half-open.
@@ -101,6 +111,14 @@ class DeviceState(Base):
     parameters: Mapped[dict[str, JsonValue]] = mapped_column(JSONB, server_default="{}")
     # Set until the gateway has read the firmware, the parameters and a new record.
     refresh_requested_at: Mapped[datetime | None]
+    # A ReadingSettingsSchema, which the refresh applies before it requests the record.
+    refresh_settings: Mapped[dict[str, JsonValue] | None] = mapped_column(JSONB(none_as_null=True))
+    # The tracker's own sleep setting, for as long as the kit settings have replaced it.
+    previous_sleep_mode: Mapped[int | None]
+    has_sleep_restore_failed: Mapped[bool] = mapped_column(server_default="false")
+    integration_seen_at: Mapped[datetime | None]
+    # Saves a query for running input tests on every record of every other tracker.
+    input_test_deadline_at: Mapped[datetime | None]
 
     @property
     def connection(self) -> ConnectionStatus:

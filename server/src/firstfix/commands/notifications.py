@@ -16,6 +16,8 @@ from sqlalchemy import func, select
 from sqlalchemy.exc import SQLAlchemyError
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from firstfix.tasks import run_in_background
+
 RECONNECT_DELAY_SECONDS = 0.5
 KEEPALIVE_SECONDS = 10
 
@@ -105,10 +107,5 @@ async def open_listener(
     devices that `get_pending_device_ids` returns, or by default every subscriber.
     """
     listener = DeviceListener(get_pending_device_ids)
-    task = asyncio.create_task(listener.listen_to_channel(database_url, channel))
-    try:
+    async with run_in_background(listener.listen_to_channel(database_url, channel)):
         yield listener
-    finally:
-        task.cancel()
-        with suppress(asyncio.CancelledError):
-            await task

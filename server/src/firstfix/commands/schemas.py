@@ -9,16 +9,23 @@ from firstfix.commands.parameters import DeviceParametersSchema, ParameterPayloa
 from firstfix.schemas import Schema
 
 
-class TrackerRequest(Schema):
-    """The phone generates `id`, so a repeated request returns the first result."""
-
-    id: UUID
+class TrackerReference(Schema):
     work_order_id: UUID
     device_id: UUID
 
 
+class TrackerRequest(TrackerReference):
+    """The phone generates `id`, so a repeated request returns the first result."""
+
+    id: UUID
+
+
 class FirmwareCheckPayload(Schema):
     pass
+
+
+class KitSettingsPayload(Schema):
+    """Empty, because the server takes the settings from the order's template."""
 
 
 class CalibratePayload(Schema):
@@ -40,8 +47,14 @@ class CalibrateRequest(TrackerRequest):
     payload: CalibratePayload
 
 
+class KitSettingsRequest(TrackerRequest):
+    kind: Literal[CommandKind.APPLY_KIT_SETTINGS]
+    payload: KitSettingsPayload
+
+
 CommandRequest = Annotated[
-    SetParamRequest | FirmwareCheckRequest | CalibrateRequest, Field(discriminator="kind")
+    SetParamRequest | FirmwareCheckRequest | CalibrateRequest | KitSettingsRequest,
+    Field(discriminator="kind"),
 ]
 
 
@@ -66,12 +79,20 @@ class CalibrateCommandSchema(CommandProgressSchema, CalibrateRequest):
     pass
 
 
-class ConfigCommandSchema(
-    RootModel[SetParamCommandSchema | FirmwareCheckCommandSchema | CalibrateCommandSchema]
-):
-    root: SetParamCommandSchema | FirmwareCheckCommandSchema | CalibrateCommandSchema = Field(
-        discriminator="kind"
-    )
+class KitSettingsCommandSchema(CommandProgressSchema, KitSettingsRequest):
+    pass
+
+
+CommandVariant = (
+    SetParamCommandSchema
+    | FirmwareCheckCommandSchema
+    | CalibrateCommandSchema
+    | KitSettingsCommandSchema
+)
+
+
+class ConfigCommandSchema(RootModel[CommandVariant]):
+    root: CommandVariant = Field(discriminator="kind")
 
 
 class DeviceStateSchema(Schema):
@@ -85,3 +106,8 @@ class CommandResponse(Schema):
     command: ConfigCommandSchema
     device_state: DeviceStateSchema
     server_time: datetime
+
+
+class SetupMessageSchema(Schema):
+    phone_number: str | None
+    text: str = Field(description="Its two leading spaces are the empty login and password.")

@@ -1,7 +1,7 @@
 """Commands as the app sees them."""
 
 from datetime import timedelta
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
@@ -10,12 +10,13 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from firstfix.auth.models import User
 from firstfix.auth.service import require_technician
 from firstfix.clock import get_current_time
-from firstfix.commands.access import authorize_request
-from firstfix.commands.models import CommandKind, ConfigCommand
+from firstfix.commands.access import authorize_request, get_visible_record
+from firstfix.commands.kit_settings import build_kit_settings, get_order_template
+from firstfix.commands.long_poll import reload_until
+from firstfix.commands.models import CommandKind, CommandStatus, ConfigCommand
 from firstfix.commands.notifications import Channel, DeviceListener, send_notification
-from firstfix.commands.schemas import CommandRequest
-from firstfix.errors import NotFoundError
-from firstfix.orders.access import select_visible_order_ids
+from firstfix.commands.schemas import CommandRequest, KitSettingsPayload, KitSettingsRequest
+from firstfix.orders.models import WorkOrder
 from firstfix.sync.changes import record_change
 from firstfix.sync.models import SyncEntity
 
@@ -26,51 +27,55 @@ async def create_command(
     session: AsyncSession, user: User, request: CommandRequest
 ) -> ConfigCommand:
     if await session.get(ConfigCommand, request.id) is None:
-        if request.kind == CommandKind.SET_PARAM:
+        if request.kind in (CommandKind.SET_PARAM, CommandKind.APPLY_KIT_SETTINGS):
             require_technician(user, "set parameters")
-        await authorize_request(session, user, request)
-        await _insert_command(session, request)
+        order, _link = await authorize_request(session, user, request)
+        await _insert_command(session, order, request)
     return await get_command(session, user, request.id)
 
 
-async def get_command(session: AsyncSession, user: User, command_id: UUID) -> ConfigCommand:
-    command = await session.scalar(
-        select(ConfigCommand).where(
-            ConfigCommand.id == command_id,
-            ConfigCommand.work_order_id.in_(select_visible_order_ids(user)),
+async def ensure_kit_settings(session: AsyncSession, order: WorkOrder, device_id: UUID) -> None:
+    """Send the kit settings, unless they are acknowledged or still pending on this order."""
+    request = KitSettingsRequest(
+        id=uuid4(),
+        work_order_id=order.id,
+        device_id=device_id,
+        kind=CommandKind.APPLY_KIT_SETTINGS,
+        payload=KitSettingsPayload(),
+    )
+    commands = await session.scalars(
+        select(ConfigCommand).filter_by(
+            work_order_id=order.id, device_id=device_id, kind=request.kind
         )
     )
-    if command is None:
-        raise NotFoundError(f"command {command_id} not found")
-    return command
+    if all(command.status == CommandStatus.FAILED for command in commands):
+        await _insert_command(session, order, request)
+
+
+async def get_command(session: AsyncSession, user: User, command_id: UUID) -> ConfigCommand:
+    return await get_visible_record(session, user, ConfigCommand, command_id)
 
 
 async def wait_for_command(
     session: AsyncSession, listener: DeviceListener, command: ConfigCommand, wait_seconds: float
 ) -> None:
-    """Reload `command` until it has finished or `wait_seconds` have passed.
-
-    Commits before each wait, which returns the session's connection to the pool.
-    """
-    wait_deadline = min(command.deadline_at, get_current_time() + timedelta(seconds=wait_seconds))
-    with listener.subscribe_to_device(command.device_id) as subscription:
-        while True:
-            await session.refresh(command)
-            remaining_seconds = (wait_deadline - get_current_time()).total_seconds()
-            if command.finished_at or remaining_seconds <= 0:
-                return
-            await session.commit()
-            await subscription.wait_for_notification(remaining_seconds)
+    await reload_until(
+        session, listener, command, lambda: command.finished_at is not None, wait_seconds
+    )
 
 
-async def _insert_command(session: AsyncSession, request: CommandRequest) -> None:
+async def _insert_command(session: AsyncSession, order: WorkOrder, request: CommandRequest) -> None:
     now = get_current_time()
     deadline_at = now + timedelta(seconds=COMMAND_TIMEOUT_SECONDS)
+    values = request.model_dump()
+    if request.kind == CommandKind.APPLY_KIT_SETTINGS:
+        settings = build_kit_settings(await get_order_template(session, order))
+        values["payload"] = settings.model_dump(by_alias=True)
     # A retry can arrive while the first request is still in progress.
     await session.execute(
         insert(ConfigCommand)
-        .values(**request.model_dump(), created_at=now, deadline_at=deadline_at)
+        .values(**values, created_at=now, deadline_at=deadline_at)
         .on_conflict_do_nothing()
     )
-    record_change(session, SyncEntity.WORK_ORDER, request.work_order_id)
+    record_change(session, SyncEntity.WORK_ORDER, order.id)
     await send_notification(session, Channel.DEVICE_REQUESTS, request.device_id)

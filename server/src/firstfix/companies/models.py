@@ -21,6 +21,7 @@ class Company(Base):
     type: Mapped[CompanyType]
     contact_name: Mapped[str]
     contact_phone: Mapped[str]
+    fleet_platform_address: Mapped[str | None]
     updated_at: Mapped[datetime] = mapped_column(
         default=get_current_time, onupdate=get_current_time
     )

@@ -18,4 +18,5 @@ class CompanySchema(Schema):
     type: CompanyType
     contact_name: str
     contact_phone: str
+    fleet_platform_address: str | None
     updated_at: datetime

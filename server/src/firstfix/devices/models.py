@@ -24,6 +24,8 @@ class Device(Base):
     serial: Mapped[str] = mapped_column(index=True)
     model: Mapped[str]
     firmware: Mapped[str | None]
+    sim_phone_number: Mapped[str | None]
+    iccid: Mapped[str | None]
     vehicle_id: Mapped[UUID | None] = mapped_column(ForeignKey("vehicles.id"), index=True)
     company_id: Mapped[UUID | None] = mapped_column(ForeignKey("companies.id"))
     carrier_id: Mapped[UUID | None] = mapped_column(ForeignKey("companies.id"))

@@ -4,7 +4,7 @@ from uuid import UUID
 from pydantic import Field
 
 from firstfix.companies.schemas import CompanySchema
-from firstfix.identifiers import Imei, Serial
+from firstfix.identifiers import Iccid, Imei, PhoneNumber, Serial
 from firstfix.orders.payloads import OrderChildPayload
 from firstfix.schemas import Schema, ShortText, Timestamp
 from firstfix.vehicles.schemas import VehicleSchema
@@ -16,6 +16,8 @@ class DevicePayload(Schema):
     imei: Imei
     serial: Serial
     model: ShortText
+    sim_phone_number: PhoneNumber | None = None
+    iccid: Iccid | None = None
 
 
 class DeviceSchema(Schema):
@@ -24,6 +26,8 @@ class DeviceSchema(Schema):
     serial: str
     model: str
     firmware: str | None
+    sim_phone_number: str | None
+    iccid: str | None
     vehicle_id: UUID | None
     company_id: UUID | None
     carrier_id: UUID | None

@@ -14,7 +14,7 @@ from firstfix.sync.models import SyncEntity
 async def create_device(
     session: AsyncSession, payload: DevicePayload, device_id: UUID | None = None
 ) -> Device:
-    """Create a device. If the IMEI exists, return that device unchanged."""
+    """Create a device. If the IMEI exists, update only the SIM fields that `payload` has."""
     await session.execute(
         insert(Device)
         .values(id=device_id or uuid4(), **payload.model_dump())
@@ -23,5 +23,7 @@ async def create_device(
     device = await session.scalar(select(Device).where(Device.imei == payload.imei))
     if device is None:
         raise InvalidRequestError(f"device {device_id} has an IMEI other than {payload.imei}")
+    device.sim_phone_number = payload.sim_phone_number or device.sim_phone_number
+    device.iccid = payload.iccid or device.iccid
     record_change(session, SyncEntity.DEVICE, device.id)
     return device

@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 from datetime import datetime
 
+from firstfix.calibrations.schemas import SensorCalibrationSchema
 from firstfix.commands.schemas import DeviceStateSchema
 from firstfix.diagnostics.reception_checks import evaluate_gps_fix, evaluate_gsm_signal
 from firstfix.diagnostics.schemas import (
@@ -33,13 +34,14 @@ def evaluate_checks(
     state: DeviceStateSchema,
     sensor_ranges: Sequence[SensorRangeSchema],
     now: datetime,
+    calibrations: Sequence[SensorCalibrationSchema] = (),
 ) -> list[DiagnosticCheckSchema]:
     last_report = _evaluate_last_report(status or EMPTY_STATUS, state, now)
     current_status = status if status and last_report.passed else EMPTY_STATUS
     value_checks = [
         evaluate_gps_fix(current_status),
         evaluate_gsm_signal(current_status),
-        *evaluate_sensors(current_status, sensor_ranges),
+        *evaluate_sensors(current_status, sensor_ranges, calibrations),
     ]
     if not last_report.passed:
         for check in value_checks:
@@ -64,19 +66,19 @@ def _evaluate_last_report(
         unit="s",
         min=0,
         max=max_age_seconds,
-        remediation_key=None if passed else _get_missing_report_cause(status, state, now),
+        remediation_key=None if passed else get_missing_report_cause(status, state, now),
     )
 
 
-def _get_missing_report_cause(
-    status: DeviceStatusSchema, state: DeviceStateSchema, now: datetime
+def get_missing_report_cause(
+    status: DeviceStatusSchema | None, state: DeviceStateSchema, now: datetime
 ) -> RemediationKey:
     if state.last_seen_at is None:
         return RemediationKey.NEVER_CONNECTED
     # A tracker that loses power leaves its connection half-open, so "online" is not sufficient.
     if state.connection == "online" and now - state.last_seen_at <= MAX_REPORT_AGE:
         return RemediationKey.NO_CURRENT_RECORD
-    if status.sleep_mode or status.readings.get("ignition") == 0:
+    if status and (status.sleep_mode or status.readings.get("ignition") == 0):
         return RemediationKey.SLEEP_MODE
     return RemediationKey.CONNECTION_LOST
 

@@ -24,6 +24,7 @@ class DeviceStatus(Base):
     max_signal_level: Mapped[int]
     sleep_mode: Mapped[int | None]
     readings: Mapped[dict[str, float | None]] = mapped_column(JSONB)
+    vin: Mapped[str | None]
 
 
 class DiagnosticRun(Base):
@@ -42,3 +43,5 @@ class DiagnosticRun(Base):
     status: Mapped[dict[str, JsonValue] | None] = mapped_column(JSONB(none_as_null=True))
     checks: Mapped[list[JsonValue]] = mapped_column(JSONB)
     passed: Mapped[bool]
+    warnings: Mapped[list[JsonValue]] = mapped_column(JSONB, server_default="[]")
+    calibrated_at: Mapped[datetime | None]

@@ -5,13 +5,14 @@ from uuid import UUID
 
 from pydantic import Field
 
+from firstfix.commands.schemas import TrackerReference, TrackerRequest
 from firstfix.schemas import Schema
-from firstfix.templates.schemas import SensorName
+from firstfix.templates.schemas import CalibratedSensorName, InputName, SensorName
 
 NOT_REPORTED_TEXT = "Not reported"
 
-CheckName = Literal["last_report", "gps_fix", "gsm_signal", SensorName]
-Unit = Literal["s", "V"]
+CheckName = Literal["last_report", "gps_fix", "gsm_signal", SensorName, InputName]
+Unit = Literal["s", "V", "°C"]
 
 
 class RemediationKey(StrEnum):
@@ -29,6 +30,9 @@ class RemediationKey(StrEnum):
     SENSOR_ERROR = "sensor_error"
     BELOW_RANGE = "below_range"
     ABOVE_RANGE = "above_range"
+    INPUT_TEST_REQUIRED = "input_test_required"
+    INPUT_STUCK_ACTIVE = "input_stuck_active"
+    INPUT_STUCK_INACTIVE = "input_stuck_inactive"
 
 
 class DeviceStatusSchema(Schema):
@@ -45,6 +49,7 @@ class DeviceStatusSchema(Schema):
     readings: dict[str, float | None] = Field(
         description="By sensor name. Null means that the sensor sent an error code."
     )
+    vin: str | None = None
 
 
 class HdopSchema(Schema):
@@ -63,8 +68,8 @@ class DiagnosticCheckSchema(Schema):
     value: str = Field(description="In English, such as `12.6 V` or `Not reported`.")
     limit: str = Field(description="In English, such as `11.5 to 15.2 V`.")
     numeric_value: float | None = Field(
-        description="The record's age, the satellite count, the signal from 0 to 31, or the"
-        " sensor reading. Null if not reported."
+        description="The record's age, the satellite count, the signal from 0 to 31, the"
+        " sensor reading, or the count of observed input states. Null if not reported."
     )
     unit: Unit | None = None
     min: float
@@ -73,7 +78,29 @@ class DiagnosticCheckSchema(Schema):
     signal_bars: SignalBarsSchema | None = Field(
         default=None, description="Only for `gsm_signal`, if numericValue is estimated from bars."
     )
+    volume_litres: float | None = Field(
+        default=None, description="Only for a calibrated fuel sensor, whose numericValue is raw."
+    )
     remediation_key: RemediationKey | None = Field(description="Null if the check passed.")
+
+
+class DiagnosticWarningSchema(Schema):
+    """A sign that the tracker is on another vehicle. It does not fail the run."""
+
+    kind: Literal["distance", "vin_mismatch"]
+    value: str = Field(description="In English.")
+    distance_meters: int | None = None
+    reported_vin: str | None = None
+
+
+class PhoneLocationSchema(Schema):
+    latitude: float = Field(ge=-90, le=90)
+    longitude: float = Field(ge=-180, le=180)
+    accuracy_meters: float | None = Field(default=None, ge=0)
+
+
+class DiagnosticRunRequest(TrackerRequest):
+    phone_location: PhoneLocationSchema | None = None
 
 
 class DiagnosticRunSchema(Schema):
@@ -87,8 +114,22 @@ class DiagnosticRunSchema(Schema):
     status: DeviceStatusSchema | None
     checks: list[DiagnosticCheckSchema]
     passed: bool
+    warnings: list[DiagnosticWarningSchema]
+    calibrated_at: datetime | None = Field(
+        description="Of the newest calibration that the run applied. A newer one makes it stale."
+    )
 
 
 class DiagnosticRunResponse(Schema):
     run: DiagnosticRunSchema
     server_time: datetime
+
+
+class SensorReadingRequest(TrackerReference):
+    sensor: CalibratedSensorName
+
+
+class SensorReadingSchema(Schema):
+    raw_value: float | None
+    recorded_at: datetime | None
+    remediation_key: RemediationKey | None = Field(description="Why rawValue is null.")

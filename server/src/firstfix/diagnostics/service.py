@@ -1,73 +1,85 @@
-from uuid import UUID
-
-from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from firstfix.auth.models import User
+from firstfix.calibrations.service import list_calibrations
 from firstfix.clock import get_current_time
-from firstfix.commands.access import authorize_request
-from firstfix.commands.device_state import refresh_device_state
+from firstfix.commands.access import authorize_request, get_visible_record
+from firstfix.commands.device_state import get_device_state, refresh_device_state
+from firstfix.commands.kit_settings import build_reading_settings, get_order_template
 from firstfix.commands.notifications import DeviceListener
-from firstfix.commands.schemas import TrackerRequest
+from firstfix.commands.service import ensure_kit_settings
+from firstfix.devices.models import DeviceLink
 from firstfix.diagnostics.checks import evaluate_checks
+from firstfix.diagnostics.input_checks import evaluate_input
 from firstfix.diagnostics.models import DiagnosticRun
-from firstfix.diagnostics.statuses import get_latest_status
-from firstfix.errors import NotFoundError
-from firstfix.orders.access import select_visible_order_ids
-from firstfix.orders.models import WorkOrder
-from firstfix.sync.changes import record_change
-from firstfix.sync.models import SyncEntity
-from firstfix.templates.models import GuideTemplate
-from firstfix.templates.schemas import SensorRangeSchema
+from firstfix.diagnostics.schemas import DiagnosticRunRequest, DiagnosticRunSchema
+from firstfix.diagnostics.statuses import get_merged_status
+from firstfix.diagnostics.vehicle_warnings import evaluate_warnings
+from firstfix.input_tests.service import get_decisive_tests
+from firstfix.templates.schemas import GuideTemplateSchema
+from firstfix.vehicles.models import Vehicle
+
+_JSON_FIELD_NAMES = {"status", "checks", "warnings"}
 
 
 async def run_diagnostics(
-    session: AsyncSession, listener: DeviceListener, user: User, request: TrackerRequest
+    session: AsyncSession, listener: DeviceListener, user: User, request: DiagnosticRunRequest
 ) -> DiagnosticRun:
     if await session.get(DiagnosticRun, request.id) is None:
-        await _create_run(session, listener, user, request)
-    return await _get_run(session, user, request.id)
+        order, link = await authorize_request(session, user, request)
+        template = await get_order_template(session, order)
+        if user.is_self_installer:
+            # A self-installer cannot send settings, but their tracker needs the template's too.
+            await ensure_kit_settings(session, order, link.device_id)
+        await refresh_device_state(
+            session, listener, link.device_id, build_reading_settings(template)
+        )
+        await _insert_run(session, await _evaluate_run(session, request, link, template))
+    return await get_visible_record(session, user, DiagnosticRun, request.id)
 
 
-async def _create_run(
-    session: AsyncSession, listener: DeviceListener, user: User, request: TrackerRequest
-) -> None:
-    order, link = await authorize_request(session, user, request)
-    state = await refresh_device_state(session, listener, request.device_id)
+async def _evaluate_run(
+    session: AsyncSession,
+    request: DiagnosticRunRequest,
+    link: DeviceLink,
+    template: GuideTemplateSchema,
+) -> DiagnosticRunSchema:
     now = get_current_time()
-    status = await get_latest_status(session, request.device_id, now)
-    checks = evaluate_checks(status, state, await _get_sensor_ranges(session, order), now)
+    state = await get_device_state(session, link.device_id)
+    status = await get_merged_status(session, link.device_id, now)
+    calibrations = await list_calibrations(session, link)
+    tests_by_input = await get_decisive_tests(session, link)
+    vehicle = await session.get_one(Vehicle, link.vehicle_id)
+
+    checks = evaluate_checks(status, state, template.sensor_ranges, now, calibrations)
+    has_report = any(check.name == "last_report" and check.passed for check in checks)
+    checks += [
+        evaluate_input(input_name, tests_by_input.get(input_name), has_report=has_report)
+        for input_name in template.input_tests
+    ]
+    warnings = []
+    if status and has_report:
+        warnings = evaluate_warnings(status, request.phone_location, vehicle.vin)
+    return DiagnosticRunSchema(
+        id=request.id,
+        work_order_id=link.work_order_id,
+        device_id=link.device_id,
+        device_link_id=link.id,
+        ran_at=now,
+        last_seen_at=state.last_seen_at,
+        firmware=state.firmware,
+        status=status,
+        checks=checks,
+        passed=all(check.passed for check in checks),
+        warnings=warnings,
+        calibrated_at=max((item.calibrated_at for item in calibrations), default=None),
+    )
+
+
+async def _insert_run(session: AsyncSession, run: DiagnosticRunSchema) -> None:
+    json_values = run.model_dump(mode="json", by_alias=True, include=_JSON_FIELD_NAMES)
     # A retry can arrive while the first request is still waiting for the tracker.
     await session.execute(
-        insert(DiagnosticRun)
-        .values(
-            **request.model_dump(),
-            device_link_id=link.id,
-            ran_at=now,
-            last_seen_at=state.last_seen_at,
-            firmware=state.firmware,
-            status=status.model_dump(mode="json", by_alias=True) if status else None,
-            checks=[check.model_dump(mode="json", by_alias=True) for check in checks],
-            passed=all(check.passed for check in checks),
-        )
-        .on_conflict_do_nothing()
+        insert(DiagnosticRun).values(dict(run) | json_values).on_conflict_do_nothing()
     )
-    record_change(session, SyncEntity.WORK_ORDER, order.id)
-
-
-async def _get_sensor_ranges(session: AsyncSession, order: WorkOrder) -> list[SensorRangeSchema]:
-    template = await session.get_one(GuideTemplate, order.pinned_template_id or order.template_id)
-    return [SensorRangeSchema.model_validate(item) for item in template.sensor_ranges]
-
-
-async def _get_run(session: AsyncSession, user: User, run_id: UUID) -> DiagnosticRun:
-    run = await session.scalar(
-        select(DiagnosticRun).where(
-            DiagnosticRun.id == run_id,
-            DiagnosticRun.work_order_id.in_(select_visible_order_ids(user)),
-        )
-    )
-    if run is None:
-        raise NotFoundError(f"diagnostic run {run_id} not found")
-    return run

@@ -5,12 +5,13 @@ from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
 from pydantic_core import to_json
-from sqlalchemy import select, text
+from sqlalchemy import Select, select, text
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from firstfix.clock import get_current_time
 from firstfix.diagnostics.models import DeviceStatus
 from firstfix.diagnostics.schemas import DeviceStatusSchema
+from firstfix.input_tests.observation import update_running_tests
 
 MAX_REPORT_AGE = timedelta(minutes=5)
 MAX_CLOCK_SKEW = timedelta(seconds=30)
@@ -30,6 +31,7 @@ _RECORD_STATUSES = text("""
             AND timestamp < (SELECT max(timestamp) FROM received) - :max_age
     )
     UPDATE device_states SET last_seen_at = :now WHERE device_id = :device_id
+    RETURNING input_test_deadline_at > :now
 """)
 
 
@@ -44,21 +46,32 @@ async def record_device_statuses(
         if status.timestamp and MIN_TIMESTAMP <= status.timestamp <= now + MAX_CLOCK_SKEW
     ]
     parameters = {"device_id": device_id, "now": now, "max_age": MAX_REPORT_AGE}
-    await session.execute(_RECORD_STATUSES, {**parameters, "rows": to_json(rows).decode()})
+    has_input_test = await session.scalar(
+        _RECORD_STATUSES, {**parameters, "rows": to_json(rows).decode()}
+    )
+    if has_input_test:
+        await update_running_tests(session, device_id)
 
 
-async def get_latest_status(
+def is_status_current(status: DeviceStatusSchema) -> bool:
+    if status.timestamp is None:
+        return False
+    return abs(get_current_time() - status.timestamp) <= MAX_CLOCK_SKEW
+
+
+async def get_newest_status(session: AsyncSession, device_id: UUID) -> DeviceStatusSchema | None:
+    record = await session.scalar(_select_newest_first(device_id).limit(1))
+    return DeviceStatusSchema.model_validate(record) if record else None
+
+
+async def get_merged_status(
     session: AsyncSession, device_id: UUID, now: datetime
 ) -> DeviceStatusSchema | None:
     """Return the newest record, with the values that it lacks taken from other recent records.
 
     An event record can lack the HDOP, the signal level and sensor readings.
     """
-    records = await session.scalars(
-        select(DeviceStatus)
-        .where(DeviceStatus.device_id == device_id)
-        .order_by(DeviceStatus.timestamp.desc())
-    )
+    records = await session.scalars(_select_newest_first(device_id))
     newest_record = next(records, None)
     if newest_record is None:
         return None
@@ -67,6 +80,12 @@ async def get_latest_status(
         if now - record.timestamp <= MAX_REPORT_AGE:
             _fill_missing_values(status, record)
     return status
+
+
+def _select_newest_first(device_id: UUID) -> Select[DeviceStatus]:
+    return (
+        select(DeviceStatus).filter_by(device_id=device_id).order_by(DeviceStatus.timestamp.desc())
+    )
 
 
 def _fill_missing_values(status: DeviceStatusSchema, older_record: DeviceStatus) -> None:

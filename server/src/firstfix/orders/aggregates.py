@@ -5,9 +5,11 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from firstfix.calibrations.models import SensorCalibration
 from firstfix.commands.models import ConfigCommand
 from firstfix.devices.models import DeviceLink
 from firstfix.diagnostics.models import DiagnosticRun
+from firstfix.handovers.models import Handover
 from firstfix.orders.models import Attachment, OrderNote, ReviewFlag, StepResult, WorkOrder
 from firstfix.orders.schemas import WorkOrderAggregateSchema, WorkOrderSchema
 
@@ -18,6 +20,8 @@ _CHILD_QUERIES = {
     "attachments": select(Attachment).order_by(Attachment.created_at),
     "commands": select(ConfigCommand).order_by(ConfigCommand.created_at),
     "diagnostic_runs": select(DiagnosticRun).order_by(DiagnosticRun.ran_at),
+    "sensor_calibrations": select(SensorCalibration).order_by(SensorCalibration.sensor),
+    "handovers": select(Handover).order_by(Handover.device_id),
     "review_flags": select(ReviewFlag).order_by(ReviewFlag.created_at),
 }
 

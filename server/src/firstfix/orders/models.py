@@ -137,6 +137,7 @@ class ReviewFlagKind(StrEnum):
     FIRMWARE_OVERRIDE = "firmware_override"
     NO_LOCATION = "no_location"
     UNSIGNED = "unsigned"
+    HANDOVER_FAILED = "handover_failed"
 
 
 class ReviewFlag(Base):

@@ -1,9 +1,11 @@
 from datetime import datetime
 from uuid import UUID
 
+from firstfix.calibrations.schemas import SensorCalibrationSchema
 from firstfix.commands.schemas import ConfigCommandSchema
 from firstfix.devices.schemas import DeviceLinkSchema
 from firstfix.diagnostics.schemas import DiagnosticRunSchema
+from firstfix.handovers.schemas import HandoverSchema
 from firstfix.orders.models import AttachmentKind, NoteKind, OrderProgress, ReviewFlagKind
 from firstfix.schemas import Schema
 
@@ -88,4 +90,6 @@ class WorkOrderAggregateSchema(WorkOrderSchema):
     attachments: list[AttachmentSchema]
     commands: list[ConfigCommandSchema]
     diagnostic_runs: list[DiagnosticRunSchema]
+    sensor_calibrations: list[SensorCalibrationSchema]
+    handovers: list[HandoverSchema]
     review_flags: list[ReviewFlagSchema]

@@ -4,6 +4,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from firstfix.auth.models import User
 from firstfix.auth.service import require_technician
+from firstfix.calibrations.service import save_calibration
 from firstfix.companies.service import create_company
 from firstfix.devices.links import link_device
 from firstfix.devices.service import create_device
@@ -49,6 +50,9 @@ async def dispatch_item(  # noqa: C901 - one flat case for each entity
         case schemas.StepResultItem():
             step_result = await merge_step_result(session, user, item.entity_id, item.payload)
             result.entity_id = step_result.id
+        case schemas.SensorCalibrationItem():
+            calibration = await save_calibration(session, user, item.entity_id, item.payload)
+            result.entity_id = calibration.id
         case schemas.OrderNoteItem():
             await save_note(session, user, item.entity_id, item.payload)
         case schemas.AttachmentItem():

@@ -10,6 +10,7 @@ from pydantic import (
     WrapValidator,
 )
 
+from firstfix.calibrations.schemas import SensorCalibrationPayload
 from firstfix.companies.schemas import CompanyPayload
 from firstfix.devices.schemas import DeviceLinkPayload, DevicePayload
 from firstfix.errors import ErrorSchema, format_validation_errors
@@ -78,6 +79,11 @@ class StepResultItem(UpsertItem):
     payload: StepResultPayload
 
 
+class SensorCalibrationItem(UpsertItem):
+    entity: Literal["sensorCalibration"]
+    payload: SensorCalibrationPayload
+
+
 class OrderNoteItem(UpsertItem):
     entity: Literal["orderNote"]
     payload: OrderNotePayload
@@ -132,6 +138,7 @@ PushItem = Annotated[
     | Annotated[InterventionItem, Tag("intervention")]
     | Annotated[DeviceLinkItem, Tag("deviceLink")]
     | Annotated[StepResultItem, Tag("stepResult")]
+    | Annotated[SensorCalibrationItem, Tag("sensorCalibration")]
     | Annotated[OrderNoteItem, Tag("orderNote")]
     | Annotated[AttachmentItem, Tag("attachment")]
     | Annotated[CompletionItem, Tag("completion")]

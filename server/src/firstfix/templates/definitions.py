@@ -11,13 +11,16 @@ from firstfix.media.limits import MAX_PHOTO_COUNT
 from firstfix.schemas import LongText, RequiredText
 from firstfix.templates.schemas import (
     GuideIcon,
+    InputName,
     RequirementPrefill,
     RequirementType,
     SensorName,
     StepAction,
 )
 
-Slug = Annotated[str, Field(pattern=r"^[a-z0-9]+(-[a-z0-9]+)*$", max_length=64)]
+SLUG_PATTERN = r"^[a-z0-9]+(-[a-z0-9]+)*$"
+
+Slug = Annotated[str, Field(pattern=SLUG_PATTERN, max_length=64)]
 ImageFileName = Annotated[str, Field(pattern=r"^[\w-]+\.(svg|png|jpg)$")]
 
 _REQUIREMENT_TYPE_BY_FIELD: dict[str, RequirementType] = {
@@ -44,6 +47,7 @@ class RequirementDefinition(Definition):
     unit: RequiredText | None = None
     options: list[RequiredText] = []
     internal: bool = False
+    credential: bool = False
     prefill: RequirementPrefill | None = None
 
     @model_validator(mode="after")
@@ -55,6 +59,11 @@ class RequirementDefinition(Definition):
             raise ValueError("options needs at least 2 entries for type choice")
         _check_unique("option", self.options)
         _check_range(self.min, self.max)
+        return self
+
+    @model_validator(mode="after")
+    def mark_credential_internal(self) -> Self:
+        self.internal = self.internal or self.credential
         return self
 
 
@@ -97,8 +106,16 @@ class GuideDefinition(Definition):
     min_firmware: Annotated[str, Field(pattern=r"^[0-9]+(\.[0-9]+)*$")]
     self_install_allowed: bool = False
     sensor_ranges: list[SensorRangeDefinition] = []
+    input_tests: list[InputName] = []
+    wired_ignition: bool = False
     recommended_parameters: ParametersDefinition = ParametersDefinition()
     steps: Annotated[list[StepDefinition], Field(min_length=1)]
+
+    @field_validator("input_tests")
+    @classmethod
+    def check_input_tests(cls, input_tests: list[InputName]) -> list[InputName]:
+        _check_unique("input", input_tests)
+        return input_tests
 
     @field_validator("steps")
     @classmethod

@@ -25,6 +25,8 @@ class GuideTemplate(Base):
     self_install_allowed: Mapped[bool]
     steps: Mapped[list[JsonValue]] = mapped_column(JSONB)
     sensor_ranges: Mapped[list[JsonValue]] = mapped_column(JSONB)
+    input_tests: Mapped[list[str]] = mapped_column(ARRAY(Text), server_default="{}")
+    wired_ignition: Mapped[bool] = mapped_column(server_default="false")
     recommended_parameters: Mapped[dict[str, JsonValue]] = mapped_column(JSONB)
 
 

@@ -6,7 +6,11 @@ from firstfix.schemas import Schema
 RequirementType = Literal["photo", "serial", "check", "number", "note", "choice"]
 RequirementPrefill = Literal["device_serial"]
 StepAction = Literal["link_device", "test_device"]
-SensorName = Literal["supply_voltage", "battery_voltage"]
+TemperatureSensorName = Literal["temperature_1", "temperature_2"]
+FuelSensorName = Literal["fuel_level_1", "fuel_level_2"]
+CalibratedSensorName = Literal[TemperatureSensorName, FuelSensorName]
+SensorName = Literal["supply_voltage", "battery_voltage", CalibratedSensorName]
+InputName = Literal["ignition", "door", "driver_key"]
 # Font Awesome solid icon names.
 GuideIcon = Literal["plug", "car", "truck", "temperature-half", "gas-pump", "id-badge"]
 
@@ -21,6 +25,7 @@ class RequirementSchema(Schema):
     unit: str | None
     options: list[str]
     internal: bool
+    credential: bool = False
     prefill: RequirementPrefill | None
 
 
@@ -60,6 +65,8 @@ class GuideContentSchema(Schema):
     self_install_allowed: bool
     steps: list[StepSchema]
     sensor_ranges: list[SensorRangeSchema]
+    input_tests: list[InputName]
+    wired_ignition: bool
     recommended_parameters: RecommendedParametersSchema
 
 

@@ -2,9 +2,12 @@
 
 from collections.abc import Mapping
 
+from firstfix.addresses import split_address
 from firstfix.commands.parameters import DeviceParametersSchema, ParameterPayload
 
 APN_ID = 2001
+SERVER_HOST_ID = 2004
+SERVER_PORT_ID = 2005
 HOME_MOVING_RECORD_PERIOD_ID = 10050
 OVERSPEED_PRIORITY_ID = 11100
 OVERSPEED_THRESHOLD_ID = 11104
@@ -26,6 +29,11 @@ def encode_parameter(payload: ParameterPayload) -> dict[int, str]:
             return {OVERSPEED_PRIORITY_ID: LOW_PRIORITY, OVERSPEED_THRESHOLD_ID: value}
         case "apn":
             return {APN_ID: value}
+
+
+def encode_server_address(address: str) -> dict[int, str]:
+    host, port = split_address(address)
+    return {SERVER_HOST_ID: host, SERVER_PORT_ID: str(port)}
 
 
 def decode_parameters(values_by_id: Mapping[int, str]) -> DeviceParametersSchema:

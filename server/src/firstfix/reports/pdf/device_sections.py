@@ -4,10 +4,13 @@ from zoneinfo import ZoneInfo
 
 from reportlab.platypus import Flowable
 
+from firstfix.commands.kit_settings import KitSettingsSchema
 from firstfix.commands.models import CommandKind, CommandStatus, ConfigCommand
-from firstfix.diagnostics.schemas import CheckName, DiagnosticCheckSchema
+from firstfix.diagnostics.schemas import CheckName, DiagnosticCheckSchema, DiagnosticWarningSchema
+from firstfix.diagnostics.vehicle_warnings import MAX_DISTANCE_METERS
 from firstfix.reports.data import InstalledDevice, ReportData
 from firstfix.reports.pdf import theme
+from firstfix.reports.pdf.calibration_sections import build_calibration_sections
 from firstfix.reports.pdf.elements import (
     Cell,
     build_result,
@@ -15,40 +18,38 @@ from firstfix.reports.pdf.elements import (
     build_text,
     format_time,
 )
-
-CHECK_LABELS: dict[CheckName, str] = {
-    "last_report": "Last report when tested",
-    "gps_fix": "GPS fix",
-    "gsm_signal": "Mobile signal",
-    "supply_voltage": "Supply voltage",
-    "battery_voltage": "Backup battery",
-}
-PARAMETER_FORMATS = {
-    "reportingIntervalSeconds": "Reporting interval: {value} s",
-    "overspeedThresholdKmh": "Overspeed limit: {value} km/h",
-    "apn": "APN: {value}",
-}
+from firstfix.reports.pdf.labels import CHECK_LABELS, PARAMETER_FORMATS, describe_device
 
 _CHECK_COLUMNS = {"Check": 0.25, "Measured": 0.28, "Limit": 0.34, "Result": 0.13}
-_COMMAND_COLUMNS = {"Change": 0.47, "Sent": 0.26, "Tracker's answer": 0.27}
+_COMMAND_COLUMNS = {"Change": 0.53, "Sent": 0.25, "Tracker's answer": 0.22}
+_WARNING_LABELS_AND_LIMITS = {
+    "distance": ("Position", f"Within {MAX_DISTANCE_METERS} m of the phone"),
+    "vin_mismatch": ("VIN", "Same as on the order"),
+}
 
 
 def build_device_sections(data: ReportData, installed: InstalledDevice) -> list[Flowable]:
-    device, run = installed.device, installed.run
-    subtitle = f"{device.model}, IMEI {device.imei}"
-    sections: list[Flowable] = []
-    if run:
-        check_rows = [_build_check_row(check) for check in run.checks]
-        run_subtitle = f"{subtitle}, tested {format_time(run.ran_at, data.time_zone)}"
-        sections += build_table_section("Diagnostics", _CHECK_COLUMNS, check_rows, run_subtitle)
     command_rows = [
         _build_command_row(command, data.time_zone)
         for command in data.commands
-        if command.device_id == device.id and command.kind != CommandKind.FIRMWARE_CHECK
+        if command.device_id == installed.device.id and command.kind != CommandKind.FIRMWARE_CHECK
     ]
-    return sections + build_table_section(
-        "Settings and calibrations", _COMMAND_COLUMNS, command_rows, subtitle
-    )
+    subtitle = describe_device(installed.device)
+    return [
+        *_build_diagnostics_section(data, installed),
+        *build_table_section("Settings sent", _COMMAND_COLUMNS, command_rows, subtitle),
+        *build_calibration_sections(data, installed),
+    ]
+
+
+def _build_diagnostics_section(data: ReportData, installed: InstalledDevice) -> list[Flowable]:
+    run = installed.run
+    if run is None:
+        return []
+    rows = [*map(_build_check_row, run.checks), *map(_build_warning_row, run.warnings)]
+    time = format_time(run.ran_at, data.time_zone)
+    subtitle = f"{describe_device(installed.device)}, tested {time}"
+    return build_table_section("Diagnostics", _CHECK_COLUMNS, rows, subtitle)
 
 
 def _build_check_row(check: DiagnosticCheckSchema) -> list[Cell]:
@@ -60,18 +61,45 @@ def _build_check_row(check: DiagnosticCheckSchema) -> list[Cell]:
     ]
 
 
+def _build_warning_row(warning: DiagnosticWarningSchema) -> list[Cell]:
+    label, limit = _WARNING_LABELS_AND_LIMITS[warning.kind]
+    return [
+        label,
+        build_text(warning.value, theme.STRONG),
+        build_text(limit, theme.MUTED),
+        build_text("Warning", theme.WARNED),
+    ]
+
+
 def _build_command_row(command: ConfigCommand, time_zone: ZoneInfo) -> list[Cell]:
-    if command.kind == CommandKind.CALIBRATE:
-        description = f"Calibrate the {command.payload['sensor']}"
-    else:
-        parameter_format = PARAMETER_FORMATS[str(command.payload["parameter"])]
-        description = parameter_format.format(value=command.payload["value"])
     if command.status == CommandStatus.ACKNOWLEDGED:
         response = build_text("Acknowledged", theme.PASSED)
     else:
         response = build_text(command.error or "Not answered yet", theme.FAILED)
     return [
-        description,
+        _describe_command(command),
         build_text(format_time(command.created_at, time_zone), theme.MUTED),
         response,
     ]
+
+
+def _describe_command(command: ConfigCommand) -> Cell:
+    if command.kind == CommandKind.CALIBRATE:
+        return f"Calibrate the {command.payload['sensor']}"
+    if command.kind == CommandKind.APPLY_KIT_SETTINGS:
+        lines = _list_kit_settings(KitSettingsSchema.model_validate(command.payload))
+        return [build_text("Kit settings"), build_text("\n".join(lines), theme.MUTED)]
+    parameter_format = PARAMETER_FORMATS[str(command.payload["parameter"])]
+    return parameter_format.format(value=command.payload["value"])
+
+
+def _list_kit_settings(settings: KitSettingsSchema) -> list[str]:
+    lines = [
+        PARAMETER_FORMATS[item.parameter].format(value=item.value) for item in settings.parameters
+    ]
+    if settings.wired_ignition:
+        lines.append("Ignition source: wired input")
+    reading_names: list[CheckName] = [*settings.sensors, *settings.inputs]
+    if reading_names:
+        lines.append("Readings: " + ", ".join(CHECK_LABELS[name].lower() for name in reading_names))
+    return lines

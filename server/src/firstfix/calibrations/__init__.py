@@ -1,0 +1,1 @@
+"""Corrections that convert a sensor's raw readings into reference values."""

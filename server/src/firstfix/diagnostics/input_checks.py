@@ -1,0 +1,40 @@
+"""Checks that the template's live input tests have passed."""
+
+from firstfix.diagnostics.schemas import NOT_REPORTED_TEXT, DiagnosticCheckSchema, RemediationKey
+from firstfix.input_tests.models import InputTest
+from firstfix.input_tests.states import EXPECTED_STATES
+from firstfix.templates.schemas import InputName
+
+
+def evaluate_input(
+    input_name: InputName, test: InputTest | None, *, has_report: bool
+) -> DiagnosticCheckSchema:
+    expected_states = EXPECTED_STATES[input_name]
+    check = DiagnosticCheckSchema(
+        name=input_name,
+        passed=False,
+        value="Not tested",
+        limit=", ".join(expected_states).capitalize(),
+        numeric_value=test.observed_count if test else 0,
+        min=len(expected_states),
+        max=len(expected_states),
+        remediation_key=RemediationKey.INPUT_TEST_REQUIRED,
+    )
+    if test and test.status == "passed":
+        check.passed = True
+        check.value = check.limit
+        check.remediation_key = None
+    elif not has_report:
+        check.remediation_key = RemediationKey.REPORT_REQUIRED
+    elif test and test.status == "failed" and test.start_failure is None:
+        check.value = _describe_failure(test)
+        check.remediation_key = test.remediation_key
+    return check
+
+
+def _describe_failure(test: InputTest) -> str:
+    if not test.has_reading:
+        return NOT_REPORTED_TEXT
+    inactive_state, active_state = test.expected_states[:2]
+    is_active = test.remediation_key == RemediationKey.INPUT_STUCK_ACTIVE
+    return f"Stayed {active_state if is_active else inactive_state}"

@@ -1,0 +1,1 @@
+"""Points the trackers of a synced order at the customer's fleet platform."""

@@ -1,0 +1,65 @@
+"""Requests handovers. `results` finishes them."""
+
+from datetime import timedelta
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from firstfix.clock import get_current_time
+from firstfix.commands.errors import DeviceNotLinkedError
+from firstfix.commands.notifications import Channel, send_notification
+from firstfix.companies.models import Company
+from firstfix.devices.models import DeviceLink
+from firstfix.handovers.errors import FleetPlatformMissingError
+from firstfix.handovers.models import Handover, HandoverErrorCode
+from firstfix.handovers.results import HAS_ACTIVE_LINK, finish_handover
+from firstfix.orders.models import WorkOrder
+from firstfix.sync.changes import record_change
+from firstfix.sync.models import SyncEntity
+
+HANDOVER_TIMEOUT = timedelta(minutes=15)
+
+
+async def release_trackers(session: AsyncSession, order: WorkOrder) -> None:
+    """Start what follows a synced or cancelled order: restoring sleep, and any handover."""
+    company = await session.get_one(Company, order.company_id)
+    links = await session.scalars(select(DeviceLink).filter_by(work_order_id=order.id))
+    for link in links.all():
+        if company.fleet_platform_address and order.cancelled_at is None:
+            await _create_handover(session, link, company.fleet_platform_address)
+        await send_notification(session, Channel.DEVICE_REQUESTS, link.device_id)
+
+
+async def retry_handover(session: AsyncSession, handover: Handover) -> None:
+    """Repeat a failed handover, with the company's current address. Others stay unchanged."""
+    await session.refresh(handover, with_for_update=True)
+    if handover.status != "failed":
+        return
+    if not await session.scalar(
+        select(Handover.id).filter_by(id=handover.id).where(HAS_ACTIVE_LINK)
+    ):
+        raise DeviceNotLinkedError(f"device {handover.device_id} is linked to another work order")
+    order = await session.get_one(WorkOrder, handover.work_order_id)
+    company = await session.get_one(Company, order.company_id)
+    if company.fleet_platform_address is None:
+        raise FleetPlatformMissingError(f"company {company.id} has no fleet_platform_address")
+    _start_attempt(handover, company.fleet_platform_address)
+    record_change(session, SyncEntity.WORK_ORDER, order.id)
+    await send_notification(session, Channel.DEVICE_REQUESTS, handover.device_id)
+
+
+async def _create_handover(session: AsyncSession, link: DeviceLink, address: str) -> None:
+    handover = Handover(work_order_id=link.work_order_id, device_id=link.device_id)
+    _start_attempt(handover, address)
+    session.add(handover)
+    if link.unlinked_at is not None:
+        await finish_handover(session, handover, HandoverErrorCode.DEVICE_RELINKED)
+
+
+def _start_attempt(handover: Handover, address: str) -> None:
+    handover.address = address
+    handover.requested_at = get_current_time()
+    handover.deadline_at = handover.requested_at + HANDOVER_TIMEOUT
+    handover.sent_at = None
+    handover.finished_at = None
+    handover.error_code = None

@@ -1,0 +1,1 @@
+"""Live tests of a tracker's inputs: the ignition, a door switch and a driver key reader."""
