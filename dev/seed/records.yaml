@@ -61,6 +61,7 @@ devices:
   - { imei: '352093086418356', serial: '1102447726', model: Teltonika FMB130, firmware: 03.29.00 }
   - { imei: '352093086418430', serial: '1102447733', model: Teltonika FMB130, firmware: 03.29.00 }
   - { imei: '352093086451902', serial: '1102451871', model: Teltonika FMB920, firmware: 03.28.07 }
+  - { imei: '352093087714092', serial: '1104806392', model: Teltonika FMB125, firmware: 03.29.00 }
   - { imei: '352093089042716', serial: '1109930877', model: Teltonika FMB003, firmware: 03.28.07 }
   - imei: '352093089041825'
     serial: '1109930514'
@@ -149,14 +150,17 @@ orders:
   - plate: EM-315-TW
     day: 1
     time: '09:00'
+    guide: fuel-level-sensor
     carrier: ridgeway
     site_address: *depot
-    instructions: The truck leaves at 11:00 sharp.
+    instructions: The tank is nearly empty. Use the depot's pump for the calibration.
   - plate: GP-733-JC
     day: 2
     time: '13:00'
+    guide: temperature-probe
     site_address: *quay
   - plate: HA-204-LX
+    guide: driver-id-and-door
     site_address: *depot
     instructions: New van, not delivered yet. Claire will call with a date.
   - plate: FW-848-BE
