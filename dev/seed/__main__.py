@@ -4,6 +4,7 @@ import asyncio
 
 import typer
 from definitions import load_seed_definition
+from logo import draw_logo
 from reference_records import create_reference_records
 from sqlalchemy import exists, select
 from work_orders import create_work_order
@@ -11,7 +12,8 @@ from work_orders import create_work_order
 from firstfix.auth.models import User
 from firstfix.database import open_database
 from firstfix.media.storage import create_media_store
-from firstfix.reports.service import render_report, save_installer_profile
+from firstfix.reports.installer_profile import convert_logo, save_installer_profile
+from firstfix.reports.service import render_report
 from firstfix.settings import ApiSettings
 
 
@@ -22,9 +24,8 @@ async def seed_database(settings: ApiSettings) -> None:
         async with session_factory.begin() as session:
             if await session.scalar(select(exists().where(User.email.in_(seed.users)))):
                 return
-            await save_installer_profile(
-                session, seed.installer.company_name, seed.installer.time_zone
-            )
+            profile = await save_installer_profile(session, seed.installer)
+            profile.logo_png = convert_logo(draw_logo(profile.company_name))
             records = await create_reference_records(session, media_store, seed)
             orders = [
                 await create_work_order(session, media_store, records, order, seed.default_values)

@@ -2,7 +2,6 @@
 
 import datetime
 from pathlib import Path
-from zoneinfo import ZoneInfo
 
 import yaml
 from pydantic import BaseModel
@@ -10,6 +9,7 @@ from pydantic import BaseModel
 from firstfix.auth.models import UserRole
 from firstfix.auth.schemas import AccountPayload
 from firstfix.companies.schemas import CompanyPayload
+from firstfix.reports.schemas import InstallerProfilePayload
 from firstfix.schemas import Schema
 
 SEED_DIRECTORY = Path(__file__).parent
@@ -17,11 +17,6 @@ SEED_DIRECTORY = Path(__file__).parent
 
 class Definition(BaseModel, extra="forbid"):
     pass
-
-
-class InstallerDefinition(Definition):
-    company_name: str
-    time_zone: ZoneInfo
 
 
 class UserDefinition(Definition):
@@ -67,7 +62,7 @@ class OrderDefinition(Definition):
 
 
 class SeedDefinition(Definition):
-    installer: InstallerDefinition
+    installer: InstallerProfilePayload
     companies: dict[str, CompanyPayload]
     users: dict[str, UserDefinition]
     vehicles: list[VehicleDefinition]

@@ -16,6 +16,7 @@ from firstfix.devices.models import Device
 from firstfix.devices.schemas import DevicePayload
 from firstfix.devices.service import create_device
 from firstfix.documents.models import LibraryDocument
+from firstfix.documents.schemas import LibraryDocumentPayload
 from firstfix.documents.service import save_library_document
 from firstfix.media.storage import MediaStore
 from firstfix.templates.schemas import GuideTemplateSchema
@@ -45,19 +46,16 @@ async def create_reference_records(
         template.slug: GuideTemplateSchema.model_validate(template)
         for template in await publish_shipped_guides(session)
     }
+    manual = LibraryDocumentPayload(
+        title=MANUAL_TITLE, device_models=templates_by_slug["hardwired-tracker"].applies_to_models
+    )
     return ReferenceRecords(
         company_ids=company_ids,
         users_by_email=await _create_accounts(session, seed, company_ids),
         vehicles_by_plate=await _create_vehicles(session, seed, company_ids),
         devices_by_serial=await _create_devices(session, seed, company_ids),
         templates_by_slug=templates_by_slug,
-        manual=await save_library_document(
-            session,
-            media_store,
-            BytesIO(render_manual()),
-            title=MANUAL_TITLE,
-            device_models=templates_by_slug["hardwired-tracker"].applies_to_models,
-        ),
+        manual=await save_library_document(session, media_store, BytesIO(render_manual()), manual),
     )
 
 

@@ -1,21 +1,12 @@
-import asyncio
 import json
 
-from typer.testing import CliRunner
-
-from firstfix.cli import app
 from tests.auth.requests import post_login
+from tests.cli import run_command
 from tests.database import open_temporary_database
 from tests.factories import PASSWORD
 from tests.sync.protocol import pull
 
 ACCOUNT_OPTIONS = ("--name", "Ada", "--password", PASSWORD)
-
-
-async def run_command(database_url, *arguments, media_storage_url=None):
-    environment = {"DATABASE_URL": database_url, "MEDIA_STORAGE_URL": media_storage_url}
-    # A command starts its own event loop.
-    return await asyncio.to_thread(CliRunner().invoke, app, arguments, env=environment)
 
 
 async def test_export_openapi_needs_no_settings():

@@ -7,10 +7,13 @@ import uvicorn
 from firstfix.app import create_app, create_unconfigured_app
 from firstfix.auth import cli as auth_cli
 from firstfix.cli_support import configure_logging, load_settings, report_errors, run_in_transaction
+from firstfix.documents import cli as documents_cli
 from firstfix.gateway import cli as gateway_cli
 from firstfix.migrations.runner import upgrade_database
+from firstfix.reports import cli as reports_cli
 from firstfix.settings import ApiSettings, DatabaseSettings
 from firstfix.sync.changes import reset_epoch
+from firstfix.templates import cli as templates_cli
 from firstfix.templates.service import publish_shipped_guides
 
 SHUTDOWN_TIMEOUT_SECONDS = 10
@@ -19,6 +22,11 @@ app = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_
 app.command()(gateway_cli.run_gateway)
 app.command()(gateway_cli.decode_frame)
 app.command()(auth_cli.create_user)
+app.command()(reports_cli.set_installer_profile)
+app.command()(reports_cli.verify_report)
+app.command()(templates_cli.validate_guide)
+app.command()(templates_cli.publish_guide)
+app.command()(documents_cli.add_manual)
 
 
 @app.callback()

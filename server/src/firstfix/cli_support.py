@@ -4,7 +4,8 @@ import asyncio
 import sys
 from collections.abc import Awaitable, Callable, Iterator
 from contextlib import contextmanager
-from typing import NoReturn, TypeVar
+from pathlib import Path
+from typing import Annotated, NoReturn, TypeVar
 
 import structlog
 import typer
@@ -20,6 +21,8 @@ from firstfix.templates.loader import InvalidGuideError
 
 SettingsT = TypeVar("SettingsT", bound=BaseSettings)
 ResultT = TypeVar("ResultT")
+
+InputFileArgument = Annotated[Path, typer.Argument(exists=True, dir_okay=False)]
 
 
 def exit_with_error(message: str) -> NoReturn:

@@ -37,9 +37,12 @@ async def download_report(client, order):
     return PdfReader(BytesIO(response.raise_for_status().content))
 
 
-async def download_page_texts(client, order):
-    report = await download_report(client, order)
+def extract_page_texts(report):
     return [" ".join(page.extract_text().split()) for page in report.pages]
+
+
+async def download_page_texts(client, order):
+    return extract_page_texts(await download_report(client, order))
 
 
 async def download_text(client, order):

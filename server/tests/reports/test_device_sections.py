@@ -7,11 +7,20 @@ import pytest
 from firstfix.commands.models import ConfigCommand
 from firstfix.commands.parameters import DeviceParametersSchema
 from firstfix.diagnostics.schemas import CheckName
-from firstfix.reports.pdf.device_sections import CHECK_LABELS, PARAMETER_FORMATS
+from firstfix.reports.pdf.labels import CHECK_LABELS, PARAMETER_FORMATS
 from tests.factories import create_diagnostic_run, create_link, save_record
 from tests.reports.builders import COMPLETED_AT, create_note, create_synced_order, download_text
 
 MINUTE = timedelta(minutes=1)
+KIT_COMMAND = {
+    "kind": "apply_kit_settings",
+    "payload": {
+        "parameters": [{"parameter": "reportingIntervalSeconds", "value": 30}],
+        "sensors": ["temperature_1"],
+        "inputs": ["door"],
+        "wiredIgnition": True,
+    },
+}
 
 
 @pytest.fixture
@@ -47,6 +56,17 @@ async def test_prints_a_value_beside_its_limit(session, client, order, link):
     assert "Supply voltage 12.6 V 11.5 to 15.2 V Passed" in await download_text(client, order)
 
 
+@pytest.mark.parametrize(
+    "expected_text",
+    ["Installed and tested, with a warning", "2.0 km away Within 500 m of the phone Warning"],
+)
+async def test_states_a_warning(session, client, order, link, expected_text):
+    warning = {"kind": "distance", "value": "2.0 km away"}
+    await create_diagnostic_run(session, link, warnings=[warning])
+
+    assert expected_text in await download_text(client, order)
+
+
 async def test_result_comes_from_the_last_run_before_completion(session, client, order, link):
     await create_diagnostic_run(session, link, ran_at=COMPLETED_AT - 2 * MINUTE, passed=False)
     await create_diagnostic_run(session, link, ran_at=COMPLETED_AT - MINUTE, passed=True)
@@ -76,6 +96,8 @@ async def test_states_a_firmware_override(session, client, order, link, expected
         ({"responded_at": COMPLETED_AT}, "APN: m2m.example 14 Jul 2026, 08:41 UTC Acknowledged"),
         ({"responded_at": None}, "Device did not respond"),
         ({"kind": "calibrate", "payload": {"sensor": "accelerometer"}}, "Calibrate the accelero"),
+        (KIT_COMMAND, "Kit settings Reporting interval: 30 s Ignition source: wired input"),
+        (KIT_COMMAND, "Readings: temperature probe 1, door switch"),
     ],
 )
 async def test_prints_a_command(session, client, order, link, overrides, expected_text):

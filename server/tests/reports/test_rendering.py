@@ -1,8 +1,10 @@
 import asyncio
 
 import pytest
+from sqlalchemy import select
 
-from firstfix.reports.service import format_verification_code, render_report
+from firstfix.reports.models import Report
+from firstfix.reports.service import render_report
 from tests.factories import create_order, create_self_installer, create_user, save_record
 from tests.reports.builders import create_note, create_synced_order, download_page_texts
 
@@ -45,15 +47,13 @@ async def test_report_is_in_the_next_pull(session_factory, media_store, client, 
     assert [attachment["kind"] for attachment in pulled_order["attachments"]] == ["report"]
 
 
-async def test_every_page_has_the_verification_code(
-    session, session_factory, media_store, client, order
-):
+async def test_every_page_has_the_verification_code(session, client, order):
     await create_note(session, order, "On page two")
-    report = await render_report(session_factory, media_store, order.id)
 
     page_texts = await download_page_texts(client, order)
 
-    assert [format_verification_code(report.id) in text for text in page_texts] == [True, True]
+    verification_code = await session.scalar(select(Report.verification_code))
+    assert [verification_code in text for text in page_texts] == [True, True]
 
 
 async def test_every_page_has_its_number_and_the_page_count(session, client, order):

@@ -1,7 +1,7 @@
 import pytest
 import yaml
 
-from firstfix.media.limits import MAX_PHOTO_COUNT
+from firstfix.media.limits import MAX_PHOTO_BYTES, MAX_PHOTO_COUNT
 from firstfix.templates.loader import InvalidGuideError, load_guide
 from tests.templates.guide_files import build_step_document, write_file, write_guide
 
@@ -91,3 +91,55 @@ def test_rejects_an_empty_file(tmp_path):
     guide_path = write_file(tmp_path / "guide.yaml", "")
 
     assert get_error_message(guide_path).startswith("guide.yaml: top level:")
+
+
+def test_rejects_a_duplicate_key(tmp_path):
+    guide_path = write_file(tmp_path / "guide.yaml", "steps:\n  - id: mount\n    id: seal\n")
+
+    assert get_error_message(guide_path) == "guide.yaml: line 3: duplicate key id"
+
+
+def test_rejects_a_file_name_that_is_not_a_slug(tmp_path):
+    guide_path = write_guide(tmp_path).rename(tmp_path / "My guide (2).yaml")
+
+    assert "file name must consist of" in get_error_message(guide_path)
+
+
+@pytest.mark.parametrize(
+    ("file_name", "content", "expected_text"),
+    [
+        ("a.svg", "<svg><g></svg>", "is not valid XML"),
+        ("a.svg", "<html/>", "has the root element html"),
+        ("a.png", "text", "is not a readable PNG or JPEG"),
+        pytest.param("a.jpg", "0" * (MAX_PHOTO_BYTES + 1), "exceeds the limit", id="too large"),
+    ],
+)
+def test_rejects_an_invalid_image(tmp_path, file_name, content, expected_text):
+    write_file(tmp_path / "images" / file_name, content)
+    guide_path = write_guide(tmp_path, steps=[build_step_document(images=[file_name])])
+
+    message = get_error_message(guide_path)
+
+    assert f"steps[mount].images: images/{file_name} {expected_text}" in message
+
+
+def test_uses_a_shipped_step_with_its_image(tmp_path):
+    guide = load_guide(write_guide(tmp_path, steps=[{"use": "connect-power"}]))
+
+    assert [image.mime for image in guide.images] == ["image/svg+xml"]
+
+
+def test_own_shared_step_overrides_the_shipped_one(tmp_path):
+    write_file(tmp_path / "shared" / "connect-power.yaml", yaml.safe_dump(build_step_document()))
+
+    guide = load_guide(write_guide(tmp_path, steps=[{"use": "connect-power"}]))
+
+    assert guide.content.steps[0].title == "Mount it"
+
+
+def test_credential_is_also_internal(tmp_path):
+    step = build_step_document(requirements=[NOTE | {"credential": True}])
+
+    guide = load_guide(write_guide(tmp_path, steps=[step]))
+
+    assert guide.content.steps[0].requirements[0].internal

@@ -1,6 +1,16 @@
 from uuid import UUID
 
-from firstfix.schemas import Schema
+from pydantic import Field
+
+from firstfix.schemas import RequiredText, Schema
+
+# The title and an extension become the file name of an attachment, which is a ShortText.
+MAX_TITLE_LENGTH = 200
+
+
+class LibraryDocumentPayload(Schema):
+    title: RequiredText = Field(max_length=MAX_TITLE_LENGTH)
+    device_models: list[RequiredText] = Field(min_length=1)
 
 
 class LibraryDocumentSchema(Schema):

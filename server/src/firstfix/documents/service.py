@@ -5,6 +5,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from firstfix.documents.models import LibraryDocument
+from firstfix.documents.schemas import LibraryDocumentPayload
 from firstfix.media.files import check_file_limits, read_file_metadata
 from firstfix.media.storage import MediaStore
 from firstfix.orders.models import AttachmentKind
@@ -13,12 +14,7 @@ from firstfix.sync.models import SyncEntity
 
 
 async def save_library_document(
-    session: AsyncSession,
-    media_store: MediaStore,
-    file: BinaryIO,
-    *,
-    title: str,
-    device_models: list[str],
+    session: AsyncSession, media_store: MediaStore, file: BinaryIO, payload: LibraryDocumentPayload
 ) -> LibraryDocument:
     """Add a manual, or update the title and device models of one with the same content."""
     metadata = await asyncio.to_thread(read_file_metadata, file)
@@ -34,9 +30,9 @@ async def save_library_document(
         sha256=metadata.sha256,
         remote_key=metadata.remote_key,
     )
-    document.title = title
-    document.file_name = f"{title}.{metadata.extension}"
-    document.device_models = device_models
+    document.title = payload.title
+    document.file_name = f"{payload.title}.{metadata.extension}"
+    document.device_models = payload.device_models
     session.add(document)
     await session.flush()
     record_change(session, SyncEntity.LIBRARY_DOCUMENT, document.id)

@@ -7,20 +7,20 @@ from pathlib import Path
 from uuid import UUID
 
 import structlog
-from PIL import Image, ImageOps
+from PIL import Image
 
+from firstfix.media.images import DECODE_ERRORS, crop_white_margins, decode_image
 from firstfix.media.storage import MediaStore
 from firstfix.orders.models import Attachment, AttachmentKind
 from firstfix.reports.data import ReportData
 
 # Half of a photo's long edge, which the JPEG decoder produces without a separate resize.
 PRINT_EDGE_PIXELS = 1024
-MAX_DECODED_PIXELS = 4096 * 4096
+# 20 photos and the signature then leave 0.8 MB of a 5 MB report for fonts, text and the logo.
+MAX_PRINT_BYTES = 200_000
 
 _PHOTO_QUALITY = 60
 _SIGNATURE_QUALITY = 95
-# Pillow raises SyntaxError for a damaged PNG chunk.
-_DECODE_ERRORS = (OSError, SyntaxError, ValueError, Image.DecompressionBombError)
 
 logger = structlog.get_logger()
 
@@ -49,25 +49,6 @@ async def load_report_images(
     return {attachment.id: image for attachment, image in zip(attachments, images, strict=True)}
 
 
-def decode_image(content: bytes) -> Image.Image:
-    """Return an upright, opaque image of at most PRINT_EDGE_PIXELS."""
-    image = Image.open(BytesIO(content), formats=("JPEG", "PNG"))
-    scale = PRINT_EDGE_PIXELS / max(image.size)
-    image.draft("RGB", (max(1, int(image.width * scale)), max(1, int(image.height * scale))))
-    if image.width * image.height > MAX_DECODED_PIXELS:
-        raise ValueError(f"size {image.size} exceeds MAX_DECODED_PIXELS {MAX_DECODED_PIXELS}")
-    image.thumbnail((PRINT_EDGE_PIXELS, PRINT_EDGE_PIXELS))
-    ImageOps.exif_transpose(image, in_place=True)
-    if not image.has_transparency_data:
-        return image.convert("RGB")
-    background = Image.new("RGBA", image.size, "white")
-    return Image.alpha_composite(background, image.convert("RGBA")).convert("RGB")
-
-
-def crop_white_margins(image: Image.Image) -> Image.Image:
-    return image.crop(ImageOps.invert(image).getbbox())
-
-
 async def _load_image(
     media_store: MediaStore, attachment: Attachment, output_directory: Path
 ) -> ReportImage | None:
@@ -85,8 +66,8 @@ def _convert_image(
     attachment: Attachment, content: bytes, output_directory: Path
 ) -> ReportImage | None:
     try:
-        image = decode_image(content)
-    except _DECODE_ERRORS as error:
+        image = decode_image(content, PRINT_EDGE_PIXELS)
+    except DECODE_ERRORS as error:
         logger.warning("report_image_damaged", attachment_id=str(attachment.id), error=str(error))
         return None
     is_signature = attachment.kind == AttachmentKind.SIGNATURE
@@ -94,5 +75,14 @@ def _convert_image(
         # The signature pad fills the phone's screen, so most of its image is empty.
         image = crop_white_margins(image)
     path = output_directory / f"{attachment.id}.jpg"
-    image.save(path, quality=_SIGNATURE_QUALITY if is_signature else _PHOTO_QUALITY)
+    path.write_bytes(_encode_jpeg(image, _SIGNATURE_QUALITY if is_signature else _PHOTO_QUALITY))
     return ReportImage(path, image.width, image.height)
+
+
+def _encode_jpeg(image: Image.Image, quality: int) -> bytes:
+    """Lower `quality` until the result fits MAX_PRINT_BYTES."""
+    output = BytesIO()
+    image.save(output, "JPEG", quality=quality)
+    if output.tell() > MAX_PRINT_BYTES and quality > 1:
+        return _encode_jpeg(image, quality * 2 // 3)
+    return output.getvalue()

@@ -1,4 +1,6 @@
-from sqlalchemy import CheckConstraint
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
 from firstfix.database import Base
@@ -15,3 +17,14 @@ class InstallerProfile(Base):
     id: Mapped[int] = mapped_column(primary_key=True, autoincrement=False)
     company_name: Mapped[str]
     time_zone: Mapped[str]
+    logo_png: Mapped[bytes | None]
+
+
+class Report(Base):
+    """The two copies of a certificate. The archive copy is no Attachment, so no phone gets it."""
+
+    __tablename__ = "reports"
+
+    verification_code: Mapped[str] = mapped_column(primary_key=True)
+    customer_copy_id: Mapped[UUID] = mapped_column(ForeignKey("attachments.id"), unique=True)
+    archive_copy_key: Mapped[str]

@@ -2,8 +2,7 @@ import asyncio
 from io import BytesIO
 from pathlib import Path
 from tempfile import TemporaryDirectory
-from uuid import UUID, uuid4
-from zoneinfo import ZoneInfo
+from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -13,29 +12,21 @@ from firstfix.media.files import read_file_metadata
 from firstfix.media.storage import MediaStore
 from firstfix.orders.access import lock_order
 from firstfix.orders.models import Attachment, AttachmentKind, WorkOrder
-from firstfix.reports.data import load_report_data
 from firstfix.reports.errors import OrderNotSyncedError
 from firstfix.reports.images import load_report_images
-from firstfix.reports.models import INSTALLER_PROFILE_ID, InstallerProfile
+from firstfix.reports.models import Report
 from firstfix.reports.pdf.document import render_pdf
+from firstfix.reports.queries import load_report_data
+from firstfix.reports.redaction import build_archive_data, build_customer_data
+from firstfix.reports.verification import generate_verification_code
 from firstfix.sync.changes import record_change
 from firstfix.sync.models import SyncEntity
-
-
-async def save_installer_profile(
-    session: AsyncSession, company_name: str, time_zone: ZoneInfo
-) -> None:
-    await session.merge(
-        InstallerProfile(
-            id=INSTALLER_PROFILE_ID, company_name=company_name, time_zone=time_zone.key
-        )
-    )
 
 
 async def render_report(
     session_factory: SessionFactory, media_store: MediaStore, order_id: UUID
 ) -> Attachment:
-    """Return the order's report. The first call renders it, and concurrent calls wait for it."""
+    """Return the customer's copy. The first call renders both copies, and other calls wait."""
     async with session_factory.begin() as session:
         order = await lock_order(session, order_id)
         if order.synced_at is None:
@@ -48,25 +39,35 @@ async def render_report(
         return report or await _create_report(session, media_store, order)
 
 
-def format_verification_code(report_id: UUID) -> str:
-    """Return the first 48 random bits of `report_id`, so that a code finds its attachment."""
-    digits = report_id.hex.upper()
-    return f"{digits[:4]}-{digits[4:8]}-{digits[8:12]}"
-
-
 async def _create_report(
     session: AsyncSession, media_store: MediaStore, order: WorkOrder
 ) -> Attachment:
-    report_id = uuid4()
-    data = await load_report_data(session, order, format_verification_code(report_id))
+    data = await load_report_data(session, order, generate_verification_code())
+    archive_data = build_archive_data(data)
     with TemporaryDirectory() as image_directory:
-        images = await load_report_images(media_store, data, Path(image_directory))
-        file = BytesIO(await asyncio.to_thread(render_pdf, data, images))
+        images = await load_report_images(media_store, archive_data, Path(image_directory))
+        customer_pdf = await asyncio.to_thread(render_pdf, build_customer_data(data), images)
+        archive_pdf = await asyncio.to_thread(render_pdf, archive_data, images)
+
+    customer_copy = await _save_customer_copy(session, media_store, order, BytesIO(customer_pdf))
+    report = Report(
+        verification_code=data.verification_code,
+        customer_copy_id=customer_copy.id,
+        # This is not a ContentKey, so the media endpoints can neither read nor write it.
+        archive_copy_key=f"archive/{customer_copy.id}.pdf",
+    )
+    await media_store.save_file(report.archive_copy_key, BytesIO(archive_pdf))
+    session.add(report)
+    record_change(session, SyncEntity.WORK_ORDER, order.id)
+    return customer_copy
+
+
+async def _save_customer_copy(
+    session: AsyncSession, media_store: MediaStore, order: WorkOrder, file: BytesIO
+) -> Attachment:
     metadata = await asyncio.to_thread(read_file_metadata, file)
     await media_store.save_file(metadata.remote_key, file)
-
-    report = Attachment(
-        id=report_id,
+    attachment = Attachment(
         work_order_id=order.id,
         kind=AttachmentKind.REPORT,
         file_name=f"{order.number} installation certificate.pdf",
@@ -75,6 +76,6 @@ async def _create_report(
         sha256=metadata.sha256,
         remote_key=metadata.remote_key,
     )
-    session.add(report)
-    record_change(session, SyncEntity.WORK_ORDER, order.id)
-    return report
+    session.add(attachment)
+    await session.flush()
+    return attachment

@@ -1,6 +1,6 @@
-"""Reads a guide file, with the shared steps and the pictures in the directories beside it."""
+"""Reads a guide file, with shared steps and pictures from beside it, or else the shipped ones."""
 
-import hashlib
+import re
 from dataclasses import dataclass
 from pathlib import Path
 from typing import TypeVar
@@ -9,16 +9,17 @@ import yaml
 from pydantic import ValidationError
 
 from firstfix.templates.definitions import (
+    SLUG_PATTERN,
     Definition,
     GuideDefinition,
     StepDefinition,
     StepReference,
 )
+from firstfix.templates.images import LoadedImage, load_image
 from firstfix.templates.schemas import GuideContentSchema
 
 IMAGE_URL_PREFIX = "/guide-images"
-
-_MIME_BY_EXTENSION = {".svg": "image/svg+xml", ".png": "image/png", ".jpg": "image/jpeg"}
+SHIPPED_GUIDES_DIRECTORY = Path(__file__).parent / "guides"
 
 DefinitionT = TypeVar("DefinitionT", bound=Definition)
 
@@ -27,11 +28,17 @@ class InvalidGuideError(Exception):
     """The message has one line for each mistake: the file, the step and field, and the cause."""
 
 
-@dataclass(frozen=True)
-class LoadedImage:
-    name: str
-    mime: str
-    content: bytes
+class UniqueKeyLoader(yaml.SafeLoader):
+    """SafeLoader keeps the last of two equal keys, so a missing `-` would delete an input."""
+
+    def flatten_mapping(self, node: yaml.MappingNode) -> None:
+        keys: set[str] = set()
+        for key_node, _ in node.value:
+            key = str(key_node.value)
+            if key in keys:
+                raise yaml.YAMLError(f"line {key_node.start_mark.line + 1}: duplicate key {key}")
+            keys.add(key)
+        super().flatten_mapping(node)
 
 
 @dataclass(frozen=True)
@@ -42,6 +49,10 @@ class LoadedGuide:
 
 
 def load_guide(guide_path: Path) -> LoadedGuide:
+    if not re.fullmatch(SLUG_PATTERN, guide_path.stem):
+        raise InvalidGuideError(
+            f"{guide_path.name}: file name must consist of lower-case letters, digits and hyphens"
+        )
     document = _read_yaml(guide_path)
     if isinstance(document, dict) and isinstance(document.get("steps"), list):
         document["steps"] = [_resolve_step(guide_path, step) for step in document["steps"]]
@@ -50,7 +61,7 @@ def load_guide(guide_path: Path) -> LoadedGuide:
     steps: list[dict[str, object]] = []
     images: list[LoadedImage] = []
     for order, step in enumerate(definition.steps, start=1):
-        step_images = [_load_image(guide_path, step, file_name) for file_name in step.images]
+        step_images = [_load_step_image(guide_path, step, file_name) for file_name in step.images]
         image_urls = [f"{IMAGE_URL_PREFIX}/{image.name}" for image in step_images]
         steps.append({**step.model_dump(), "order": order, "image_urls": image_urls})
         images.extend(step_images)
@@ -60,7 +71,7 @@ def load_guide(guide_path: Path) -> LoadedGuide:
 
 def _read_yaml(path: Path) -> object:
     try:
-        return yaml.safe_load(path.read_bytes())
+        return UniqueKeyLoader(path.read_bytes()).get_single_data()
     except yaml.YAMLError as error:
         raise InvalidGuideError(f"{path.name}: {error}") from error
 
@@ -70,22 +81,23 @@ def _resolve_step(guide_path: Path, step: object) -> object:
         return step
     error_prefix = f"{guide_path.name}: steps[{step['use']}]."
     relative_path = f"shared/{_validate_document(StepReference, step, error_prefix).use}.yaml"
-    try:
-        return _read_yaml(guide_path.parent / relative_path)
-    except FileNotFoundError as error:
-        raise InvalidGuideError(f"{error_prefix}use: {relative_path} does not exist") from error
+    return _read_yaml(_find_file(guide_path, relative_path, f"{error_prefix}use: "))
 
 
-def _load_image(guide_path: Path, step: StepDefinition, file_name: str) -> LoadedImage:
-    path = guide_path.parent / "images" / file_name
+def _load_step_image(guide_path: Path, step: StepDefinition, file_name: str) -> LoadedImage:
+    error_prefix = f"{guide_path.name}: steps[{step.id}].images: "
+    relative_path = f"images/{file_name}"
     try:
-        content = path.read_bytes()
-    except FileNotFoundError as error:
-        raise InvalidGuideError(
-            f"{guide_path.name}: steps[{step.id}].images: images/{file_name} does not exist"
-        ) from error
-    name = hashlib.sha256(content).hexdigest() + path.suffix
-    return LoadedImage(name, _MIME_BY_EXTENSION[path.suffix], content)
+        return load_image(_find_file(guide_path, relative_path, error_prefix))
+    except ValueError as error:
+        raise InvalidGuideError(f"{error_prefix}{relative_path} {error}") from error
+
+
+def _find_file(guide_path: Path, relative_path: str, error_prefix: str) -> Path:
+    for directory in (guide_path.parent, SHIPPED_GUIDES_DIRECTORY):
+        if (directory / relative_path).is_file():
+            return directory / relative_path
+    raise InvalidGuideError(f"{error_prefix}{relative_path} does not exist")
 
 
 def _validate_document(

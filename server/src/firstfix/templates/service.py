@@ -8,15 +8,27 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from firstfix.errors import NotFoundError
 from firstfix.sync.changes import record_change
 from firstfix.sync.models import SyncEntity
-from firstfix.templates.loader import LoadedGuide, load_guide
+from firstfix.templates.loader import (
+    SHIPPED_GUIDES_DIRECTORY,
+    InvalidGuideError,
+    LoadedGuide,
+    load_guide,
+)
 from firstfix.templates.models import GuideImage, GuideTemplate
 from firstfix.templates.schemas import GuideContentSchema
-
-SHIPPED_GUIDES_DIRECTORY = Path(__file__).parent / "guides"
 
 
 def load_shipped_guides() -> list[LoadedGuide]:
     return [load_guide(path) for path in sorted(SHIPPED_GUIDES_DIRECTORY.glob("*.yaml"))]
+
+
+def load_custom_guide(guide_path: Path) -> LoadedGuide:
+    if (SHIPPED_GUIDES_DIRECTORY / f"{guide_path.stem}.yaml").exists():
+        raise InvalidGuideError(
+            f"{guide_path.name}: a shipped guide has this file name, and `firstfix"
+            " migrate-database` would publish it over this one; rename the file"
+        )
+    return load_guide(guide_path)
 
 
 async def publish_shipped_guides(session: AsyncSession) -> list[GuideTemplate]:

@@ -9,6 +9,7 @@ from firstfix.reports.data import ReportData
 from firstfix.reports.images import ReportImages
 from firstfix.reports.pdf import page, theme
 from firstfix.reports.pdf.device_sections import build_device_sections
+from firstfix.reports.pdf.office_sections import build_office_sections
 from firstfix.reports.pdf.order_sections import (
     build_document_section,
     build_note_section,
@@ -33,7 +34,7 @@ def render_pdf(data: ReportData, images: ReportImages) -> bytes:
         initialFontName=theme.REGULAR_FONT,
         title=f"Installation certificate {data.order.number}",
         subject=data.vehicle.plate,
-        author=data.installer_name or data.completed_by.display_name,
+        author=data.installer.company_name if data.installer else data.completed_by.display_name,
         creator="FirstFix",
         lang="en",
     )
@@ -52,6 +53,7 @@ def _build_sections(data: ReportData, images: ReportImages) -> list[Flowable]:
         *build_note_section(data, "Notes", {NoteKind.FREE, NoteKind.RELINK}),
         *build_photo_section(data, images),
         *build_document_section(data),
+        *build_office_sections(data),
     ]
 
 

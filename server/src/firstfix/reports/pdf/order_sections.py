@@ -9,12 +9,14 @@ from firstfix.reports.pdf.elements import Cell, build_table_section, build_text,
 from firstfix.templates.schemas import RequirementSchema, StepSchema
 
 _STEP_COLUMNS = {"Step": 0.25, "Input": 0.44, "Entry": 0.31}
-_OMISSION_NOTICE = "Internal entries, such as the tracker's position, are left out of this copy."
+_INTERNAL_NOTICE = "Internal entries, such as the tracker's position, are left out of this copy."
+_CREDENTIAL_NOTICE = "Credentials are left out of every copy."
 
 
 def build_step_section(data: ReportData) -> list[Flowable]:
-    rows = [row for step in data.template.steps for row in _build_step_rows(data, step)]
-    subtitle = _OMISSION_NOTICE if data.has_omitted_inputs else ""
+    rows = [row for step in data.steps for row in _build_step_rows(data, step)]
+    notice = _CREDENTIAL_NOTICE if data.is_archive_copy else _INTERNAL_NOTICE
+    subtitle = notice if data.has_omitted_inputs else ""
     return build_table_section("Installation steps", _STEP_COLUMNS, rows, subtitle)
 
 
@@ -37,28 +39,26 @@ def build_document_section(data: ReportData) -> list[Flowable]:
 
 def _build_step_rows(data: ReportData, step: StepSchema) -> list[list[Cell]]:
     if not step.requirements:
-        result = data.step_results.get(step.id)
-        entry = "Done" if result and result.completed_at else ""
+        entry = "Done" if step.id in data.completed_step_ids else ""
         return [[build_text(step.title, theme.STRONG), "", entry]]
     return [
         [
             build_text("" if index else step.title, theme.STRONG),
             build_text(requirement.label, theme.MUTED),
-            _format_input(data, step, requirement) or build_text("Not entered", theme.MUTED),
+            _format_input(data, requirement) or build_text("Not entered", theme.MUTED),
         ]
         for index, requirement in enumerate(step.requirements)
     ]
 
 
-def _format_input(data: ReportData, step: StepSchema, requirement: RequirementSchema) -> str:
+def _format_input(data: ReportData, requirement: RequirementSchema) -> str:
     if requirement.type == "photo":
         return ", ".join(
             f"Photo {number}"
             for number, photo in enumerate(data.photos, start=1)
             if photo.attachment.requirement_id == requirement.id
         )
-    result = data.step_results.get(step.id)
-    value = result.values.get(requirement.id) if result else None
+    value = data.values.get(requirement.id)
     if isinstance(value, bool):
         return "Confirmed" if value else "Not confirmed"
     return f"{value} {requirement.unit or ''}".strip() if value else ""

@@ -7,12 +7,14 @@ from reportlab.platypus import KeepInFrame
 from firstfix.reports.data import ReportData
 from firstfix.reports.pdf import theme
 from firstfix.reports.pdf.elements import build_text
+from firstfix.reports.pdf.logos import draw_app_logo, draw_company_logo
 
 FIRST_HEADER_HEIGHT = 104
 LATER_HEADER_HEIGHT = 40
 FOOTER_HEIGHT = 48
 
 _RIGHT_EDGE = theme.PAGE_WIDTH - theme.MARGIN
+_LOGO_HEIGHT = 50
 _FOOTER_BASELINE = 30
 _PAGE_COUNT_FORM = "page_count"
 _PAGE_COUNT_X = _RIGHT_EDGE - 8
@@ -32,10 +34,9 @@ class NumberedCanvas(Canvas):
 
 def draw_first_page(canvas: Canvas, data: ReportData) -> None:
     bottom = _draw_header_background(canvas, FIRST_HEADER_HEIGHT)
-    _draw_logo(canvas, theme.MARGIN, bottom + 26, size=50)
-    text_x = theme.MARGIN + 64
+    text_x = theme.MARGIN + _draw_issuer_logo(canvas, data, bottom + 26) + 14
     canvas.setFillColor(white)
-    canvas.setFont(theme.BOLD_FONT, 24)
+    canvas.setFont(theme.BOLD_FONT, 22)
     canvas.drawString(text_x, bottom + 53, "Installation certificate")
     canvas.setFillColor(theme.AMBER)
     canvas.drawRightString(_RIGHT_EDGE, bottom + 53, data.order.number)
@@ -43,22 +44,41 @@ def draw_first_page(canvas: Canvas, data: ReportData) -> None:
     canvas.setFont(theme.REGULAR_FONT, 12)
     canvas.drawRightString(_RIGHT_EDGE, bottom + 33, "Work order")
 
-    subtitle = f"Issued by {data.installer_name}" if data.installer_name else data.template.name
+    subtitle = f"Issued by {data.installer.company_name}" if data.installer else data.template_name
     style = theme.create_style(theme.REGULAR_FONT, 12, theme.TEXT_ON_NAVY)
-    subtitle_box = KeepInFrame(360, 36, [build_text(subtitle, style)], mode="shrink")
-    _, height = subtitle_box.wrapOn(canvas, 360, 36)
+    width = _RIGHT_EDGE - 80 - text_x
+    subtitle_box = KeepInFrame(width, 36, [build_text(subtitle, style)], mode="shrink")
+    _, height = subtitle_box.wrapOn(canvas, width, 36)
     subtitle_box.drawOn(canvas, text_x, bottom + 45 - height)
+    if data.is_archive_copy:
+        _draw_archive_label(canvas, text_x, bottom + 78)
     _draw_footer(canvas, data)
 
 
 def draw_later_page(canvas: Canvas, data: ReportData) -> None:
     bottom = _draw_header_background(canvas, LATER_HEADER_HEIGHT)
-    _draw_logo(canvas, theme.MARGIN, bottom + 9, size=20)
+    draw_app_logo(canvas, theme.MARGIN, bottom + 9, size=20)
     canvas.setFillColor(white)
     canvas.setFont(theme.SEMIBOLD_FONT, 11)
     canvas.drawString(theme.MARGIN + 28, bottom + 15, "Installation certificate")
     canvas.drawRightString(_RIGHT_EDGE, bottom + 15, f"{data.order.number} · {data.vehicle.plate}")
+    if data.is_archive_copy:
+        _draw_archive_label(canvas, theme.MARGIN + 146, bottom + 15)
     _draw_footer(canvas, data)
+
+
+def _draw_issuer_logo(canvas: Canvas, data: ReportData, y: float) -> float:
+    """Return the drawn width."""
+    if data.installer and data.installer.logo_png:
+        return draw_company_logo(canvas, data.installer.logo_png, theme.MARGIN, y, _LOGO_HEIGHT)
+    draw_app_logo(canvas, theme.MARGIN, y, _LOGO_HEIGHT)
+    return _LOGO_HEIGHT
+
+
+def _draw_archive_label(canvas: Canvas, x: float, y: float) -> None:
+    canvas.setFillColor(theme.AMBER)
+    canvas.setFont(theme.SEMIBOLD_FONT, 11)
+    canvas.drawString(x, y, "Archive copy, not for the customer")
 
 
 def _draw_header_background(canvas: Canvas, height: float) -> float:
@@ -83,26 +103,3 @@ def _draw_footer(canvas: Canvas, data: ReportData) -> None:
 def _set_footer_style(canvas: Canvas) -> None:
     canvas.setFillColor(theme.MUTED_TEXT)
     canvas.setFont(theme.REGULAR_FONT, 8.5)
-
-
-def _draw_logo(canvas: Canvas, x: float, y: float, size: float) -> None:
-    canvas.saveState()
-    # The coordinates are those of the app's logo: 100 units square, with y pointing down.
-    canvas.translate(x, y + size)
-    canvas.scale(size / 100, -size / 100)
-    canvas.setFillColor(theme.AMBER)
-    canvas.roundRect(0, 0, 100, 100, 26, stroke=0, fill=1)
-
-    pin = canvas.beginPath()
-    pin.moveTo(50, 86)
-    pin.curveTo(38, 72, 25, 57, 25, 40)
-    pin.arcTo(25, 15, 75, 65, startAng=180, extent=180)
-    pin.curveTo(75, 57, 62, 72, 50, 86)
-    canvas.setFillColor(theme.NAVY)
-    canvas.drawPath(pin, stroke=0, fill=1)
-
-    canvas.setStrokeColor(theme.AMBER)
-    canvas.setLineWidth(6.5)
-    canvas.setLineCap(1)
-    canvas.lines([(38, 41, 47, 50), (47, 50, 63, 32)])
-    canvas.restoreState()

@@ -16,10 +16,10 @@ def build_result_banner(data: ReportData) -> Flowable:
             theme.DANGER,
             theme.DANGER_TINT,
         )
-    if any(note.kind == NoteKind.FIRMWARE_OVERRIDE for note in data.notes):
+    if remarks := _list_remarks(data):
         return _build_banner(
-            "Installed and tested, with a firmware override",
-            "Every live check passed. The reason for the override is on the following pages.",
+            f"Installed and tested, with {' and '.join(remarks)}",
+            "Every live check passed. The details are on the following pages.",
             theme.WARNING,
             theme.WARNING_TINT,
         )
@@ -29,6 +29,15 @@ def build_result_banner(data: ReportData) -> Flowable:
         theme.SUCCESS,
         theme.SUCCESS_TINT,
     )
+
+
+def _list_remarks(data: ReportData) -> list[str]:
+    remarks = []
+    if any(installed.run and installed.run.warnings for installed in data.devices):
+        remarks.append("a warning")
+    if any(note.kind == NoteKind.FIRMWARE_OVERRIDE for note in data.notes):
+        remarks.append("a firmware override")
+    return remarks
 
 
 def _build_banner(title: str, description: str, color: Color, background: Color) -> Flowable:

@@ -90,7 +90,7 @@ def _list_installation_fields(data: ReportData) -> list[list[Cell]]:
     return [
         [
             _build_field("Installed by", data.completed_by.display_name, role),
-            _build_field("Guide", data.template.name, f"Revision {data.template.revision}"),
+            _build_field("Guide", data.template_name, f"Revision {data.template_revision}"),
         ],
         [
             _build_field("Completed", completion_time, f"Time zone {data.time_zone.key}"),

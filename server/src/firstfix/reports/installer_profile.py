@@ -1,0 +1,46 @@
+from io import BytesIO
+from typing import BinaryIO
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from firstfix.media.errors import FileTooLargeError, UnsupportedFileTypeError
+from firstfix.media.images import (
+    DECODE_ERRORS,
+    MAX_DECODED_PIXELS,
+    crop_white_margins,
+    decode_image,
+)
+from firstfix.media.limits import MAX_PHOTO_BYTES
+from firstfix.reports.models import INSTALLER_PROFILE_ID, InstallerProfile
+from firstfix.reports.schemas import InstallerProfilePayload
+
+_LOGO_EDGE_PIXELS = 600
+
+
+async def save_installer_profile(
+    session: AsyncSession, payload: InstallerProfilePayload
+) -> InstallerProfile:
+    """Create or update the profile. Its logo stays as it is."""
+    return await session.merge(
+        InstallerProfile(
+            id=INSTALLER_PROFILE_ID,
+            company_name=payload.company_name,
+            time_zone=payload.time_zone.key,
+        )
+    )
+
+
+def convert_logo(file: BinaryIO) -> bytes:
+    """Return the value for InstallerProfile.logo_png."""
+    content = file.read(MAX_PHOTO_BYTES + 1)
+    if len(content) > MAX_PHOTO_BYTES:
+        raise FileTooLargeError(f"logo exceeds the limit of {MAX_PHOTO_BYTES} bytes")
+    try:
+        image = decode_image(content, _LOGO_EDGE_PIXELS)
+    except DECODE_ERRORS as error:
+        raise UnsupportedFileTypeError(
+            f"logo must be a readable PNG or JPEG image of at most {MAX_DECODED_PIXELS} pixels"
+        ) from error
+    output = BytesIO()
+    crop_white_margins(image).save(output, "PNG")
+    return output.getvalue()
