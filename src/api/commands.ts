@@ -1,7 +1,7 @@
 import type { ApiClient } from './client';
-import type { CommandRequest, CommandResponse, ServerDeviceState } from './types';
+import type { CommandRequest, CommandResponse, ServerDeviceState, SetupMessage } from './types';
 
-const LONG_POLL_SECONDS = 25;
+export const LONG_POLL_SECONDS = 25;
 
 /** Exceeds the longest time for which the server waits on a tracker before it answers. */
 export const TRACKER_REQUEST_TIMEOUT_MS = 35_000;
@@ -20,6 +20,19 @@ export function pollCommand(api: ApiClient, commandId: string): Promise<CommandR
     call: (http, init) => http.GET('/commands/{command_id}', { ...init, params }),
     expectedKey: 'command',
     timeoutMs: TRACKER_REQUEST_TIMEOUT_MS,
+  });
+}
+
+/** Resolves to the SMS that gives a factory-fresh tracker the gateway's address. */
+export function fetchSetupMessage(
+  api: ApiClient,
+  deviceId: string,
+  apn: string | null,
+): Promise<SetupMessage> {
+  const params = { path: { device_id: deviceId }, query: { apn } };
+  return api.sendRequest({
+    call: (http, init) => http.GET('/devices/{device_id}/setup-message', { ...init, params }),
+    expectedKey: 'text',
   });
 }
 

@@ -30,11 +30,21 @@ export type PushResponse = Schemas['PushResponseSchema'];
 export type PushResult = Schemas['PushResultSchema'];
 export type PushErrorBody = Schemas['PushErrorSchema'];
 
-export type TrackerRequest = Schemas['TrackerRequest'];
 export type CommandRequest = Schemas[
-  'SetParamRequest' | 'FirmwareCheckRequest' | 'CalibrateRequest'];
+  'SetParamRequest' | 'FirmwareCheckRequest' | 'CalibrateRequest' | 'KitSettingsRequest'];
 export type CommandResponse = Schemas['CommandResponse'];
 export type ServerDeviceState = Schemas['DeviceStateSchema'];
 export type DiagnosticCheck = Schemas['DiagnosticCheckSchema'];
+export type DiagnosticWarning = Schemas['DiagnosticWarningSchema'];
+export type RemediationKey = Schemas['RemediationKey'];
+export type InputTest = Schemas['InputTestSchema'];
+export type InputName = InputTest['input'];
+export type InputTestRequest = Schemas['InputTestRequest'];
+export type InputTestResponse = Schemas['InputTestResponse'];
+export type SensorReading = Schemas['SensorReadingSchema'];
+export type SensorReadingRequest = Schemas['SensorReadingRequest'];
+export type SetupMessage = Schemas['SetupMessageSchema'];
+export type Handover = Schemas['HandoverSchema'];
+export type DiagnosticRunRequest = Schemas['DiagnosticRunRequest'];
 export type DiagnosticRunResponse = Schemas['DiagnosticRunResponse'];
 export type UploadResult = Schemas['UploadResultSchema'];

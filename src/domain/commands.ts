@@ -3,9 +3,14 @@ import type { ParameterChange } from './parameters';
 export type CommandAction =
   | { kind: 'set_param'; payload: ParameterChange }
   | { kind: 'firmware_check'; payload: Record<string, never> }
+  | { kind: 'apply_kit_settings'; payload: Record<string, never> }
   | { kind: 'calibrate'; payload: { sensor: 'accelerometer' } };
 
-interface CommandDeadline {
+export const KIT_SETTINGS_ACTION: CommandAction = { kind: 'apply_kit_settings', payload: {} };
+
+export type KitSettingsState = 'unsent' | 'pending' | 'acknowledged' | 'failed';
+
+export interface Deadline {
   deadlineAt: string | null;
   clockOffsetMs: number | null;
 }
@@ -22,8 +27,17 @@ export function isCommandPending(command: { status: string }): boolean {
   return command.status === 'queued' || command.status === 'sent';
 }
 
+/** `commands` are those of one tracker, oldest first. */
+export function getKitSettingsState(
+  commands: readonly { kind: CommandAction['kind']; status: string }[],
+): KitSettingsState {
+  const status = commands.findLast(({ kind }) => kind === 'apply_kit_settings')?.status;
+  if (status === undefined) return 'unsent';
+  return status === 'acknowledged' || status === 'failed' ? status : 'pending';
+}
+
 /** The deadline is on the server's clock and `now` on the phone's. A queued command has none. */
-export function getRemainingTimeoutMs(command: CommandDeadline, now: Date): number {
+export function getRemainingTimeoutMs(command: Deadline, now: Date): number {
   if (command.deadlineAt === null) return Infinity;
   return Date.parse(command.deadlineAt) - (now.getTime() + (command.clockOffsetMs ?? 0));
 }

@@ -1,3 +1,5 @@
+import type { CommandAction } from './commands';
+
 export const DIAGNOSTICS_VALIDITY_MS = 30 * 60 * 1000;
 
 export type DiagnosticsState = 'missing' | 'failed' | 'stale' | 'expired' | 'passed';
@@ -7,19 +9,26 @@ export interface RunEvidence {
   deviceLinkId: string;
   ranAt: string;
   passed: boolean;
+  calibratedAt: string | null;
 }
 
 export interface CommandEvidence {
   deviceId: string;
-  kind: 'set_param' | 'firmware_check' | 'calibrate';
+  kind: CommandAction['kind'];
   status: 'queued' | 'sent' | 'acknowledged' | 'failed';
   changesApn: boolean;
   finishedAt: string | null;
 }
 
+export interface CalibrationEvidence {
+  deviceId: string;
+  calibratedAt: string;
+}
+
 export interface DiagnosticsEvidence {
   diagnosticRuns: readonly RunEvidence[];
   commands: readonly CommandEvidence[];
+  sensorCalibrations: readonly CalibrationEvidence[];
 }
 
 export function getLatestRun<Run extends { deviceId: string; ranAt: string }>(
@@ -45,10 +54,16 @@ function invalidatesRun(command: CommandEvidence, run: RunEvidence): boolean {
   );
 }
 
-/** Every timestamp is on the server's clock. A relink is detected by id, which needs no clock. */
+// A run repeats the timestamp of the calibration that it applied, so no two clocks are compared.
+function isUnappliedCalibration(calibration: CalibrationEvidence, run: RunEvidence): boolean {
+  if (calibration.deviceId !== run.deviceId) return false;
+  return !run.calibratedAt || Date.parse(calibration.calibratedAt) > Date.parse(run.calibratedAt);
+}
+
+/** Runs and commands are on the server's clock. A relink is detected by id, which needs none. */
 export function getDiagnosticsState(
   link: { deviceId: string; deviceLinkId: string },
-  { diagnosticRuns, commands }: DiagnosticsEvidence,
+  { diagnosticRuns, commands, sensorCalibrations }: DiagnosticsEvidence,
   serverTimeMs: number,
 ): DiagnosticsState {
   const run = getLatestRun(diagnosticRuns, link.deviceId);
@@ -56,5 +71,6 @@ export function getDiagnosticsState(
   if (!run.passed) return 'failed';
   const isRelinked = run.deviceLinkId !== link.deviceLinkId;
   if (isRelinked || commands.some((command) => invalidatesRun(command, run))) return 'stale';
+  if (sensorCalibrations.some((row) => isUnappliedCalibration(row, run))) return 'stale';
   return getRemainingValidityMs(run, serverTimeMs) > 0 ? 'passed' : 'expired';
 }

@@ -1,6 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 
+import type { CalibratedSensor } from '@/domain/calibration';
+
 export type TabParamList = {
   WorkOrders: undefined;
   Devices: undefined;
@@ -28,6 +30,7 @@ export type RootStackParamList = {
   GuidedStep: WorkOrderParams & { stepId?: string };
   PhotoViewer: WorkOrderParams & { attachmentId: string };
   Configure: WorkOrderParams & { deviceId?: string };
+  Calibration: WorkOrderParams & { deviceId: string; sensor: CalibratedSensor };
   Diagnostics: WorkOrderParams & { deviceId?: string };
   Complete: WorkOrderParams;
   Signature: WorkOrderParams;

@@ -8,5 +8,10 @@ export interface Position {
 export type PositionResult =
   { status: 'located'; position: Position } | { status: 'denied' } | { status: 'unavailable' };
 
+export interface PositionOptions {
+  /** False suppresses the system's dialogs, for the permission and for location services. */
+  mayPrompt?: boolean;
+}
+
 /** Requests the permission if necessary; `timeoutMs` starts after that. Never rejects. */
-export type GetPosition = (timeoutMs: number) => Promise<PositionResult>;
+export type GetPosition = (timeoutMs: number, options?: PositionOptions) => Promise<PositionResult>;

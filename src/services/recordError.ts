@@ -1,14 +1,18 @@
+import type { CalibrationError } from '@/domain/calibration';
 import type { DocumentError } from '@/domain/documents';
 import type { PlateError, SerialError } from '@/domain/identifiers';
 import type { ImeiError } from '@/domain/imei';
+import type { SimError } from '@/domain/sim';
 
 import type { ServiceContext } from './context';
 
 export type RecordErrorCode =
+  | CalibrationError
   | DocumentError
   | ImeiError
   | PlateError
   | SerialError
+  | SimError
   | 'camera_denied'
   | 'commands_pending'
   | 'completion_blocked'
@@ -17,6 +21,7 @@ export type RecordErrorCode =
   | 'photo_limit'
   | 'record_not_found'
   | 'relink_unconfirmed'
+  | 'sms_unavailable'
   | 'technician_only'
   | 'text_required';
 

@@ -14,6 +14,7 @@ export const buildCompany = defineBuilder({
   type: 'customer',
   contactName: 'Dana Reyes',
   contactPhone: '+44 20 7946 0958',
+  fleetPlatformAddress: null,
   updatedAt: CREATED_AT,
 });
 
@@ -30,6 +31,8 @@ export const buildDevice = defineBuilder({
   serial: '1102447719',
   model: 'Teltonika FMB130',
   firmware: '03.29.00',
+  simPhoneNumber: null,
+  iccid: null,
   vehicleId: null,
   companyId: null,
   carrierId: null,
@@ -44,6 +47,7 @@ export const buildRequirement = defineBuilder({
   unit: null,
   options: [],
   internal: false,
+  credential: false,
   prefill: null,
 });
 
@@ -69,6 +73,8 @@ export const buildTemplate = defineBuilder({
   selfInstallAllowed: false,
   steps: [buildStep({ id: 'power' })],
   sensorRanges: [],
+  inputTests: [],
+  wiredIgnition: false,
   recommendedParameters: { reportingIntervalSeconds: 30, overspeedThresholdKmh: 110 },
 });
 
@@ -141,4 +147,14 @@ export const buildDiagnosticRun = defineBuilder({
   status: null,
   checks: [],
   passed: true,
+  warnings: [],
+  calibratedAt: null,
+});
+
+export const buildHandover = defineBuilder({
+  address: 'fleet.example.com:5027',
+  status: 'done',
+  errorCode: null,
+  requestedAt: CREATED_AT,
+  finishedAt: CURRENT_TIME,
 });

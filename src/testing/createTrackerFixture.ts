@@ -17,7 +17,14 @@ const PASSING_CHECKS = {
 
 /** `failures` maps the name of each failing check to its fields. */
 export function buildChecks(failures = {}) {
-  const defaults = { unit: null, max: null, hdop: null, signalBars: null, remediationKey: null };
+  const defaults = {
+    unit: null,
+    max: null,
+    hdop: null,
+    signalBars: null,
+    volumeLitres: null,
+    remediationKey: null,
+  };
   return Object.entries(PASSING_CHECKS).map(([name, fields]) => ({
     ...defaults,
     ...fields,

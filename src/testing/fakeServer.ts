@@ -28,6 +28,8 @@ export function buildOrderAggregate(overrides = {}) {
     commands: [],
     diagnosticRuns: [],
     reviewFlags: [],
+    sensorCalibrations: [],
+    handovers: [],
     ...overrides,
   });
 }

@@ -1,9 +1,11 @@
 import { eq, getTableColumns, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 
-import type { Company, Device, GuideTemplate, Vehicle } from '@/api/types';
+import type { Company, Device, GuideTemplate, Handover, Vehicle } from '@/api/types';
 
 import type { Executor } from '../connection';
+import { listSensorCalibrations } from './calibrations';
+import { listHandovers } from './handovers';
 import { type OrderSyncState, selectOrderSyncState } from './syncState';
 import {
   type Attachment,
@@ -23,6 +25,7 @@ import {
   type ConfigCommand,
   type DiagnosticRun,
   diagnosticRuns,
+  type SensorCalibration,
 } from '../schema/tracker';
 import {
   type CompletionDraft,
@@ -56,6 +59,8 @@ export interface OrderChildren {
   commands: ConfigCommand[];
   diagnosticRuns: DiagnosticRun[];
   reviewFlags: ReviewFlag[];
+  sensorCalibrations: SensorCalibration[];
+  handovers: Handover[];
 }
 
 const carriers = alias(companies, 'carriers');
@@ -108,36 +113,47 @@ export async function listOrderChildren(
   executor: Executor,
   workOrderId: string,
 ): Promise<OrderChildren> {
-  const [deviceRows, resultRows, noteRows, attachmentRows, commandRows, runRows, flagRows] =
-    await Promise.all([
-      listOrderDevices(executor, workOrderId),
-      executor.select().from(stepResults).where(eq(stepResults.workOrderId, workOrderId)),
-      executor
-        .select()
-        .from(orderNotes)
-        .where(eq(orderNotes.workOrderId, workOrderId))
-        .orderBy(orderNotes.createdAt, insertionOrder),
-      executor
-        .select()
-        .from(attachments)
-        .where(eq(attachments.workOrderId, workOrderId))
-        .orderBy(attachments.createdAt, insertionOrder),
-      executor
-        .select()
-        .from(commands)
-        .where(eq(commands.workOrderId, workOrderId))
-        .orderBy(commands.createdAt, insertionOrder),
-      executor
-        .select()
-        .from(diagnosticRuns)
-        .where(eq(diagnosticRuns.workOrderId, workOrderId))
-        .orderBy(diagnosticRuns.ranAt),
-      executor
-        .select()
-        .from(reviewFlags)
-        .where(eq(reviewFlags.workOrderId, workOrderId))
-        .orderBy(reviewFlags.createdAt),
-    ]);
+  const [
+    deviceRows,
+    resultRows,
+    noteRows,
+    attachmentRows,
+    commandRows,
+    runRows,
+    flagRows,
+    sensorCalibrations,
+    handovers,
+  ] = await Promise.all([
+    listOrderDevices(executor, workOrderId),
+    executor.select().from(stepResults).where(eq(stepResults.workOrderId, workOrderId)),
+    executor
+      .select()
+      .from(orderNotes)
+      .where(eq(orderNotes.workOrderId, workOrderId))
+      .orderBy(orderNotes.createdAt, insertionOrder),
+    executor
+      .select()
+      .from(attachments)
+      .where(eq(attachments.workOrderId, workOrderId))
+      .orderBy(attachments.createdAt, insertionOrder),
+    executor
+      .select()
+      .from(commands)
+      .where(eq(commands.workOrderId, workOrderId))
+      .orderBy(commands.createdAt, insertionOrder),
+    executor
+      .select()
+      .from(diagnosticRuns)
+      .where(eq(diagnosticRuns.workOrderId, workOrderId))
+      .orderBy(diagnosticRuns.ranAt),
+    executor
+      .select()
+      .from(reviewFlags)
+      .where(eq(reviewFlags.workOrderId, workOrderId))
+      .orderBy(reviewFlags.createdAt),
+    listSensorCalibrations(executor, workOrderId),
+    listHandovers(executor, workOrderId),
+  ]);
   return {
     devices: deviceRows,
     stepResults: resultRows,
@@ -146,5 +162,7 @@ export async function listOrderChildren(
     commands: commandRows,
     diagnosticRuns: runRows,
     reviewFlags: flagRows,
+    sensorCalibrations,
+    handovers,
   };
 }

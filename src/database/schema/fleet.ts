@@ -8,6 +8,7 @@ export const companies = sqliteTable('companies', {
   type: text().$type<Company['type']>().notNull(),
   contactName: text().notNull(),
   contactPhone: text().notNull(),
+  fleetPlatformAddress: text(),
   updatedAt: text().notNull(),
   searchKey: text().notNull(),
 });
@@ -36,6 +37,8 @@ export const devices = sqliteTable(
     serial: text().notNull(),
     model: text().notNull(),
     firmware: text(),
+    simPhoneNumber: text(),
+    iccid: text(),
     vehicleId: text(),
     companyId: text(),
     carrierId: text(),

@@ -14,6 +14,8 @@ export const templates = sqliteTable('templates', {
   selfInstallAllowed: integer({ mode: 'boolean' }).notNull(),
   steps: text({ mode: 'json' }).$type<GuideTemplate['steps']>().notNull(),
   sensorRanges: text({ mode: 'json' }).$type<GuideTemplate['sensorRanges']>().notNull(),
+  inputTests: text({ mode: 'json' }).$type<GuideTemplate['inputTests']>().notNull().default([]),
+  wiredIgnition: integer({ mode: 'boolean' }).notNull().default(false),
   recommendedParameters: text({ mode: 'json' })
     .$type<GuideTemplate['recommendedParameters']>()
     .notNull(),

@@ -1,6 +1,7 @@
-import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { index, integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
 
-import type { ServerCommand, ServerDeviceState, ServerDiagnosticRun } from '@/api/types';
+import type { Handover, ServerCommand, ServerDeviceState, ServerDiagnosticRun } from '@/api/types';
+import type { CalibratedSensor, CalibrationPoint } from '@/domain/calibration';
 
 import { orderChildColumns } from './evidence';
 
@@ -50,12 +51,48 @@ export const diagnosticRuns = sqliteTable(
     status: text({ mode: 'json' }).$type<ServerDiagnosticRun['status']>(),
     checks: text({ mode: 'json' }).$type<ServerDiagnosticRun['checks']>().notNull(),
     passed: integer({ mode: 'boolean' }).notNull(),
+    warnings: text({ mode: 'json' }).$type<ServerDiagnosticRun['warnings']>().notNull().default([]),
+    /** The `calibratedAt` of the newest calibration that the run applied. */
+    calibratedAt: text(),
     /** Server time minus phone time when the result arrived. */
     clockOffsetMs: integer(),
   },
   (table) => [index('diagnostic_runs_work_order_id_index').on(table.workOrderId)],
 );
 
+export const sensorCalibrations = sqliteTable(
+  'sensor_calibrations',
+  {
+    ...orderChildColumns,
+    deviceId: text().notNull(),
+    sensor: text().$type<CalibratedSensor>().notNull(),
+    points: text({ mode: 'json' }).$type<CalibrationPoint[]>().notNull(),
+    calibratedAt: text().notNull(),
+  },
+  (table) => [
+    uniqueIndex('sensor_calibrations_sensor_index').on(
+      table.workOrderId,
+      table.deviceId,
+      table.sensor,
+    ),
+  ],
+);
+
+export const handovers = sqliteTable(
+  'handovers',
+  {
+    ...orderChildColumns,
+    deviceId: text().notNull(),
+    address: text().notNull(),
+    status: text().$type<Handover['status']>().notNull(),
+    errorCode: text().$type<Handover['errorCode']>(),
+    requestedAt: text().notNull(),
+    finishedAt: text(),
+  },
+  (table) => [index('handovers_work_order_id_index').on(table.workOrderId)],
+);
+
+export type SensorCalibration = typeof sensorCalibrations.$inferSelect;
 export type ConfigCommand = typeof commands.$inferSelect;
 export type DeviceState = typeof deviceStates.$inferSelect;
 export type DiagnosticRun = typeof diagnosticRuns.$inferSelect;

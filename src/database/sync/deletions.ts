@@ -8,6 +8,7 @@ import { isUnacknowledged } from '../outbox';
 import { deleteNotices, recordNotices } from './conflicts';
 import { attachments, deviceLinks, orderNotes, reviewFlags } from '../schema/evidence';
 import { type FilePayload, orderTombstones, outboxItems } from '../schema/sync';
+import { handovers } from '../schema/tracker';
 import { workOrders } from '../schema/workOrders';
 
 // Each exported function resolves to the paths of the files to delete after the commit.
@@ -96,6 +97,7 @@ export async function applyOrderTombstones(
 /** A restore from backup leaves no tombstones. The next pull brings back the rows that it kept. */
 export async function deleteServerCreatedRows(transaction: Transaction): Promise<string[]> {
   await transaction.delete(reviewFlags);
+  await transaction.delete(handovers);
   const reports = await transaction
     .delete(attachments)
     .where(eq(attachments.kind, 'report'))

@@ -3,9 +3,10 @@ import type { WorkOrderAggregate } from '@/api/types';
 import { inJsonArray, upsertRows } from '../bulk';
 import type { Transaction } from '../connection';
 import { HEADER_FIELDS, recordConflicts, recordNotices } from './conflicts';
-import { getStepKey, type HasUnsentChange } from './unsentChanges';
+import { getCalibrationKey, getStepKey, type HasUnsentChange } from './unsentChanges';
 import { attachments, deviceLinks, orderNotes, reviewFlags, stepResults } from '../schema/evidence';
 import type { OutboxItem } from '../schema/sync';
+import { handovers, sensorCalibrations } from '../schema/tracker';
 import { type WorkOrder, workOrders } from '../schema/workOrders';
 
 /** The columns of an order that each entity writes. */
@@ -92,6 +93,10 @@ export async function savePulledOrders(
     .filter((row) => !hasUnsentChange('attachment', row.id))
     .filter((row) => row.remoteKey !== null || !hasUnsentChange('file', row.id))
     .map((row) => ({ ...row, uploadState: row.remoteKey ? 'uploaded' : 'pending' }) as const);
+  const calibrationRows = orders
+    .flatMap((order) => order.sensorCalibrations)
+    .filter((row) => !hasUnsentChange('sensorCalibration', getCalibrationKey(row)));
+  const handoverRows = orders.flatMap((order) => order.handovers);
   const flagRows = orders.flatMap((order) => order.reviewFlags);
 
   await saveOrderRows(transaction, orders, hasUnsentChange);
@@ -99,5 +104,7 @@ export async function savePulledOrders(
   await upsertRows(transaction, stepResults, stepRows);
   await upsertRows(transaction, orderNotes, noteRows);
   await upsertRows(transaction, attachments, attachmentRows);
+  await upsertRows(transaction, sensorCalibrations, calibrationRows);
+  await upsertRows(transaction, handovers, handoverRows);
   await upsertRows(transaction, reviewFlags, flagRows);
 }

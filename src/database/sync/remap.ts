@@ -4,7 +4,7 @@ import type { Transaction } from '../connection';
 import { deviceLinks, orderNotes } from '../schema/evidence';
 import { devices, vehicles } from '../schema/fleet';
 import { outboxItems } from '../schema/sync';
-import { commands } from '../schema/tracker';
+import { commands, sensorCalibrations } from '../schema/tracker';
 import { workOrders } from '../schema/workOrders';
 
 /** Moves a record created on the phone to the id under which the server already knew it. */
@@ -34,6 +34,10 @@ export async function remapRecordId(
         .set({ deviceId: serverId })
         .where(eq(table.deviceId, localId));
     }
+    // The local table is pushed next, so it replaces one that was pulled under the server's id.
+    await transaction.run(sql`
+      update or replace ${sensorCalibrations} set device_id = ${serverId}
+      where device_id = ${localId}`);
   }
 
   await transaction

@@ -6,6 +6,7 @@ import { inJsonArray } from '../bulk';
 import type { Executor } from '../connection';
 import { isUnacknowledged } from '../outbox';
 import { type OutboxItem, outboxItems } from '../schema/sync';
+import type { SensorCalibration } from '../schema/tracker';
 
 /** The outbox as it was before a request. */
 export interface OutboxSnapshot {
@@ -13,15 +14,23 @@ export interface OutboxSnapshot {
   lastSequence: number;
 }
 
-/** Tells whether a response may lack a local change. A step result's key is `getStepKey`. */
+/**
+ * Tells whether a response may lack a local change. The key is the record's id, `getStepKey` or
+ * `getCalibrationKey`.
+ */
 export type HasUnsentChange = (entity: OutboxItem['entity'], key: string) => boolean;
 
 export function getStepKey(stepResult: { workOrderId: string; stepId: string }): string {
   return `${stepResult.workOrderId}/${stepResult.stepId}`;
 }
 
+export function getCalibrationKey(calibration: Omit<SensorCalibration, 'id'>): string {
+  return `${calibration.workOrderId}/${calibration.deviceId}/${calibration.sensor}`;
+}
+
 function getChangeKeys({ entity, entityId, payload }: OutboxItem): string[] {
   if ('values' in payload) return [`stepResult:${getStepKey(payload)}`];
+  if ('points' in payload) return [`sensorCalibration:${getCalibrationKey(payload)}`];
   // Linking also moves the device to the order's vehicle.
   if ('linkedAt' in payload) return [`deviceLink:${entityId}`, `device:${payload.deviceId}`];
   return [`${entity}:${entityId}`];
@@ -69,9 +78,9 @@ export function hasOverlappingPush(
   unsentItems: OutboxItem[],
   isPushRunning: boolean,
 ): boolean {
-  const pushedItems = unsentItems.filter(
-    ({ state, isSent }) => state === 'acknowledged' || (isSent && isPushRunning),
-  );
+  const pushedItems = unsentItems
+    .filter(({ entity }) => entity !== 'file')
+    .filter(({ state, isSent }) => state === 'acknowledged' || (isSent && isPushRunning));
   const hasPushedChange = createUnsentChangeLookup(pushedItems);
   return (
     page.workOrders.some(({ id }) => pushedItems.some((item) => item.workOrderId === id)) ||

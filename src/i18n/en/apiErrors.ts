@@ -21,6 +21,8 @@ export const apiErrors = {
   order_completed: 'This order was already completed, so it cannot change. Ask your office.',
   order_finished: 'This order is completed or cancelled, so its tracker can no longer be changed.',
   device_not_linked: 'This tracker is no longer linked to the order. Add it again to continue.',
+  gateway_address_missing: 'The server has no address to give to trackers yet. Ask your office.',
+  fleet_platform_missing: 'This company no longer has a fleet platform address. Ask your office.',
   completion_refused: 'The server found something missing. Open the order and complete it again.',
   order_not_synced: 'The report is available once this order has synced.',
   files_missing: 'The server is still missing some photos or documents. They are being sent again.',

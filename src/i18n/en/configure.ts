@@ -32,6 +32,19 @@ export const configure = {
     selfInstall:
       'Your tracker’s software is out of date. Ask your supplier to update or approve it before you finish.',
   },
+  kit: {
+    command: 'Kit settings',
+    apply: 'Apply kit settings',
+    state: {
+      unsent: 'Kit settings not sent yet',
+      pending: 'Sending kit settings',
+      acknowledged: 'Kit settings applied',
+      failed: 'Kit settings failed',
+    },
+    wiredIgnition: 'Ignition read from its wire',
+    readings: 'Readings for diagnostics turned on',
+    sleep: 'No deep sleep until the job is done',
+  },
   override: {
     add: 'Add override note',
     title: 'Keep this firmware?',

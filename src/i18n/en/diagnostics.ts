@@ -3,6 +3,7 @@ export const diagnostics = {
   offline: 'Diagnostics need network – will be required before completion',
   run: 'Run',
   running: 'Running',
+  stopWaiting: 'Stop waiting',
   rerun: 'Run again',
   continue: 'Continue',
   nextTracker: 'Next tracker',
@@ -45,6 +46,83 @@ export const diagnostics = {
     gsm_signal: { title: 'Mobile signal', description: 'It has a steady connection' },
     supply_voltage: { title: 'Supply voltage', description: 'The vehicle powers it' },
     battery_voltage: { title: 'Backup battery', description: 'It keeps going if power is cut' },
+    temperature_1: { title: 'Temperature probe 1', description: 'It gives a plausible reading' },
+    temperature_2: { title: 'Temperature probe 2', description: 'It gives a plausible reading' },
+    fuel_level_1: { title: 'Fuel sensor 1', description: 'It reports the tank’s level' },
+    fuel_level_2: { title: 'Fuel sensor 2', description: 'It reports the tank’s level' },
+    ignition: { title: 'Ignition wire', description: 'You turn the key when asked' },
+    door: { title: 'Door switch', description: 'You open the door when asked' },
+    driver_key: { title: 'Driver key', description: 'You present a key when asked' },
+  },
+  input: {
+    stateSeen: '{{state}}, seen',
+    stateAwaited: '{{state}}, not seen yet',
+    passed: 'The tracker saw every step.',
+    notTested: 'Not tested',
+    state: {
+      off: { label: 'Off', prompt: 'Now turn the key off.' },
+      on: { label: 'On', prompt: 'Now turn the key on.' },
+      closed: { label: 'Closed', prompt: 'Now close the door.' },
+      open: { label: 'Open', prompt: 'Now open the door.' },
+      absent: { label: 'No key', prompt: 'Now take the key off the reader.' },
+      present: { label: 'Key read', prompt: 'Now hold the key on the reader.' },
+    },
+    ignition: {
+      instruction: 'Turn the key off, then on, then off',
+      limit: 'Follows the key',
+      passed: 'Off, on, off',
+      input_stuck_active: {
+        value: 'Stayed on',
+        remediation:
+          'The ignition wire is probably on a constant feed. Move it to one that reads 0 V with the key off, then retry.',
+      },
+      input_stuck_inactive: {
+        value: 'Stayed off',
+        remediation:
+          'The ignition wire gets no power with the key on. Check its fuse and its joint, and that it goes to input 1.',
+      },
+      unfinished:
+        'Retry and turn the key when asked. If a step is never ticked, measure the ignition wire: it must be live with the key on and read 0 V with the key off.',
+    },
+    door: {
+      instruction: 'Close the door, open it, then close it',
+      limit: 'Follows the door',
+      passed: 'Closed, open, closed',
+      input_stuck_active: {
+        value: 'Stayed open',
+        remediation:
+          'Bring the magnet within 12 mm of the switch with the door shut, and check the switch’s polarity.',
+      },
+      input_stuck_inactive: {
+        value: 'Stayed closed',
+        remediation: 'Check the switch’s feed and its joints, and that it goes to input 2.',
+      },
+      unfinished:
+        'Retry and move the door when asked. If a step is never ticked, check the magnet’s gap and the wire to input 2.',
+    },
+    driver_key: {
+      instruction: 'Clear the reader, then hold a driver key on it',
+      limit: 'Reads a key',
+      passed: 'Key read',
+      input_stuck_active: {
+        value: 'Key never left',
+        remediation:
+          'Take every key off the reader. If none is there, check its data wire for a short.',
+      },
+      input_stuck_inactive: {
+        value: 'No key read',
+        remediation:
+          'Try another key. Check that the reader is on the 1-Wire data pin and the tracker’s own ground.',
+      },
+      unfinished:
+        'Retry and present a key when asked. If it is never ticked, check the reader’s data wire and ground.',
+    },
+  },
+  warning: {
+    title: 'This may be the wrong vehicle',
+    distance: 'The tracker is {{kilometers}}\u00A0km from this phone.',
+    vin_mismatch: 'The tracker reports another VIN: {{vin}}.',
+    remediation: 'Check that this vehicle is {{plate}} and that its tracker’s IMEI is {{imei}}.',
   },
   age: {
     seconds: '{{value}} s ago',
@@ -58,6 +136,7 @@ export const diagnostics = {
     satellites_other: '{{count}} satellites',
     hdop: 'HDOP {{value}}',
     hdopMissing: 'HDOP not reported',
+    raw: 'Raw {{value}}',
     estimate: 'About {{value}}',
     reading: '{{value}} {{unit}}',
   },
@@ -66,6 +145,7 @@ export const diagnostics = {
     gps: 'Needs {{min}} satellites, HDOP\u00A0≤\u00A0{{max}}',
     signal: 'Needs {{min}} of {{max}}',
     signalBars: '{{level}} of {{maxLevel}} bars · needs\u00A0{{min}}\u00A0of\u00A0{{max}}',
+    rawRange: 'Raw {{min}} to {{max}}',
     range: '{{min}} to {{max}} {{unit}}',
   },
   remediation: {

@@ -1,5 +1,6 @@
 import { apiErrors } from './apiErrors';
 import { auth } from './auth';
+import { calibration } from './calibration';
 import { common } from './common';
 import { completion } from './completion';
 import { configure } from './configure';
@@ -14,6 +15,7 @@ import { sync } from './sync';
 
 export const en = {
   auth,
+  calibration,
   common,
   completion,
   configure,

@@ -130,10 +130,12 @@ export const orders = {
     configure: 'Configure',
     configurationState: {
       noDevice: 'Needs a linked tracker',
-      unsent: 'No settings sent',
+      unsent: 'Kit settings not sent yet',
+      skipped: 'Kit settings not sent',
+      automatic: 'Set up for you by diagnostics',
       pending: 'Waiting for the tracker',
-      failed: 'The last command failed',
-      acknowledged: 'The last command was acknowledged',
+      failed: 'A command failed',
+      acknowledged: 'Kit settings applied',
     },
     diagnostics: 'Diagnostics',
     diagnosticsState: {

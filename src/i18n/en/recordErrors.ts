@@ -1,10 +1,18 @@
+import { MAX_FUEL_POINT_COUNT, MAX_TEMPERATURE_OFFSET } from '@/domain/calibration';
 import { MAX_DOCUMENT_MEGABYTES } from '@/domain/documents';
 import { MAX_PLATE_LENGTH, MAX_SERIAL_LENGTH, MIN_SERIAL_LENGTH } from '@/domain/identifiers';
 import { IMEI_LENGTH } from '@/domain/imei';
 import { MAX_PHOTO_COUNT } from '@/domain/photos';
+import { MAX_ICCID_LENGTH, MIN_ICCID_LENGTH } from '@/domain/sim';
 import type { RecordErrorCode } from '@/services/recordError';
 
 export const recordErrors = {
+  calibration_offset: `The readings are over ${MAX_TEMPERATURE_OFFSET} °C apart. Check both signs, or replace the probe.`,
+  calibration_point_limit: `A table holds ${MAX_FUEL_POINT_COUNT} rows. Delete one to add another.`,
+  calibration_raw_order:
+    'The reading must rise with the litres. Let the fuel settle, then read it again.',
+  calibration_reference_order: 'The table already has a row at this volume.',
+  calibration_value_range: 'A value is negative or too large. Check both numbers.',
   camera_denied:
     'FirstFix cannot use the camera. Choose from the gallery, or allow it in Settings.',
   commands_pending: 'Some commands have not finished. Wait for them, or cancel the queued ones.',
@@ -23,6 +31,9 @@ export const recordErrors = {
   relink_unconfirmed: 'This device is on another vehicle. Confirm the move to continue.',
   serial_characters: 'A serial number has letters and digits only.',
   serial_length: `A serial number has ${MIN_SERIAL_LENGTH} to ${MAX_SERIAL_LENGTH} letters or digits.`,
+  sim_iccid: `An ICCID has ${MIN_ICCID_LENGTH} to ${MAX_ICCID_LENGTH} digits.`,
+  sim_phone_number: 'Enter the whole number, with its country code.',
+  sms_unavailable: 'This phone has no SMS app. Use another phone, or set the tracker up over USB.',
   technician_only: 'Only a technician can do this.',
   text_required: 'Fill in this field.',
 } as const satisfies Record<RecordErrorCode, string>;

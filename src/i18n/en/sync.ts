@@ -63,6 +63,7 @@ export const sync = {
     device_other: '{{count}} devices',
     workOrder: 'Order details',
     intervention: 'Start time',
+    sensorCalibration: 'Calibration',
     deviceLink_one: '{{count}} device link',
     deviceLink_other: '{{count}} device links',
     stepResult_one: '{{count}} step',

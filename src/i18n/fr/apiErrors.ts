@@ -29,6 +29,10 @@ export const apiErrors: Translation<typeof source> = {
     'Cette intervention est déjà clôturée et n’est plus modifiable. Contactez le bureau.',
   order_finished: 'Cette intervention est clôturée ou annulée : son traceur n’est plus modifiable.',
   device_not_linked: 'Ce traceur n’est plus associé à l’intervention. Ajoutez-le de nouveau.',
+  gateway_address_missing:
+    'Le serveur n’a pas encore d’adresse pour les traceurs. Contactez le bureau.',
+  fleet_platform_missing:
+    'Cette société n’a plus d’adresse de plateforme de flotte. Contactez le bureau.',
   completion_refused:
     'Le serveur signale un oubli. Ouvrez l’intervention et clôturez-la de nouveau.',
   order_not_synced: 'Le rapport sera disponible une fois l’intervention synchronisée.',

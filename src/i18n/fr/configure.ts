@@ -35,6 +35,19 @@ export const configure: Translation<typeof source> = {
     selfInstall:
       'Le logiciel de votre traceur est trop ancien. Avant de terminer, demandez à votre fournisseur de le mettre à jour ou de le valider.',
   },
+  kit: {
+    command: 'Paramètres du kit',
+    apply: 'Appliquer les paramètres',
+    state: {
+      unsent: 'Paramètres du kit à envoyer',
+      pending: 'Envoi des paramètres du kit',
+      acknowledged: 'Paramètres du kit appliqués',
+      failed: 'Paramètres du kit en échec',
+    },
+    wiredIgnition: 'Contact lu sur son fil',
+    readings: 'Mesures du diagnostic activées',
+    sleep: 'Pas de veille profonde avant la clôture',
+  },
   override: {
     add: 'Ajouter une dérogation',
     title: 'Garder ce firmware ?',

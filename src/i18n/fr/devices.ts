@@ -81,6 +81,51 @@ export const devices: Translation<typeof source> = {
     linked: 'Associé',
     unlinked: 'Dissocié',
   },
+  sim: {
+    title: 'Carte SIM',
+    optionalTitle: 'Carte SIM (facultatif)',
+    edit: 'Modifier',
+    editLabel: 'Modifier la carte SIM',
+    missing: 'Non renseigné',
+    simPhoneNumber: 'Numéro de la SIM',
+    simPhoneNumberPlaceholder: 'Avec son indicatif',
+    iccid: 'ICCID',
+    iccidPlaceholder: 'Le long numéro sur la SIM',
+  },
+  setupMessage: {
+    open: 'Configurer par SMS',
+    title: 'SMS de configuration',
+    message: 'Un traceur neuf ne connaît aucun serveur. Ce SMS lui en donne l’adresse.',
+    apnHint: 'Fourni par l’opérateur. Laissez vide si la SIM n’en demande pas.',
+    confirm: 'Ouvrir le SMS',
+    recipient: 'Au {{phoneNumber}} · APN {{apn}}',
+    editLabel: 'Modifier le numéro ou l’APN',
+    unchanged: 'Envoyez-le tel quel, avec ses deux espaces au début.',
+    opened: 'Après l’envoi, laissez une à deux minutes au traceur pour se connecter.',
+  },
+  handover: {
+    title: 'Plateforme de flotte',
+    retryLabel: 'Réessayer la bascule',
+    status: {
+      unsynced: 'Bascule après synchronisation',
+      pending: 'Bascule en cours',
+      done: 'Bascule effectuée',
+      failed: 'Bascule en échec',
+    },
+    pendingHint: 'Laissez le traceur alimenté jusqu’à sa confirmation.',
+    flagged: 'Signalé au bureau',
+    error: {
+      no_response:
+        'Le traceur n’a pas répondu. Démarrez le moteur pour le réveiller, puis réessayez.',
+      not_applied:
+        'Le traceur a refusé l’adresse. Faites-la vérifier par le bureau, puis réessayez.',
+      not_supported:
+        'Ce traceur ne peut pas changer de serveur à distance. Saisissez l’adresse par USB.',
+      unconfirmed:
+        'Le traceur s’est déconnecté sans confirmer. Demandez au client s’il le voit sur sa plateforme.',
+      device_relinked: 'Le traceur a été transféré depuis sur un autre véhicule.',
+    },
+  },
   noneLinked: {
     title: 'Aucun traceur associé',
     message: 'Ajoutez d’abord le traceur à l’intervention, en scannant ou en saisissant son IMEI.',

@@ -6,6 +6,7 @@ export const diagnostics: Translation<typeof source> = {
   offline: 'Le diagnostic nécessite du réseau – il sera exigé avant la clôture',
   run: 'Lancer',
   running: 'En cours',
+  stopWaiting: 'Ne plus attendre',
   rerun: 'Relancer',
   continue: 'Continuer',
   nextTracker: 'Traceur suivant',
@@ -48,6 +49,94 @@ export const diagnostics: Translation<typeof source> = {
     gsm_signal: { title: 'Signal mobile', description: 'Sa connexion est stable' },
     supply_voltage: { title: 'Alimentation', description: 'Le véhicule l’alimente' },
     battery_voltage: { title: 'Batterie interne', description: 'Il fonctionne même débranché' },
+    temperature_1: { title: 'Sonde de température 1', description: 'Sa mesure est plausible' },
+    temperature_2: { title: 'Sonde de température 2', description: 'Sa mesure est plausible' },
+    fuel_level_1: {
+      title: 'Jauge de carburant 1',
+      description: 'Elle transmet le niveau du réservoir',
+    },
+    fuel_level_2: {
+      title: 'Jauge de carburant 2',
+      description: 'Elle transmet le niveau du réservoir',
+    },
+    ignition: { title: 'Fil après contact', description: 'Vous tournerez la clé à la demande' },
+    door: { title: 'Contact de porte', description: 'Vous ouvrirez la porte à la demande' },
+    driver_key: {
+      title: 'Badge conducteur',
+      description: 'Vous présenterez un badge à la demande',
+    },
+  },
+  input: {
+    stateSeen: '{{state}}, détecté',
+    stateAwaited: '{{state}}, pas encore détecté',
+    passed: 'Le traceur a détecté chaque étape.',
+    notTested: 'Non testé',
+    state: {
+      off: { label: 'Coupé', prompt: 'Coupez le contact.' },
+      on: { label: 'Mis', prompt: 'Mettez le contact.' },
+      closed: { label: 'Fermée', prompt: 'Fermez la porte.' },
+      open: { label: 'Ouverte', prompt: 'Ouvrez la porte.' },
+      absent: { label: 'Sans badge', prompt: 'Retirez le badge du lecteur.' },
+      present: { label: 'Badge lu', prompt: 'Posez le badge sur le lecteur.' },
+    },
+    ignition: {
+      instruction: 'Coupez le contact, mettez-le, puis coupez-le',
+      limit: 'Suit la clé',
+      passed: 'Coupé, mis, coupé',
+      input_stuck_active: {
+        value: 'Toujours mis',
+        remediation:
+          'Le fil est sans doute sur un + permanent. Raccordez-le à un point à 0 V contact coupé, puis réessayez.',
+      },
+      input_stuck_inactive: {
+        value: 'Toujours coupé',
+        remediation:
+          'Le fil n’est pas alimenté contact mis. Vérifiez son fusible, son raccord et son branchement sur l’entrée 1.',
+      },
+      unfinished:
+        'Réessayez et tournez la clé à la demande. Si une étape n’est jamais cochée, mesurez le fil : il doit être alimenté contact mis et à 0 V contact coupé.',
+    },
+    door: {
+      instruction: 'Fermez la porte, ouvrez-la, puis refermez-la',
+      limit: 'Suit la porte',
+      passed: 'Fermée, ouverte, fermée',
+      input_stuck_active: {
+        value: 'Toujours ouverte',
+        remediation:
+          'Placez l’aimant à moins de 12 mm du contact, porte fermée, et vérifiez la polarité du contact.',
+      },
+      input_stuck_inactive: {
+        value: 'Toujours fermée',
+        remediation:
+          'Vérifiez l’alimentation du contact, ses raccords et son branchement sur l’entrée 2.',
+      },
+      unfinished:
+        'Réessayez et manœuvrez la porte à la demande. Si une étape n’est jamais cochée, vérifiez l’écart de l’aimant et le fil de l’entrée 2.',
+    },
+    driver_key: {
+      instruction: 'Libérez le lecteur, puis posez-y un badge',
+      limit: 'Lit un badge',
+      passed: 'Badge lu',
+      input_stuck_active: {
+        value: 'Toujours présent',
+        remediation:
+          'Retirez tout badge du lecteur. S’il n’y en a pas, cherchez un court-circuit sur le fil de données.',
+      },
+      input_stuck_inactive: {
+        value: 'Aucun badge lu',
+        remediation:
+          'Essayez un autre badge. Vérifiez que le lecteur est sur la broche 1-Wire et sur la masse du traceur.',
+      },
+      unfinished:
+        'Réessayez et présentez un badge à la demande. S’il n’est jamais détecté, vérifiez le fil de données et la masse du lecteur.',
+    },
+  },
+  warning: {
+    title: 'Ce n’est peut-être pas le bon véhicule',
+    distance: 'Le traceur est à {{kilometers}}\u00A0km de ce téléphone.',
+    vin_mismatch: 'Le traceur transmet un autre VIN : {{vin}}.',
+    remediation:
+      'Vérifiez que ce véhicule est bien {{plate}} et que l’IMEI de son traceur est {{imei}}.',
   },
   age: {
     seconds: 'Il y a {{value}} s',
@@ -61,6 +150,7 @@ export const diagnostics: Translation<typeof source> = {
     satellites_other: '{{count}} satellites',
     hdop: 'HDOP {{value}}',
     hdopMissing: 'HDOP non transmis',
+    raw: 'Brut {{value}}',
     estimate: 'Environ {{value}}',
     reading: '{{value}} {{unit}}',
   },
@@ -69,6 +159,7 @@ export const diagnostics: Translation<typeof source> = {
     gps: '{{min}} satellites min., HDOP ≤ {{max}}',
     signal: 'Minimum {{min}} sur {{max}}',
     signalBars: 'Niveau {{level}}/{{maxLevel}} · min. {{min}} sur {{max}}',
+    rawRange: 'Brut de {{min}} à {{max}}',
     range: 'De {{min}} à {{max}} {{unit}}',
   },
   remediation: {

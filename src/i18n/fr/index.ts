@@ -2,6 +2,7 @@ import type { en } from '../en';
 import type { Translation } from '../translation';
 import { apiErrors } from './apiErrors';
 import { auth } from './auth';
+import { calibration } from './calibration';
 import { common } from './common';
 import { completion } from './completion';
 import { configure } from './configure';
@@ -16,6 +17,7 @@ import { sync } from './sync';
 
 export const fr: Translation<typeof en> = {
   auth,
+  calibration,
   common,
   completion,
   configure,

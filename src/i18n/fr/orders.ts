@@ -138,10 +138,12 @@ export const orders: Translation<typeof source> = {
     configure: 'Configuration',
     configurationState: {
       noDevice: 'Associez d’abord un traceur',
-      unsent: 'Aucun paramètre envoyé',
+      unsent: 'Paramètres du kit à envoyer',
+      skipped: 'Paramètres du kit non envoyés',
+      automatic: 'Automatique lors du diagnostic',
       pending: 'En attente du traceur',
-      failed: 'Dernière commande en échec',
-      acknowledged: 'Dernière commande confirmée',
+      failed: 'Une commande a échoué',
+      acknowledged: 'Paramètres du kit appliqués',
     },
     diagnostics: 'Diagnostic',
     diagnosticsState: {

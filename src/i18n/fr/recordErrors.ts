@@ -1,12 +1,20 @@
+import { MAX_FUEL_POINT_COUNT, MAX_TEMPERATURE_OFFSET } from '@/domain/calibration';
 import { MAX_DOCUMENT_MEGABYTES } from '@/domain/documents';
 import { MAX_PLATE_LENGTH, MAX_SERIAL_LENGTH, MIN_SERIAL_LENGTH } from '@/domain/identifiers';
 import { IMEI_LENGTH } from '@/domain/imei';
 import { MAX_PHOTO_COUNT } from '@/domain/photos';
+import { MAX_ICCID_LENGTH, MIN_ICCID_LENGTH } from '@/domain/sim';
 
 import type { recordErrors as source } from '../en/recordErrors';
 import type { Translation } from '../translation';
 
 export const recordErrors: Translation<typeof source> = {
+  calibration_offset: `L’écart dépasse ${MAX_TEMPERATURE_OFFSET} °C. Vérifiez les signes ou remplacez la sonde.`,
+  calibration_point_limit: `La limite est de ${MAX_FUEL_POINT_COUNT} lignes. Supprimez-en une pour en ajouter une autre.`,
+  calibration_raw_order:
+    'La valeur doit augmenter avec les litres. Laissez reposer le carburant, puis relisez-la.',
+  calibration_reference_order: 'La table a déjà une ligne à ce volume.',
+  calibration_value_range: 'Une valeur est négative ou trop grande. Vérifiez les deux nombres.',
   camera_denied:
     'FirstFix n’a pas accès à l’appareil photo. Utilisez la galerie ou autorisez-le dans les réglages.',
   commands_pending: 'Des commandes sont en cours. Patientez ou annulez celles en attente.',
@@ -27,6 +35,10 @@ export const recordErrors: Translation<typeof source> = {
     'Ce traceur est sur un autre véhicule. Confirmez le transfert pour continuer.',
   serial_characters: 'Un numéro de série ne contient que des lettres et des chiffres.',
   serial_length: `Un numéro de série compte de ${MIN_SERIAL_LENGTH} à ${MAX_SERIAL_LENGTH} lettres ou chiffres.`,
+  sim_iccid: `Un ICCID compte de ${MIN_ICCID_LENGTH} à ${MAX_ICCID_LENGTH} chiffres.`,
+  sim_phone_number: 'Saisissez le numéro complet, avec son indicatif.',
+  sms_unavailable:
+    'Ce téléphone n’a pas d’application SMS. Utilisez-en un autre ou configurez le traceur par USB.',
   technician_only: 'Cette action est réservée aux techniciens.',
   text_required: 'Remplissez ce champ.',
 };

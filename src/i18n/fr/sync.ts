@@ -66,6 +66,7 @@ export const sync: Translation<typeof source> = {
     device_other: '{{count}} traceurs',
     workOrder: 'Fiche d’intervention',
     intervention: 'Heure de début',
+    sensorCalibration: 'Calibrage',
     deviceLink_one: '{{count}} association',
     deviceLink_other: '{{count}} associations',
     stepResult_one: '{{count}} étape',

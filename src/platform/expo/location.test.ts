@@ -1,4 +1,8 @@
-import { getCurrentPositionAsync, requestForegroundPermissionsAsync } from 'expo-location';
+import {
+  getCurrentPositionAsync,
+  getForegroundPermissionsAsync,
+  requestForegroundPermissionsAsync,
+} from 'expo-location';
 
 import { getPosition } from './location';
 
@@ -22,6 +26,14 @@ it('reports a denied permission', async () => {
   jest.mocked(requestForegroundPermissionsAsync).mockResolvedValue({ granted: false });
 
   expect(await getPosition(1_000)).toEqual({ status: 'denied' });
+});
+
+it('does not request the permission when mayPrompt is false', async () => {
+  jest
+    .mocked(getForegroundPermissionsAsync)
+    .mockResolvedValue({ granted: false, canAskAgain: true });
+
+  expect(await getPosition(1_000, { mayPrompt: false })).toEqual({ status: 'denied' });
 });
 
 it('is unavailable when no fix arrives before the timeout', async () => {

@@ -1,15 +1,21 @@
 import { Accuracy, getCurrentPositionAsync } from 'expo-location';
 
-import type { PositionResult } from '@/platform';
+import type { PositionOptions, PositionResult } from '@/platform';
 
 import { locationPermission } from './permissions';
 import { rejectOnAbort } from './rejectOnAbort';
 
-export async function getPosition(timeoutMs: number): Promise<PositionResult> {
+export async function getPosition(
+  timeoutMs: number,
+  { mayPrompt = true }: PositionOptions = {},
+): Promise<PositionResult> {
   try {
-    if (!(await locationPermission.requestAccess())) return { status: 'denied' };
+    const isGranted = mayPrompt
+      ? await locationPermission.requestAccess()
+      : (await locationPermission.getStatus()) === 'granted';
+    if (!isGranted) return { status: 'denied' };
     const { coords } = await rejectOnAbort(
-      getCurrentPositionAsync({ accuracy: Accuracy.High }),
+      getCurrentPositionAsync({ accuracy: Accuracy.High, mayShowUserSettingsDialog: mayPrompt }),
       AbortSignal.timeout(timeoutMs),
     );
     const { latitude, longitude, accuracy } = coords;

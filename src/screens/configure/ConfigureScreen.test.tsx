@@ -154,13 +154,43 @@ test('offers a self-installer calibration only', async () => {
   await renderConfigure({ user: { role: 'self_installer', featureSelfInstall: true } });
 
   expect(screen.getByRole('button', { name: 'Calibrate accelerometer' })).toBeOnTheScreen();
-  expect(screen.queryByLabelText(/Reporting interval|APN|Check firmware|Send/)).toBeNull();
+  expect(screen.queryByLabelText(/Reporting interval|APN|Check firmware|Send|Apply/)).toBeNull();
 });
 
 test('leads to Diagnostics when nothing is left to send', async () => {
   await renderConfigure();
+  await pressButton('Apply kit settings');
 
   await pressButton('Diagnostics');
 
   expect(await screen.findByText('Not run yet')).toBeOnTheScreen();
+});
+
+test('applies the kit settings in one tap', async () => {
+  const { tracker } = await renderConfigure();
+  await pressButton('Apply kit settings');
+  await waitForCountdown();
+
+  tracker.acknowledgeCommand();
+
+  expect(await screen.findByText('Kit settings applied')).toBeOnTheScreen();
+});
+
+test('offers the kit settings again after a failure', async () => {
+  const { expireCommands } = await renderConfigure();
+  await pressButton('Apply kit settings');
+  await waitForCountdown();
+
+  await expireCommands();
+
+  expect(await screen.findByRole('button', { name: 'Apply kit settings' })).toBeOnTheScreen();
+});
+
+test('opens the calibration of a sensor of the kit', async () => {
+  const sensorRanges = [{ sensor: 'fuel_level_1', min: 1, max: 4095 }];
+  await renderConfigure({ order: { template: { sensorRanges } } });
+
+  await pressButton('Calibrate Fuel sensor 1');
+
+  expect(await screen.findByLabelText('Litres in the tank')).toBeOnTheScreen();
 });

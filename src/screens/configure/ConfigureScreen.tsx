@@ -4,13 +4,17 @@ import { Keyboard, type LayoutChangeEvent } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { Banner } from '@/components/Banner';
-import { Button } from '@/components/Button';
 import { DiscardGuard } from '@/components/DiscardGuard';
 import { ErrorBanner } from '@/components/ErrorBanner';
-import { Column, Row } from '@/components/Layout';
+import { Column } from '@/components/Layout';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
-import { type CommandAction, isCommandPending } from '@/domain/commands';
+import {
+  type CommandAction,
+  getKitSettingsState,
+  isCommandPending,
+  KIT_SETTINGS_ACTION,
+} from '@/domain/commands';
 import type { ParameterChange } from '@/domain/parameters';
 import { useDeviceState } from '@/hooks/useDeviceState';
 import { useIsTechnician } from '@/hooks/useIsTechnician';
@@ -20,10 +24,11 @@ import { useRootNavigation } from '@/navigation/useRootNavigation';
 import { enqueueCommands } from '@/services/commands/enqueueCommands';
 
 import { CommandSection } from './CommandSection';
+import { ConfigureActions } from './ConfigureActions';
 import { ConnectionBadge, ConnectionBanner } from './ConnectionStatus';
 import { FirmwareCard } from './FirmwareCard';
+import { KitSettingsCard } from './KitSettingsCard';
 import { ParameterCard } from './ParameterCard';
-import { SendButton } from './SendButton';
 import { SensorSection } from './SensorSection';
 import { useParameterForm } from './useParameterForm';
 import { DeviceSelector } from '../devices/DeviceSelector';
@@ -52,6 +57,8 @@ function DeviceConfiguration(selection: DeviceSelection): ReactElement {
   const enqueueing = useServiceMutation(enqueueCommands);
   const commands = detail.commands.filter(({ deviceId }) => deviceId === device.id);
   const form = useParameterForm(liveState.state, commands);
+  const kitState = getKitSettingsState(commands);
+  const needsKitSettings = isTechnician && (kitState === 'unsent' || kitState === 'failed');
 
   function enqueueActions(actions: CommandAction[], onSuccess?: () => void): void {
     const link = { workOrderId, deviceLinkId: device.deviceLinkId };
@@ -81,19 +88,16 @@ function DeviceConfiguration(selection: DeviceSelection): ReactElement {
   );
   const hasChanges = form.changeCount > 0;
   const footer = !isReadOnly && (
-    <Row align="stretch">
-      {isTechnician && (
-        <SendButton form={form} isSending={enqueueing.isPending} onSend={sendChanges} />
-      )}
-      {!hasChanges && (
-        <Button
-          flex={3}
-          trailingIcon="arrow-right"
-          label={t('diagnostics.title')}
-          onPress={() => navigation.popTo('Diagnostics', { workOrderId, deviceId: device.id })}
-        />
-      )}
-    </Row>
+    <ConfigureActions
+      form={form}
+      isSending={enqueueing.isPending}
+      needsKitSettings={needsKitSettings}
+      onSend={sendChanges}
+      onApplyKitSettings={() => enqueueActions([KIT_SETTINGS_ACTION])}
+      onOpenDiagnostics={() =>
+        navigation.popTo('Diagnostics', { workOrderId, deviceId: device.id })
+      }
+    />
   );
   return (
     <Screen header={header} footer={footer} scrollRef={scrollRef}>
@@ -101,12 +105,21 @@ function DeviceConfiguration(selection: DeviceSelection): ReactElement {
       {isReadOnly ? (
         <Banner tone="neutral" icon="lock" message={t('errors.order_read_only')} />
       ) : (
-        <ConnectionBanner {...liveState} />
+        <ConnectionBanner {...liveState} selection={selection} />
       )}
       <ErrorBanner error={enqueueing.error} />
       <FirmwareCard {...selection} {...sectionProps} isTechnician={isTechnician} />
-      {isTechnician && !isReadOnly && <ParameterCard form={form} isReading={liveState.isReading} />}
-      {!isReadOnly && <SensorSection {...sectionProps} />}
+      {isTechnician && !isReadOnly && (
+        <>
+          <KitSettingsCard
+            template={detail.template}
+            state={kitState}
+            isExpanded={needsKitSettings}
+          />
+          <ParameterCard form={form} isReading={liveState.isReading} />
+        </>
+      )}
+      {!isReadOnly && <SensorSection {...selection} {...sectionProps} />}
       <Column onLayout={scrollToNewCommand}>
         <CommandSection {...sectionProps} />
       </Column>

@@ -8,6 +8,8 @@ import type { LiveDeviceState } from '@/hooks/useDeviceState';
 import { useSyncStatusStore } from '@/store/syncStatusStore';
 
 import { formatRecentTime } from '../devices/deviceText';
+import type { DeviceSelection } from '../devices/LinkedDeviceLoader';
+import { SetupMessageButton } from '../devices/SetupMessageButton';
 
 export function ConnectionBadge({ state, isReading, error }: LiveDeviceState): ReactElement | null {
   const { t } = useTranslation();
@@ -26,7 +28,8 @@ export function ConnectionBanner({
   state,
   isReading,
   error,
-}: LiveDeviceState): ReactElement | null {
+  selection,
+}: LiveDeviceState & { selection: DeviceSelection }): ReactElement | null {
   const { t } = useTranslation();
   const isOnline = useSyncStatusStore((status) => status.isOnline);
   if (!isOnline) {
@@ -34,9 +37,13 @@ export function ConnectionBanner({
   }
   if (error) return <ErrorBanner error={error} />;
   if (isReading || !state || state.connection === 'online') return null;
-  const message =
-    state.lastSeenAt === null
-      ? t('configure.connection.neverConnected')
-      : t('configure.connection.lastSeen', { time: formatRecentTime(state.lastSeenAt) });
-  return <Banner tone="accent" message={message} />;
+  if (state.lastSeenAt !== null) {
+    const time = formatRecentTime(state.lastSeenAt);
+    return <Banner tone="accent" message={t('configure.connection.lastSeen', { time })} />;
+  }
+  return (
+    <Banner tone="accent" message={t('configure.connection.neverConnected')}>
+      <SetupMessageButton {...selection} />
+    </Banner>
+  );
 }

@@ -9,7 +9,7 @@ import type { ParameterChange } from '@/domain/parameters';
 import type { ParameterForm } from './useParameterForm';
 import { InsetNote } from '../devices/InsetNote';
 
-interface SendButtonProps {
+export interface SendButtonProps {
   form: ParameterForm;
   isSending: boolean;
   onSend: (changes: ParameterChange[]) => void;

@@ -1,53 +1,61 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { IconTile } from '@/components/IconTile';
-import { Column, Row } from '@/components/Layout';
+import { ListCard } from '@/components/ListCard';
 import { SectionHeader } from '@/components/SectionHeader';
-import { Text } from '@/components/Text';
+import { getSensorKind, hasEnoughPoints, isCalibratedSensor } from '@/domain/calibration';
 import { isCommandPending } from '@/domain/commands';
+import { useRootNavigation } from '@/navigation/useRootNavigation';
+import { getCalibrationPoints } from '@/services/calibrations/calibrationPoints';
 
 import type { SectionProps } from './sectionProps';
+import { SensorRow } from './SensorRow';
+import { getCalibrationSummary, SENSOR_ICONS } from '../calibration/calibrationText';
+import type { DeviceSelection } from '../devices/LinkedDeviceLoader';
 
-export function SensorSection({ commands, onEnqueue }: SectionProps): ReactElement {
+export function SensorSection({
+  detail,
+  device,
+  commands,
+  onEnqueue,
+}: DeviceSelection & SectionProps): ReactElement {
   const { t } = useTranslation();
-  const calibration = commands.findLast(({ kind }) => kind === 'calibrate');
-  const isStarted = calibration?.status === 'acknowledged';
+  const navigation = useRootNavigation();
+  const command = commands.findLast(({ kind }) => kind === 'calibrate');
+  const isStarted = command?.status === 'acknowledged';
+  const sensors = new Set(detail.template.sensorRanges.map(({ sensor }) => sensor));
+  const params = { workOrderId: detail.order.id, deviceId: device.id };
   return (
     <>
       <SectionHeader title={t('configure.sensors')} />
-      <Card>
-        <Row wrap>
-          <IconTile icon="arrows-to-dot" tone={isStarted ? 'success' : 'info'} />
-          <Column gap="none" style={styles.description}>
-            <Text variant="bodyStrong">{t('configure.sensor.accelerometer.title')}</Text>
-            <Text variant="caption" color="muted">
-              {t(`configure.sensor.accelerometer.${isStarted ? 'started' : 'hint'}`)}
-            </Text>
-          </Column>
-          <Column style={styles.action}>
-            <Button
-              variant="secondary"
-              size="small"
-              label={t('configure.calibrate')}
-              accessibilityLabel={t('configure.sensor.accelerometer.command')}
-              isDisabled={calibration !== undefined && isCommandPending(calibration)}
-              onPress={() =>
-                onEnqueue([{ kind: 'calibrate', payload: { sensor: 'accelerometer' } }])
-              }
+      <ListCard>
+        {[...sensors].filter(isCalibratedSensor).map((sensor) => {
+          const title = t(`diagnostics.check.${sensor}.title`);
+          const points = getCalibrationPoints(detail, device.id, sensor);
+          return (
+            <SensorRow
+              key={sensor}
+              icon={SENSOR_ICONS[getSensorKind(sensor)]}
+              title={title}
+              subtitle={getCalibrationSummary(sensor, points)}
+              isCalibrated={hasEnoughPoints(sensor, points)}
+              accessibilityLabel={t('calibration.calibrateLabel', { title })}
+              onCalibrate={() => navigation.navigate('Calibration', { ...params, sensor })}
             />
-          </Column>
-        </Row>
-      </Card>
+          );
+        })}
+        <SensorRow
+          icon="arrows-to-dot"
+          title={t('configure.sensor.accelerometer.title')}
+          subtitle={t(`configure.sensor.accelerometer.${isStarted ? 'started' : 'hint'}`)}
+          isCalibrated={isStarted}
+          isDisabled={command !== undefined && isCommandPending(command)}
+          accessibilityLabel={t('configure.sensor.accelerometer.command')}
+          onCalibrate={() =>
+            onEnqueue([{ kind: 'calibrate', payload: { sensor: 'accelerometer' } }])
+          }
+        />
+      </ListCard>
     </>
   );
 }
-
-// The text takes nearly all spare width, so the button grows only on a line of its own.
-const styles = StyleSheet.create({
-  description: { flexGrow: 100, flexBasis: 120 },
-  action: { flexGrow: 1 },
-});

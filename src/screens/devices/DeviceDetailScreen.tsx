@@ -21,6 +21,7 @@ import { formatDateTime, joinDetails } from '@/i18n/format';
 import type { RootScreenProps } from '@/navigation/routes';
 
 import { getModelName } from './deviceText';
+import { SimSection } from './SimSection';
 
 function DeviceHero({ device, vehicle }: DeviceDetail): ReactElement {
   const { t } = useTranslation();
@@ -98,6 +99,7 @@ export function DeviceDetailScreen({
           />
         )}
       </ListCard>
+      <SimSection device={device} />
       <SectionHeader title={t('devices.detail.orders')} />
       <ListCard>
         {links.length === 0 && (

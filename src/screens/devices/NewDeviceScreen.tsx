@@ -13,6 +13,7 @@ import { Column, Row } from '@/components/Layout';
 import { ScanButton } from '@/components/scanner/ScanButton';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { SectionHeader } from '@/components/SectionHeader';
 import { isModelInKit } from '@/domain/deviceModels';
 import { validateSerial } from '@/domain/identifiers';
 import { validateImei } from '@/domain/imei';
@@ -25,6 +26,7 @@ import type { OrderDetail } from '@/services/orders/orderDetail';
 import { LabelIllustration } from './LabelIllustration';
 import { LinkFeedback } from './LinkFeedback';
 import { newDeviceSchema } from './newDeviceSchema';
+import { getSimFieldProps, SIM_FIELD_NAMES } from './simFields';
 import { useDeviceLinking } from './useDeviceLinking';
 
 export function NewDeviceScreen({ route }: RootScreenProps<'NewDevice'>): ReactElement {
@@ -44,8 +46,14 @@ function NewDeviceForm({ detail, initialImei }: NewDeviceFormProps): ReactElemen
   const creation = useServiceMutation(createDevice);
   const linking = useDeviceLinking(detail);
   const kitModels = detail.template.appliesToModels;
-  const { control, formState, handleSubmit, setValue } = useForm<NewDeviceInput>({
-    defaultValues: { imei: initialImei, serial: '', model: kitModels[0] ?? '' },
+  const { control, formState, handleSubmit, setValue } = useForm<Required<NewDeviceInput>>({
+    defaultValues: {
+      imei: initialImei,
+      serial: '',
+      model: kitModels[0] ?? '',
+      simPhoneNumber: '',
+      iccid: '',
+    },
     resolver: zodResolver(newDeviceSchema),
     mode: 'onTouched',
   });
@@ -121,6 +129,10 @@ function NewDeviceForm({ detail, initialImei }: NewDeviceFormProps): ReactElemen
           ))}
         </Row>
       </Column>
+      <SectionHeader title={t('devices.sim.optionalTitle')} />
+      {SIM_FIELD_NAMES.map((name) => (
+        <FormTextField key={name} control={control} name={name} {...getSimFieldProps(name)} />
+      ))}
       <DiscardGuard hasChanges={formState.isDirty} />
     </Screen>
   );

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { validateSerial } from '@/domain/identifiers';
 import { validateImei } from '@/domain/imei';
+import { validateIccid, validateSimPhoneNumber } from '@/domain/sim';
 import { i18n } from '@/i18n';
 import { getErrorCodeMessage } from '@/i18n/errorMessages';
 
@@ -12,7 +13,12 @@ function buildIdentifierSchema(validateText: (text: string) => string | null): z
   });
 }
 
-export const newDeviceSchema = z.object({
+export const simSchema = z.object({
+  simPhoneNumber: buildIdentifierSchema(validateSimPhoneNumber),
+  iccid: buildIdentifierSchema(validateIccid),
+});
+
+export const newDeviceSchema = simSchema.extend({
   imei: buildIdentifierSchema(validateImei),
   serial: buildIdentifierSchema(validateSerial),
   model: z

@@ -15,12 +15,25 @@ const CHECK_ICONS: Record<CheckName, IconName> = {
   gsm_signal: 'signal',
   supply_voltage: 'car-battery',
   battery_voltage: 'battery-three-quarters',
+  temperature_1: 'temperature-half',
+  temperature_2: 'temperature-half',
+  fuel_level_1: 'gas-pump',
+  fuel_level_2: 'gas-pump',
+  ignition: 'key',
+  door: 'door-open',
+  driver_key: 'id-badge',
 };
 
 export function CheckPreview({ template }: { template: GuideTemplate }): ReactElement {
   const { t } = useTranslation();
   const sensors = new Set(template.sensorRanges.map(({ sensor }) => sensor));
-  const checkNames: CheckName[] = ['last_report', 'gps_fix', 'gsm_signal', ...sensors];
+  const checkNames: CheckName[] = [
+    'last_report',
+    'gps_fix',
+    'gsm_signal',
+    ...sensors,
+    ...template.inputTests,
+  ];
   return (
     <>
       <SectionHeader title={t('diagnostics.section.preview')} />

@@ -10,6 +10,8 @@ import { useServiceContext } from '@/hooks/useServiceContext';
 import { CheckRow } from './CheckRow';
 import { getRemediationText } from './checkText';
 import { InsetNote } from '../devices/InsetNote';
+import type { DeviceSelection } from '../devices/LinkedDeviceLoader';
+import { SetupMessageButton } from '../devices/SetupMessageButton';
 
 interface ChecksProps {
   checks: DiagnosticCheck[];
@@ -29,7 +31,10 @@ function CheckSection({ title, checks }: ChecksProps & { title: string }): React
   );
 }
 
-export function CheckResults({ checks }: ChecksProps): ReactElement {
+export function CheckResults({
+  checks,
+  selection,
+}: ChecksProps & { selection: DeviceSelection }): ReactElement {
   const { t } = useTranslation();
   const { role } = useServiceContext().user;
   // Without a current report every other check fails for that one cause, which is explained once.
@@ -41,6 +46,7 @@ export function CheckResults({ checks }: ChecksProps): ReactElement {
         <Card key={check.name} borderTone="danger">
           <CheckRow check={check} />
           <InsetNote title={t('diagnostics.tryThis')} text={getRemediationText(check, role)} />
+          {check.remediationKey === 'never_connected' && <SetupMessageButton {...selection} />}
         </Card>
       ))}
       <CheckSection title={t('diagnostics.section.dependent')} checks={dependentChecks} />

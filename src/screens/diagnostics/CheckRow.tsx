@@ -8,7 +8,7 @@ import { Column, Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { joinDetails } from '@/i18n/format';
 
-import { getHdopText, getLimitText, getValueText } from './checkText';
+import { getDetailText, getLimitText, getValueText } from './checkText';
 import { RangeBar } from './RangeBar';
 
 interface CheckRowProps {
@@ -20,14 +20,14 @@ export function CheckRow({ check, isInList = false }: CheckRowProps): ReactEleme
   const { t } = useTranslation();
   const title = t(`diagnostics.check.${check.name}.title`);
   const value = getValueText(check);
-  const hdop = getHdopText(check);
+  const detail = getDetailText(check);
   const limit = getLimitText(check);
   const result = t(check.pass ? 'diagnostics.checkPassed' : 'diagnostics.checkFailed', { title });
   return (
     <Row
       accessible
       role="group"
-      aria-label={joinDetails(result, value, hdop, limit)}
+      aria-label={joinDetails(result, value, detail, limit)}
       style={isInList && styles.listRow}
     >
       <Icon
@@ -45,9 +45,9 @@ export function CheckRow({ check, isInList = false }: CheckRowProps): ReactEleme
         <Text variant="bodyStrong" color={check.pass ? 'text' : 'danger'} align="right">
           {value}
         </Text>
-        {hdop !== null && (
+        {detail !== null && (
           <Text variant="caption" color="muted" align="right">
-            {hdop}
+            {detail}
           </Text>
         )}
         <RangeBar check={check} />

@@ -71,6 +71,51 @@ test.each([
   expect(screen.getAllByText('Try this')).toHaveLength(1);
 });
 
+test.each([
+  [{ name: 'temperature_1', numericValue: -18.5, unit: '°C' }, /probe 1 passed · -18.5 °C/],
+  [{ name: 'fuel_level_1', numericValue: 812, volumeLitres: 64 }, /passed · 64.L · Raw 812/],
+  [{ name: 'fuel_level_1', numericValue: 812 }, /passed · 812 · Not calibrated/],
+])('shows the sensor check %j', async (fields, expectedLabel) => {
+  const checks = [{ ...buildChecks()[0], ...fields }];
+
+  await renderDiagnostics(await createFixtureWithRun({ checks }));
+
+  expect(await screen.findByLabelText(expectedLabel)).toBeOnTheScreen();
+});
+
+test.each([
+  [{ kind: 'distance', distanceMeters: 2340 }, 'The tracker is 2.3 km from this phone.'],
+  [{ kind: 'vin_mismatch', reportedVin: 'WF0XXXTTGXKA12345' }, /another VIN: WF0XXXTTGXKA12345/],
+])('shows the warning %j', async (warning, expectedText) => {
+  await renderDiagnostics(await createFixtureWithRun({ warnings: [warning] }));
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+test.each([
+  ['granted', { latitude: 45.764, longitude: 4.8357, accuracyMeters: 8 }],
+  ['undetermined', null],
+])('with the location permission %s, sends the location %j', async (status, phoneLocation) => {
+  const fixture = await createTrackerFixture();
+  fixture.context.platform.fake.locationPermission = status;
+  await renderDiagnostics(fixture);
+
+  await pressButton('Run');
+
+  await screen.findByText('All checks passed');
+  expect(fixture.server.listInputs('/diagnostics')).toMatchObject([{ phoneLocation }]);
+});
+
+test("does not wait for the phone's location", async () => {
+  const fixture = await createTrackerFixture();
+  fixture.context.platform.getPosition = () => new Promise(() => {});
+  await renderDiagnostics(fixture);
+
+  await pressButton('Run');
+
+  expect(await screen.findByText('All checks passed')).toBeOnTheScreen();
+});
+
 test('expires a passed run while the screen is open', async () => {
   const fixture = await createFixtureWithRun();
   await renderDiagnostics(fixture);

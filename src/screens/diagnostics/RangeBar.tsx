@@ -18,7 +18,7 @@ const LINE_PROPS = {
 export function RangeBar({ check }: { check: DiagnosticCheck }): ReactElement | null {
   const { colors } = useTheme();
   const { name, numericValue, min, max } = check;
-  if (name === 'last_report' || numericValue === null || max === null) return null;
+  if (name === 'last_report' || numericValue === null || max === null || max === min) return null;
 
   const margin = (max - min) / 2;
   const [scaleMin, scaleMax] = name === 'gsm_signal' ? [0, max] : [min - margin, max + margin];

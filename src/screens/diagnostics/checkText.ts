@@ -1,6 +1,11 @@
-import type { DiagnosticCheck, User } from '@/api/types';
+import type { DiagnosticCheck, InputName, RemediationKey, User } from '@/api/types';
+import { getSensorKind, isCalibratedSensor } from '@/domain/calibration';
 import { i18n } from '@/i18n';
 import { formatNumber } from '@/i18n/format';
+
+import { formatVolume } from '../calibration/calibrationText';
+
+type CheckName = DiagnosticCheck['name'];
 
 const SECONDS_PER_MINUTE = 60;
 const AGE_UNITS = [
@@ -15,9 +20,34 @@ function formatAge(ageSeconds: number): string {
   return i18n.t(`diagnostics.age.${unit?.name ?? 'seconds'}`, { value });
 }
 
-export function getValueText({ name, numericValue, unit, signalBars }: DiagnosticCheck): string {
+function isInput(name: CheckName): name is InputName {
+  return name === 'ignition' || name === 'door' || name === 'driver_key';
+}
+
+function isFuelSensor(name: CheckName): boolean {
+  return isCalibratedSensor(name) && getSensorKind(name) === 'fuel';
+}
+
+function isInputStuck(
+  key: RemediationKey | null,
+): key is 'input_stuck_active' | 'input_stuck_inactive' {
+  return key === 'input_stuck_active' || key === 'input_stuck_inactive';
+}
+
+function getInputValueText(name: InputName, { pass, remediationKey }: DiagnosticCheck): string {
+  if (pass) return i18n.t(`diagnostics.input.${name}.passed`);
+  if (remediationKey === 'not_reported') return i18n.t('diagnostics.value.missing');
+  return isInputStuck(remediationKey)
+    ? i18n.t(`diagnostics.input.${name}.${remediationKey}.value`)
+    : i18n.t('diagnostics.input.notTested');
+}
+
+export function getValueText(check: DiagnosticCheck): string {
+  const { name, numericValue, unit, signalBars, volumeLitres } = check;
+  if (isInput(name)) return getInputValueText(name, check);
   if (numericValue === null) return i18n.t('diagnostics.value.missing');
   const value = formatNumber(numericValue);
+  if (isFuelSensor(name)) return volumeLitres === null ? value : formatVolume(volumeLitres);
   switch (name) {
     case 'last_report':
       return formatAge(numericValue);
@@ -30,8 +60,15 @@ export function getValueText({ name, numericValue, unit, signalBars }: Diagnosti
   }
 }
 
-export function getHdopText({ hdop, numericValue }: DiagnosticCheck): string | null {
-  if (!hdop || numericValue === null) return null;
+/** The line under the value. */
+export function getDetailText(check: DiagnosticCheck): string | null {
+  const { name, numericValue, hdop, volumeLitres } = check;
+  if (numericValue === null) return null;
+  if (isFuelSensor(name)) {
+    if (volumeLitres === null) return i18n.t('calibration.notCalibrated');
+    return i18n.t('diagnostics.value.raw', { value: formatNumber(numericValue) });
+  }
+  if (!hdop) return null;
   if (hdop.value === null) return i18n.t('diagnostics.value.hdopMissing');
   return i18n.t('diagnostics.value.hdop', { value: formatNumber(hdop.value) });
 }
@@ -40,6 +77,8 @@ export function getLimitText(check: DiagnosticCheck): string {
   const { name, unit, hdop, signalBars } = check;
   const upperLimit = hdop?.max ?? check.max ?? Infinity;
   const limits = { min: formatNumber(check.min), max: formatNumber(upperLimit) };
+  if (isInput(name)) return i18n.t(`diagnostics.input.${name}.limit`);
+  if (isFuelSensor(name)) return i18n.t('diagnostics.limit.rawRange', limits);
   switch (name) {
     case 'last_report':
       return i18n.t('diagnostics.limit.age', { minutes: upperLimit / SECONDS_PER_MINUTE });
@@ -54,9 +93,17 @@ export function getLimitText(check: DiagnosticCheck): string {
   }
 }
 
-export function getRemediationText(check: DiagnosticCheck, role: User['role']): string {
+export function getRemediationText(
+  check: Pick<DiagnosticCheck, 'name' | 'remediationKey'>,
+  role: User['role'],
+): string {
   const { name } = check;
   const cause = check.remediationKey ?? 'not_reported';
+  if (isInputStuck(cause) || cause === 'input_test_required') {
+    // The server gives these causes only to the checks of inputs.
+    const prefix = `diagnostics.input.${name as InputName}` as const;
+    return i18n.t(isInputStuck(cause) ? `${prefix}.${cause}.remediation` : `${prefix}.unfinished`);
+  }
   const isVoltage = name === 'supply_voltage' || name === 'battery_voltage';
   const key =
     isVoltage && (cause === 'below_range' || cause === 'above_range')

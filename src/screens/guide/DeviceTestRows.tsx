@@ -17,7 +17,9 @@ import {
 
 const STATE_TONES: Record<ConfigurationState | DiagnosticsState, Tone> = {
   noDevice: 'neutral',
-  unsent: 'neutral',
+  unsent: 'accent',
+  automatic: 'neutral',
+  skipped: 'neutral',
   missing: 'neutral',
   pending: 'accent',
   stale: 'accent',
@@ -31,9 +33,9 @@ const STATE_TONES: Record<ConfigurationState | DiagnosticsState, Tone> = {
 export function DeviceTestRows({ detail }: { detail: OrderDetail }): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const { clock } = useServiceContext();
+  const { clock, user } = useServiceContext();
   const params = { workOrderId: detail.order.id };
-  const configurationState = getConfigurationState(detail);
+  const configurationState = getConfigurationState(detail, user.role);
   const diagnosticsState = getOrderDiagnosticsState(detail, clock.now());
   return (
     <>

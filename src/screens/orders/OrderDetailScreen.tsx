@@ -20,6 +20,7 @@ import { OrderAlerts } from './detail/OrderAlerts';
 import { OrderHero } from './detail/OrderHero';
 import { OrderStages } from './detail/OrderStages';
 import { formatSchedule } from './formatSchedule';
+import { HandoverSection } from '../devices/HandoverSection';
 
 export function OrderDetailScreen({ route }: RootScreenProps<'OrderDetail'>): ReactElement {
   const { t } = useTranslation();
@@ -42,6 +43,7 @@ export function OrderDetailScreen({ route }: RootScreenProps<'OrderDetail'>): Re
       <OrderAlerts detail={detail} />
       <OrderHero detail={detail} />
       <CompletionSummary order={order} />
+      <HandoverSection detail={detail} />
       <OrderStages detail={detail} />
       <DevicesSection detail={detail} />
       <DocumentsSection detail={detail} />

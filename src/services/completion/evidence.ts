@@ -35,6 +35,7 @@ export function buildCompletionEvidence(detail: OrderDetail): CompletionEvidence
       hasFirmwareOverride: device.firmwareOverride !== null,
     })),
     diagnosticRuns: detail.diagnosticRuns,
+    sensorCalibrations: detail.sensorCalibrations,
     commands: detail.commands.map((command) => ({
       ...command,
       changesApn: 'parameter' in command.payload && command.payload.parameter === 'apn',

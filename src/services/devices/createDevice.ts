@@ -1,4 +1,3 @@
-import { enqueueOutboxItem } from '@/database/outbox';
 import { type DeviceSummary, findDeviceByImei } from '@/database/queries/deviceSearch';
 import { devices } from '@/database/schema/fleet';
 import { normalizeIdentifier, validateSerial } from '@/domain/identifiers';
@@ -7,14 +6,15 @@ import { getDeviceSearchKey } from '@/domain/searchKeys';
 
 import type { ServiceContext } from '../context';
 import { RecordError, requireTechnician } from '../recordError';
+import { enqueueDeviceItem, parseSim, saveSim, type SimInput } from './sim';
 
-export interface NewDeviceInput {
+export interface NewDeviceInput extends SimInput {
   imei: string;
   serial: string;
   model: string;
 }
 
-/** If the phone already knows the IMEI, it resolves to that device unchanged. */
+/** If the phone already knows the IMEI, it resolves to that device and changes only its SIM. */
 export async function createDevice(
   context: ServiceContext,
   input: NewDeviceInput,
@@ -26,28 +26,26 @@ export async function createDevice(
   }
 
   const { database, platform } = context;
-  const payload = {
+  const fields = {
     imei: normalizeIdentifier(input.imei),
     serial: normalizeIdentifier(input.serial),
     model: input.model.trim(),
   };
   return database.runTransaction(async (transaction) => {
-    const existing = await findDeviceByImei(transaction, payload.imei);
-    if (existing) return existing;
+    const existing = await findDeviceByImei(transaction, fields.imei);
+    const sim = parseSim(input, existing);
+    if (existing) {
+      await saveSim(context, transaction, existing, sim);
+      return { ...existing, ...sim };
+    }
 
+    const searchKey = getDeviceSearchKey(fields);
     const device = await transaction
       .insert(devices)
-      .values({ ...payload, id: platform.createUuid(), searchKey: getDeviceSearchKey(payload) })
+      .values({ ...fields, ...sim, id: platform.createUuid(), searchKey })
       .returning()
       .get();
-    await enqueueOutboxItem(transaction, {
-      id: platform.createUuid(),
-      workOrderId: null,
-      entity: 'device',
-      entityId: device.id,
-      op: 'upsert',
-      payload,
-    });
+    await enqueueDeviceItem(context, transaction, device);
     return { ...device, plate: null, companyName: null };
   });
 }

@@ -1,18 +1,25 @@
 import { postDiagnosticRun } from '@/api/diagnostics';
 import type { ServerDiagnosticRun } from '@/api/types';
 import { saveDiagnosticRun } from '@/database/queries/trackerState';
+import type { Position } from '@/platform';
 
 import { type DeviceLinkReference, pushDeviceLink } from '../commands/deviceLink';
 import type { ServiceContext } from '../context';
 
+export interface DiagnosticsInput extends DeviceLinkReference {
+  /** Lets the server warn about a tracker that is far from the phone. */
+  phoneLocation?: Position | null;
+}
+
 /** A run is never queued: without the server it rejects and stores nothing. */
 export async function runDiagnostics(
   context: ServiceContext,
-  link: DeviceLinkReference,
+  { phoneLocation, ...link }: DiagnosticsInput,
 ): Promise<ServerDiagnosticRun> {
   const { api, clock, database, platform } = context;
   const deviceId = await pushDeviceLink(context, link);
-  const request = { id: platform.createUuid(), workOrderId: link.workOrderId, deviceId };
+  const { workOrderId } = link;
+  const request = { id: platform.createUuid(), workOrderId, deviceId, phoneLocation };
   const { run, serverTime } = await postDiagnosticRun(api, request);
   const clockOffsetMs = Date.parse(serverTime) - clock.now().getTime();
   await database.runTransaction((transaction) =>

@@ -110,8 +110,9 @@ export function createFakePlatform(options: { fetch?: Fetch } = {}): FakePlatfor
     scanner: { ScannerView, recognizeText: async () => phone.recognizedLines },
     cameraPermission,
     locationPermission,
-    getPosition: async () => {
-      if (!(await locationPermission.requestAccess())) return { status: 'denied' };
+    getPosition: async (_timeoutMs, { mayPrompt = true } = {}) => {
+      if (mayPrompt) await locationPermission.requestAccess();
+      if (phone.locationPermission !== 'granted') return { status: 'denied' };
       const { position } = phone;
       return position ? { status: 'located', position } : { status: 'unavailable' };
     },

@@ -1,14 +1,22 @@
+import type { User } from '@/api/types';
+import { getKitSettingsState, type KitSettingsState } from '@/domain/commands';
 import type { DiagnosticsState } from '@/domain/diagnosticsState';
 import { getDeviceDiagnosticsState, getPendingCommands } from '@/services/completion/evidence';
 import type { OrderDetail } from '@/services/orders/orderDetail';
 
-export type ConfigurationState = 'noDevice' | 'unsent' | 'pending' | 'failed' | 'acknowledged';
+export type ConfigurationState = KitSettingsState | 'noDevice' | 'automatic' | 'skipped';
 
-export function getConfigurationState(detail: OrderDetail): ConfigurationState {
-  if (detail.devices.length === 0) return 'noDevice';
-  if (detail.commands.length === 0) return 'unsent';
+export function getConfigurationState(detail: OrderDetail, role: User['role']): ConfigurationState {
+  const { devices, commands, isReadOnly } = detail;
+  if (devices.length === 0) return 'noDevice';
   if (getPendingCommands(detail).length > 0) return 'pending';
-  return detail.commands.at(-1)?.status === 'failed' ? 'failed' : 'acknowledged';
+  if (commands.at(-1)?.status === 'failed') return 'failed';
+  // The server sends a self-installer's kit settings with the first run.
+  if (role === 'self_installer') return 'automatic';
+  const state = devices
+    .map(({ id }) => getKitSettingsState(commands.filter(({ deviceId }) => deviceId === id)))
+    .find((kitState) => kitState !== 'acknowledged');
+  return state === 'unsent' && isReadOnly ? 'skipped' : (state ?? 'acknowledged');
 }
 
 /** With several trackers, the first one that has not passed decides. */

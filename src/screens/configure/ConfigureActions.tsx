@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { Row } from '@/components/Layout';
+import { useIsTechnician } from '@/hooks/useIsTechnician';
+
+import { SendButton, type SendButtonProps } from './SendButton';
+
+interface ConfigureActionsProps extends SendButtonProps {
+  needsKitSettings: boolean;
+  onApplyKitSettings: () => void;
+  onOpenDiagnostics: () => void;
+}
+
+/** The primary action is the first that applies: typed changes, kit settings, Diagnostics. */
+export function ConfigureActions({
+  needsKitSettings,
+  onApplyKitSettings,
+  onOpenDiagnostics,
+  ...sendProps
+}: ConfigureActionsProps): ReactElement {
+  const { t } = useTranslation();
+  const isTechnician = useIsTechnician();
+  const hasChanges = sendProps.form.changeCount > 0;
+  if (needsKitSettings && !hasChanges) {
+    return (
+      <Button
+        icon="sliders"
+        label={t('configure.kit.apply')}
+        isLoading={sendProps.isSending}
+        onPress={onApplyKitSettings}
+      />
+    );
+  }
+  return (
+    <Row align="stretch">
+      {isTechnician && <SendButton {...sendProps} />}
+      {!hasChanges && (
+        <Button
+          flex={3}
+          trailingIcon="arrow-right"
+          label={t('diagnostics.title')}
+          onPress={onOpenDiagnostics}
+        />
+      )}
+    </Row>
+  );
+}
