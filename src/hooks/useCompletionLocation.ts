@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 
-import type { Position, PositionResult } from '@/platform';
+import type { Position, PositionOptions, PositionResult } from '@/platform';
 
 import { usePlatform } from './usePlatform';
 
@@ -24,18 +24,23 @@ export function useCompletionLocation(): CompletionLocation {
   const [state, setState] = useState<LocationState>({ status: 'locating' });
   const latestRequest = useRef<Promise<PositionResult> | null>(null);
 
-  const requestPosition = useCallback(async () => {
-    const request = getPosition(LOCATION_TIMEOUT_MS);
-    latestRequest.current = request;
-    setState({ status: 'locating' });
-    const result = await request;
-    if (latestRequest.current === request) setState(result);
-    return result;
-  }, [getPosition]);
+  const requestPosition = useCallback(
+    async (options?: PositionOptions) => {
+      const request = getPosition(LOCATION_TIMEOUT_MS, options);
+      latestRequest.current = request;
+      setState({ status: 'locating' });
+      const result = await request;
+      if (latestRequest.current === request) setState(result);
+      return result;
+    },
+    [getPosition],
+  );
 
   useEffect(() => {
+    // On Android each system dialog ends with a foreground event, so a prompt here would loop.
     async function locateWithoutPrompt(): Promise<void> {
-      if ((await locationPermission.getStatus()) !== 'undetermined') await requestPosition();
+      const status = await locationPermission.getStatus();
+      if (status !== 'undetermined') await requestPosition({ mayPrompt: false });
       else if (latestRequest.current === null) setState({ status: 'undetermined' });
     }
     void locateWithoutPrompt();
