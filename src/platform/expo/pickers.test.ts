@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 import { photos, pickDocument } from './pickers';
 
@@ -11,6 +12,8 @@ jest.mock('expo-image-manipulator', () => ({}));
 const imagePicker = jest.mocked(ImagePicker);
 const PHOTO_URI = 'file:///cache/photo.jpg';
 const PICKED_RESULT = { canceled: false, assets: [{ uri: PHOTO_URI }] };
+
+afterEach(() => jest.useRealTimers());
 
 it('returns the photo that the camera took', async () => {
   imagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
@@ -30,6 +33,17 @@ it('reports a cancelled gallery', async () => {
   imagePicker.launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null });
 
   expect(await photos.pickPhoto()).toEqual({ status: 'cancelled' });
+});
+
+it('holds the result back during the dismissal animation of iOS', async () => {
+  jest.useFakeTimers();
+  imagePicker.launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null });
+  const onResult = jest.fn();
+
+  photos.pickPhoto().then(onResult);
+  await jest.advanceTimersByTimeAsync(500);
+
+  expect(onResult).toHaveBeenCalledTimes(Platform.select({ ios: 0, android: 1 }));
 });
 
 it.each([
