@@ -6,7 +6,7 @@ export type Fetch = (input: Request | string, init?: RequestInit) => Promise<Res
 /** The system's opinion, which can be wrong in both directions. It must never prevent a request. */
 export interface NetworkMonitor {
   getIsOnline: () => Promise<boolean>;
-  /** Repeated values are not reported. */
+  /** `true` is repeated only when the phone changes network or its internet access changes. */
   addListener: (listener: (isOnline: boolean) => void) => Unsubscribe;
 }
 

@@ -21,3 +21,18 @@ it('does not report a repeated state', () => {
 
   expect(listener.mock.calls).toEqual([[false], [true]]);
 });
+
+it.each([{ type: 'CELLULAR' }, { isInternetReachable: true }])(
+  'reports the change %j of a connected network',
+  (change) => {
+    const listener = jest.fn();
+    network.addListener(listener);
+    const [emitState] = jest.mocked(addNetworkStateListener).mock.lastCall;
+    const state = { type: 'WIFI', isConnected: true, isInternetReachable: false };
+
+    emitState(state);
+    emitState({ ...state, ...change });
+
+    expect(listener.mock.calls).toEqual([[true], [true]]);
+  },
+);

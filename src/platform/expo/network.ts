@@ -10,11 +10,13 @@ function isConnected(state: NetworkState): boolean {
 export const network: NetworkMonitor = {
   getIsOnline: async () => isConnected(await getNetworkStateAsync()),
   addListener: (listener) => {
-    let wasOnline: boolean | undefined;
+    let previousKey: string | undefined;
     const subscription = addNetworkStateListener((state) => {
       const isOnline = isConnected(state);
-      if (isOnline === wasOnline) return;
-      wasOnline = isOnline;
+      // A phone stays connected while it moves from a dead Wi-Fi network to mobile data.
+      const key = isOnline ? `${state.type}:${state.isInternetReachable}` : 'offline';
+      if (key === previousKey) return;
+      previousKey = key;
       listener(isOnline);
     });
     return () => subscription.remove();
