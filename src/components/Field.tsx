@@ -1,5 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+
 import { Icon } from './Icon';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
@@ -24,6 +26,7 @@ export function Field({
   hint,
   children,
 }: FieldProps & { children: ReactNode }): ReactElement {
+  useAnnouncement(error);
   const problem = error ?? warning;
   const problemColor = error ? 'danger' : 'accent';
   return (

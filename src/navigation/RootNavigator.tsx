@@ -1,5 +1,6 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { ReauthenticateScreen } from '@/screens/auth/ReauthenticateScreen';
 import { SelfInstallDisabledScreen } from '@/screens/auth/SelfInstallDisabledScreen';
@@ -65,8 +66,10 @@ const screensByStatus = {
 
 export function RootNavigator(): ReactElement {
   const status = useSessionStore((session) => session.status);
+  // This stack animates in JavaScript, so the system's setting does not reach it.
+  const animation = useReducedMotion() ? 'none' : undefined;
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}>
+    <Stack.Navigator screenOptions={{ animation, headerShown: false, cardStyle: { flex: 1 } }}>
       {screensByStatus[status]}
     </Stack.Navigator>
   );

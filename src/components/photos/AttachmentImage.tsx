@@ -23,7 +23,15 @@ export function AttachmentImage({
   const { data: uri, isError } = useAttachmentUri(attachmentId);
   if (uri !== undefined) {
     // The file is already on the phone, so a disk cache would only duplicate it.
-    return <Image source={{ uri }} cachePolicy="memory" style={styles.image} {...imageProps} />;
+    return (
+      <Image
+        accessible={imageProps.accessibilityLabel !== undefined}
+        source={{ uri }}
+        cachePolicy="memory"
+        style={styles.image}
+        {...imageProps}
+      />
+    );
   }
   return (
     <Column fill align="center" justify="center">

@@ -5,6 +5,7 @@ import { Column, Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import type { DiagnosticRun } from '@/database/schema/tracker';
 import { type DiagnosticsState, getRemainingValidityMs } from '@/domain/diagnosticsState';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { i18n } from '@/i18n';
 import { formatDateTime } from '@/i18n/format';
 
@@ -61,6 +62,7 @@ function getSummary(props: SummaryCardProps): { title: string; message: string }
 export function SummaryCard(props: SummaryCardProps): ReactElement {
   const { run, state, isRunning, isReadOnly } = props;
   const { title, message } = getSummary(props);
+  useAnnouncement(title);
   const isOutdated = !isReadOnly && (state === 'stale' || state === 'expired');
   return (
     <Card>
