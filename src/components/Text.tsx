@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { type ColorName, type TextVariant, typography, useTheme } from '@/theme';
 
@@ -22,8 +22,11 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={[typography[variant], { color: colors[color], textAlign: align }, style]}
+      style={[styles.text, typography[variant], { color: colors[color], textAlign: align }, style]}
       {...textProps}
     />
   );
 }
+
+// Unlike CSS, Yoga does not shrink by default, so long text would overflow a row instead of wrapping.
+const styles = StyleSheet.create({ text: { flexShrink: 1 } });

@@ -35,6 +35,8 @@ export function WorkOrdersScreen(): ReactElement {
   const query = useOrderSummaries({ ...criteria, limit });
   const hasNoOrders = useOrderCounts('').data?.all === 0;
   const syncing = useSyncNow();
+  // `syncing.isPending` changes a tick late, by which time the native spinner has been stopped.
+  const [isRefreshing, setIsRefreshing] = useState(false);
 
   const orders = query.data ?? [];
   const activeOrder = findActiveOrder(orders);
@@ -42,6 +44,11 @@ export function WorkOrdersScreen(): ReactElement {
     orders.filter((order) => order !== activeOrder),
     clock.now(),
   );
+
+  function refreshOrders(): void {
+    setIsRefreshing(true);
+    syncing.mutate(undefined, { onSettled: () => setIsRefreshing(false) });
+  }
 
   function renderItem({ item }: { item: OrderListItem }): ReactElement {
     return (
@@ -108,8 +115,8 @@ export function WorkOrdersScreen(): ReactElement {
           </Column>
         }
         onEndReached={() => setLimit(Math.max(limit, orders.length + PAGE_SIZE))}
-        onRefresh={() => syncing.mutate()}
-        refreshing={syncing.isPending}
+        onRefresh={refreshOrders}
+        refreshing={isRefreshing}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
