@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import { getCalendars, getLocales } from 'expo-localization';
+import { getCalendars } from 'expo-localization';
 
 import { i18n } from '.';
 

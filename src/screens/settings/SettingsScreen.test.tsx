@@ -1,7 +1,8 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { createDevice } from '@/services/devices/createDevice';
 import { addNote } from '@/services/orders/notes';
+import { saveLanguagePreference } from '@/store/preferencesStore';
 import { useSessionStore } from '@/store/sessionStore';
 import { buildDevice } from '@/testing/builders';
 import { createTestContext } from '@/testing/createTestContext';
@@ -51,6 +52,22 @@ test('stores the selected theme', async () => {
 
   expect(screen.getByRole('radio', { name: 'Light' })).toBeChecked();
   expect(await context.platform.settingsStore.getItem('theme')).toBe('light');
+});
+
+describe('language', () => {
+  afterEach(() => act(() => saveLanguagePreference(context.platform, 'system')));
+
+  test('applies at once to a screen that is already mounted', async () => {
+    await insertOrder(context, { scheduledAt: new Date(2020, 1, 3).toISOString() });
+    await renderApp(context);
+    await screen.findByText(/Feb 3, 2020/);
+    await userEvent.press(screen.getByRole('tab', { name: 'Settings' }));
+
+    await userEvent.press(await screen.findByRole('radio', { name: 'Français' }));
+
+    expect(await screen.findByRole('heading', { name: 'Réglages' })).toBeOnTheScreen();
+    expect(screen.getByText(/3 févr\. 2020/, { includeHiddenElements: true })).toBeOnTheScreen();
+  });
 });
 
 test('frees up the stated size after confirmation', async () => {
