@@ -1,9 +1,12 @@
+from contextlib import suppress
 from io import BytesIO
 
 import pytest
+from hypothesis import given, settings
+from hypothesis import strategies as st
 from PIL import ExifTags, Image
 
-from firstfix.media.images import crop_white_margins, decode_image
+from firstfix.media.images import InvalidImageError, crop_white_margins, decode_image
 from tests.media.files import build_image
 
 
@@ -23,8 +26,21 @@ def test_photo_is_rotated_by_its_exif_orientation():
 
 
 def test_image_with_too_many_pixels_is_refused():
-    with pytest.raises(ValueError, match="MAX_DECODED_PIXELS"):
+    with pytest.raises(InvalidImageError, match="MAX_DECODED_PIXELS"):
         decode_image(build_image("PNG", size=(4097, 4096)), 1024)
+
+
+@pytest.mark.filterwarnings("ignore:::PIL")
+@settings(deadline=None)
+@given(st.sampled_from(["JPEG", "PNG"]), st.integers(0, 120), st.integers(0, 255))
+def test_damaged_header_raises_only_invalid_image_error(image_format, index, value):
+    exif = Image.Exif()
+    exif.update({ExifTags.Base.Orientation: 6, ExifTags.Base.XResolution: 72.0})
+    content = bytearray(build_image(image_format, exif=exif))
+    content[index] = value
+
+    with suppress(InvalidImageError):
+        assert decode_image(bytes(content), 1024).mode == "RGB"
 
 
 def test_transparent_signature_is_cropped_to_its_strokes():

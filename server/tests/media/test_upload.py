@@ -1,6 +1,8 @@
+from io import BytesIO
 from uuid import uuid4
 
 import pytest
+from PIL import Image
 from sqlalchemy import select
 
 from firstfix.media.limits import MAX_DOCUMENT_BYTES, MAX_PHOTO_BYTES
@@ -27,6 +29,22 @@ async def test_uploaded_file_downloads_unchanged(session, client, order):
     response = await post_file(client, attachment.id, JPEG)
 
     assert (await client.get(f"/media/{response.json()['remoteKey']}")).content == JPEG
+
+
+async def test_upload_caches_the_print_image(session, media_store, client, order):
+    photo = build_image(size=(2048, 1536))
+    attachment = await create_pending_attachment(session, order, photo)
+
+    response = await post_file(client, attachment.id, photo)
+
+    content = await media_store.read_file(f"print/photo/{response.json()['remoteKey']}")
+    assert Image.open(BytesIO(content)).size == (1024, 768)
+
+
+async def test_damaged_photo_is_stored(session, client, order):
+    attachment = await create_pending_attachment(session, order, JPEG[:200])
+
+    assert (await post_file(client, attachment.id, JPEG[:200])).status_code == 200
 
 
 async def test_repeated_upload_returns_the_same_key(session, client, order):

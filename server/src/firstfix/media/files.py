@@ -11,6 +11,8 @@ from firstfix.media.errors import FileTooLargeError, UnsupportedFileTypeError
 from firstfix.media.limits import MAX_DOCUMENT_BYTES, MAX_PHOTO_BYTES
 from firstfix.orders.models import AttachmentKind
 
+IMAGE_KINDS = (AttachmentKind.PHOTO, AttachmentKind.SIGNATURE)
+
 _HASH_CHUNK_BYTES = 256 * 1024
 _PHOTO_MIME_PREFIXES = ("image/jpeg", "image/png")
 _DOCUMENT_MIME_PREFIXES = ("application/pdf", "image/")
@@ -43,7 +45,7 @@ def read_file_metadata(file: BinaryIO) -> FileMetadata:
 
 
 def check_file_limits(metadata: FileMetadata, kind: AttachmentKind) -> None:
-    is_photo = kind in (AttachmentKind.PHOTO, AttachmentKind.SIGNATURE)
+    is_photo = kind in IMAGE_KINDS
     max_bytes = MAX_PHOTO_BYTES if is_photo else MAX_DOCUMENT_BYTES
     if not metadata.mime.startswith(_PHOTO_MIME_PREFIXES if is_photo else _DOCUMENT_MIME_PREFIXES):
         raise UnsupportedFileTypeError(f"type {metadata.mime} is not accepted for kind {kind}")

@@ -5,8 +5,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from firstfix.media.errors import FileTooLargeError, UnsupportedFileTypeError
 from firstfix.media.images import (
-    DECODE_ERRORS,
     MAX_DECODED_PIXELS,
+    InvalidImageError,
     crop_white_margins,
     decode_image,
 )
@@ -37,7 +37,7 @@ def convert_logo(file: BinaryIO) -> bytes:
         raise FileTooLargeError(f"logo exceeds the limit of {MAX_PHOTO_BYTES} bytes")
     try:
         image = decode_image(content, _LOGO_EDGE_PIXELS)
-    except DECODE_ERRORS as error:
+    except InvalidImageError as error:
         raise UnsupportedFileTypeError(
             f"logo must be a readable PNG or JPEG image of at most {MAX_DECODED_PIXELS} pixels"
         ) from error

@@ -2,14 +2,13 @@
 
 import hashlib
 from dataclasses import dataclass
-from io import BytesIO
 from pathlib import Path
 from xml.etree import ElementTree
 
-from PIL import Image
-
-from firstfix.media.images import DECODE_ERRORS
+from firstfix.media.images import MAX_DECODED_PIXELS, InvalidImageError, decode_image
 from firstfix.media.limits import MAX_PHOTO_BYTES
+
+_MIME_BY_EXTENSION = {".svg": "image/svg+xml", ".png": "image/png", ".jpg": "image/jpeg"}
 
 
 @dataclass(frozen=True)
@@ -24,24 +23,27 @@ def load_image(path: Path) -> LoadedImage:
     if path.stat().st_size > MAX_PHOTO_BYTES:
         raise ValueError(f"exceeds the limit of {MAX_PHOTO_BYTES} bytes")
     content = path.read_bytes()
-    mime = _get_svg_mime(content) if path.suffix == ".svg" else _get_bitmap_mime(content)
-    return LoadedImage(hashlib.sha256(content).hexdigest() + path.suffix, mime, content)
+    if path.suffix == ".svg":
+        _check_svg(content)
+    else:
+        _check_bitmap(content)
+    name = hashlib.sha256(content).hexdigest() + path.suffix
+    return LoadedImage(name, _MIME_BY_EXTENSION[path.suffix], content)
 
 
-def _get_svg_mime(content: bytes) -> str:
+def _check_svg(content: bytes) -> None:
     try:
         root = ElementTree.XML(content)
     except ElementTree.ParseError as error:
         raise ValueError(f"is not valid XML: {error}") from error
     if root.tag.rpartition("}")[2] != "svg":
         raise ValueError(f"has the root element {root.tag}, not svg")
-    return "image/svg+xml"
 
 
-def _get_bitmap_mime(content: bytes) -> str:
+def _check_bitmap(content: bytes) -> None:
     try:
-        image = Image.open(BytesIO(content), formats=("JPEG", "PNG"))
-        image.load()
-    except DECODE_ERRORS as error:
-        raise ValueError("is not a readable PNG or JPEG image") from error
-    return "image/png" if image.format == "PNG" else "image/jpeg"
+        decode_image(content, max_edge_pixels=1)
+    except InvalidImageError as error:
+        raise ValueError(
+            f"is not a readable PNG or JPEG image of at most {MAX_DECODED_PIXELS} pixels"
+        ) from error
