@@ -5,6 +5,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { ReauthenticateScreen } from '@/screens/auth/ReauthenticateScreen';
 import { SelfInstallDisabledScreen } from '@/screens/auth/SelfInstallDisabledScreen';
 import { SignInScreen } from '@/screens/auth/SignInScreen';
+import { CalibrationScreen } from '@/screens/calibration/CalibrationScreen';
 import { CompleteScreen } from '@/screens/completion/CompleteScreen';
 import { ConfirmationScreen } from '@/screens/completion/ConfirmationScreen';
 import { SignatureScreen } from '@/screens/completion/SignatureScreen';
@@ -42,6 +43,7 @@ const signedInScreens = (
     <Stack.Screen name="GuidedStep" component={GuidedStepScreen} />
     <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
     <Stack.Screen name="Configure" component={ConfigureScreen} />
+    <Stack.Screen name="Calibration" component={CalibrationScreen} />
     <Stack.Screen name="Diagnostics" component={DiagnosticsScreen} />
     <Stack.Screen name="Complete" component={CompleteScreen} />
     <Stack.Screen
