@@ -18,10 +18,11 @@ export async function createOrder(
   page: Page,
   plate: string,
   templateName = HARDWIRED_TEMPLATE_NAME,
+  companyName = 'Northline Logistics',
 ) {
   await getButton(page, 'New order').click();
   await page.getByRole('combobox', { name: 'Company' }).click();
-  await page.getByRole('menuitem', { name: 'Northline Logistics' }).click();
+  await page.getByRole('menuitem', { name: companyName }).click();
   await getTextField(page, 'Plate').fill(plate);
   await getTextField(page, 'Make').fill('Ford');
   await getTextField(page, 'Model').fill('Transit');
@@ -43,13 +44,13 @@ export async function linkNewDevice(page: Page, imei: string) {
 /** Ends on the detail screen of a new technician's new order, with a tracker linked. */
 export async function prepareOrder(
   page: Page,
-  { templateName = HARDWIRED_TEMPLATE_NAME, scenario = 'healthy' } = {},
+  { templateName = HARDWIRED_TEMPLATE_NAME, scenario = 'healthy', companyName } = {},
 ) {
   const imei = createImei();
   const plate = `TS-${imei.slice(-6)}`;
   await setTrackerScenario(imei, scenario);
   const login = await signInAsNewTechnician(page);
-  await createOrder(page, plate, templateName);
+  await createOrder(page, plate, templateName, companyName);
   await linkNewDevice(page, imei);
   return { login, imei, plate, template: await fetchTemplate(login, templateName) };
 }

@@ -67,8 +67,9 @@ export const DEFAULT_HANDLERS = {
 };
 
 async function readInput(request) {
-  if (request.method === 'GET') return Object.fromEntries(new URL(request.url).searchParams);
-  const isJson = request.headers.get('Content-Type') === 'application/json';
+  const contentType = request.headers.get('Content-Type');
+  if (contentType === null) return Object.fromEntries(new URL(request.url).searchParams);
+  const isJson = contentType === 'application/json';
   return isJson ? request.json() : Object.fromEntries(await request.formData());
 }
 

@@ -15,6 +15,7 @@ import {
   type SensorKind,
   TEMPERATURE_TOLERANCE,
 } from '@/domain/calibration';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { i18n } from '@/i18n';
 
 import {
@@ -59,13 +60,15 @@ export function CalibrationSummary({
   const kind = getSensorKind(sensor);
   const warning = getWarning(kind, points);
   const tone = hasEnoughPoints(sensor, points) ? 'success' : 'info';
+  const title = getCalibrationSummary(sensor, points);
+  useAnnouncement(title);
   return (
     <Card>
       <Row gap="lg">
         <IconTile icon={SENSOR_ICONS[kind]} tone={warning === null ? tone : 'accent'} size={56} />
         <Column fill gap="xs" aria-live="polite">
           <Text role="heading" variant="heading">
-            {getCalibrationSummary(sensor, points)}
+            {title}
           </Text>
           <Text variant="caption" color="muted">
             {getMessage(kind, points)}

@@ -7,6 +7,7 @@ import { Icon, type IconName } from '@/components/Icon';
 import { Column, Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import type { KitSettingsState } from '@/domain/commands';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { i18n } from '@/i18n';
 import { createThemedStyles, radii, spacing } from '@/theme';
 
@@ -54,12 +55,14 @@ export function KitSettingsCard({
 }: KitSettingsCardProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const title = t(`configure.kit.state.${state}`);
+  useAnnouncement(title);
   return (
     <Card borderTone={state === 'failed' ? 'danger' : undefined}>
       <Row>
         <Icon {...STATE_ICONS[state]} size={21} />
         <Column fill gap="none" aria-live="polite">
-          <Text variant="bodyStrong">{t(`configure.kit.state.${state}`)}</Text>
+          <Text variant="bodyStrong">{title}</Text>
           <Text variant="caption" color="muted">
             {template.name}
           </Text>

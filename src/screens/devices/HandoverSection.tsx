@@ -9,6 +9,7 @@ import { IconTile } from '@/components/IconTile';
 import { Column, Row } from '@/components/Layout';
 import { SectionHeader } from '@/components/SectionHeader';
 import { Text } from '@/components/Text';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useHandoverPolling } from '@/hooks/useHandoverPolling';
 import { useServiceMutation } from '@/hooks/useServiceMutation';
 import { formatDateTime, joinDetails } from '@/i18n/format';
@@ -33,11 +34,13 @@ function StatusRow({
   caption: string;
 }): ReactElement {
   const { t } = useTranslation();
+  const title = t(`devices.handover.status.${status}`);
+  useAnnouncement(title);
   return (
     <Row>
       <IconTile {...STATUS_ICONS[status]} />
       <Column fill gap="none" aria-live="polite">
-        <Text variant="bodyStrong">{t(`devices.handover.status.${status}`)}</Text>
+        <Text variant="bodyStrong">{title}</Text>
         <Text variant="caption" color="muted">
           {caption}
         </Text>
