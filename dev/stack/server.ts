@@ -7,10 +7,10 @@ import { SetupError } from './errors';
 import { getBrowserUrl, LOOPBACK_HOST, ROOT_DIRECTORY, type StackSettings } from './settings';
 
 export const PYTHON = 'server/.venv/bin/python';
-// Always run through PYTHON, because "poetry -C server install" writes a relative shebang.
+// Always run through PYTHON, because Poetry writes a relative shebang when it is given -C.
 export const FIRSTFIX = 'server/.venv/bin/firstfix';
 const DATABASE_SCRIPT = 'dev/stack/manage_database.py';
-const INSTALL_INSTRUCTION = 'Run "poetry -C server install".';
+const INSTALL_INSTRUCTION = 'Run "poetry -P server install".';
 
 export interface StackCommand {
   name: string;
