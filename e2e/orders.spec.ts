@@ -58,10 +58,10 @@ test('check 11: a self-installer sees no technician steps or parameters', async 
   await signIn(page, getTestLogin('customer@example.com'));
   await getButton(page, /FW-848-BE/).click();
 
-  await getButton(page, 'Add device').click();
+  await getButton(page, 'Add tracker').click();
   await page.getByRole('textbox').fill(testData.selfInstallImei);
   await getButton(page, 'Add tracker').click();
-  await getButton(page, /^Configure/).click();
+  await getButton(page, /^Fine-tuning/).click();
   await expect(getButton(page, /^Calibrate/)).toBeVisible();
   await expect(getTextField(page, 'Reporting interval')).toBeHidden();
   await goBack(page);

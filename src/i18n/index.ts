@@ -5,7 +5,9 @@ import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
 import { en } from './en';
+import { selfInstall as enSelfInstall } from './en/selfInstall';
 import { fr } from './fr';
+import { selfInstall as frSelfInstall } from './fr/selfInstall';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -20,10 +22,13 @@ export const FALLBACK_LANGUAGE: Language = 'en';
 export const i18n = createInstance({
   lng: FALLBACK_LANGUAGE,
   fallbackLng: FALLBACK_LANGUAGE,
-  resources: { en: { translation: en }, fr: { translation: fr } } satisfies Record<
-    Language,
-    object
-  >,
+  resources: {
+    en: { translation: en, selfInstall: enSelfInstall },
+    fr: { translation: fr, selfInstall: frSelfInstall },
+  } satisfies Record<Language, object>,
+  defaultNS: 'translation',
+  // The selfInstall namespace holds only the texts that differ.
+  fallbackNS: 'translation',
   initAsync: false,
   // React Native renders strings as text, so HTML escaping would corrupt names such as "A & B".
   interpolation: { escapeValue: false },

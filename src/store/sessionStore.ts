@@ -2,6 +2,7 @@ import { Mutex } from 'async-mutex';
 import { create } from 'zustand';
 
 import { systemClock } from '@/domain/clock';
+import { i18n } from '@/i18n';
 import type { PlatformServices } from '@/platform';
 import { createSessionManager, type SessionManager } from '@/services/session/sessionManager';
 import type { SessionState } from '@/services/session/userSession';
@@ -26,6 +27,10 @@ export const useSessionStore = create<SessionStore>()(() => ({
   signIn: async (credentials) => (await getManager()).signIn(credentials),
   signOut: async () => (await getManager()).signOut(),
 }));
+
+useSessionStore.subscribe(({ context }) => {
+  i18n.setDefaultNamespace(context?.user.role === 'self_installer' ? 'selfInstall' : 'translation');
+});
 
 /**
  * Restores the session and keeps it open until the matching `releaseSession`. The app and the

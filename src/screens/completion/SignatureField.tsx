@@ -8,6 +8,7 @@ import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
 import { TextButton } from '@/components/TextButton';
+import { useIsTechnician } from '@/hooks/useIsTechnician';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 import type { OrderDetail } from '@/services/orders/orderDetail';
 
@@ -22,6 +23,7 @@ interface SignatureFieldProps {
 export function SignatureField({ detail, isHighlighted }: SignatureFieldProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
+  const isTechnician = useIsTechnician();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const { signature, draft } = detail;
   const workOrderId = detail.order.id;
@@ -73,7 +75,9 @@ export function SignatureField({ detail, isHighlighted }: SignatureFieldProps): 
               {t('completion.signature.statement')}
             </Text>
           </Column>
-          <TextButton label={t('completion.unsigned.title')} onPress={openSheet} />
+          {isTechnician && (
+            <TextButton label={t('completion.unsigned.title')} onPress={openSheet} />
+          )}
         </Row>
       )}
       <UnsignedReasonSheet
