@@ -3,8 +3,10 @@ import { StyleSheet } from 'react-native';
 
 import { radii, spacing, type Tone, useTheme } from '@/theme';
 
-import { Icon, type IconName } from './Icon';
+import { AccessoryRow } from './AccessoryRow';
+import type { IconName } from './Icon';
 import { Column, Row } from './Layout';
+import { LineIcon } from './LineIcon';
 import { Text } from './Text';
 import { TextButton, type TextButtonProps } from './TextButton';
 
@@ -29,18 +31,20 @@ export function Banner({
   const { colors, tints } = useTheme();
   const toneStyle = { backgroundColor: tints[tone], borderColor: colors[tone] + BORDER_ALPHA_HEX };
   return (
-    <Column role="alert" aria-live="polite" gap="sm" style={[styles.banner, toneStyle]}>
-      <Row>
-        <Icon name={icon} size={15} color={tone} />
-        <Column fill>
+    <Row role="alert" aria-live="polite" align="flex-start" style={[styles.banner, toneStyle]}>
+      <LineIcon name={icon} size={15} color={tone} textVariant="link" />
+      <AccessoryRow
+        accessory={action && <TextButton color="text" {...action} />}
+        isStacked={Boolean(children)}
+      >
+        <Column gap="xs">
           <Text variant="link" color={tone}>
             {message}
           </Text>
+          {children}
         </Column>
-        {action && <TextButton color="text" {...action} />}
-      </Row>
-      {children}
-    </Column>
+      </AccessoryRow>
+    </Row>
   );
 }
 

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, Pressable } from 'react-native';
+import { ActivityIndicator, Pressable, useWindowDimensions } from 'react-native';
 
 import { type ColorName, createThemedStyles, radii, sizes, spacing, useTheme } from '@/theme';
 
@@ -16,7 +16,7 @@ interface ButtonProps {
   size?: 'large' | 'small';
   icon?: IconName;
   trailingIcon?: IconName;
-  /** The button's share of a Row. */
+  /** The button's share of a ButtonRow. */
   flex?: number;
   isDisabled?: boolean;
   isLoading?: boolean;
@@ -24,6 +24,8 @@ interface ButtonProps {
   onDisabledPress?: () => void;
   accessibilityLabel?: string;
 }
+
+const MAX_PROPORTIONAL_FONT_SCALE = 1.1;
 
 const LABEL_COLORS: Record<ButtonVariant, ColorName> = {
   primary: 'onPrimary',
@@ -46,6 +48,10 @@ export function Button({
 }: ButtonProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  // Without `flex` the basis is the label's width, which lets a ButtonRow wrap.
+  const flexStyle =
+    fontScale > MAX_PROPORTIONAL_FONT_SCALE ? { flexGrow: flex, flexShrink: 1 } : { flex };
   const color = isDisabled ? 'muted' : LABEL_COLORS[variant];
   const isWrapped = isDisabled && onDisabledPress !== undefined;
   const button = (
@@ -59,7 +65,7 @@ export function Button({
         styles[variant],
         styles[size],
         isDisabled && styles.disabled,
-        isWrapped ? styles.wrapped : { flex },
+        isWrapped ? styles.wrapped : flexStyle,
       ]}
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[color]} />}
@@ -77,7 +83,7 @@ export function Button({
   );
   if (!isWrapped) return button;
   return (
-    <Pressable accessible={false} tabIndex={-1} onPress={onDisabledPress} style={{ flex }}>
+    <Pressable accessible={false} tabIndex={-1} onPress={onDisabledPress} style={flexStyle}>
       {button}
     </Pressable>
   );

@@ -45,7 +45,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: 6,
     minWidth: sizes.touchTarget,
     minHeight: 40,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: 10,
     borderRadius: radii.full,
     borderWidth: 1,
     borderColor: colors.border,

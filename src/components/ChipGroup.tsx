@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-
-import { spacing } from '@/theme';
 
 import { Chip } from './Chip';
+import { ChipRow } from './ChipRow';
 
 interface ChipGroupProps {
   options: readonly string[];
@@ -19,7 +17,7 @@ export function ChipGroup({
   onSelect,
 }: ChipGroupProps): ReactElement {
   return (
-    <View role="radiogroup" aria-label={accessibilityLabel} style={styles.group}>
+    <ChipRow accessibilityLabel={accessibilityLabel}>
       {options.map((option) => (
         <Chip
           key={option}
@@ -28,10 +26,6 @@ export function ChipGroup({
           onPress={() => onSelect(option)}
         />
       ))}
-    </View>
+    </ChipRow>
   );
 }
-
-const styles = StyleSheet.create({
-  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-});

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { BottomSheet, type BottomSheetProps } from './BottomSheet';
 import { Button } from './Button';
+import { ButtonRow } from './ButtonRow';
 import { ErrorBanner } from './ErrorBanner';
-import { Row } from './Layout';
 
 interface ConfirmSheetProps extends Omit<BottomSheetProps, 'children'> {
   confirmLabel: string;
@@ -35,7 +35,7 @@ export function ConfirmSheet({
     >
       {children}
       <ErrorBanner error={error} />
-      <Row align="stretch">
+      <ButtonRow>
         <Button
           flex={1}
           variant="secondary"
@@ -49,7 +49,7 @@ export function ConfirmSheet({
           isLoading={isLoading}
           onPress={onConfirm}
         />
-      </Row>
+      </ButtonRow>
     </BottomSheet>
   );
 }

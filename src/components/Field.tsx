@@ -2,8 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
-import { Icon } from './Icon';
 import { Column, Row } from './Layout';
+import { LineIcon } from './LineIcon';
 import { Text } from './Text';
 import { TextButton, type TextButtonProps } from './TextButton';
 
@@ -43,8 +43,13 @@ export function Field({
       )}
       {children}
       {problem !== undefined && (
-        <Row role="alert" aria-live="polite" gap="sm">
-          <Icon name="circle-exclamation" size={13} color={problemColor} />
+        <Row role="alert" aria-live="polite" align="flex-start" gap="sm">
+          <LineIcon
+            name="circle-exclamation"
+            size={13}
+            color={problemColor}
+            textVariant="caption"
+          />
           <Column fill>
             <Text variant="caption" color={problemColor}>
               {problem}

@@ -12,6 +12,8 @@ interface IconButtonProps {
   onPress: () => void;
   color?: ColorName;
   backgroundColor?: ColorName;
+  /** Aligns the icon, instead of its touch target, with the end of the parent. */
+  isFlush?: boolean;
 }
 
 export function IconButton({
@@ -20,13 +22,18 @@ export function IconButton({
   onPress,
   color = 'text',
   backgroundColor,
+  isFlush = false,
 }: IconButtonProps): ReactElement {
   const { colors } = useTheme();
   return (
     <Touchable
       aria-label={accessibilityLabel}
       onPress={onPress}
-      style={[styles.button, backgroundColor && { backgroundColor: colors[backgroundColor] }]}
+      style={[
+        styles.button,
+        isFlush && styles.flush,
+        backgroundColor && { backgroundColor: colors[backgroundColor] },
+      ]}
     >
       <Icon name={icon} size={18} color={color} />
     </Touchable>
@@ -41,4 +48,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  flush: { marginRight: -14 },
 });

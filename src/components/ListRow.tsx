@@ -3,14 +3,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing, type TextVariant, type Tone } from '@/theme';
 
+import { AccessoryRow } from './AccessoryRow';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
-import { Column } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 interface ListRowProps {
   title: string;
+  titleVariant?: TextVariant;
   subtitle?: ReactNode;
   subtitleVariant?: TextVariant;
   icon?: IconName;
@@ -19,27 +20,31 @@ interface ListRowProps {
   leading?: ReactNode;
   /** Replaces the chevron. It must not be a control when the row has `onPress`. */
   trailing?: ReactNode;
+  /** A badge or a link that replaces the chevron, and wraps on a narrow screen. */
+  accessory?: ReactNode;
   onPress?: () => void;
   isDisabled?: boolean;
 }
 
 export function ListRow({
   title,
+  titleVariant = 'bodyStrong',
   subtitle,
   subtitleVariant = 'caption',
   icon,
   tone,
   leading,
   trailing,
+  accessory,
   onPress,
   isDisabled = false,
 }: ListRowProps): ReactElement {
-  const hasChevron = onPress !== undefined && !isDisabled;
+  const hasChevron = onPress !== undefined && !isDisabled && !accessory;
   const content = (
     <>
       {leading ?? (icon && <IconTile icon={icon} tone={isDisabled ? 'neutral' : tone} />)}
-      <Column fill gap="none">
-        <Text variant="bodyStrong" color={isDisabled ? 'muted' : 'text'}>
+      <AccessoryRow accessory={accessory}>
+        <Text variant={titleVariant} color={isDisabled ? 'muted' : 'text'}>
           {title}
         </Text>
         {subtitle ? (
@@ -47,11 +52,11 @@ export function ListRow({
             {subtitle}
           </Text>
         ) : null}
-      </Column>
+      </AccessoryRow>
       {trailing ?? (hasChevron && <Icon name="chevron-right" size={13} color="muted" />)}
     </>
   );
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  if (!onPress && !isDisabled) return <View style={styles.row}>{content}</View>;
   return (
     <Touchable disabled={isDisabled} onPress={onPress} style={styles.row}>
       {content}

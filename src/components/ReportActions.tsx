@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { useOpenReport } from '@/hooks/useReports';
 
 import { Button } from './Button';
+import { ButtonRow } from './ButtonRow';
 import { ErrorBanner } from './ErrorBanner';
-import { Column, Row } from './Layout';
+import { Column } from './Layout';
 import { ReportSheet } from './ReportSheet';
 
 interface ReportActionsProps {
@@ -24,7 +25,7 @@ export function ReportActions({
   return (
     <Column gap="sm">
       <ErrorBanner error={opening.error} />
-      <Row gap="sm" align="stretch">
+      <ButtonRow>
         <Button
           flex={isDownloading ? 2 : 1}
           variant="secondary"
@@ -44,7 +45,7 @@ export function ReportActions({
           accessibilityLabel={t('reports.shareLabel')}
           onPress={() => setIsSheetVisible(true)}
         />
-      </Row>
+      </ButtonRow>
       <ReportSheet
         workOrderId={workOrderId}
         isVisible={isSheetVisible}

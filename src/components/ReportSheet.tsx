@@ -8,6 +8,7 @@ import { listShareableAttachments } from '@/services/reports/shareableAttachment
 
 import { BottomSheet } from './BottomSheet';
 import { Button } from './Button';
+import { ButtonRow } from './ButtonRow';
 import { ErrorBanner } from './ErrorBanner';
 import { Column, Row } from './Layout';
 import { Plate } from './Plate';
@@ -73,7 +74,7 @@ function ReportExportForm({ workOrderId, onClose }: ReportExportFormProps): Reac
         />
       )}
       <ErrorBanner error={(sharing.submittedAt > opening.submittedAt ? sharing : opening).error} />
-      <Row align="stretch">
+      <ButtonRow>
         <Button
           flex={2}
           variant="secondary"
@@ -89,7 +90,7 @@ function ReportExportForm({ workOrderId, onClose }: ReportExportFormProps): Reac
           isLoading={sharing.isPending}
           onPress={() => sharing.mutate({ workOrderId, attachmentIds }, { onSuccess: onClose })}
         />
-      </Row>
+      </ButtonRow>
     </>
   );
 }

@@ -34,11 +34,11 @@ export function ScreenHeader({
         onPress={onBack ?? (() => navigation.goBack())}
       />
       <Column fill gap="none">
-        <Text role="heading" variant="cardTitle" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+        <Text role="heading" variant="cardTitle" numberOfLines={2} maxFontSizeMultiplier={1.4}>
           {title}
         </Text>
         {subtitle !== undefined && (
-          <Text variant="caption" color="muted" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+          <Text variant="caption" color="muted" numberOfLines={2} maxFontSizeMultiplier={1.4}>
             {subtitle}
           </Text>
         )}
@@ -49,5 +49,5 @@ export function ScreenHeader({
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 64, paddingLeft: 2, paddingRight: spacing.lg },
+  header: { minHeight: 64, paddingVertical: 6, paddingLeft: 2, paddingRight: spacing.lg },
 });

@@ -15,11 +15,20 @@ const STATUS_STYLES: Record<OrderStatus, Omit<BadgeProps, 'label'>> = {
 
 interface StatusBadgeProps {
   status: OrderStatus;
+  isCancelled?: boolean;
   isOnHero?: boolean;
 }
 
-export function StatusBadge({ status, isOnHero = false }: StatusBadgeProps): ReactElement {
+export function StatusBadge({
+  status,
+  isCancelled = false,
+  isOnHero = false,
+}: StatusBadgeProps): ReactElement {
   const { t } = useTranslation();
+  // A sync error needs the user's action, so it outranks the cancellation.
+  if (isCancelled && status !== 'sync_error') {
+    return <Badge label={t('orders.list.cancelled')} icon="ban" tone="neutral" />;
+  }
   const { icon, tone } = STATUS_STYLES[status];
   return (
     <Badge label={t(`common.status.${status}`)} icon={icon} tone={isOnHero ? 'onHero' : tone} />

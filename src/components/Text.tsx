@@ -3,7 +3,7 @@ import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } fro
 
 import { type ColorName, type TextVariant, typography, useTheme } from '@/theme';
 
-const MAX_FONT_SCALE = 2;
+export const MAX_FONT_SCALE = 2;
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;

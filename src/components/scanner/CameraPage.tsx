@@ -7,8 +7,9 @@ import type { ScannerViewHandle } from '@/platform';
 import { fixedColors, radii, spacing } from '@/theme';
 
 import { Button } from '../Button';
+import { ButtonRow } from '../ButtonRow';
 import { IconButton } from '../IconButton';
-import { Column, Row } from '../Layout';
+import { Column } from '../Layout';
 import { Screen } from '../Screen';
 import { Text } from '../Text';
 import { Viewfinder } from './Viewfinder';
@@ -39,7 +40,7 @@ export function CameraPage({
   const footer = (
     <>
       {errorBanner}
-      <Row align="stretch">
+      <ButtonRow>
         <Button
           flex={1}
           variant="secondary"
@@ -54,7 +55,7 @@ export function CameraPage({
           isLoading={isRecognizing}
           onPress={() => cameraRef.current && onCapture(cameraRef.current.captureImage)}
         />
-      </Row>
+      </ButtonRow>
     </>
   );
   return (

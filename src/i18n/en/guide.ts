@@ -7,7 +7,7 @@ export const guide = {
   finish: 'Finish',
   zoomIn: 'Zoom in',
   zoomOut: 'Zoom out',
-  overview: { title: 'All steps', review: 'Review and complete' },
+  overview: { title: 'All steps', done: 'Done', review: 'Review and complete' },
   image: {
     enlarge: 'Enlarge picture',
     unavailable: 'This picture is not on your phone yet.',

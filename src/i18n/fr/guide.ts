@@ -10,7 +10,7 @@ export const guide: Translation<typeof source> = {
   finish: 'Terminer',
   zoomIn: 'Zoom avant',
   zoomOut: 'Zoom arrière',
-  overview: { title: 'Toutes les étapes', review: 'Vérifier et clôturer' },
+  overview: { title: 'Toutes les étapes', done: 'Fait', review: 'Vérifier et clôturer' },
   image: {
     enlarge: 'Agrandir l’image',
     unavailable: 'Cette image n’est pas encore téléchargée.',

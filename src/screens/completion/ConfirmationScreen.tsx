@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 
 import { Button } from '@/components/Button';
+import { ButtonRow } from '@/components/ButtonRow';
 import { FallbackScreen } from '@/components/FallbackScreen';
 import { Icon } from '@/components/Icon';
-import { Column, Row } from '@/components/Layout';
+import { Column } from '@/components/Layout';
 import { Plate } from '@/components/Plate';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
@@ -38,7 +39,7 @@ export function ConfirmationScreen({
   if (!detail) return <FallbackScreen title={t('completion.confirmation.title')} query={query} />;
 
   const footer = (
-    <Row align="stretch">
+    <ButtonRow>
       <Button
         flex={1}
         variant="secondary"
@@ -50,7 +51,7 @@ export function ConfirmationScreen({
         label={t('common.done')}
         onPress={() => navigation.popTo('Tabs', { screen: 'WorkOrders' })}
       />
-    </Row>
+    </ButtonRow>
   );
 
   return (

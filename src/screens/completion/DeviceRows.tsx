@@ -67,7 +67,7 @@ export function DiagnosticsRow(
       state="passed"
       title={t('completion.diagnostics.passed')}
       subtitle={getSubtitle(props)}
-      trailing={
+      accessory={
         <Badge
           icon="clock"
           tone={minutes > EXPIRY_WARNING_MINUTES ? 'success' : 'accent'}

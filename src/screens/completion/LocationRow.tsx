@@ -25,7 +25,7 @@ export function LocationRow({ location }: { location: CompletionLocation }): Rea
       </Text>
     );
     return (
-      <ChecklistRow state="passed" title={t('completion.location.located')} trailing={accuracy} />
+      <ChecklistRow state="passed" title={t('completion.location.located')} accessory={accuracy} />
     );
   }
 
@@ -35,7 +35,7 @@ export function LocationRow({ location }: { location: CompletionLocation }): Rea
       state="warning"
       title={t(`completion.location.${state.status}.title`)}
       subtitle={t(`completion.location.${state.status}.hint`)}
-      trailing={
+      accessory={
         <TextButton
           label={t(`completion.location.${state.status}.action`)}
           onPress={() => void recoverLocation()}

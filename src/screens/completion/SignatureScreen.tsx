@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { ButtonRow } from '@/components/ButtonRow';
 import { DiscardGuard } from '@/components/DiscardGuard';
 import { ErrorBanner } from '@/components/ErrorBanner';
 import { FallbackScreen } from '@/components/FallbackScreen';
@@ -59,7 +60,7 @@ export function SignatureScreen({ navigation, route }: RootScreenProps<'Signatur
     />
   );
   const footer = (
-    <Row align="stretch">
+    <ButtonRow>
       <Button
         flex={1}
         variant="secondary"
@@ -74,7 +75,7 @@ export function SignatureScreen({ navigation, route }: RootScreenProps<'Signatur
         isLoading={save.isPending}
         onPress={() => save.mutate(undefined, { onSuccess: closeScreen })}
       />
-    </Row>
+    </ButtonRow>
   );
 
   return (

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
+import { ButtonRow } from '@/components/ButtonRow';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { ErrorBanner } from '@/components/ErrorBanner';
 import { ErrorState } from '@/components/ErrorState';
 import { FallbackScreen } from '@/components/FallbackScreen';
-import { Row } from '@/components/Layout';
 import { AttachmentImage } from '@/components/photos/AttachmentImage';
 import { CameraAccessSheet } from '@/components/photos/CameraAccessSheet';
 import { getPhotoCaption } from '@/components/photos/photoCaption';
@@ -80,7 +80,7 @@ export function PhotoViewerScreen({
       <>
         {isRefused && <Banner tone="danger" message={t('guide.photo.refused')} />}
         <ErrorBanner error={capture.error} />
-        <Row align="stretch">
+        <ButtonRow>
           {!query.data.isReadOnly && (
             <Button
               flex={1}
@@ -97,7 +97,7 @@ export function PhotoViewerScreen({
             isLoading={capture.pendingSource !== null}
             onPress={capture.openCamera}
           />
-        </Row>
+        </ButtonRow>
       </>
     );
 

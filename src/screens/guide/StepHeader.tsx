@@ -25,14 +25,13 @@ export function StepHeader({ detail, stepIndex, onOpenOverview }: StepHeaderProp
         title={t('guide.stepPosition', { position, total })}
         subtitle={joinDetails(detail.vehicle.plate, detail.template.name)}
         trailing={
-          <View style={styles.overviewButton}>
-            <IconButton
-              icon="list-ol"
-              color="muted"
-              accessibilityLabel={t('guide.overview.title')}
-              onPress={onOpenOverview}
-            />
-          </View>
+          <IconButton
+            isFlush
+            icon="list-ol"
+            color="muted"
+            accessibilityLabel={t('guide.overview.title')}
+            onPress={onOpenOverview}
+          />
         }
       />
       <View style={styles.progress}>
@@ -47,6 +46,5 @@ export function StepHeader({ detail, stepIndex, onOpenOverview }: StepHeaderProp
 }
 
 const styles = StyleSheet.create({
-  overviewButton: { marginRight: -14 },
   progress: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
 });

@@ -28,7 +28,7 @@ export function StepOverviewSheet({
   ...sheetProps
 }: StepOverviewSheetProps): ReactElement {
   const { t } = useTranslation();
-  const doneBadge = <Badge icon="check" tone="success" label={t('common.done')} />;
+  const doneBadge = <Badge icon="check" tone="success" label={t('guide.overview.done')} />;
   return (
     <BottomSheet icon="list-ol" title={t('guide.overview.title')} {...sheetProps}>
       <ListCard>

@@ -5,8 +5,8 @@ import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controlle
 
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
+import { ButtonRow } from '@/components/ButtonRow';
 import { ErrorBanner } from '@/components/ErrorBanner';
-import { Row } from '@/components/Layout';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import type { Step } from '@/database/schema/library';
@@ -64,7 +64,7 @@ export function StepPage({
   const footer = (
     <>
       <ErrorBanner error={form.saveError} />
-      <Row align="stretch">
+      <ButtonRow>
         <Button flex={1} variant="secondary" label={t('guide.back')} onPress={onBack} />
         <Button
           flex={2.3}
@@ -74,7 +74,7 @@ export function StepPage({
           onDisabledPress={highlightInvalidInputs}
           onPress={isReadOnly ? onNext : () => form.confirmStep(onNext)}
         />
-      </Row>
+      </ButtonRow>
     </>
   );
 

@@ -35,6 +35,29 @@ it('disables Export with its reason until the order has synced', async () => {
   expect(screen.getByRole('button', { name: /once this order has synced/ })).toBeDisabled();
 });
 
+it('makes Export the primary action of a synced order', async () => {
+  await renderOrder(await insertOrder(context, { ...COMPLETED, syncedAt: COMPLETED.completedAt }));
+
+  await pressButton('Export report');
+
+  expect(await screen.findByRole('button', { name: 'Share PDF' })).toBeOnTheScreen();
+});
+
+it('shows Cancelled as the status of a cancelled order', async () => {
+  await renderOrder(await insertOrder(context, { cancelledAt: COMPLETED.completedAt }));
+
+  expect(screen.getByText('Cancelled')).toBeOnTheScreen();
+});
+
+it('uses the self-install wording for a self-installer', async () => {
+  context.user.role = 'self_installer';
+
+  await renderOrder(await insertOrder(context));
+
+  expect(screen.getByRole('button', { name: 'Start installation' })).toBeOnTheScreen();
+  expect(screen.queryByText(/intervention|diagnostics|IMEI|customer/i)).toBeNull();
+});
+
 it('offers no change to a completed order', async () => {
   await renderOrder(await insertOrder(context, COMPLETED));
 

@@ -14,6 +14,7 @@ import type { RootScreenProps } from '@/navigation/routes';
 import { CompletionSummary } from './detail/CompletionSummary';
 import { DevicesSection } from './detail/DevicesSection';
 import { DocumentsSection } from './detail/DocumentsSection';
+import { ExportButton } from './detail/ExportButton';
 import { InterventionButton } from './detail/InterventionButton';
 import { NotesSection } from './detail/NotesSection';
 import { OrderAlerts } from './detail/OrderAlerts';
@@ -35,10 +36,16 @@ export function OrderDetailScreen({ route }: RootScreenProps<'OrderDetail'>): Re
         <ScreenHeader
           title={order.number ?? t('orders.detail.title')}
           subtitle={joinDetails(formatSchedule(order.scheduledAt), template.name)}
-          trailing={<StatusBadge status={detail.status} />}
+          trailing={<StatusBadge status={detail.status} isCancelled={order.cancelledAt !== null} />}
         />
       }
-      footer={!isReadOnly && <InterventionButton detail={detail} />}
+      footer={
+        isReadOnly ? (
+          detail.status === 'synced' && <ExportButton workOrderId={order.id} />
+        ) : (
+          <InterventionButton detail={detail} />
+        )
+      }
     >
       <OrderAlerts detail={detail} />
       <OrderHero detail={detail} />

@@ -15,6 +15,7 @@ import { TabHeader } from '@/components/TabHeader';
 import { useOrderCounts, useOrderSummaries } from '@/hooks/useOrderSummaries';
 import { useServiceContext } from '@/hooks/useServiceContext';
 import { useSyncNow } from '@/hooks/useSync';
+import { useSyncIndicator } from '@/hooks/useSyncIndicator';
 import { spacing } from '@/theme';
 
 import { ActiveOrderHero } from './list/ActiveOrderHero';
@@ -38,6 +39,9 @@ export function WorkOrdersScreen(): ReactElement {
   // `syncing.isPending` changes a tick late, by which time the native spinner has been stopped.
   const [isRefreshing, setIsRefreshing] = useState(false);
 
+  const indicator = useSyncIndicator();
+  // The first sync shows its own error, which the banner would repeat.
+  const isFirstSync = indicator?.lastPulledAt === null && indicator.state !== 'expired';
   const orders = query.data ?? [];
   const activeOrder = findActiveOrder(orders);
   const items = buildOrderListItems(
@@ -92,7 +96,7 @@ export function WorkOrdersScreen(): ReactElement {
   if (orders.length === 0) {
     return (
       <Screen header={header} hasIconPattern={hasNoOrders}>
-        <SyncBanner />
+        {!isFirstSync && <SyncBanner />}
         <OrderNotices />
         {renderEmptyState()}
       </Screen>

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/Chip';
+import { ChipRow } from '@/components/ChipRow';
 import { ErrorBanner } from '@/components/ErrorBanner';
-import { Row } from '@/components/Layout';
 import { useServiceMutation } from '@/hooks/useServiceMutation';
 import type { Language } from '@/i18n';
 import type { LanguagePreference } from '@/i18n/language';
@@ -24,7 +24,7 @@ export function LanguagePicker(): ReactElement {
   );
   return (
     <>
-      <Row role="radiogroup" aria-label={t('settings.language.title')} gap="sm" wrap>
+      <ChipRow accessibilityLabel={t('settings.language.title')}>
         {LANGUAGE_PREFERENCES.map((language) => (
           <Chip
             key={language}
@@ -33,7 +33,7 @@ export function LanguagePicker(): ReactElement {
             onPress={() => saving.mutate(language)}
           />
         ))}
-      </Row>
+      </ChipRow>
       <ErrorBanner error={saving.error} />
     </>
   );

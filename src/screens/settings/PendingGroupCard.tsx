@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/Badge';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
+import { ButtonRow } from '@/components/ButtonRow';
 import { Card } from '@/components/Card';
 import { ErrorBanner } from '@/components/ErrorBanner';
 import { Row } from '@/components/Layout';
@@ -93,7 +94,7 @@ function GroupActions({ group: { workOrderId, plate } }: { group: PendingGroup }
   return (
     <>
       <ErrorBanner error={retry.error} />
-      <Row gap="sm" align="stretch">
+      <ButtonRow>
         {workOrderId !== null && (
           <Button
             flex={1}
@@ -113,7 +114,7 @@ function GroupActions({ group: { workOrderId, plate } }: { group: PendingGroup }
           isLoading={retry.isPending}
           onPress={() => retry.mutate(workOrderId)}
         />
-      </Row>
+      </ButtonRow>
     </>
   );
 }

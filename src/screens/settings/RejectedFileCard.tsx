@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AttachmentPreview } from '@/components/AttachmentPreview';
 import { Button } from '@/components/Button';
+import { ButtonRow } from '@/components/ButtonRow';
 import { Card } from '@/components/Card';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { ErrorBanner } from '@/components/ErrorBanner';
@@ -66,7 +67,7 @@ export function RejectedFileCard({
       </Row>
       <ErrorBanner error={capture.error ?? picking.error} />
       {!isPending && (
-        <Row gap="sm" align="stretch">
+        <ButtonRow>
           {detail && isAttachmentOptional(detail, attachment) && (
             <RemoveButton attachment={attachment} />
           )}
@@ -77,7 +78,7 @@ export function RejectedFileCard({
             isLoading={capture.pendingSource !== null || picking.isPending}
             onPress={replaceFile}
           />
-        </Row>
+        </ButtonRow>
       )}
       <CameraAccessSheet capture={capture} />
     </Card>

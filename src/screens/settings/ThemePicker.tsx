@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/Chip';
+import { ChipRow } from '@/components/ChipRow';
 import { ErrorBanner } from '@/components/ErrorBanner';
 import type { IconName } from '@/components/Icon';
-import { Row } from '@/components/Layout';
 import { useServiceMutation } from '@/hooks/useServiceMutation';
 import {
   saveThemePreference,
@@ -27,7 +27,7 @@ export function ThemePicker(): ReactElement {
   );
   return (
     <>
-      <Row role="radiogroup" aria-label={t('settings.theme.title')} gap="sm" wrap>
+      <ChipRow accessibilityLabel={t('settings.theme.title')}>
         {THEME_PREFERENCES.map((theme) => (
           <Chip
             key={theme}
@@ -37,7 +37,7 @@ export function ThemePicker(): ReactElement {
             onPress={() => saving.mutate(theme)}
           />
         ))}
-      </Row>
+      </ChipRow>
       <ErrorBanner error={saving.error} />
     </>
   );

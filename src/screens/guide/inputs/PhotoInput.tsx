@@ -38,6 +38,8 @@ export function PhotoInput({
     replacedAttachmentId: photo?.id ?? null,
   });
   const cameraProps = { isLoading: capture.pendingSource !== null, onPress: capture.openCamera };
+  // A photo that is being saved is no longer missing.
+  const missingError = cameraProps.isLoading ? undefined : error;
   const galleryAction: TextButtonProps = {
     icon: 'images',
     label: t('guide.photo.gallery'),
@@ -48,7 +50,7 @@ export function PhotoInput({
     <Field
       label={label}
       action={isReadOnly ? undefined : galleryAction}
-      error={capture.error ? getErrorMessage(capture.error) : error}
+      error={capture.error ? getErrorMessage(capture.error) : missingError}
       hint={isReadOnly && !photo ? t('guide.photo.none') : undefined}
     >
       {photo && (
@@ -77,7 +79,7 @@ export function PhotoInput({
         <CaptureButton
           icon="camera"
           label={t('guide.photo.take')}
-          isInvalid={error !== undefined}
+          isInvalid={missingError !== undefined}
           {...cameraProps}
         />
       )}

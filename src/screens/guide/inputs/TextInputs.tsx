@@ -7,7 +7,7 @@ import { TextField, type TextFieldProps } from '@/components/TextField';
 import { normalizeIdentifier } from '@/domain/identifiers';
 
 import type { TypedInputProps } from './inputProps';
-import { formatRange } from './inputText';
+import { formatRangeHint } from './inputText';
 
 // The numeric keypads of iOS have no minus sign.
 const SIGNED_NUMBER_KEYBOARD = Platform.select<KeyboardTypeOptions>({
@@ -41,9 +41,7 @@ export function NumberInput(input: TypedInputProps): ReactElement {
     <TextField
       {...useTextFieldProps(input)}
       unit={unit ?? undefined}
-      placeholder={
-        input.detail.isReadOnly ? undefined : formatRange({ ...input.requirement, unit: null })
-      }
+      placeholder={input.detail.isReadOnly ? undefined : formatRangeHint(input.requirement)}
       keyboardType={min !== null && min >= 0 ? 'decimal-pad' : SIGNED_NUMBER_KEYBOARD}
     />
   );

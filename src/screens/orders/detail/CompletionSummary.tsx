@@ -10,6 +10,7 @@ export function CompletionSummary({ order }: { order: WorkOrder }): ReactElement
   const { t } = useTranslation();
   const { completedAt, completedLat, completedLng, unsignedReason } = order;
   if (completedAt === null) return null;
+  const unbrokenPhone = order.customerContactPhone?.replaceAll(' ', '\u00A0');
   return (
     <ListCard>
       <ListRow
@@ -37,7 +38,7 @@ export function CompletionSummary({ order }: { order: WorkOrder }): ReactElement
           icon="signature"
           tone="success"
           title={t('orders.completion.signed')}
-          subtitle={joinDetails(order.customerContactName, order.customerContactPhone)}
+          subtitle={joinDetails(order.customerContactName, unbrokenPhone)}
         />
       ) : (
         <ListRow

@@ -38,7 +38,7 @@ function DeviceRow({
         title={device.model}
         subtitle={formatImei(device.imei)}
         subtitleVariant="monospaceSmall"
-        trailing={<Badge icon="link" tone="info" label={t('orders.devices.linked')} />}
+        accessory={<Badge icon="link" tone="info" label={t('orders.devices.linked')} />}
         onPress={detail.isReadOnly ? openDeviceDetail : () => setIsSheetVisible(true)}
       />
       <BottomSheet

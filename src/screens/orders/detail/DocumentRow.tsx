@@ -57,6 +57,7 @@ export function DocumentRow({ document, isReadOnly }: DocumentRowProps): ReactEl
       </Column>
       {!isReadOnly && (
         <IconButton
+          isFlush
           icon="xmark"
           color="muted"
           accessibilityLabel={t('orders.documents.remove', { fileName })}

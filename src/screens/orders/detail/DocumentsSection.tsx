@@ -3,23 +3,25 @@ import { useTranslation } from 'react-i18next';
 
 import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
-import { ReportSheet } from '@/components/ReportSheet';
 import { SectionHeader } from '@/components/SectionHeader';
 import type { OrderDetail } from '@/services/orders/orderDetail';
 
 import { AttachDocumentSheet } from './AttachDocumentSheet';
 import { DocumentRow } from './DocumentRow';
 
-export function DocumentsSection({ detail }: { detail: OrderDetail }): ReactElement {
+export function DocumentsSection({ detail }: { detail: OrderDetail }): ReactElement | null {
   const { t } = useTranslation();
-  const [visibleSheet, setVisibleSheet] = useState<'attach' | 'report' | null>(null);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
   const { order, documents, isReadOnly } = detail;
-  const isSynced = detail.status === 'synced';
+  // Once the order has synced, Export is the screen's primary action.
+  const isExportPending = detail.status !== 'synced' && order.cancelledAt === null;
+  if (documents.length === 0 && !isExportPending) return null;
+
   const attachAction = {
     icon: 'plus',
     label: t('orders.documents.attach'),
     accessibilityLabel: t('orders.documents.attachTitle'),
-    onPress: () => setVisibleSheet('attach'),
+    onPress: () => setIsSheetVisible(true),
   } as const;
   return (
     <>
@@ -31,24 +33,18 @@ export function DocumentsSection({ detail }: { detail: OrderDetail }): ReactElem
         {documents.map((document) => (
           <DocumentRow key={document.id} document={document} isReadOnly={isReadOnly} />
         ))}
-        <ListRow
-          icon="share-nodes"
-          title={t('orders.documents.export')}
-          subtitle={t(
-            isSynced ? 'orders.documents.exportHint' : 'orders.documents.exportUnavailable',
-          )}
-          isDisabled={!isSynced}
-          onPress={() => setVisibleSheet('report')}
-        />
+        {isExportPending && (
+          <ListRow
+            isDisabled
+            icon="share-nodes"
+            title={t('orders.documents.export')}
+            subtitle={t('orders.documents.exportUnavailable')}
+          />
+        )}
       </ListCard>
-      {visibleSheet === 'attach' && (
-        <AttachDocumentSheet detail={detail} onClose={() => setVisibleSheet(null)} />
+      {isSheetVisible && (
+        <AttachDocumentSheet detail={detail} onClose={() => setIsSheetVisible(false)} />
       )}
-      <ReportSheet
-        workOrderId={order.id}
-        isVisible={visibleSheet === 'report'}
-        onClose={() => setVisibleSheet(null)}
-      />
     </>
   );
 }

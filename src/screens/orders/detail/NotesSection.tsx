@@ -25,10 +25,12 @@ function NoteRow({ note, isReadOnly }: { note: OrderNote; isReadOnly: boolean })
         icon="note-sticky"
         tone="completed"
         title={note.text}
+        titleVariant="body"
         subtitle={joinDetails(t(`orders.notes.kind.${note.kind}`), formatDateTime(note.createdAt))}
         trailing={
           isDeletable && (
             <IconButton
+              isFlush
               icon="xmark"
               color="muted"
               accessibilityLabel={t('orders.notes.delete')}

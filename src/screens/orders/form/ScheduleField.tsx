@@ -4,7 +4,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/Chip';
-import { Row } from '@/components/Layout';
+import { ChipRow } from '@/components/ChipRow';
 import { useServiceContext } from '@/hooks/useServiceContext';
 import { formatDay } from '@/i18n/format';
 import { useTheme } from '@/theme';
@@ -31,7 +31,7 @@ export function ScheduleField(): ReactElement {
   }
 
   return (
-    <Row role="radiogroup" gap="sm" wrap>
+    <ChipRow accessibilityLabel={t('orders.form.scheduled')}>
       {presetDates.map((date) => (
         <Chip
           key={date}
@@ -56,6 +56,6 @@ export function ScheduleField(): ReactElement {
           onDismiss={() => setIsPickerOpen(false)}
         />
       )}
-    </Row>
+    </ChipRow>
   );
 }

@@ -20,8 +20,9 @@ const IDENTIFIER_INPUT_PROPS = {
 
 export function VehicleFields({ companyId }: { companyId: string | null }): ReactElement {
   const { t } = useTranslation();
-  const { control, setValue } = useFormContext<VehicleFormValues>();
+  const { control, formState, setValue } = useFormContext<VehicleFormValues>();
   const vin = useWatch({ control, name: 'vehicle.vin' });
+  const isPlateEdited = formState.dirtyFields.vehicle?.plate === true;
   const isKnownVehicle = useVehicleAutofill(companyId);
   return (
     <Card>
@@ -29,7 +30,7 @@ export function VehicleFields({ companyId }: { companyId: string | null }): Reac
         control={control}
         name="vehicle.plate"
         label={t('orders.form.plate')}
-        hint={isKnownVehicle ? t('orders.form.knownVehicle') : undefined}
+        hint={isKnownVehicle && isPlateEdited ? t('orders.form.knownVehicle') : undefined}
         {...IDENTIFIER_INPUT_PROPS}
       />
       <FormTextField

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { Column, Row } from '@/components/Layout';
+import { LineIcon } from '@/components/LineIcon';
 import { Plate } from '@/components/Plate';
 import { StatusBadge } from '@/components/StatusBadge';
 import { Text } from '@/components/Text';
@@ -27,17 +28,14 @@ export function OrderCard({ order, group }: OrderCardProps): ReactElement {
   const details = joinDetails(
     order.number ?? t('orders.unnumbered'),
     isDayInHeader ? formatScheduledTime(date) : formatSchedule(date),
-    order.cancelledAt !== null && t('orders.list.cancelled'),
-    order.status === 'completed'
-      ? t('orders.list.waitingToSync')
-      : (order.siteAddress ?? order.templateName),
+    order.status === 'completed' ? t('orders.list.waitingToSync') : order.templateName,
   );
   return (
     <Card onPress={() => navigation.navigate('OrderDetail', { workOrderId: order.id })}>
       <Column gap="sm">
         <Row justify="space-between" gap="sm" wrap>
           <Plate plate={order.plate} />
-          <StatusBadge status={order.status} />
+          <StatusBadge status={order.status} isCancelled={order.cancelledAt !== null} />
         </Row>
         <Row>
           <Column fill gap="none">
@@ -47,6 +45,14 @@ export function OrderCard({ order, group }: OrderCardProps): ReactElement {
             <Text variant="caption" color="muted" numberOfLines={2}>
               {details}
             </Text>
+            {order.siteAddress !== null && (
+              <Row align="flex-start" gap="xs">
+                <LineIcon name="location-dot" size={11} color="muted" textVariant="caption" />
+                <Text variant="caption" color="muted" numberOfLines={2}>
+                  {order.siteAddress}
+                </Text>
+              </Row>
+            )}
           </Column>
           <Icon name="chevron-right" size={13} color="muted" />
         </Row>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -23,6 +23,13 @@ interface OrderFiltersProps {
 export function OrderFilters({ criteria, onChange }: OrderFiltersProps): ReactElement {
   const { t } = useTranslation();
   const counts = useOrderCounts(criteria.searchText).data;
+  const chipList = useRef<ScrollView>(null);
+
+  // "Show all orders" selects the first chip, which can be scrolled out of view.
+  useEffect(() => {
+    if (criteria.filter === 'all') chipList.current?.scrollTo({ x: 0 });
+  }, [criteria.filter]);
+
   return (
     <View>
       <View style={styles.search}>
@@ -33,6 +40,7 @@ export function OrderFilters({ criteria, onChange }: OrderFiltersProps): ReactEl
         />
       </View>
       <ScrollView
+        ref={chipList}
         horizontal
         role="radiogroup"
         keyboardShouldPersistTaps="handled"
