@@ -17,6 +17,13 @@ const config: ExpoConfig = {
   primaryColor: AMBER,
   icon: './assets/icon.png',
   locales: {
+    en: {
+      ios: {
+        NSCameraUsageDescription: CAMERA_USAGE,
+        NSPhotoLibraryUsageDescription: PHOTOS_USAGE,
+        NSLocationWhenInUseUsageDescription: LOCATION_USAGE,
+      },
+    },
     fr: {
       ios: {
         NSCameraUsageDescription:
