@@ -36,5 +36,6 @@ async def delete_all_rows(session_factory):
         for table in reversed(Base.metadata.sorted_tables)
         if table is not SyncCounter.__table__
     ]
+    statements.append("UPDATE sync_counter SET epoch_reset_at = NULL")
     async with session_factory.begin() as session:
         await session.execute(text(f"DO $$ BEGIN {'; '.join(statements)}; END $$"))

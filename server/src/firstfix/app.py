@@ -18,6 +18,7 @@ from firstfix.handovers.expiry import run_handover_expiry
 from firstfix.handovers.router import router as handovers_router
 from firstfix.health import router as health_router
 from firstfix.input_tests.router import router as input_tests_router
+from firstfix.integrations.router import router as integrations_router
 from firstfix.media.router import router as media_router
 from firstfix.media.storage import create_media_store
 from firstfix.reports.router import router as reports_router
@@ -36,6 +37,7 @@ ROUTERS = (
     diagnostics_router,
     input_tests_router,
     handovers_router,
+    integrations_router,
     templates_router,
     reports_router,
     health_router,
@@ -86,8 +88,10 @@ async def _open_connections(app: FastAPI) -> AsyncIterator[None]:
     async with (
         open_database(app.state.database_url) as session_factory,
         open_listener(app.state.database_url, Channel.DEVICE_UPDATES) as device_listener,
+        open_listener(app.state.database_url, Channel.DEVICE_REQUESTS) as request_listener,
         run_in_background(run_handover_expiry(session_factory)),
     ):
         app.state.session_factory = session_factory
         app.state.device_listener = device_listener
+        app.state.request_listener = request_listener
         yield

@@ -9,6 +9,7 @@ from firstfix.auth import cli as auth_cli
 from firstfix.cli_support import configure_logging, load_settings, report_errors, run_in_transaction
 from firstfix.documents import cli as documents_cli
 from firstfix.gateway import cli as gateway_cli
+from firstfix.integrations import cli as integrations_cli
 from firstfix.migrations.runner import upgrade_database
 from firstfix.reports import cli as reports_cli
 from firstfix.settings import ApiSettings, DatabaseSettings
@@ -22,6 +23,9 @@ app = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_
 app.command()(gateway_cli.run_gateway)
 app.command()(gateway_cli.decode_frame)
 app.command()(auth_cli.create_user)
+app.command()(integrations_cli.create_integration_key)
+app.command()(integrations_cli.revoke_integration_key)
+app.command()(integrations_cli.set_fleet_platform)
 app.command()(reports_cli.set_installer_profile)
 app.command()(reports_cli.verify_report)
 app.command()(templates_cli.validate_guide)

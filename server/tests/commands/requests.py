@@ -23,6 +23,10 @@ def build_calibrate(link):
     return build_tracker_request(link) | {"kind": "calibrate", "payload": payload}
 
 
+def build_kit_settings(link):
+    return build_tracker_request(link) | {"kind": "apply_kit_settings", "payload": {}}
+
+
 async def post_command(client, request):
     response = await client.post("/commands", json=request)
     return response.raise_for_status().json()["command"]
@@ -38,6 +42,33 @@ async def get_device_state(client, link, **params):
     return response.raise_for_status().json()
 
 
-async def run_diagnostics(client, link):
-    response = await client.post("/diagnostics", json=build_tracker_request(link))
+async def run_diagnostics(client, link, **fields):
+    response = await client.post("/diagnostics", json=build_tracker_request(link) | fields)
     return response.raise_for_status().json()["run"]
+
+
+async def apply_kit_settings(client, link):
+    return await poll_command(client, await post_command(client, build_kit_settings(link)))
+
+
+async def read_sensor(client, link, sensor):
+    response = await client.post(
+        "/sensor-readings", json=build_tracker_request(link) | {"sensor": sensor}
+    )
+    return response.raise_for_status().json()
+
+
+async def start_input_test(client, link, input_name="ignition"):
+    response = await client.post(
+        "/input-tests", json=build_tracker_request(link) | {"input": input_name}
+    )
+    return response.raise_for_status().json()["test"]
+
+
+async def poll_input_test(client, test, **params):
+    response = await client.get(f"/input-tests/{test['id']}", params=params)
+    return response.raise_for_status().json()["test"]
+
+
+def get_check(run, name):
+    return next(check for check in run["checks"] if check["name"] == name)

@@ -1,19 +1,21 @@
 import asyncio
 from datetime import datetime, timedelta
-from uuid import UUID
 
 import pytest
 from sqlalchemy import func, select
 
 from firstfix.commands import service
-from firstfix.commands.delivery import TrackerResult, record_command_result
+from firstfix.commands.deliveries import DELIVERY_ADAPTER
 from firstfix.commands.models import ConfigCommand
+from firstfix.commands.results import TrackerResult, record_delivery_result
 from firstfix.database import POOL_SIZE
 from tests.commands.requests import build_set_param, poll_command, post_command
 
 
 async def acknowledge_command(session, command):
-    await record_command_result(session, UUID(command["id"]), TrackerResult())
+    await record_delivery_result(
+        session, DELIVERY_ADAPTER.validate_python(command), TrackerResult()
+    )
     await session.commit()
 
 

@@ -5,9 +5,11 @@ import pytest
 
 from firstfix.gateway.options import GatewayOptions
 from firstfix.gateway.server import open_gateway
+from firstfix.tasks import run_in_background
 from tests.factories import create_device, create_link
 from tests.gateway.fake_tracker import FakeTracker
 from tests.gateway.frame_builders import build_handshake, build_record
+from tests.gateway.responding_tracker import RespondingTracker
 
 HOST = "127.0.0.1"
 
@@ -70,3 +72,21 @@ async def link(session, order, device):
 @pytest.fixture
 async def tracker(connect_tracker, port, device):
     return await connect_tracker(port, device)
+
+
+@pytest.fixture
+def serve_tracker(exit_stack, connect_tracker, device):
+    async def serve_tracker(port, tracker):
+        connection = await connect_tracker(port, device)
+        await exit_stack.enter_async_context(
+            run_in_background(tracker.serve_connection(connection))
+        )
+        await asyncio.sleep(0)
+        return tracker
+
+    return serve_tracker
+
+
+@pytest.fixture
+async def responding_tracker(serve_tracker, port):
+    return await serve_tracker(port, RespondingTracker())

@@ -13,6 +13,7 @@ from tests.commands.requests import (
 )
 from tests.gateway.fake_tracker import VERSION_RESPONSE
 from tests.gateway.frame_builders import build_record
+from tests.gateway.responding_tracker import RespondingTracker
 
 TERMINATE_OTHER_CONNECTIONS = text("""
     SELECT pg_terminate_backend(pid) FROM pg_stat_activity
@@ -99,14 +100,11 @@ async def test_does_not_deliver_to_a_device_that_was_removed_from_the_order(
     assert await tracker.receives_nothing()
 
 
-async def test_diagnostics_wait_for_a_tracker_that_is_connecting(
-    client, link, connect_tracker, port, device
-):
+async def test_diagnostics_wait_for_a_tracker_that_is_connecting(client, link, serve_tracker, port):
     run_task = asyncio.create_task(run_diagnostics(client, link))
     await asyncio.sleep(0.2)
 
-    tracker = await connect_tracker(port, device)
-    await tracker.respond_to_refresh(build_record())
+    await serve_tracker(port, RespondingTracker())
 
     assert (await run_task)["passed"]
 

@@ -3,6 +3,7 @@ import asyncio
 import pytest
 
 from tests.commands.requests import (
+    apply_kit_settings,
     build_calibrate,
     build_firmware_check,
     build_set_param,
@@ -13,6 +14,7 @@ from tests.commands.requests import (
 )
 from tests.gateway.fake_tracker import VERSION_RESPONSE
 from tests.gateway.frame_builders import build_record, get_timestamp_ms
+from tests.gateway.responding_tracker import IGNITION_SOURCE
 
 
 async def test_set_param_is_acknowledged_once_getparam_confirms_it(client, link, tracker):
@@ -108,28 +110,34 @@ async def test_refresh_reads_the_firmware_and_the_parameters(client, link, track
 
 @pytest.mark.parametrize(("satellite_count", "expected"), [(3, False), (4, True)])
 async def test_diagnostics_evaluate_the_requested_record(
-    client, link, tracker, satellite_count, expected
+    client, link, responding_tracker, satellite_count, expected
 ):
-    record = build_record(timestamp_ms=get_timestamp_ms(1), satellite_count=satellite_count)
+    responding_tracker.record_fields = {"satellite_count": satellite_count}
 
-    run, _ = await asyncio.gather(run_diagnostics(client, link), tracker.respond_to_refresh(record))
+    run = await run_diagnostics(client, link)
 
     assert run["passed"] is expected
 
 
-async def test_diagnostics_read_the_firmware(client, link, tracker):
-    run, _ = await asyncio.gather(
-        run_diagnostics(client, link), tracker.respond_to_refresh(build_record())
-    )
+async def test_diagnostics_read_the_firmware(client, link, responding_tracker):
+    run = await run_diagnostics(client, link)
 
     assert run["firmware"] == "03.29.00"
 
 
 async def test_buffered_record_is_not_the_response_to_getrecord(client, link, tracker):
-    run_task = asyncio.create_task(run_diagnostics(client, link))
+    refresh_task = asyncio.create_task(get_device_state(client, link, refresh=True))
     await tracker.read_command()
 
     await tracker.send_records(build_record(timestamp_ms=get_timestamp_ms(-600)))
 
     assert await tracker.receives_nothing()
-    run_task.cancel()
+    refresh_task.cancel()
+
+
+async def test_kit_without_an_ignition_wire_keeps_the_ignition_source(
+    client, link, responding_tracker
+):
+    await apply_kit_settings(client, link)
+
+    assert responding_tracker.parameters[IGNITION_SOURCE] == "4"

@@ -31,6 +31,7 @@ def test_scales_values_to_standard_units():
         "max_signal_level": 5,
         "sleep_mode": None,
         "readings": {"supply_voltage": 12.6},
+        "vin": None,
     }
 
 

@@ -4,6 +4,7 @@ import pytest
 from pydantic.alias_generators import to_snake
 
 from firstfix.orders.completion_rules import (
+    CalibrationEvidence,
     CommandEvidence,
     CompletionBlocker,
     CompletionEvidence,
@@ -51,6 +52,9 @@ def build_evidence(overrides):
                 fields["device_id"], fields["kind"], fields["changes_apn"], fields["finished_at"]
             )
             for fields in map(parse_fields, case["commands"])
+        ],
+        sensor_calibrations=[
+            CalibrationEvidence(**parse_fields(item)) for item in case.get("sensorCalibrations", [])
         ],
         customer_contact_name=case["customerContactName"] or "",
         has_signature=case["hasSignature"],

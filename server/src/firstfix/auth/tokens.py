@@ -34,7 +34,7 @@ async def rotate_refresh_token(session: AsyncSession, refresh_token: str) -> Tok
     know which successor the phone holds before the phone presents it.
     """
     now = get_current_time()
-    token_hash = _hash_token(refresh_token)
+    token_hash = hash_token(refresh_token)
     query = (
         select(AuthSession)
         .join(TokenPair)
@@ -63,7 +63,7 @@ async def get_user_by_access_token(session: AsyncSession, access_token: str) -> 
         .join(AuthSession)
         .join(TokenPair)
         .where(
-            TokenPair.access_token_hash == _hash_token(access_token),
+            TokenPair.access_token_hash == hash_token(access_token),
             TokenPair.access_expires_at > get_current_time(),
         )
     )
@@ -74,14 +74,14 @@ async def get_user_by_access_token(session: AsyncSession, access_token: str) -> 
 
 async def revoke_auth_session(session: AsyncSession, refresh_token: str) -> None:
     session_ids = select(TokenPair.auth_session_id).where(
-        TokenPair.refresh_token_hash == _hash_token(refresh_token)
+        TokenPair.refresh_token_hash == hash_token(refresh_token)
     )
     await session.execute(delete(AuthSession).where(AuthSession.id.in_(session_ids)))
 
 
 async def revoke_other_auth_sessions(session: AsyncSession, user: User, access_token: str) -> None:
     current_session_ids = select(TokenPair.auth_session_id).where(
-        TokenPair.access_token_hash == _hash_token(access_token)
+        TokenPair.access_token_hash == hash_token(access_token)
     )
     await session.execute(
         delete(AuthSession).where(
@@ -101,14 +101,14 @@ async def _issue_tokens(
     session.add(
         TokenPair(
             auth_session_id=auth_session.id,
-            access_token_hash=_hash_token(tokens.access_token),
+            access_token_hash=hash_token(tokens.access_token),
             access_expires_at=get_current_time() + ACCESS_TOKEN_LIFETIME,
-            refresh_token_hash=_hash_token(tokens.refresh_token),
+            refresh_token_hash=hash_token(tokens.refresh_token),
             predecessor_refresh_token_hash=predecessor_hash,
         )
     )
     return tokens
 
 
-def _hash_token(token: str) -> bytes:
+def hash_token(token: str) -> bytes:
     return hashlib.sha256(token.encode()).digest()

@@ -38,8 +38,11 @@ async def refresh_device_state(
     values: dict[str, object] = {"refresh_requested_at": requested_at}
     if settings:
         values["refresh_settings"] = settings.model_dump(by_alias=True)
+    elif (state := await session.get(DeviceState, device_id)) and not state.is_refresh_pending:
+        # Settings that an earlier request left behind can be those of another order.
+        values["refresh_settings"] = None
     with listener.subscribe_to_device(device_id) as subscription:
-        await _upsert_state(session, device_id, **values)
+        await upsert_state(session, device_id, **values)
         await send_notification(session, Channel.DEVICE_REQUESTS, device_id)
         while True:
             state = await session.get_one(DeviceState, device_id, populate_existing=True)
@@ -60,7 +63,7 @@ async def record_connection(
     if row is None:
         return None
     device_id, previous_connection_id = row
-    await _upsert_state(
+    await upsert_state(
         session,
         device_id,
         connection_id=connection_id,
@@ -84,7 +87,7 @@ async def record_disconnection(session: AsyncSession, device_id: UUID, connectio
         await send_notification(session, Channel.DEVICE_UPDATES, device_id)
 
 
-async def _upsert_state(session: AsyncSession, device_id: UUID, **values: object) -> None:
+async def upsert_state(session: AsyncSession, device_id: UUID, **values: object) -> None:
     await session.execute(
         insert(DeviceState)
         .values(device_id=device_id, **values)

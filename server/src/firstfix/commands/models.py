@@ -13,6 +13,7 @@ from firstfix.database import Base
 
 # With factory settings, a parked tracker sends one record an hour.
 CONNECTION_IDLE_TIMEOUT = timedelta(minutes=70)
+REFRESH_LIFETIME = timedelta(seconds=30)
 
 ConnectionStatus = Literal["online", "offline", "never_connected"]
 
@@ -111,9 +112,9 @@ class DeviceState(Base):
     parameters: Mapped[dict[str, JsonValue]] = mapped_column(JSONB, server_default="{}")
     # Set until the gateway has read the firmware, the parameters and a new record.
     refresh_requested_at: Mapped[datetime | None]
-    # A ReadingSettingsSchema, which the refresh applies before it requests the record.
+    # A ReadingSettingsSchema, set until a refresh has applied it.
     refresh_settings: Mapped[dict[str, JsonValue] | None] = mapped_column(JSONB(none_as_null=True))
-    # The tracker's own sleep setting, for as long as the kit settings have replaced it.
+    # The tracker's own sleep setting, for as long as sleep is disabled for an order.
     previous_sleep_mode: Mapped[int | None]
     has_sleep_restore_failed: Mapped[bool] = mapped_column(server_default="false")
     integration_seen_at: Mapped[datetime | None]
@@ -121,9 +122,23 @@ class DeviceState(Base):
     input_test_deadline_at: Mapped[datetime | None]
 
     @property
+    def is_refresh_pending(self) -> bool:
+        return _is_within(self.refresh_requested_at, REFRESH_LIFETIME)
+
+    @property
+    def has_gateway_connection(self) -> bool:
+        # A gateway that is killed leaves connection_id set.
+        return self.connection_id is not None and _is_within(
+            self.last_seen_at, CONNECTION_IDLE_TIMEOUT
+        )
+
+    @property
     def connection(self) -> ConnectionStatus:
         if self.last_seen_at is None:
             return "never_connected"
-        # A gateway that is killed leaves connection_id set.
-        is_idle = get_current_time() - self.last_seen_at > CONNECTION_IDLE_TIMEOUT
-        return "offline" if self.connection_id is None or is_idle else "online"
+        has_integration = _is_within(self.integration_seen_at, CONNECTION_IDLE_TIMEOUT)
+        return "online" if self.has_gateway_connection or has_integration else "offline"
+
+
+def _is_within(time: datetime | None, max_age: timedelta) -> bool:
+    return time is not None and get_current_time() - time < max_age

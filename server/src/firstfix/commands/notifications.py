@@ -7,6 +7,7 @@ import asyncio
 from collections.abc import AsyncIterator, Awaitable, Callable, Iterable, Iterator
 from contextlib import asynccontextmanager, contextmanager, suppress
 from enum import StrEnum
+from typing import Final, Literal
 from uuid import UUID
 
 import psycopg
@@ -20,6 +21,7 @@ from firstfix.tasks import run_in_background
 
 RECONNECT_DELAY_SECONDS = 0.5
 KEEPALIVE_SECONDS = 10
+ALL_DEVICES: Final = "*"
 
 DeviceIdQuery = Callable[[], Awaitable[Iterable[UUID]]]
 
@@ -53,7 +55,7 @@ class DeviceListener:
         self._subscriptions: dict[str, set[Subscription]] = {}
 
     @contextmanager
-    def subscribe_to_device(self, device_id: UUID) -> Iterator[Subscription]:
+    def subscribe_to_device(self, device_id: UUID | Literal["*"]) -> Iterator[Subscription]:
         """Subscribe before reading the rows, so that no change falls between the two."""
         subscription = Subscription()
         subscriptions = self._subscriptions.setdefault(str(device_id), set())
@@ -93,8 +95,9 @@ class DeviceListener:
         return [str(device_id) for device_id in await self._get_pending_device_ids()]
 
     def _notify_subscribers(self, device_id: str) -> None:
-        for subscription in self._subscriptions.get(device_id, ()):
-            subscription.set()
+        for key in (device_id, ALL_DEVICES):
+            for subscription in self._subscriptions.get(key, ()):
+                subscription.set()
 
 
 @asynccontextmanager

@@ -1,6 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
+from firstfix.addresses import ServerAddress
 from firstfix.companies.models import CompanyType
 from firstfix.schemas import RequiredText, Schema, ShortText
 
@@ -10,6 +11,10 @@ class CompanyPayload(Schema):
     type: CompanyType
     contact_name: ShortText
     contact_phone: ShortText
+
+
+class FleetPlatformPayload(Schema):
+    address: ServerAddress | None
 
 
 class CompanySchema(Schema):

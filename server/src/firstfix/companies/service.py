@@ -3,7 +3,8 @@ from uuid import UUID, uuid4
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from firstfix.companies.models import Company
-from firstfix.companies.schemas import CompanyPayload
+from firstfix.companies.schemas import CompanyPayload, FleetPlatformPayload
+from firstfix.references import get_referenced_record
 from firstfix.sync.changes import record_change
 from firstfix.sync.models import SyncEntity
 
@@ -20,3 +21,11 @@ async def create_company(
         await session.flush()
     record_change(session, SyncEntity.COMPANY, company.id)
     return company
+
+
+async def update_fleet_platform(
+    session: AsyncSession, company_id: UUID, payload: FleetPlatformPayload
+) -> None:
+    company = await get_referenced_record(session, Company, company_id)
+    company.fleet_platform_address = payload.address
+    record_change(session, SyncEntity.COMPANY, company.id)

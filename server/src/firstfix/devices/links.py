@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from firstfix.auth.models import User
 from firstfix.auth.service import require_technician
 from firstfix.clock import get_current_time
+from firstfix.commands.notifications import Channel, send_notification
 from firstfix.devices.models import Device, DeviceLink
 from firstfix.devices.schemas import DeviceLinkPayload
 from firstfix.orders.children import add_tombstone, is_new_child
@@ -69,6 +70,8 @@ async def revert_link(session: AsyncSession, link: DeviceLink) -> None:
     device.company_id = link.previous_company_id
     device.carrier_id = link.previous_carrier_id
     record_change(session, SyncEntity.DEVICE, device.id)
+    # The gateway then restores the tracker's sleep mode.
+    await send_notification(session, Channel.DEVICE_REQUESTS, device.id)
     if link.previous_link_id is not None:
         previous_link = await session.get_one(DeviceLink, link.previous_link_id)
         previous_link.unlinked_at = None

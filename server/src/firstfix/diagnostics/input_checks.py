@@ -5,6 +5,13 @@ from firstfix.input_tests.models import InputTest
 from firstfix.input_tests.states import EXPECTED_STATES
 from firstfix.templates.schemas import InputName
 
+# Any other failure means that the tracker was unreachable then, so the test must be repeated.
+INPUT_FAULTS = (
+    RemediationKey.NOT_REPORTED,
+    RemediationKey.INPUT_STUCK_ACTIVE,
+    RemediationKey.INPUT_STUCK_INACTIVE,
+)
+
 
 def evaluate_input(
     input_name: InputName, test: InputTest | None, *, has_report: bool
@@ -26,9 +33,10 @@ def evaluate_input(
         check.remediation_key = None
     elif not has_report:
         check.remediation_key = RemediationKey.REPORT_REQUIRED
-    elif test and test.status == "failed" and test.start_failure is None:
+    elif test and test.get_failure_cause() in INPUT_FAULTS:
+        # A test that is still running counts too, because the user has stopped waiting for it.
         check.value = _describe_failure(test)
-        check.remediation_key = test.remediation_key
+        check.remediation_key = test.get_failure_cause()
     return check
 
 
@@ -36,5 +44,5 @@ def _describe_failure(test: InputTest) -> str:
     if not test.has_reading:
         return NOT_REPORTED_TEXT
     inactive_state, active_state = test.expected_states[:2]
-    is_active = test.remediation_key == RemediationKey.INPUT_STUCK_ACTIVE
+    is_active = test.get_failure_cause() == RemediationKey.INPUT_STUCK_ACTIVE
     return f"Stayed {active_state if is_active else inactive_state}"

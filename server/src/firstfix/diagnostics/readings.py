@@ -1,5 +1,6 @@
 """Reads a tracker for values that must be newer than the request."""
 
+from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -25,6 +26,8 @@ from firstfix.diagnostics.schemas import (
 from firstfix.diagnostics.sensor_checks import get_missing_reading_cause
 from firstfix.diagnostics.statuses import get_newest_status, is_status_current
 
+TIMESTAMP_RESOLUTION = timedelta(seconds=1)
+
 
 async def read_sensor(
     session: AsyncSession, listener: DeviceListener, user: User, request: SensorReadingRequest
@@ -47,10 +50,18 @@ async def request_new_status(
     device_id: UUID,
     settings: ReadingSettingsSchema,
 ) -> DeviceStatusSchema | RemediationKey:
-    """Return a record from after `settings` were applied, or the reason why there is none."""
+    """Apply `settings`, and return a record from after that, or the reason why there is none."""
+    previous_status = await get_newest_status(session, device_id)
     state = await refresh_device_state(session, listener, device_id, settings)
     has_responded = (await session.get_one(DeviceState, device_id)).refresh_requested_at is None
     status = await get_newest_status(session, device_id)
-    if has_responded and status and is_status_current(status):
+    if has_responded and status and _is_new_status(status, previous_status):
         return status
     return get_missing_report_cause(status, state, get_current_time())
+
+
+def _is_new_status(status: DeviceStatusSchema, previous_status: DeviceStatusSchema | None) -> bool:
+    if status != previous_status:
+        return is_status_current(status)
+    # A second record with the same timestamp is ignored as a duplicate.
+    return is_status_current(status, 2 * TIMESTAMP_RESOLUTION)

@@ -17,6 +17,8 @@ from firstfix.diagnostics.schemas import DiagnosticRunRequest, DiagnosticRunSche
 from firstfix.diagnostics.statuses import get_merged_status
 from firstfix.diagnostics.vehicle_warnings import evaluate_warnings
 from firstfix.input_tests.service import get_decisive_tests
+from firstfix.sync.changes import record_change
+from firstfix.sync.models import SyncEntity
 from firstfix.templates.schemas import GuideTemplateSchema
 from firstfix.vehicles.models import Vehicle
 
@@ -83,3 +85,4 @@ async def _insert_run(session: AsyncSession, run: DiagnosticRunSchema) -> None:
     await session.execute(
         insert(DiagnosticRun).values(dict(run) | json_values).on_conflict_do_nothing()
     )
+    record_change(session, SyncEntity.WORK_ORDER, run.work_order_id)

@@ -53,10 +53,10 @@ async def record_device_statuses(
         await update_running_tests(session, device_id)
 
 
-def is_status_current(status: DeviceStatusSchema) -> bool:
+def is_status_current(status: DeviceStatusSchema, tolerance: timedelta = MAX_CLOCK_SKEW) -> bool:
     if status.timestamp is None:
         return False
-    return abs(get_current_time() - status.timestamp) <= MAX_CLOCK_SKEW
+    return abs(get_current_time() - status.timestamp) <= tolerance
 
 
 async def get_newest_status(session: AsyncSession, device_id: UUID) -> DeviceStatusSchema | None:
@@ -95,4 +95,5 @@ def _fill_missing_values(status: DeviceStatusSchema, older_record: DeviceStatus)
     if status.signal_level is None:
         status.signal_level = older_record.signal_level
         status.max_signal_level = older_record.max_signal_level
+    status.vin = status.vin or older_record.vin
     status.readings = older_record.readings | status.readings

@@ -3,11 +3,11 @@
 import asyncio
 from collections.abc import Awaitable, Callable
 from contextlib import suppress
+from typing import TypeVar
 from uuid import uuid4
 
-from firstfix.clock import get_current_time
 from firstfix.diagnostics.schemas import DeviceStatusSchema
-from firstfix.diagnostics.statuses import MAX_CLOCK_SKEW
+from firstfix.diagnostics.statuses import is_status_current
 from firstfix.gateway.errors import CommandRejectedError
 from firstfix.gateway.options import GatewayOptions
 from firstfix.gateway.teltonika import frames
@@ -18,6 +18,7 @@ from firstfix.gateway.teltonika.stream import StreamDecoder
 READ_SIZE_BYTES = 4096
 FIRST_RECORDS_TIMEOUT_SECONDS = 2
 
+ResponseT = TypeVar("ResponseT")
 StoreStatuses = Callable[[list[DeviceStatusSchema]], Awaitable[None]]
 
 
@@ -73,10 +74,11 @@ class TrackerConnection:
         self._current_record_stored.clear()
         await self.wait_for_optional_response(self._current_record_stored.wait())
 
-    async def wait_for_optional_response(self, response: Awaitable[object]) -> None:
+    async def wait_for_optional_response(self, response: Awaitable[ResponseT]) -> ResponseT | None:
         with suppress(TimeoutError):
             async with asyncio.timeout(self._options.optional_response_timeout_seconds):
-                await response
+                return await response
+        return None
 
     async def wait_for_first_records(self) -> None:
         """A tracker connects in order to send records, and accepts commands only after that."""
@@ -107,7 +109,7 @@ class TrackerConnection:
         await store_statuses(statuses)
         self._writer.write(frames.encode_acknowledgement(len(statuses)))
         self._records_acknowledged.set()
-        if any(_is_current(status) for status in statuses):
+        if any(is_status_current(status) for status in statuses):
             self._current_record_stored.set()
 
     def _handle_response(self, text: str) -> None:
@@ -120,9 +122,3 @@ class TrackerConnection:
             response.set_result(values)
         elif is_rejection(text):
             response.set_exception(CommandRejectedError(f"the tracker responded {text!r}"))
-
-
-def _is_current(status: DeviceStatusSchema) -> bool:
-    if status.timestamp is None:
-        return False
-    return abs(get_current_time() - status.timestamp) <= MAX_CLOCK_SKEW

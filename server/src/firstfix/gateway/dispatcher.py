@@ -1,21 +1,19 @@
-"""Sends a tracker's pending commands and refresh requests, one at a time."""
+"""Sends a tracker's pending deliveries, one at a time."""
 
 import asyncio
+from contextlib import suppress
 from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from firstfix.clock import get_current_time
-from firstfix.commands.delivery import (
-    get_next_command,
-    record_command_result,
-    record_refresh_result,
-)
+from firstfix.commands.deliveries import Delivery
 from firstfix.commands.models import DeviceState
 from firstfix.commands.notifications import DeviceListener
-from firstfix.commands.schemas import ConfigCommandSchema
+from firstfix.commands.queue import get_next_delivery
+from firstfix.commands.results import record_delivery_result
 from firstfix.gateway.connection import TrackerConnection
-from firstfix.gateway.exchanges import execute_command, execute_refresh
+from firstfix.gateway.exchanges import Exchange
 from firstfix.gateway.transactions import TransactionRunner
 
 
@@ -29,36 +27,34 @@ async def dispatch_requests(
     await connection.wait_for_first_records()
     with listener.subscribe_to_device(device_id) as subscription:
         while True:
-            state, command = await runner.run_transaction(_load_requests, device_id)
-            if state.connection_id != connection.id:
-                raise ConnectionAbortedError("the tracker has opened a newer connection")
-            if command:
-                await _dispatch_command(runner, connection, command)
-            elif requested_at := state.refresh_requested_at:
-                result = await execute_refresh(connection)
-                await runner.run_transaction(record_refresh_result, device_id, requested_at, result)
+            if delivery := await runner.run_transaction(_load_delivery, device_id, connection.id):
+                await _dispatch_delivery(runner, connection, delivery)
             else:
                 await subscription.wait_for_notification()
 
 
-async def _load_requests(
-    session: AsyncSession, device_id: UUID
-) -> tuple[DeviceState, ConfigCommandSchema | None]:
+async def _load_delivery(
+    session: AsyncSession, device_id: UUID, connection_id: UUID
+) -> Delivery | None:
     state = await session.get_one(DeviceState, device_id)
-    return state, await get_next_command(session, device_id)
+    if state.connection_id != connection_id:
+        raise ConnectionAbortedError("the tracker has opened a newer connection")
+    return await get_next_delivery(session, state)
 
 
-async def _dispatch_command(
-    runner: TransactionRunner, connection: TrackerConnection, command: ConfigCommandSchema
+async def _dispatch_delivery(
+    runner: TransactionRunner, connection: TrackerConnection, delivery: Delivery
 ) -> None:
-    """A command without a response stays pending, so it is sent again until its deadline."""
-    remaining_seconds = (command.root.deadline_at - get_current_time()).total_seconds()
+    """A delivery without a result stays pending, so it is sent again until its deadline."""
+    remaining_seconds = (delivery.deadline_at - get_current_time()).total_seconds()
     if remaining_seconds <= 0:
         return
+    exchange = Exchange(runner, connection, delivery)
     try:
-        async with asyncio.timeout(remaining_seconds):
-            result = await execute_command(connection, command.root)
-    except TimeoutError:
-        return
-    # A tracker can disconnect directly after its response, which cancels this task.
-    await asyncio.shield(runner.run_transaction(record_command_result, command.root.id, result))
+        with suppress(TimeoutError):
+            async with asyncio.timeout(remaining_seconds):
+                await exchange.execute_delivery()
+    finally:
+        # A tracker can disconnect directly after a response, which cancels this task.
+        if result := exchange.result:
+            await asyncio.shield(runner.run_transaction(record_delivery_result, delivery, result))

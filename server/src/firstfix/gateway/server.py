@@ -8,9 +8,9 @@ from uuid import UUID
 
 import structlog
 
-from firstfix.commands.delivery import get_pending_device_ids
 from firstfix.commands.device_state import record_connection, record_disconnection
 from firstfix.commands.notifications import Channel, DeviceListener, open_listener
+from firstfix.commands.queue import get_pending_device_ids
 from firstfix.database import open_database
 from firstfix.diagnostics.schemas import DeviceStatusSchema
 from firstfix.diagnostics.statuses import record_device_statuses

@@ -1,9 +1,12 @@
 """Finishes handovers: on the tracker's response, at the deadline, or after a relink."""
 
-from sqlalchemy import delete, exists, or_, select
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, delete, exists, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from firstfix.clock import get_current_time
+from firstfix.commands.models import CommandErrorCode
 from firstfix.commands.notifications import Channel, send_notification
 from firstfix.devices.models import DeviceLink
 from firstfix.handovers.models import Handover, HandoverErrorCode
@@ -17,6 +20,32 @@ HAS_ACTIVE_LINK = exists().where(
     DeviceLink.device_id == Handover.device_id,
     DeviceLink.unlinked_at.is_(None),
 )
+
+
+def select_deliverable_handovers() -> Select[Handover]:
+    return select(Handover).where(
+        Handover.finished_at.is_(None), Handover.deadline_at > get_current_time(), HAS_ACTIVE_LINK
+    )
+
+
+async def mark_handover_sent(session: AsyncSession, handover_id: UUID) -> bool:
+    """Return False if the address must no longer be sent."""
+    handover = await session.scalar(select_deliverable_handovers().filter_by(id=handover_id))
+    if handover:
+        handover.sent_at = get_current_time()
+    return handover is not None
+
+
+async def finish_pending_handovers(
+    session: AsyncSession, condition: ColumnElement[bool], error_code: CommandErrorCode | None
+) -> None:
+    handovers = await session.scalars(
+        select(Handover).where(Handover.finished_at.is_(None), condition).with_for_update()
+    )
+    for handover in handovers.all():
+        await finish_handover(
+            session, handover, HandoverErrorCode(error_code) if error_code else None
+        )
 
 
 async def finish_handover(

@@ -1,12 +1,14 @@
 """Requests handovers. `results` finishes them."""
 
 from datetime import timedelta
+from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from firstfix.clock import get_current_time
 from firstfix.commands.errors import DeviceNotLinkedError
+from firstfix.commands.models import DeviceState
 from firstfix.commands.notifications import Channel, send_notification
 from firstfix.companies.models import Company
 from firstfix.devices.models import DeviceLink
@@ -27,7 +29,7 @@ async def release_trackers(session: AsyncSession, order: WorkOrder) -> None:
     for link in links.all():
         if company.fleet_platform_address and order.cancelled_at is None:
             await _create_handover(session, link, company.fleet_platform_address)
-        await send_notification(session, Channel.DEVICE_REQUESTS, link.device_id)
+        await _request_delivery(session, link.device_id)
 
 
 async def retry_handover(session: AsyncSession, handover: Handover) -> None:
@@ -45,7 +47,16 @@ async def retry_handover(session: AsyncSession, handover: Handover) -> None:
         raise FleetPlatformMissingError(f"company {company.id} has no fleet_platform_address")
     _start_attempt(handover, company.fleet_platform_address)
     record_change(session, SyncEntity.WORK_ORDER, order.id)
-    await send_notification(session, Channel.DEVICE_REQUESTS, handover.device_id)
+    await _request_delivery(session, handover.device_id)
+
+
+async def _request_delivery(session: AsyncSession, device_id: UUID) -> None:
+    await session.execute(
+        update(DeviceState)
+        .filter_by(device_id=device_id, has_sleep_restore_failed=True)
+        .values(has_sleep_restore_failed=False)
+    )
+    await send_notification(session, Channel.DEVICE_REQUESTS, device_id)
 
 
 async def _create_handover(session: AsyncSession, link: DeviceLink, address: str) -> None:

@@ -32,7 +32,7 @@ class InputTest(Base):
     has_reading: Mapped[bool] = mapped_column(default=False)
     # Older records do not count. It is the tracker's time, so a clock offset has no effect.
     first_record_at: Mapped[datetime | None]
-    # Set instead of first_record_at if the tracker sent no record for the start.
+    # Set instead of first_record_at if the test could not start.
     start_failure: Mapped[RemediationKey | None]
 
     @property
@@ -47,8 +47,10 @@ class InputTest(Base):
 
     @property
     def remediation_key(self) -> RemediationKey | None:
-        if self.status != "failed":
-            return None
+        return self.get_failure_cause() if self.status == "failed" else None
+
+    def get_failure_cause(self) -> RemediationKey:
+        """Tell why a test that has not passed lacks its next state."""
         if not self.has_reading:
             return self.start_failure or RemediationKey.NOT_REPORTED
         if self.expected_states[self.observed_count] in ACTIVE_STATES:

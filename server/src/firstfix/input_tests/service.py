@@ -76,15 +76,18 @@ async def _insert_test(
     link: DeviceLink,
     status: DeviceStatusSchema | RemediationKey,
 ) -> None:
+    # Storing a record takes the same lock, so either it sees the test, or the test sees it.
+    state = await session.get_one(DeviceState, link.device_id, with_for_update=True)
     now = get_current_time()
     values = {**request.model_dump(), "device_link_id": link.id, "started_at": now}
     if isinstance(status, RemediationKey):
         values |= {"deadline_at": now, "start_failure": status}
+    elif request.input == "ignition" and state.refresh_settings and not state.is_refresh_pending:
+        # The settings were not applied, and ignition that is derived from voltage proves no wire.
+        values |= {"deadline_at": now, "start_failure": RemediationKey.NOT_REPORTED}
     else:
         values |= {"deadline_at": now + INPUT_TEST_TIMEOUT, "first_record_at": status.timestamp}
-    # Storing a record takes the same lock, so either it sees the test, or the test sees it.
-    state = await session.get_one(DeviceState, link.device_id, with_for_update=True)
-    state.input_test_deadline_at = now + INPUT_TEST_TIMEOUT
+        state.input_test_deadline_at = now + INPUT_TEST_TIMEOUT
     # A retry can arrive while the first request is still waiting for the tracker.
     await session.execute(insert(InputTest).values(values).on_conflict_do_nothing())
     await update_running_tests(session, link.device_id)

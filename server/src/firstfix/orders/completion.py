@@ -4,6 +4,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from firstfix.auth.models import User
 from firstfix.clock import get_current_time
+from firstfix.handovers.service import release_trackers
 from firstfix.orders.aggregates import load_aggregates
 from firstfix.orders.children import is_child_deleted
 from firstfix.orders.completion_blockers import check_blockers
@@ -51,6 +52,7 @@ async def complete_order(
     order.completed_by_id = user.id
     order.synced_at = get_current_time()
 
+    await release_trackers(session, order)
     await flag_template_change(session, order)
     for kind in _get_review_flag_kinds(aggregate, payload, evidence):
         await add_review_flag(session, order.id, kind)

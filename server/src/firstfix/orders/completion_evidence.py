@@ -11,6 +11,7 @@ from firstfix.devices.firmware import parse_firmware_version
 from firstfix.devices.models import Device
 from firstfix.diagnostics.schemas import DiagnosticRunSchema
 from firstfix.orders.completion_rules import (
+    CalibrationEvidence,
     CommandEvidence,
     CompletionEvidence,
     DeviceEvidence,
@@ -48,13 +49,22 @@ async def collect_evidence(
         },
         devices=await _collect_devices(session, order, payload, runs),
         diagnostic_runs=[
-            RunEvidence(run.device_id, run.device_link_id, run.ran_at, run.passed) for run in runs
+            RunEvidence(
+                run.device_id, run.device_link_id, run.ran_at, run.passed, run.calibrated_at
+            )
+            for run in runs
         ],
         commands=[
             CommandEvidence(
                 command.device_id, command.kind, command.changes_apn, command.finished_at
             )
             for command in commands
+        ],
+        # A later calibration comes from another phone.
+        sensor_calibrations=[
+            CalibrationEvidence(calibration.device_id, calibration.calibrated_at)
+            for calibration in order.sensor_calibrations
+            if calibration.calibrated_at <= payload.completed_at
         ],
         customer_contact_name=payload.customer_contact_name,
         has_signature=any(

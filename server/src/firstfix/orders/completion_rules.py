@@ -28,6 +28,13 @@ class RunEvidence:
     device_link_id: UUID
     ran_at: datetime
     passed: bool
+    calibrated_at: datetime | None = None
+
+
+@dataclass(frozen=True)
+class CalibrationEvidence:
+    device_id: UUID
+    calibrated_at: datetime
 
 
 @dataclass(frozen=True)
@@ -49,6 +56,7 @@ class CompletionEvidence:
     devices: list[DeviceEvidence]
     diagnostic_runs: list[RunEvidence]
     commands: list[CommandEvidence]
+    sensor_calibrations: list[CalibrationEvidence]
     customer_contact_name: str
     has_signature: bool
     unsigned_reason: str
@@ -108,7 +116,8 @@ def _get_diagnostics_blocker_code(
     if not latest_run.passed:
         return "diagnostics_failed"
     is_relinked = latest_run.device_link_id != device.device_link_id
-    if is_relinked or _is_reconfigured_after(latest_run, evidence):
+    is_recalibrated = _has_unapplied_calibration(latest_run, evidence)
+    if is_relinked or is_recalibrated or _is_reconfigured_after(latest_run, evidence):
         return "diagnostics_stale"
     if evidence.completed_at - latest_run.ran_at >= DIAGNOSTICS_VALIDITY:
         return "diagnostics_expired"
@@ -123,4 +132,13 @@ def _is_reconfigured_after(run: RunEvidence, evidence: CompletionEvidence) -> bo
         and command.finished_at is not None
         and run.ran_at < command.finished_at <= evidence.completed_at
         for command in evidence.commands
+    )
+
+
+def _has_unapplied_calibration(run: RunEvidence, evidence: CompletionEvidence) -> bool:
+    # A phone dates a calibration, so it cannot be compared with `ran_at`, the server's time.
+    return any(
+        calibration.device_id == run.device_id
+        and (run.calibrated_at is None or calibration.calibrated_at > run.calibrated_at)
+        for calibration in evidence.sensor_calibrations
     )

@@ -11,6 +11,7 @@ from firstfix.clock import get_current_time
 from firstfix.companies.models import Company, CompanyType
 from firstfix.devices.links import update_active_links
 from firstfix.errors import ForbiddenError, InvalidRequestError
+from firstfix.handovers.service import release_trackers
 from firstfix.orders.access import lock_order, lock_writable_order
 from firstfix.orders.errors import OrderCompletedError, VersionConflictError
 from firstfix.orders.models import ORDER_NUMBER_SEQUENCE, OrderAssignment, ReviewFlagKind, WorkOrder
@@ -52,6 +53,7 @@ async def update_order_header(
 async def cancel_order(session: AsyncSession, order_id: UUID) -> WorkOrder:
     order = await _lock_unfinished_order(session, order_id)
     order.cancelled_at = order.cancelled_at or get_current_time()
+    await release_trackers(session, order)
     record_change(session, SyncEntity.WORK_ORDER, order.id)
     return order
 

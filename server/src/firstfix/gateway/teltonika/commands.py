@@ -8,6 +8,11 @@ import re
 from collections.abc import Iterable, Mapping
 from dataclasses import dataclass
 
+# The limit for an SMS. None is documented for TCP.
+MAX_COMMAND_LENGTH = 160
+# With 5 digits for each id and value, this keeps a command and its response within the limit.
+MAX_BATCH_SIZE = 12
+
 _VALUE_PATTERN = re.compile(r"[A-Za-z0-9._-]+")
 _REJECTION_PATTERN = re.compile(r"unknown command|^Param ID: ?\d+ doesn't exist", re.IGNORECASE)
 # Printable ASCII without ";", which separates the values.
@@ -35,11 +40,20 @@ CALIBRATE_ACCELEROMETER = TextCommand("auto_calibrate:set", re.compile("calibrat
 
 
 def build_set_parameters(values_by_id: Mapping[int, str]) -> TextCommand:
+    """The response's one value is its `id:value` pairs, which can be empty."""
     for parameter_id, value in values_by_id.items():
         if not _VALUE_PATTERN.fullmatch(value):
             raise ValueError(f"value {value!r} of parameter {parameter_id} cannot be encoded")
     pairs = ";".join(f"{parameter_id}:{value}" for parameter_id, value in values_by_id.items())
-    return TextCommand(f"setparam {pairs}", re.compile(r"^(?:New value|Param ID|$)"))
+    text = f"setparam {pairs}"
+    if len(text) > MAX_COMMAND_LENGTH:
+        raise ValueError(f"length {len(text)} exceeds MAX_COMMAND_LENGTH {MAX_COMMAND_LENGTH}")
+    return TextCommand(text, re.compile(r"^(?:New value ?(.*)|Param ID|$)"))
+
+
+def split_into_batches(parameter_ids: Iterable[int]) -> list[list[int]]:
+    ids = list(parameter_ids)
+    return [ids[index : index + MAX_BATCH_SIZE] for index in range(0, len(ids), MAX_BATCH_SIZE)]
 
 
 def build_get_parameters(parameter_ids: Iterable[int]) -> TextCommand:

@@ -1,5 +1,6 @@
 """Conversion of a record's unscaled values into a DeviceStatus."""
 
+import re
 from collections.abc import Container
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
@@ -9,8 +10,10 @@ from firstfix.gateway.teltonika.records import Record
 
 SIGNAL_LEVEL_IO_ID = 21
 GNSS_STATUS_IO_ID = 69
+DRIVER_KEY_IO_ID = 78
 HDOP_IO_ID = 182
 SLEEP_MODE_IO_ID = 200
+VIN_IO_ID = 256
 
 GNSS_STATUSES_WITHOUT_FIX = (2, 4)
 MAX_SIGNAL_LEVEL = 5
@@ -38,6 +41,7 @@ ELEMENTS_BY_SENSOR = {
     "analog_input_1": SensorElement(9, divisor=1000),
     "analog_input_2": SensorElement(6, divisor=1000),
     "ignition": SensorElement(239),
+    "door": SensorElement(2),
     "temperature_1": SensorElement(72, 10, signed=True, error_codes=TEMPERATURE_ERROR_CODES),
     "temperature_2": SensorElement(73, 10, signed=True, error_codes=TEMPERATURE_ERROR_CODES),
     "fuel_level_1": SensorElement(201, signed=True, error_codes=FUEL_LEVEL_ERROR_CODES),
@@ -58,6 +62,7 @@ def convert_record(record: Record) -> DeviceStatusSchema:
         max_signal_level=MAX_SIGNAL_LEVEL,
         sleep_mode=_get_byte(record, SLEEP_MODE_IO_ID),
         readings=_convert_readings(record),
+        vin=_get_vin(record),
     )
 
 
@@ -72,6 +77,12 @@ def _get_integer(record: Record, io_id: int, *, signed: bool = False) -> int | N
     if not value or len(value) > MAX_INTEGER_BYTES:
         return None
     return int.from_bytes(value, signed=signed)
+
+
+def _get_vin(record: Record) -> str | None:
+    value = record.io_elements.get(VIN_IO_ID, b"")
+    # A tracker that has not read the VIN can send padding in its place.
+    return value.decode() if re.fullmatch(rb"(?!0+$)[A-Z0-9]{17}", value) else None
 
 
 def _convert_timestamp(timestamp_ms: int) -> datetime | None:
@@ -98,4 +109,6 @@ def _convert_readings(record: Record) -> dict[str, float | None]:
         value = _get_integer(record, element.io_id, signed=element.signed)
         if value is not None:
             readings[sensor] = None if value in element.error_codes else value / element.divisor
+    if (key_id := _get_integer(record, DRIVER_KEY_IO_ID)) is not None:
+        readings["driver_key"] = float(key_id != 0)
     return readings
