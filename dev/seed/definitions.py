@@ -19,6 +19,10 @@ class Definition(BaseModel, extra="forbid"):
     pass
 
 
+class CompanyDefinition(CompanyPayload):
+    fleet_platform_address: str | None = None
+
+
 class UserDefinition(Definition):
     role: UserRole
     company: str | None = None
@@ -63,7 +67,7 @@ class OrderDefinition(Definition):
 
 class SeedDefinition(Definition):
     installer: InstallerProfilePayload
-    companies: dict[str, CompanyPayload]
+    companies: dict[str, CompanyDefinition]
     users: dict[str, UserDefinition]
     vehicles: list[VehicleDefinition]
     devices: list[DeviceDefinition]

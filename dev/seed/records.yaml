@@ -12,6 +12,7 @@ companies:
     type: customer
     contact_name: Łukasz Wróbel
     contact_phone: +44 161 496 0377
+    fleet_platform_address: fleet.polarfresh.example:20500
   harbour:
     name: Harbour Couriers
     type: customer

@@ -7,6 +7,7 @@ from uuid import UUID
 from definitions import SeedDefinition, load_test_data
 from manual import MANUAL_TITLE, render_manual
 from sqlalchemy.ext.asyncio import AsyncSession
+from stdnum import luhn
 
 from firstfix.auth.models import User
 from firstfix.auth.schemas import UserPayload
@@ -95,6 +96,10 @@ async def _create_devices(
     devices = {}
     for definition in seed.devices:
         device = await create_device(session, DevicePayload.model_validate(definition))
+        # Ofcom reserves these numbers for fiction.
+        device.sim_phone_number = f"+447700900{device.serial[-3:]}"
+        iccid_digits = f"89441000{device.serial}"
+        device.iccid = iccid_digits + luhn.calc_check_digit(iccid_digits)
         device.firmware = definition.firmware
         device.company_id = company_ids[definition.company] if definition.company else None
         devices[device.serial] = device

@@ -1,34 +1,47 @@
 """Inserts commands and runs as rows, because their services need a connected tracker."""
 
-from datetime import timedelta
+from datetime import datetime, timedelta
 from uuid import uuid4
 
 from definitions import load_test_data
 from intervention import Intervention
+from sqlalchemy import update
 
+from firstfix.commands.kit_settings import build_kit_settings
 from firstfix.commands.models import CommandKind, ConfigCommand
 from firstfix.commands.parameters import DeviceParametersSchema
 from firstfix.commands.schemas import DeviceStateSchema
 from firstfix.diagnostics.checks import evaluate_checks
+from firstfix.diagnostics.input_checks import evaluate_input
 from firstfix.diagnostics.models import DiagnosticRun
 from firstfix.diagnostics.schemas import DeviceStatusSchema
+from firstfix.handovers.models import Handover
+from firstfix.input_tests.models import InputTest
+from firstfix.input_tests.states import EXPECTED_STATES
+from firstfix.templates.schemas import InputName
 
 
-def add_parameter_commands(intervention: Intervention) -> None:
-    parameters = intervention.template.recommended_parameters
+def add_kit_settings_command(intervention: Intervention) -> None:
     sent_at = intervention.current_time - timedelta(minutes=1)
-    intervention.session.add_all(
+    intervention.session.add(
         ConfigCommand(
             id=uuid4(),
             work_order_id=intervention.order.id,
             device_id=intervention.device.id,
-            kind=CommandKind.SET_PARAM,
-            payload={"parameter": parameter, "value": value},
+            kind=CommandKind.APPLY_KIT_SETTINGS,
+            payload=build_kit_settings(intervention.template).model_dump(by_alias=True),
             created_at=sent_at,
             deadline_at=sent_at + timedelta(minutes=2),
             responded_at=sent_at + timedelta(seconds=3),
         )
-        for parameter, value in parameters.model_dump(by_alias=True, exclude_none=True).items()
+    )
+
+
+async def confirm_handovers(intervention: Intervention, requested_at: datetime) -> None:
+    await intervention.session.execute(
+        update(Handover)
+        .filter_by(work_order_id=intervention.order.id)
+        .values(requested_at=requested_at, finished_at=requested_at + timedelta(seconds=3))
     )
 
 
@@ -56,6 +69,9 @@ def add_diagnostic_run(intervention: Intervention) -> None:
         parameters=DeviceParametersSchema(),
     )
     checks = evaluate_checks(status, state, intervention.template.sensor_ranges, ran_at)
+    for input_name in intervention.template.input_tests:
+        test = _add_passed_input_test(intervention, input_name)
+        checks.append(evaluate_input(input_name, test, has_report=True))
     intervention.session.add(
         DiagnosticRun(
             id=intervention.diagnostic_run_id,
@@ -70,3 +86,19 @@ def add_diagnostic_run(intervention: Intervention) -> None:
             passed=all(check.passed for check in checks),
         )
     )
+
+
+def _add_passed_input_test(intervention: Intervention, input_name: InputName) -> InputTest:
+    test = InputTest(
+        id=uuid4(),
+        work_order_id=intervention.order.id,
+        device_id=intervention.device.id,
+        device_link_id=intervention.device_link_id,
+        input=input_name,
+        started_at=intervention.current_time - timedelta(seconds=30),
+        deadline_at=intervention.current_time,
+        observed_count=len(EXPECTED_STATES[input_name]),
+        has_reading=True,
+    )
+    intervention.session.add(test)
+    return test

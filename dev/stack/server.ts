@@ -24,6 +24,7 @@ function getServerEnvironment(settings: StackSettings): Record<string, string> {
     DATABASE_URL: settings.databaseUrl,
     MEDIA_STORAGE_URL: pathToFileURL(settings.mediaDirectory).href,
     CORS_ORIGINS: JSON.stringify(origins),
+    GATEWAY_PUBLIC_ADDRESS: `${LOOPBACK_HOST}:${settings.ports.gateway.number}`,
     PYTHONUNBUFFERED: '1',
   };
 }

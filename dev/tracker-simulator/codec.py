@@ -18,13 +18,27 @@ HIGH_PRIORITY = 1
 
 
 class IoId(IntEnum):
+    DOOR = 2
     SIGNAL_LEVEL = 21
     SUPPLY_VOLTAGE = 66
     BATTERY_VOLTAGE = 67
     GNSS_STATUS = 69
+    TEMPERATURE_1 = 72
+    TEMPERATURE_2 = 73
+    DRIVER_KEY = 78
     HDOP = 182
     SLEEP_MODE = 200
+    FUEL_LEVEL_1 = 201
+    FUEL_LEVEL_2 = 203
     IGNITION = 239
+
+
+IO_IDS_BY_BYTE_COUNT = {
+    1: (IoId.DOOR, IoId.SIGNAL_LEVEL, IoId.GNSS_STATUS, IoId.SLEEP_MODE, IoId.IGNITION),
+    2: (IoId.SUPPLY_VOLTAGE, IoId.BATTERY_VOLTAGE, IoId.HDOP, IoId.FUEL_LEVEL_1, IoId.FUEL_LEVEL_2),
+    4: (IoId.TEMPERATURE_1, IoId.TEMPERATURE_2),
+    8: (IoId.DRIVER_KEY,),
+}
 
 
 @dataclass(frozen=True)
@@ -38,8 +52,7 @@ class Record:
     timestamp: datetime
     position: Position
     satellite_count: int
-    one_byte_elements: dict[IoId, int]
-    two_byte_elements: dict[IoId, int]
+    elements: dict[IoId, int]
 
 
 def encode_handshake(imei: str) -> bytes:
@@ -58,11 +71,11 @@ def encode_record_frame(record: Record) -> bytes:
         round(record.position.latitude * 1e7),
         record.satellite_count,
     )
-    data += struct.pack(">2xH", len(record.one_byte_elements) + len(record.two_byte_elements))
-    data += _encode_group(">HB", record.one_byte_elements)
-    data += _encode_group(">HH", record.two_byte_elements)
-    # The groups of 4-byte, 8-byte and variable-length elements are empty.
-    return _encode_frame(data + struct.pack(">6xB", 1))
+    data += struct.pack(">2xH", len(record.elements))
+    for byte_count in IO_IDS_BY_BYTE_COUNT:
+        data += _encode_group(byte_count, record.elements)
+    # The group of variable-length elements is empty.
+    return _encode_frame(data + struct.pack(">2xB", 1))
 
 
 def encode_response_frame(text: str) -> bytes:
@@ -79,9 +92,13 @@ async def read_command(reader: asyncio.StreamReader) -> str:
     return data_and_crc[7:-5].decode("ascii")
 
 
-def _encode_group(element_format: str, elements: dict[IoId, int]) -> bytes:
-    encoded_elements = (struct.pack(element_format, *element) for element in elements.items())
-    return struct.pack(">H", len(elements)) + b"".join(encoded_elements)
+def _encode_group(byte_count: int, elements: dict[IoId, int]) -> bytes:
+    encoded_elements = [
+        io_id.to_bytes(2) + value.to_bytes(byte_count, signed=value < 0)
+        for io_id, value in elements.items()
+        if io_id in IO_IDS_BY_BYTE_COUNT[byte_count]
+    ]
+    return struct.pack(">H", len(encoded_elements)) + b"".join(encoded_elements)
 
 
 def _encode_frame(data: bytes) -> bytes:

@@ -1,27 +1,11 @@
 """Responses to text commands, in the wording of the FMB firmware."""
 
-FACTORY_PARAMETERS = {
-    "2001": "internet",
-    "10000": "3600",
-    "10005": "120",
-    "10050": "300",
-    "10055": "120",
-    "10100": "3600",
-    "10105": "0",
-    "10150": "300",
-    "10155": "0",
-    "10200": "3600",
-    "10205": "120",
-    "10250": "300",
-    "10255": "0",
-    "11100": "0",
-    "11104": "90",
-}
+MAX_COMMAND_LENGTH = 160
 
 
 def execute_command(command: str, parameters: dict[str, str], imei: str, firmware: str) -> str:
     """Return the response to `command`. `setparam` updates `parameters` in place."""
-    name, _, arguments = command.partition(" ")
+    name, _, arguments = command[:MAX_COMMAND_LENGTH].partition(" ")
     match name:
         case "getver":
             return f"Ver:{firmware} GPS:AXN_5.10_3333 Hw:FMB130 Mod:15 IMEI:{imei} BL:1.10 BT:4"

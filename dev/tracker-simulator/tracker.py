@@ -2,23 +2,24 @@ import asyncio
 from contextlib import closing, suppress
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
+from uuid import UUID
 
 from codec import (
     IoId,
     Position,
-    Record,
     encode_handshake,
     encode_record_frame,
     encode_response_frame,
     read_command,
 )
-from responses import FACTORY_PARAMETERS, execute_command
+from parameters import build_factory_parameters, is_change_sent_at_once
+from responses import execute_command
 from scenarios import DEFAULT_SCENARIO_ID, SCENARIOS, Scenario
+from vehicle import SimulatedVehicle
 
 REPORT_INTERVAL_SECONDS = 30
 RECONNECT_DELAY_SECONDS = 0.5
 SILENT_RECORD_AGE = timedelta(minutes=20)
-BATTERY_MILLIVOLTS = 4020
 
 
 @dataclass(frozen=True)
@@ -27,26 +28,52 @@ class Environment:
     gateway_port: int
     position: Position
 
+    @property
+    def gateway_parameters(self) -> dict[str, str]:
+        return {"2004": self.gateway_host, "2005": str(self.gateway_port)}
+
 
 class SimulatedTracker:
     def __init__(self, imei: str, environment: Environment) -> None:
         self.imei = imei
         self.plate: str | None = None
+        self.link_id: UUID | None = None
         self.scenario_id = DEFAULT_SCENARIO_ID
-        self.is_connected = False
         self._environment = environment
-        self._parameters = dict(FACTORY_PARAMETERS)
+        self._parameters = build_factory_parameters() | environment.gateway_parameters
+        self._vehicle = SimulatedVehicle(SCENARIOS[self.scenario_id], environment.position)
+        self._writer: asyncio.StreamWriter | None = None
         self._task: asyncio.Task[None] | None = None
 
+    @property
+    def is_connected(self) -> bool:
+        return self._writer is not None and not self._writer.is_closing()
+
+    @property
+    def has_gateway_address(self) -> bool:
+        return self._environment.gateway_parameters.items() <= self._parameters.items()
+
     def start_scenario(self, scenario_id: str) -> None:
-        """Reconnect, and report as `scenario_id` defines."""
+        """Reconnect to the gateway, even after a handover, and report as `scenario_id` defines."""
         self.stop_scenario()
         self.scenario_id = scenario_id
-        self._task = asyncio.create_task(self._run_scenario(SCENARIOS[scenario_id]))
+        self._vehicle.scenario = SCENARIOS[scenario_id]
+        self._parameters |= self._environment.gateway_parameters
+        self._task = asyncio.create_task(self._run_scenario(self._vehicle.scenario))
 
     def stop_scenario(self) -> None:
         if self._task:
             self._task.cancel()
+
+    def set_input(self, io_id: IoId, *, is_active: bool) -> None:
+        previous_value = self._vehicle.read_elements(self._parameters)[io_id]
+        if is_active:
+            self._vehicle.active_inputs.add(io_id)
+        else:
+            self._vehicle.active_inputs.discard(io_id)
+        has_changed = self._vehicle.read_elements(self._parameters)[io_id] != previous_value
+        if has_changed and is_change_sent_at_once(self._parameters, io_id):
+            self._send_record()
 
     async def _run_scenario(self, scenario: Scenario) -> None:
         while scenario.has_server_address:
@@ -64,50 +91,37 @@ class SimulatedTracker:
             writer.write(encode_handshake(self.imei))
             if await reader.readexactly(1) != b"\x01":
                 raise ConnectionRefusedError(f"the gateway rejected IMEI {self.imei}")
+            self._writer = writer
             if scenario.is_silent:
-                writer.write(self._encode_record(scenario, age=SILENT_RECORD_AGE))
+                self._send_record(age=SILENT_RECORD_AGE)
                 _acknowledgement = await reader.readexactly(4)
                 return
-            report_task = asyncio.create_task(self._send_periodic_records(writer, scenario))
-            self.is_connected = True
+            report_task = asyncio.create_task(self._send_periodic_records())
             try:
-                while True:
+                while self.has_gateway_address:
                     command = await read_command(reader)
                     if scenario.responds_to_commands:
-                        writer.write(self._encode_response(command, scenario))
+                        self._send_response(writer, command, scenario)
             finally:
-                self.is_connected = False
                 report_task.cancel()
 
-    async def _send_periodic_records(
-        self, writer: asyncio.StreamWriter, scenario: Scenario
-    ) -> None:
+    async def _send_periodic_records(self) -> None:
         while True:
-            writer.write(self._encode_record(scenario))
+            self._send_record()
             await asyncio.sleep(REPORT_INTERVAL_SECONDS)
 
-    def _encode_response(self, command: str, scenario: Scenario) -> bytes:
+    def _send_response(
+        self, writer: asyncio.StreamWriter, command: str, scenario: Scenario
+    ) -> None:
         if command == "getrecord":
-            return self._encode_record(scenario)
-        return encode_response_frame(
-            execute_command(command, self._parameters, self.imei, scenario.firmware)
-        )
+            # A fuel calibration needs a higher reading for each row.
+            self._vehicle.add_fuel()
+            self._send_record()
+        else:
+            response = execute_command(command, self._parameters, self.imei, scenario.firmware)
+            writer.write(encode_response_frame(response))
 
-    def _encode_record(self, scenario: Scenario, age: timedelta = timedelta()) -> bytes:
-        record = Record(
-            timestamp=datetime.now(UTC) - age,
-            position=self._environment.position,
-            satellite_count=scenario.satellite_count,
-            one_byte_elements={
-                IoId.IGNITION: 1,
-                IoId.GNSS_STATUS: 1,
-                IoId.SLEEP_MODE: 0,
-                IoId.SIGNAL_LEVEL: scenario.signal_level,
-            },
-            two_byte_elements={
-                IoId.HDOP: round(scenario.hdop * 10),
-                IoId.SUPPLY_VOLTAGE: round(scenario.supply_voltage * 1000),
-                IoId.BATTERY_VOLTAGE: BATTERY_MILLIVOLTS,
-            },
-        )
-        return encode_record_frame(record)
+    def _send_record(self, age: timedelta = timedelta()) -> None:
+        if self._writer and self.is_connected:
+            record = self._vehicle.build_record(self._parameters, datetime.now(UTC) - age)
+            self._writer.write(encode_record_frame(record))

@@ -3,6 +3,8 @@ icon: plug
 estimated_minutes: 45
 applies_to_models: [Teltonika FMB130, Teltonika FMB920]
 min_firmware: '03.27.07'
+wired_ignition: true
+input_tests: [ignition]
 sensor_ranges:
   - { sensor: supply_voltage, min: 11.5, max: 15.2 }
   - { sensor: supply_voltage, min: 23, max: 30 }
