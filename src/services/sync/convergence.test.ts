@@ -28,13 +28,16 @@ describe('the cursor of a page that holds an order with a local change', () => {
       context.sync.pushOrder(workOrderId).then(readPage, readPage);
   }
 
-  test('is not stored if the push was acknowledged during the pull', async () => {
+  test('is stored only after a second request if the push overlapped the first', async () => {
     const fixture = await createChangedOrder();
     delayPullUntilPushEnds(fixture);
 
     await fixture.context.sync.syncNow();
+    await fixture.context.clock.advanceTime(1_000);
 
-    expect(await fixture.readCursor()).toBe('cursor-1');
+    const cursors = fixture.server.listInputs('/sync/pull').map(({ since }) => since);
+    expect(cursors).toEqual([undefined, 'cursor-1', 'cursor-1']);
+    expect(await fixture.readCursor()).toBe('cursor-2');
   });
 
   test('is not stored while the push awaits its response', async () => {

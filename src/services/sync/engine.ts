@@ -62,6 +62,7 @@ export function createSyncEngine(
       updateStatus,
       requestPrefetch: () => void prefetch.runTask(),
       getIsPushRunning: () => pushMutex.isLocked(),
+      waitForPush: () => pushMutex.waitForUnlock(),
     }),
   );
   const prefetch = createSyncWorker(clock, () => prefetchFiles(context));

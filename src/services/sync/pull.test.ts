@@ -13,7 +13,11 @@ import { saveStepResult } from '../orders/steps';
 
 function runPull({ context }) {
   const callbacks = { updateStatus: jest.fn(), requestPrefetch: jest.fn() };
-  return pullChanges(context, { ...callbacks, getIsPushRunning: () => false });
+  return pullChanges(context, {
+    ...callbacks,
+    getIsPushRunning: () => false,
+    waitForPush: jest.fn(),
+  });
 }
 
 function pullPage(fixture, overrides) {

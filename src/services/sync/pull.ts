@@ -17,6 +17,7 @@ export interface PullCallbacks {
   updateStatus: UpdateSyncStatus;
   requestPrefetch: () => void;
   getIsPushRunning: () => boolean;
+  waitForPush: () => Promise<void>;
 }
 
 async function pullNextPage(
@@ -53,7 +54,7 @@ async function getNextPullDelayMs({ database, clock }: SyncContext): Promise<num
 /** Pulls every page, and resolves to the delay before the next pull. */
 export async function pullChanges(
   context: SyncContext,
-  { updateStatus, requestPrefetch, getIsPushRunning }: PullCallbacks,
+  { updateStatus, requestPrefetch, getIsPushRunning, waitForPush }: PullCallbacks,
 ): Promise<number> {
   let pulledCount = 0;
   try {
@@ -64,7 +65,10 @@ export async function pullChanges(
       const pullProgress = hasMore ? { pulledCount, remainingCount } : null;
       updateStatus({ isOnline: true, pullErrorCode: null, pullProgress });
       if (page.templates.length > 0 || page.workOrders.length > 0) requestPrefetch();
-      if (isRepeatRequired) return PAGE_REPEAT_DELAY_MS;
+      if (isRepeatRequired) {
+        await waitForPush();
+        return PAGE_REPEAT_DELAY_MS;
+      }
       if (!hasMore) return await getNextPullDelayMs(context);
     }
   } catch (error) {
