@@ -2,7 +2,13 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const typescriptEslint = require('typescript-eslint');
 
-const TEST_FILES = ['**/*.test.{ts,tsx}', 'src/testing/**', 'e2e/**', 'playwright.config.ts'];
+const TEST_FILES = [
+  '**/*.test.{ts,tsx}',
+  'src/testing/**',
+  'e2e/**',
+  'sync-tests/**',
+  'playwright.config.ts',
+];
 
 // A directory can import from its own row and from the rows below it.
 const LAYERS = [

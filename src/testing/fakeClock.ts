@@ -10,7 +10,7 @@ export interface FakeClock extends Clock {
 }
 
 export function createFakeClock(startTime = '2026-03-02T09:00:00.000Z'): FakeClock {
-  const timers = new Set<{ dueMs: number; callback: () => void }>();
+  const timers = new Set<{ dueMs: number; callback: () => unknown }>();
   let originMs = Date.parse(startTime);
   let elapsedMs = 0;
 
@@ -22,7 +22,7 @@ export function createFakeClock(startTime = '2026-03-02T09:00:00.000Z'): FakeClo
       if (!timer || timer.dueMs > endMs) break;
       timers.delete(timer);
       elapsedMs = timer.dueMs;
-      timer.callback();
+      await timer.callback();
     }
     elapsedMs = endMs;
   }

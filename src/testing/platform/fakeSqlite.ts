@@ -14,9 +14,7 @@ function executeStatement(database: Database, sql: string, parameters: readonly 
 }
 
 /** Opening a name again acts as an app restart: only committed rows remain. */
-export function createFakeSqlite(): OpenSqlite {
-  const databases = new Map<string, Database>();
-
+export function createFakeSqlite(databases = new Map<string, Database>()): OpenSqlite {
   return async (name) => {
     const sqlJs = await initSqlJs();
     const database = databases.get(name) ?? new sqlJs.Database();

@@ -1,0 +1,47 @@
+import { setTimeout } from 'node:timers/promises';
+
+import type { PullPage, PushItem } from '@/api/types';
+
+import { officeUrl, settings } from './stack';
+import { setScenario } from '../dev/simulatorClient';
+import { getUrl } from '../dev/stack/settings';
+import testData from '../dev/test-data.json';
+
+const REPORT_POLL_INTERVAL_MS = 100;
+
+/** The server knows only the first two, so both phones can create the same device. */
+export const IMEIS = testData.spareImeis.slice(0, 3);
+
+export interface ServerState extends Pick<
+  PullPage,
+  'workOrders' | 'companies' | 'vehicles' | 'devices'
+> {
+  appliedItems: PushItem[];
+}
+
+/** The endpoints are in server/tests/sync/office_app.py. */
+export async function callOffice(path: string, body?: unknown) {
+  const response = await fetch(`${officeUrl}/${path}`, {
+    method: 'POST',
+    headers: { 'Content-Type': 'application/json' },
+    body: JSON.stringify(body),
+  });
+  const text = await response.text();
+  if (!response.ok) throw new Error(`POST /${path} returned ${response.status}: ${text}`);
+  return JSON.parse(text);
+}
+
+export function readServerState(): Promise<ServerState> {
+  return callOffice('read-state');
+}
+
+export async function resetServer() {
+  const fixtures = await callOffice('reset-data', IMEIS.slice(0, 2));
+  // The gateway resolves an IMEI to a device id only when the tracker connects.
+  for (const imei of IMEIS) await setScenario(getUrl(settings, 'simulator'), imei, 'healthy');
+  return fixtures;
+}
+
+export async function waitForReports() {
+  while (await callOffice('has-pending-report')) await setTimeout(REPORT_POLL_INTERVAL_MS);
+}
