@@ -73,7 +73,10 @@ const GUIDES = [
   {
     name: 'Fuel level sensor',
     actionsByStepId: { 'calibrate-tank': calibrateTank },
-    expectedPatterns: [/Fuel sensor 1 \d+ \(200 L\)/, /Litres 0 50 100 150 200 Reading( \d+){5}/],
+    expectedPatterns: [
+      /Fuel sensor 1 \d+ \(200 L\)/,
+      /Litres 0 50 100 150 200 Raw reading( \d+){5}/,
+    ],
   },
   {
     name: 'Driver ID and door sensor',

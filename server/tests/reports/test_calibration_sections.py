@@ -33,7 +33,7 @@ async def test_prints_both_temperatures_and_the_offset(render_calibration):
 async def test_prints_the_fuel_table(render_calibration):
     text = await render_calibration("fuel_level_1", [(12, 0), (980, 92.5)])
 
-    assert "Litres 0 92.5 Reading 12 980" in text
+    assert "Litres 0 92.5 Raw reading 12 980" in text
 
 
 async def test_prints_every_point_of_the_longest_fuel_table(render_calibration):

@@ -24,7 +24,7 @@ from firstfix.reports.pdf.labels import CHECK_LABELS, describe_device
 _TEMPERATURE_COLUMNS = {"Probe reading": 0.25, "Reference thermometer": 0.28, "Offset": 0.47}
 _TEMPERATURE_NOTICE = "This is an installation check, not a recorder verification to EN 13486."
 _POINTS_PER_ROW = 11
-_LABEL_COLUMN_FRACTION = 0.12
+_LABEL_COLUMN_FRACTION = 0.14
 _CHART_HEIGHT = 130
 
 
@@ -79,7 +79,7 @@ def _build_fuel_table(points: list[CalibrationPointSchema]) -> Flowable:
     table = build_grid(
         [
             [build_text("Litres", theme.MUTED), *volumes, *padding],
-            [build_text("Reading", theme.MUTED), *readings, *padding],
+            [build_text("Raw reading", theme.MUTED), *readings, *padding],
         ],
         [_LABEL_COLUMN_FRACTION, *[column_fraction] * _POINTS_PER_ROW],
     )

@@ -82,5 +82,6 @@ def build_table_section(
         return []
     header = [build_text(column_title, theme.CAPTION) for column_title in columns]
     table = build_grid([header, *rows], list(columns.values()))
+    table.repeatRows = 1
     table.setStyle([("LINEBELOW", (0, 0), (-1, -1), 0.5, theme.BORDER)])
     return [*build_heading(title, subtitle), table]

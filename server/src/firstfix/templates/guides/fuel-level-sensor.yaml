@@ -120,8 +120,8 @@ steps:
   - id: connect-fuel-sensor
     title: Connect the sensor
     body: >-
-      Run the cable to the cab, with a tie every 50 cm. Share the tracker's feed and ground, add the
-      sensor's own fuse, and join A to A and B to B. Then reconnect the battery.
+      Run the cable to the cab, with a tie every 50 cm. Use the tracker's feed and ground, add a
+      fuse holder for the sensor, and join A to A and B to B. Then reconnect the battery.
     warning: Keep the cable off the exhaust, brake lines and moving parts.
     images: [connect-fuel-sensor.svg]
     requirements:
@@ -143,6 +143,9 @@ steps:
     images: [calibrate-tank.svg]
     action: test_device
     requirements:
+      - id: tank-calibrated
+        type: check
+        label: The tank table runs from empty to full
       - id: pump-meter-photo
         type: photo
         label: Photo of the pump meter at the end

@@ -62,7 +62,7 @@ steps:
   - id: route-probe-cable
     title: Run the probe cable
     body: >-
-      Leave the body through an existing cable entry and seal it inside and out. Let the cable dip
+      Feed the cable through an existing entry in the wall, and seal both sides. Let the cable dip
       below the entry, then clip it all the way to the cab.
     warning: Keep the drains open, and leave slack where the cab tilts.
     images: [route-probe-cable.svg]
@@ -89,10 +89,13 @@ steps:
     title: Calibrate the probe
     body: >-
       Apply the kit settings in Configure. Hold the probe and your reference thermometer in ice
-      water until both settle, then calibrate. If they differ by over 1 °C, try another probe.
+      water until both settle, then calibrate. Swap a probe that is over a degree out.
     images: [calibrate-probe.svg]
     action: test_device
     requirements:
+      - id: probe-calibrated
+        type: check
+        label: The probe's offset is saved
       - id: reference-serial
         type: serial
         label: Reference thermometer serial number
