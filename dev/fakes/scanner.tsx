@@ -10,11 +10,12 @@ const SCAN_INTERVAL_MS = 2_500;
 const MODEL = 'GNSS tracker';
 const SERIAL = '1128406357';
 const VIN = 'WF0XXXTTGXNA41827';
+const ICCID = '8944100030123456789';
 
 function ScannerView({ ref, style, isTorchOn, onBarcodeScanned }: ScannerViewProps): ReactElement {
   const imei = useDevControls((controls) => controls.labelImei);
   const reportBarcodes = useEffectEvent(() => {
-    for (const data of [imei, SERIAL, VIN]) onBarcodeScanned(data);
+    for (const data of [imei, SERIAL, VIN, ICCID]) onBarcodeScanned(data);
   });
 
   useEffect(() => {

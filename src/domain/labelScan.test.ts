@@ -67,6 +67,15 @@ describe('serial', () => {
   });
 });
 
+describe('ICCID', () => {
+  test.each(['8944100030123456789F', 'ICCID: 8944 1000 3012 3456 789'])(
+    'is found in "%s"',
+    (line) => {
+      expect(findIdentifiers('iccid', [IMEI, line])).toEqual(['8944100030123456789']);
+    },
+  );
+});
+
 describe('VIN', () => {
   test.each([VIN, `VIN: ${VIN}`, `I${VIN}`, 'WFOXXXTTGXKAI2345'])('is found in "%s"', (line) => {
     expect(findIdentifiers('vin', ['FORD WERKE 3500 KG', line])).toEqual([VIN]);

@@ -1,12 +1,14 @@
 import { isStandardVin, normalizeIdentifier, validateSerial, VIN_LENGTH } from './identifiers';
 import { validateImei } from './imei';
+import { normalizeIccid } from './sim';
 
-export type IdentifierKind = 'imei' | 'serial' | 'vin';
+export type IdentifierKind = 'imei' | 'serial' | 'vin' | 'iccid';
 
 const IMEI_PREFIX_PATTERN = /IMEI(?:[12]\b)?/g;
 const DIGIT_SEPARATOR_PATTERN = /[ \-\u2010-\u2015]+/g;
 // The first alternative consumes a whole ICCID, so that none of its digit groups can start an IMEI.
 const ICCID_OR_IMEI_PATTERN = /(?<!\d)89(?: ?\d){16,20}(?!\d)|\b\d(?: ?\d){14}\b/g;
+const GROUPED_ICCID_PATTERN = /(?<!\d)89(?: ?\d){16,20}(?!\d)/g;
 const ICCID_PATTERN = /^89\d{16,20}F?$/;
 const PREFIXED_SERIAL_PATTERN = /\b(?:S\/N|SN|SERIAL(?: N(?:O|UMBER))?)[ .:#=]+([A-Z\d./-]+)/g;
 const TOKEN_PATTERN = /[A-Z\d./-]+/g;
@@ -18,6 +20,11 @@ function findImeis(text: string): string[] {
     .replace(DIGIT_SEPARATOR_PATTERN, ' ')
     .match(ICCID_OR_IMEI_PATTERN);
   return (numbers ?? []).map(normalizeIdentifier).filter((imei) => validateImei(imei) === null);
+}
+
+function findIccids(text: string): string[] {
+  const numbers = text.replace(DIGIT_SEPARATOR_PATTERN, ' ').match(GROUPED_ICCID_PATTERN);
+  return (numbers ?? []).map(normalizeIccid);
 }
 
 /** Requiring a digit excludes the label's ordinary words. */
@@ -50,7 +57,7 @@ function findVins(text: string): string[] {
   return findTokens(text).map(correctVin).filter(isStandardVin);
 }
 
-const FINDERS = { imei: findImeis, serial: findSerials, vin: findVins };
+const FINDERS = { imei: findImeis, serial: findSerials, vin: findVins, iccid: findIccids };
 
 /** Returns the distinct normalised identifiers in barcode contents or lines of recognised text. */
 export function findIdentifiers(kind: IdentifierKind, lines: readonly string[]): string[] {

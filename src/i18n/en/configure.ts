@@ -42,8 +42,8 @@ export const configure = {
       failed: 'Kit settings failed',
     },
     wiredIgnition: 'Ignition read from its wire',
-    readings: 'Readings for diagnostics turned on',
-    sleep: 'No deep sleep until the job is done',
+    readings: 'Readings for diagnostics',
+    sleep: 'No deep sleep during the job',
   },
   override: {
     add: 'Add override note',

@@ -92,7 +92,7 @@ export const devices = {
     message: 'A new tracker knows no server. This text gives it the address.',
     apnHint: 'From the SIM’s provider. Leave it empty if the SIM needs none.',
     confirm: 'Open SMS',
-    recipient: 'To {{phoneNumber}} · APN {{apn}}',
+    recipient: 'To {{phoneNumber}} · APN\u00A0{{apn}}',
     editLabel: 'Edit the number or APN',
     unchanged: 'Send it unchanged, with the two spaces at its start.',
     opened: 'Once it is sent, give the tracker a minute or two to connect.',
@@ -128,10 +128,16 @@ export const devices = {
     unsentChanges: 'The new values for this tracker have not been sent.',
   },
   scanner: {
-    title: { imei: 'Scan IMEI', serial: 'Scan serial number', vin: 'Scan VIN' },
+    title: {
+      imei: 'Scan IMEI',
+      serial: 'Scan serial number',
+      vin: 'Scan VIN',
+      iccid: 'Scan ICCID',
+    },
     hint: {
       imei: 'Aim at the tracker’s label.\nNo barcode? Tap Read text.',
       serial: 'Aim at the barcode beside S/N.\nNo barcode? Tap Read text.',
+      iccid: 'Aim at the barcode on the SIM’s card.\nNo barcode? Tap Read text.',
       vin: 'Aim at the VIN on the door pillar or windscreen.\nNo barcode? Tap Read text.',
     },
     error: {
@@ -153,6 +159,7 @@ export const devices = {
       title: '{{count}} numbers found',
       imei: 'Choose the one printed beside “IMEI” on this tracker.',
       serial: 'Choose the serial number, as printed on the label.',
+      iccid: 'Choose the one printed on this tracker’s SIM.',
       vin: 'Choose the one that matches this vehicle.',
     },
     gallery: 'Gallery',

@@ -98,7 +98,7 @@ export const devices: Translation<typeof source> = {
     message: 'Un traceur neuf ne connaît aucun serveur. Ce SMS lui en donne l’adresse.',
     apnHint: 'Fourni par l’opérateur. Laissez vide si la SIM n’en demande pas.',
     confirm: 'Ouvrir le SMS',
-    recipient: 'Au {{phoneNumber}} · APN {{apn}}',
+    recipient: 'Au {{phoneNumber}} · APN {{apn}}',
     editLabel: 'Modifier le numéro ou l’APN',
     unchanged: 'Envoyez-le tel quel, avec ses deux espaces au début.',
     opened: 'Après l’envoi, laissez une à deux minutes au traceur pour se connecter.',
@@ -136,10 +136,16 @@ export const devices: Translation<typeof source> = {
     unsentChanges: 'Les nouvelles valeurs de ce traceur n’ont pas été envoyées.',
   },
   scanner: {
-    title: { imei: 'Scanner l’IMEI', serial: 'Scanner le n° de série', vin: 'Scanner le VIN' },
+    title: {
+      imei: 'Scanner l’IMEI',
+      serial: 'Scanner le n° de série',
+      vin: 'Scanner le VIN',
+      iccid: 'Scanner l’ICCID',
+    },
     hint: {
       imei: 'Visez l’étiquette du traceur.\nSans code-barres, touchez Lire.',
       serial: 'Visez le code-barres près de S/N.\nSans code-barres, touchez Lire.',
+      iccid: 'Visez le code-barres du support de la SIM.\nSans code-barres, touchez Lire.',
       vin: 'Visez le VIN sur le montant de porte ou le pare-brise.\nSans code-barres, touchez Lire.',
     },
     error: {
@@ -163,6 +169,7 @@ export const devices: Translation<typeof source> = {
       title: '{{count}} numéros trouvés',
       imei: 'Choisissez celui qui suit « IMEI » sur ce traceur.',
       serial: 'Choisissez le numéro de série imprimé sur l’étiquette.',
+      iccid: 'Choisissez celui imprimé sur la SIM de ce traceur.',
       vin: 'Choisissez celui de ce véhicule.',
     },
     gallery: 'Galerie',

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
-import { Row } from '@/components/Layout';
+import { ButtonRow } from '@/components/ButtonRow';
 import { useIsTechnician } from '@/hooks/useIsTechnician';
 
 import { SendButton, type SendButtonProps } from './SendButton';
@@ -34,7 +34,7 @@ export function ConfigureActions({
     );
   }
   return (
-    <Row align="stretch">
+    <ButtonRow>
       {isTechnician && <SendButton {...sendProps} />}
       {!hasChanges && (
         <Button
@@ -44,6 +44,6 @@ export function ConfigureActions({
           onPress={onOpenDiagnostics}
         />
       )}
-    </Row>
+    </ButtonRow>
   );
 }

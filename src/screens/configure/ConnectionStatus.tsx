@@ -42,8 +42,9 @@ export function ConnectionBanner({
     return <Banner tone="accent" message={t('configure.connection.lastSeen', { time })} />;
   }
   return (
-    <Banner tone="accent" message={t('configure.connection.neverConnected')}>
+    <>
+      <Banner tone="accent" message={t('configure.connection.neverConnected')} />
       <SetupMessageButton {...selection} />
-    </Banner>
+    </>
   );
 }

@@ -26,7 +26,7 @@ import type { OrderDetail } from '@/services/orders/orderDetail';
 import { LabelIllustration } from './LabelIllustration';
 import { LinkFeedback } from './LinkFeedback';
 import { newDeviceSchema } from './newDeviceSchema';
-import { getSimFieldProps, SIM_FIELD_NAMES } from './simFields';
+import { SIM_FIELD_NAMES, SimField } from './SimField';
 import { useDeviceLinking } from './useDeviceLinking';
 
 export function NewDeviceScreen({ route }: RootScreenProps<'NewDevice'>): ReactElement {
@@ -131,7 +131,7 @@ function NewDeviceForm({ detail, initialImei }: NewDeviceFormProps): ReactElemen
       </Column>
       <SectionHeader title={t('devices.sim.optionalTitle')} />
       {SIM_FIELD_NAMES.map((name) => (
-        <FormTextField key={name} control={control} name={name} {...getSimFieldProps(name)} />
+        <SimField key={name} control={control} name={name} />
       ))}
       <DiscardGuard hasChanges={formState.isDirty} />
     </Screen>

@@ -10,7 +10,7 @@ import { PARAMETER_LIMITS, parseParameter } from '@/domain/parameters';
 import { i18n } from '@/i18n';
 
 import { simSchema } from './newDeviceSchema';
-import { getSimFieldProps } from './simFields';
+import { SimField } from './SimField';
 
 const setupSchema = z.object({
   simPhoneNumber: simSchema.shape.simPhoneNumber
@@ -56,12 +56,7 @@ export function SetupMessageSheet({
       confirmLabel={t('devices.setupMessage.confirm')}
       onConfirm={() => void handleSubmit((texts) => onSubmit(texts))()}
     >
-      <FormTextField
-        control={control}
-        name="simPhoneNumber"
-        variant="inset"
-        {...getSimFieldProps('simPhoneNumber')}
-      />
+      <SimField control={control} name="simPhoneNumber" variant="inset" />
       <FormTextField
         control={control}
         name="apn"

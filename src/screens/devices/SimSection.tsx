@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 
 import type { Device } from '@/api/types';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
-import { FormTextField } from '@/components/FormTextField';
 import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
 import { SectionHeader } from '@/components/SectionHeader';
@@ -15,7 +14,7 @@ import { i18n } from '@/i18n';
 import { type SimInput, updateSim } from '@/services/devices/sim';
 
 import { simSchema } from './newDeviceSchema';
-import { getSimFieldProps, SIM_FIELD_NAMES } from './simFields';
+import { SIM_FIELD_NAMES, SimField } from './SimField';
 
 const FIELD_ICONS = { simPhoneNumber: 'phone', iccid: 'sim-card' } as const;
 
@@ -84,13 +83,7 @@ export function SimSection({ device }: { device: Device }): ReactElement | null 
         onClose={closeSheet}
       >
         {SIM_FIELD_NAMES.map((name) => (
-          <FormTextField
-            key={name}
-            control={control}
-            name={name}
-            variant="inset"
-            {...getSimFieldProps(name)}
-          />
+          <SimField key={name} control={control} name={name} variant="inset" />
         ))}
       </ConfirmSheet>
     </>

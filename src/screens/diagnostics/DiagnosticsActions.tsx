@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
-import { Row } from '@/components/Layout';
+import { ButtonRow } from '@/components/ButtonRow';
 import { type RootNavigation, useRootNavigation } from '@/navigation/useRootNavigation';
 import { getDeviceDiagnosticsState } from '@/services/completion/evidence';
 import type { OrderDetail } from '@/services/orders/orderDetail';
@@ -49,7 +49,7 @@ export function DiagnosticsActions({
     (other) => getDeviceDiagnosticsState(detail, other, now) !== 'passed',
   );
   return (
-    <Row align="stretch">
+    <ButtonRow>
       <Button flex={2} variant="secondary" label={t('diagnostics.rerun')} onPress={onRun} />
       <Button
         flex={3}
@@ -57,6 +57,6 @@ export function DiagnosticsActions({
         label={nextDevice ? t('diagnostics.nextTracker') : t('diagnostics.continue')}
         onPress={() => (nextDevice ? selectDevice(nextDevice) : openNextScreen(navigation, detail))}
       />
-    </Row>
+    </ButtonRow>
   );
 }

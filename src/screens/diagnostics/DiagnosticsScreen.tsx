@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
@@ -41,6 +42,12 @@ function DeviceDiagnostics(selection: DeviceSelection): ReactElement {
   const now = useCurrentTime(CLOCK_INTERVAL_MS);
   const { isRunning, inputTest, error, startRun, cancelInputTests } = useDiagnosticsRun(selection);
   const run = isRunning ? null : device.latestRun;
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+
+  // The prompt of an input test is at the top, and its time is limited.
+  useEffect(() => {
+    if (isRunning) scrollRef.current?.scrollTo({ y: 0 });
+  }, [isRunning]);
 
   const footer = !detail.isReadOnly && (
     <>
@@ -61,6 +68,7 @@ function DeviceDiagnostics(selection: DeviceSelection): ReactElement {
     <Screen
       header={<ScreenHeader title={t('diagnostics.title')} subtitle={getDeviceCaption(device)} />}
       footer={footer}
+      scrollRef={scrollRef}
     >
       <DeviceSelector {...selection} />
       {!isOnline && !detail.isReadOnly && (
