@@ -1,4 +1,5 @@
 export * from './intervention';
 export * from './locators';
 export * from './orders';
+export * from './selfInstall';
 export * from './serverRecords';

@@ -1,7 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
 import type { GuideTemplate } from '@/api/types';
-import type { Requirement, Step } from '@/database/schema/library';
+import type { Requirement } from '@/database/schema/library';
 
 import { drawSignature } from '../support';
 import { getButton, getVisibleText } from './locators';
@@ -53,7 +53,7 @@ export async function followGuide(
   { steps }: GuideTemplate,
   { skipDiagnostics = false, actionsByStepId = {} } = {},
 ) {
-  await getButton(page, /^(Start|Resume) intervention$/).click();
+  await getButton(page, /^(Start|Resume) (intervention|installation)$/).click();
   for (const step of steps) {
     await expect(page.getByRole('heading', { name: step.title, exact: true })).toBeVisible();
     if (step.id in actionsByStepId) {

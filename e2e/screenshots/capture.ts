@@ -36,7 +36,7 @@ export async function captureState(
   const isText = typeof expectedContent === 'string' || expectedContent instanceof RegExp;
   const locator = isText ? getVisibleText(page, expectedContent) : expectedContent;
   // Unlike the locator, the handle still refers to the element once its text is French.
-  const element = await locator.last().elementHandle({ timeout: 30_000 });
+  const element = await locator.last().elementHandle();
   const fileName = `${basename(test.info().file, '.spec.ts')}-${name}.png`;
   const style = await page.addStyleTag({ content: HIDDEN_TOOLBAR_STYLE });
   for (const [variantName, variant] of Object.entries(VARIANTS)) {

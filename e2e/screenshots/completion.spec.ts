@@ -9,9 +9,9 @@ import {
   openTab,
   prepareOrder,
 } from '../flows';
-import { drawSignature, setAirplaneMode } from '../support';
+import { drawSignature, setAirplaneMode, setDevControls } from '../support';
 import { captureState } from './capture';
-import { holdRequests, openOrder, setDevControls, signInAsSeededTechnician } from './setup';
+import { holdRequests, openOrder, signInAsSeededTechnician } from './setup';
 
 test('blockers', async ({ page }) => {
   await signInAsSeededTechnician(page);
@@ -62,6 +62,7 @@ test('unsigned and offline, without a location', async ({ page }) => {
   await page.getByRole('radio', { name: 'Nobody on site' }).click();
   await captureState(page, 'nobody-to-sign', 'Save reason');
   await getButton(page, 'Save reason').click();
+  await expect(getButton(page, 'Sign instead')).toBeVisible();
   await expect(page.getByRole('dialog')).toBeHidden();
   await captureState(page, 'location-denied', 'Location is off');
 

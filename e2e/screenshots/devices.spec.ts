@@ -2,15 +2,9 @@ import { test } from '@playwright/test';
 
 import testData from '../../dev/test-data.json';
 import { getButton, getTextField, goBack, openTab } from '../flows';
-import { setAirplaneMode } from '../support';
+import { setAirplaneMode, setDevControls } from '../support';
 import { captureState } from './capture';
-import {
-  closeSheet,
-  holdRequests,
-  openOrder,
-  setDevControls,
-  signInAsSeededTechnician,
-} from './setup';
+import { closeSheet, holdRequests, openOrder, signInAsSeededTechnician } from './setup';
 
 test.beforeEach(({ page }) => signInAsSeededTechnician(page));
 
@@ -29,8 +23,9 @@ test('adding a device', async ({ page }) => {
   const releaseSearch = await holdRequests(page, '/devices');
   await searchField.fill('4182');
   await captureState(page, 'local-results', 'Searching the server…');
-  releaseSearch();
   await searchField.fill('77777');
+  await captureState(page, 'loading', page.getByRole('progressbar', { name: 'Loading' }));
+  releaseSearch();
   await captureState(page, 'no-match', 'No device matches');
   await searchField.fill('490154203237510');
   await captureState(page, 'imei-error', /^Invalid check digit/);

@@ -3,8 +3,9 @@ import { expect, type Page, test } from '@playwright/test';
 import { MAX_PHOTO_COUNT } from '@/domain/photos';
 
 import { getButton, getTextField } from '../flows';
+import { setDevControls } from '../support';
 import { captureState } from './capture';
-import { closeSheet, openOrder, setDevControls, signInAsSeededTechnician } from './setup';
+import { closeSheet, openOrder, signInAsSeededTechnician } from './setup';
 
 async function openStep(page: Page, title: string) {
   await getButton(page, 'All steps').click();
@@ -16,6 +17,7 @@ test.beforeEach(({ page }) => signInAsSeededTechnician(page));
 
 test('number and photo inputs', async ({ page }) => {
   await getButton(page, 'Resume').click();
+  await openStep(page, 'Connect the power');
   await captureState(page, 'step', getButton(page, 'Enlarge picture'));
   await getButton(page, 'All steps').click();
   await captureState(page, 'overview', 'All steps');
@@ -55,6 +57,7 @@ test('choice, note, check, serial and device inputs', async ({ page }) => {
   await getTextField(page, 'Odometer').fill('84120');
   await page.getByRole('radio', { name: 'One or more are on' }).click();
   await noteField.fill('Tyre pressure light is on.');
+  await expect(getButton(page, 'Retake')).toBeVisible();
   await captureState(page, 'choice-note-valid', noteField);
 
   await getButton(page, 'Next').click();
@@ -62,6 +65,7 @@ test('choice, note, check, serial and device inputs', async ({ page }) => {
   await getTextField(page, 'Tracker serial number').fill('11');
   await getButton(page, 'Next').click({ force: true });
   await captureState(page, 'device-serial-invalid', /^A serial number has/);
+  await getTextField(page, 'Tracker serial number').fill('1102440000');
   await getButton(page, 'Add device').click();
   await page.getByRole('searchbox').fill('1102447719');
   await getButton(page, /1102447719/).click();

@@ -1,6 +1,7 @@
 import { type Page, test } from '@playwright/test';
 
 import { getButton, getTextField, goBack, OBD_TEMPLATE_NAME } from '../flows';
+import { setAirplaneMode } from '../support';
 import { captureState } from './capture';
 import {
   closeSheet,
@@ -74,4 +75,22 @@ test('synced order', async ({ page }) => {
   await holdRequests(page, '/media');
   await getButton(page, /Tap to download/).click();
   await captureState(page, 'document-downloading', /Downloading…/);
+
+  await editNextPull(page, ({ workOrders }) => {
+    for (const handover of workOrders.flatMap((order) => order.handovers)) {
+      Object.assign(handover, { status: 'failed', errorCode: 'no_response' });
+    }
+  });
+  await triggerSync(page);
+  await captureState(page, 'handover-failed', 'Handover failed');
+});
+
+test('photo that is not on the phone', async ({ page }) => {
+  await setAirplaneMode(page, true);
+  await openOrder(page, 'BN-774-QD');
+  await captureState(page, 'photos-offline', getButton(page, /^View: /));
+  await getButton(page, /^View: /)
+    .first()
+    .click();
+  await captureState(page, 'photo-error', 'This did not load');
 });

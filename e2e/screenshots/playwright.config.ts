@@ -8,6 +8,7 @@ export default defineConfig({
   testDir: '.',
   testIgnore: [],
   timeout: 360_000,
-  use: { ...e2eConfig.use, trace: 'off', reducedMotion: 'reduce' },
+  expect: { timeout: 30_000 },
+  use: { ...e2eConfig.use, actionTimeout: 30_000, trace: 'off', reducedMotion: 'reduce' },
   webServer: { ...e2eConfig.webServer, cwd: ROOT_DIRECTORY },
 });

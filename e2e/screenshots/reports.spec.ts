@@ -23,7 +23,7 @@ test('list, download and sharing', async ({ page }) => {
 
   await setAirplaneMode(page, true);
   await getButton(page, 'Open report').nth(1).click();
-  await captureState(page, 'offline', 'Available offline');
+  await captureState(page, 'offline', /^The server cannot be reached/);
   await page.getByRole('searchbox').fill('ZZ-999');
   await captureState(page, 'no-match', 'No report matches');
 });

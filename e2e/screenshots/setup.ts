@@ -2,9 +2,8 @@ import { expect, type Page } from '@playwright/test';
 
 import type { PullPage } from '@/api/types';
 
-import type { DevControls } from '../../dev/devControls';
 import { getButton, getVisibleText } from '../flows';
-import { getTestLogin, signIn } from '../support';
+import { getTestLogin, setDevControls, signIn } from '../support';
 
 /** The specs share this account, so its changes must not reach the server. */
 export async function signInAsSeededTechnician(page: Page) {
@@ -22,10 +21,6 @@ export async function openOrder(page: Page, plate: string) {
 export async function closeSheet(page: Page) {
   await getButton(page, 'Close').click({ position: { x: 10, y: 10 } });
   await expect(page.getByRole('dialog')).toBeHidden();
-}
-
-export async function setDevControls(page: Page, controls: Partial<DevControls>) {
-  await page.evaluate((changes) => globalThis.automation.setControls(changes), controls);
 }
 
 /** The app syncs whenever the network returns. */

@@ -17,11 +17,23 @@ export function getTestLogin(email: string): Login {
   return login;
 }
 
+function createLogin(): Login {
+  return { email: `user.${randomUUID().slice(0, 8)}@example.com`, password: randomUUID() };
+}
+
 /** Tests run in parallel on one database, so a test that changes orders needs its own account. */
 export function createTechnician(): Login {
-  const login = { email: `${randomUUID()}@example.com`, password: randomUUID() };
+  const login = createLogin();
   const options = [login.email, `--password=${login.password}`, '--name=Alex Moreau'];
   runPython(e2eSettings, FIRSTFIX, 'create-user', ...options);
+  return login;
+}
+
+/** Also creates the account's order for `plate`, and a tracker with `imei` in its company's stock. */
+export function createSelfInstaller(plate: string, imei: string): Login {
+  const login = createLogin();
+  const script = 'dev/stack/create_self_installer.py';
+  runPython(e2eSettings, script, login.email, login.password, plate, imei);
   return login;
 }
 

@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
 
+import type { DevControls } from '../../dev/devControls';
+
 export async function setAirplaneMode(page: Page, isOn: boolean) {
   await page.getByRole('switch', { name: 'Airplane mode' }).setChecked(isOn);
 }
@@ -8,4 +10,8 @@ export async function denyPermission(page: Page, permission: 'camera' | 'locatio
   await page.getByRole('button', { name: 'Dev tools' }).click();
   await page.getByRole('checkbox', { name: `Deny ${permission}` }).check();
   await page.getByRole('button', { name: 'Close dev tools' }).click();
+}
+
+export async function setDevControls(page: Page, controls: Partial<DevControls>) {
+  await page.evaluate((changes) => globalThis.automation.setControls(changes), controls);
 }
