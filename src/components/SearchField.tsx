@@ -22,6 +22,8 @@ export function SearchField(props: SearchFieldProps): ReactElement {
       autoCapitalize="none"
       autoCorrect={false}
       returnKeyType="search"
+      // Any larger and the placeholder, which is the only label, is cut off.
+      maxFontSizeMultiplier={1.4}
       maxLength={MAX_SEARCH_LENGTH}
       trailing={
         props.value !== '' && (

@@ -19,7 +19,7 @@ export function SectionHeader({
   action,
 }: SectionHeaderProps): ReactElement {
   return (
-    <Row style={styles.header}>
+    <Row wrap style={styles.header}>
       <Text role="heading" variant="section" color={color} style={styles.title}>
         {title}
       </Text>
@@ -30,5 +30,5 @@ export function SectionHeader({
 
 const styles = StyleSheet.create({
   header: { marginTop: spacing.xs, marginBottom: -spacing.xs, paddingHorizontal: 2 },
-  title: { flex: 1 },
+  title: { flexGrow: 1 },
 });

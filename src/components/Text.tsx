@@ -1,9 +1,20 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import {
+  StyleSheet,
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  useWindowDimensions,
+} from 'react-native';
 
 import { type ColorName, type TextVariant, typography, useTheme } from '@/theme';
 
-export const MAX_FONT_SCALE = 2;
+const MAX_FONT_SCALE = 2;
+
+/** The height of one line at the phone's text size. */
+export function useLineHeight(variant: TextVariant): number {
+  const { fontScale } = useWindowDimensions();
+  return typography[variant].lineHeight * Math.min(fontScale, MAX_FONT_SCALE);
+}
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;

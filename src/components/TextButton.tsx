@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { type ColorName, sizes, spacing, typography } from '@/theme';
+import { type ColorName, sizes, spacing } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
+import { Text, useLineHeight } from './Text';
 import { Touchable } from './Touchable';
 
 export interface TextButtonProps {
@@ -23,8 +23,13 @@ export function TextButton({
   color = 'accent',
   accessibilityLabel = label,
 }: TextButtonProps): ReactElement {
+  const marginVertical = (useLineHeight('link') - sizes.touchTarget) / 2;
   return (
-    <Touchable aria-label={accessibilityLabel} onPress={onPress} style={styles.button}>
+    <Touchable
+      aria-label={accessibilityLabel}
+      onPress={onPress}
+      style={[styles.button, { marginVertical }]}
+    >
       {icon && <Icon name={icon} size={12} color={color} />}
       <Text variant="link" color={color}>
         {label}
@@ -41,6 +46,5 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
-    marginVertical: (typography.link.lineHeight - sizes.touchTarget) / 2,
   },
 });

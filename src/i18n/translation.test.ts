@@ -1,5 +1,7 @@
 import { en } from './en';
+import { selfInstall as enSelfInstall } from './en/selfInstall';
 import { fr } from './fr';
+import { selfInstall as frSelfInstall } from './fr/selfInstall';
 
 function flattenTexts(node, prefix = '') {
   return Object.entries(node).flatMap(([key, value]) =>
@@ -18,13 +20,17 @@ function getPlaceholdersByKey(translation) {
 }
 
 test('each French text has the placeholders of its English source', () => {
-  expect(getPlaceholdersByKey(fr)).toEqual(getPlaceholdersByKey(en));
+  expect(getPlaceholdersByKey([fr, frSelfInstall])).toEqual(
+    getPlaceholdersByKey([en, enSelfInstall]),
+  );
 });
 
 test('French punctuation has its no-break spaces', () => {
   const missingSpacePattern = /[^\u00A0]([?!;»]|:\s)|«[^\u00A0]/;
 
-  expect(flattenTexts(fr).filter(([, text]) => missingSpacePattern.test(text))).toEqual([]);
+  expect(
+    flattenTexts([fr, frSelfInstall]).filter(([, text]) => missingSpacePattern.test(text)),
+  ).toEqual([]);
 });
 
 test('French plurals work on an engine without Intl.PluralRules', async () => {

@@ -1,5 +1,5 @@
-import type { PartialTranslation } from '../translation';
 import type { en } from '.';
+import type { PartialTranslation } from '../translation';
 
 const addTracker = 'Add tracker';
 const trackerTest = 'Tracker test';
@@ -48,6 +48,7 @@ export const selfInstall = {
   },
   configure: {
     title: 'Fine-tuning',
+    sensor: { accelerometer: { title: 'Motion sensor' } },
     firmware: { version: 'Software {{firmware}}', notRead: 'Software not checked yet' },
   },
   devices: {
@@ -58,7 +59,16 @@ export const selfInstall = {
     title: trackerTest,
     offline: 'The test needs an internet connection. You cannot finish without it.',
     oldFirmware: 'The tracker’s software is out of date.',
-    check: { gps_fix: { title: 'Position' }, supply_voltage: { title: 'Power' } },
+    limit: {
+      gps: 'Needs {{min}} satellites and open sky',
+      signalBars: '{{level}} of {{maxLevel}} bars',
+    },
+    value: { hdop: 'Precision {{value}}', hdopMissing: 'Precision unknown' },
+    check: {
+      last_report: { title: 'Last contact' },
+      gps_fix: { title: 'Position' },
+      supply_voltage: { title: 'Power' },
+    },
   },
   errors: { order_read_only: 'This installation is closed and can no longer be changed.' },
   orders: {

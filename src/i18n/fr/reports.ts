@@ -38,7 +38,7 @@ export const reports: Translation<typeof source> = {
     selectNone: 'Tout décocher',
     internalWarning: 'Le rapport les exclut, car elles montrent où le traceur est caché.',
     sharePdf: 'Partager le PDF',
-    shareZip: 'Partager {{count}} fichiers',
+    shareZip: 'Partager ({{count}})',
     notDownloaded: 'À télécharger',
   },
 };

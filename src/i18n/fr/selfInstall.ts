@@ -55,6 +55,7 @@ export const selfInstall: Translation<typeof source> = {
   },
   configure: {
     title: 'Ajustements',
+    sensor: { accelerometer: { title: 'Capteur de mouvement' } },
     firmware: { version: 'Logiciel {{firmware}}', notRead: 'Logiciel à vérifier' },
   },
   devices: {
@@ -65,7 +66,16 @@ export const selfInstall: Translation<typeof source> = {
     title: trackerTest,
     offline: 'Le test demande une connexion Internet. Il est nécessaire pour terminer.',
     oldFirmware: 'Le logiciel du traceur est trop ancien.',
-    check: { gps_fix: { title: 'Position' }, supply_voltage: { title: 'Alimentation' } },
+    limit: {
+      gps: '{{min}} satellites min., ciel dégagé',
+      signalBars: 'Niveau {{level}} sur {{maxLevel}}',
+    },
+    value: { hdop: 'Précision {{value}}', hdopMissing: 'Précision inconnue' },
+    check: {
+      last_report: { title: 'Dernier contact' },
+      gps_fix: { title: 'Position' },
+      supply_voltage: { title: 'Alimentation' },
+    },
   },
   errors: { order_read_only: 'Cette installation est close et ne peut plus être modifiée.' },
   orders: {

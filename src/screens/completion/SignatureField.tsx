@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AccessoryRow } from '@/components/AccessoryRow';
 import { CaptureButton } from '@/components/CaptureButton';
 import { Field } from '@/components/Field';
 import { Column, Row } from '@/components/Layout';
@@ -70,14 +71,17 @@ export function SignatureField({ detail, isHighlighted }: SignatureFieldProps): 
       </Field>
       {reason === null && (
         <Row>
-          <Column fill>
+          <AccessoryRow
+            accessory={
+              isTechnician && (
+                <TextButton label={t('completion.unsigned.title')} onPress={openSheet} />
+              )
+            }
+          >
             <Text variant="caption" color="muted">
               {t('completion.signature.statement')}
             </Text>
-          </Column>
-          {isTechnician && (
-            <TextButton label={t('completion.unsigned.title')} onPress={openSheet} />
-          )}
+          </AccessoryRow>
         </Row>
       )}
       <UnsignedReasonSheet

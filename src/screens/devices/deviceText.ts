@@ -16,7 +16,8 @@ export function getImeiSuffix({ imei }: Device): string {
 
 /** As in "Teltonika FMB130 · …8273". */
 export function getDeviceCaption(device: Device): string {
-  return joinDetails(getModelName(device), getImeiSuffix(device));
+  // The word joiner prevents a line break after the ellipsis.
+  return joinDetails(getModelName(device), getImeiSuffix(device).replace('…', '…\u2060'));
 }
 
 /** Leaves out the day if it is today. */

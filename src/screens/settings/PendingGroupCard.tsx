@@ -52,7 +52,7 @@ export function PendingGroupCard({ group }: { group: PendingGroup }): ReactEleme
           />
         )}
       </Row>
-      <PendingGroupSummary group={group} />
+      <PendingGroupSummary group={group} isUploading={isUploading} />
       {files.map((file) => {
         if (file.state === 'rejected') return <RejectedFileCard key={file.id} file={file} />;
         const fraction = uploadProgress[file.attachment.id];

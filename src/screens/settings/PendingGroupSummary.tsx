@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Icon, type IconName } from '@/components/Icon';
+import type { IconName } from '@/components/Icon';
 import { Column, Row } from '@/components/Layout';
+import { LineIcon } from '@/components/LineIcon';
 import { Text } from '@/components/Text';
 import type { PendingGroup } from '@/database/queries/pendingGroups';
 import { useSyncIndicator } from '@/hooks/useSyncIndicator';
@@ -10,7 +11,15 @@ import { formatFileSize, formatTime, joinDetails } from '@/i18n/format';
 
 import { describeChanges, describeFiles, getPendingFiles } from './pendingGroups';
 
-export function PendingGroupSummary({ group }: { group: PendingGroup }): ReactElement {
+interface PendingGroupSummaryProps {
+  group: PendingGroup;
+  isUploading: boolean;
+}
+
+export function PendingGroupSummary({
+  group,
+  isUploading,
+}: PendingGroupSummaryProps): ReactElement {
   const changes = describeChanges(group);
   const files = getPendingFiles(group).filter((file) => file.state === 'pending');
   const totalBytes = files.reduce((total, file) => total + file.attachment.sizeBytes, 0);
@@ -23,7 +32,7 @@ export function PendingGroupSummary({ group }: { group: PendingGroup }): ReactEl
           text={joinDetails(describeFiles(files), formatFileSize(totalBytes))}
         />
       )}
-      <NextAttemptRow group={group} />
+      {!isUploading && <NextAttemptRow group={group} />}
     </>
   );
 }
@@ -52,8 +61,8 @@ function NextAttemptRow({ group: { items } }: { group: PendingGroup }): ReactEle
 
 function DetailRow({ icon, text }: { icon: IconName; text: string }): ReactElement {
   return (
-    <Row gap="sm">
-      <Icon name={icon} size={13} color="muted" />
+    <Row align="flex-start" gap="sm">
+      <LineIcon name={icon} size={13} color="muted" textVariant="caption" />
       <Column fill>
         <Text variant="caption">{text}</Text>
       </Column>

@@ -2,9 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/Banner';
+import { Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
+import { TextButton } from '@/components/TextButton';
 import type { ConflictView } from '@/database/sync/conflicts';
 import { useDismissConflicts, useRetrySync, useSyncConflicts } from '@/hooks/useSync';
+import { useRootNavigation } from '@/navigation/useRootNavigation';
 import type { OrderDetail } from '@/services/orders/orderDetail';
 
 import { formatSchedule } from '../formatSchedule';
@@ -33,17 +36,27 @@ function ConflictLine({ field, oldValue, newValue }: ConflictView): ReactElement
 
 export function OrderAlerts({ detail: { order, status } }: { detail: OrderDetail }): ReactElement {
   const { t } = useTranslation();
+  const navigation = useRootNavigation();
   const conflicts = useSyncConflicts(order.id).data ?? [];
   const dismissal = useDismissConflicts();
   const retry = useRetrySync();
   return (
     <>
       {status === 'sync_error' && (
-        <Banner
-          tone="danger"
-          message={t('orders.detail.syncError')}
-          action={{ label: t('common.retry'), onPress: () => retry.mutate(order.id) }}
-        />
+        <Banner tone="danger" message={t('orders.detail.syncError')}>
+          <Row gap="xl" wrap>
+            <TextButton
+              color="text"
+              label={t('common.retry')}
+              onPress={() => retry.mutate(order.id)}
+            />
+            <TextButton
+              color="text"
+              label={t('settings.syncDetails')}
+              onPress={() => navigation.navigate('Sync')}
+            />
+          </Row>
+        </Banner>
       )}
       {order.cancelledAt !== null && (
         <Banner tone="info" icon="ban" message={t('orders.detail.cancelled')} />

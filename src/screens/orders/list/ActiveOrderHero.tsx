@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { HeroCard } from '@/components/HeroCard';
@@ -16,9 +17,12 @@ import { useRootNavigation } from '@/navigation/useRootNavigation';
 
 import { formatSchedule } from '../formatSchedule';
 
+const MIN_STEP_TITLE_WIDTH = 100;
+
 export function ActiveOrderHero({ order }: { order: OrderSummary }): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
+  const { fontScale } = useWindowDimensions();
   const { steps = [], currentStepIndex = 0 } = useWorkOrder(order.id).data ?? {};
   const params = { workOrderId: order.id };
   const stepPosition = t('orders.list.stepPosition', {
@@ -60,8 +64,8 @@ export function ActiveOrderHero({ order }: { order: OrderSummary }): ReactElemen
         trackColor="heroTrack"
         accessibilityLabel={stepPosition}
       />
-      <Row>
-        <Column fill gap="none">
+      <Row wrap>
+        <Column gap="none" style={{ flexGrow: 1, flexBasis: MIN_STEP_TITLE_WIDTH * fontScale }}>
           <Text variant="bodyStrong" color="onHero">
             {steps[currentStepIndex]?.title}
           </Text>
