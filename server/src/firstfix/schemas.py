@@ -43,4 +43,6 @@ LongText = Annotated[
 Timestamp = Annotated[
     AwareDatetime,
     Field(ge=datetime(1900, 1, 1, tzinfo=UTC), lt=datetime(3000, 1, 1, tzinfo=UTC)),
+    # PostgreSQL cannot parse an offset of 16 hours or more.
+    AfterValidator(lambda time: time.astimezone(UTC)),
 ]

@@ -1,6 +1,6 @@
 """Commands as the app sees them."""
 
-from datetime import timedelta
+from datetime import datetime, timedelta
 from uuid import UUID, uuid4
 
 from sqlalchemy import select
@@ -50,6 +50,19 @@ async def ensure_kit_settings(session: AsyncSession, order: WorkOrder, device_id
     )
     if all(command.status == CommandStatus.FAILED for command in commands):
         await _insert_command(session, order, request)
+
+
+async def has_apn_change_since(session: AsyncSession, device_id: UUID, time: datetime) -> bool:
+    """A failed command counts too, because a wrong APN keeps the tracker from responding."""
+    commands = await session.scalars(
+        select(ConfigCommand).where(
+            ConfigCommand.device_id == device_id, ConfigCommand.deadline_at >= time
+        )
+    )
+    return any(
+        command.changes_apn and command.finished_at is not None and command.finished_at >= time
+        for command in commands
+    )
 
 
 async def get_command(session: AsyncSession, user: User, command_id: UUID) -> ConfigCommand:

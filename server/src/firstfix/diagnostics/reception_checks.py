@@ -57,13 +57,8 @@ def evaluate_gsm_signal(status: DeviceStatusSchema) -> DiagnosticCheckSchema:
     return check
 
 
-def _has_position(status: DeviceStatusSchema) -> bool:
-    # Position 0, 0 is the sentinel for no fix.
-    return bool(status.latitude or status.longitude)
-
-
 def _get_gps_failure_cause(status: DeviceStatusSchema) -> RemediationKey | None:
-    if not _has_position(status) or not status.satellite_count:
+    if status.position is None or not status.satellite_count:
         return RemediationKey.GPS_NO_FIX
     if status.satellite_count < MIN_SATELLITE_COUNT:
         return RemediationKey.GPS_WEAK
@@ -77,6 +72,6 @@ def _format_gps_fix(status: DeviceStatusSchema) -> str:
         return NOT_REPORTED_TEXT
     count = status.satellite_count
     satellites = "1 satellite" if count == 1 else f"{count} satellites"
-    if not _has_position(status):
+    if status.position is None:
         return f"{satellites}, position not reported"
     return f"{satellites}, HDOP {status.hdop or 'not reported'}"

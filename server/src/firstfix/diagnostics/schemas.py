@@ -51,6 +51,13 @@ class DeviceStatusSchema(Schema):
     )
     vin: str | None = None
 
+    @property
+    def position(self) -> tuple[float, float] | None:
+        """Latitude and longitude. Position 0, 0 is the sentinel for no fix."""
+        if self.latitude is None or self.longitude is None or self.latitude == self.longitude == 0:
+            return None
+        return self.latitude, self.longitude
+
 
 class HdopSchema(Schema):
     value: float | None

@@ -8,7 +8,7 @@ from firstfix.commands.access import authorize_request, get_visible_record
 from firstfix.commands.device_state import get_device_state, refresh_device_state
 from firstfix.commands.kit_settings import build_reading_settings, get_order_template
 from firstfix.commands.notifications import DeviceListener
-from firstfix.commands.service import ensure_kit_settings
+from firstfix.commands.service import ensure_kit_settings, has_apn_change_since
 from firstfix.devices.models import DeviceLink
 from firstfix.diagnostics.checks import evaluate_checks
 from firstfix.diagnostics.input_checks import evaluate_input
@@ -50,6 +50,11 @@ async def _evaluate_run(
     now = get_current_time()
     state = await get_device_state(session, link.device_id)
     status = await get_merged_status(session, link.device_id, now)
+    if state.last_seen_at and await has_apn_change_since(
+        session, link.device_id, state.last_seen_at
+    ):
+        # A record that arrived through the previous APN does not show that the new one works.
+        status = None
     calibrations = await list_calibrations(session, link)
     tests_by_input = await get_decisive_tests(session, link)
     vehicle = await session.get_one(Vehicle, link.vehicle_id)

@@ -22,10 +22,9 @@ def evaluate_warnings(
 def _evaluate_distance(
     status: DeviceStatusSchema, phone: PhoneLocationSchema | None
 ) -> DiagnosticWarningSchema | None:
-    latitude, longitude = status.latitude, status.longitude
-    if phone is None or latitude is None or longitude is None or latitude == longitude == 0:
+    if phone is None or status.position is None:
         return None
-    distance_meters = round(_get_distance_meters(phone, latitude, longitude))
+    distance_meters = round(_get_distance_meters(phone, *status.position))
     # A phone that may use only its approximate location is kilometres off.
     if distance_meters - (phone.accuracy_meters or 0) <= MAX_DISTANCE_METERS:
         return None
