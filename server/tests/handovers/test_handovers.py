@@ -63,6 +63,15 @@ async def test_cancelled_order_gets_no_handover(session, client, order, link):
     assert (await pull_aggregate(client, order))["handovers"] == []
 
 
+async def test_tracker_that_the_completion_omits_gets_no_handover(session, client, order, link):
+    await create_link(session, order)
+
+    await sync_order(session, client, order, link)
+
+    [handover] = (await pull_aggregate(client, order))["handovers"]
+    assert handover["deviceId"] == str(link.device_id)
+
+
 async def test_fails_at_once_if_the_tracker_has_moved(
     session, client, technician, order, link, device
 ):

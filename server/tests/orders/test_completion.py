@@ -9,6 +9,7 @@ from tests.factories import create_attachment, create_diagnostic_run, create_ord
 from tests.sync.protocol import (
     build_delete_item,
     build_device_item,
+    build_link_item,
     build_note_item,
     build_step_item,
     get_error,
@@ -150,6 +151,12 @@ async def test_late_deletion_does_not_change_a_completed_order(
     )
 
     assert str(photo.id) in get_ids((await pull_order(client))["attachments"])
+
+
+async def test_late_link_does_not_replace_the_tested_link(client, order, link, build_completion):
+    await push_successfully(client, build_completion(), build_link_item(order, link.device_id))
+
+    assert get_ids((await pull_order(client))["deviceLinks"]) == {str(link.id)}
 
 
 async def test_late_note_is_added_to_a_completed_order(client, order, build_completion):

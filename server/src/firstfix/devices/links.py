@@ -36,6 +36,10 @@ async def link_device(
         select(DeviceLink).filter_by(work_order_id=order.id, device_id=device.id)
     )
     if duplicate_link is not None:
+        if order.is_completed and duplicate_link.unlinked_at is None:
+            # The completion's diagnostic run and the listed installation refer to this link's id.
+            await add_tombstone(session, order, TombstoneEntity.DEVICE_LINK, link_id)
+            return
         await revert_link(session, duplicate_link)
         await add_tombstone(session, order, TombstoneEntity.DEVICE_LINK, duplicate_link.id)
     if device.vehicle_id is not None and device.company_id != order.company_id:

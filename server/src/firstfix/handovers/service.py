@@ -22,14 +22,27 @@ from firstfix.sync.models import SyncEntity
 HANDOVER_TIMEOUT = timedelta(minutes=15)
 
 
-async def release_trackers(session: AsyncSession, order: WorkOrder) -> None:
-    """Start what follows a synced or cancelled order: restoring sleep, and any handover."""
+async def request_handovers(session: AsyncSession, order: WorkOrder, device_ids: set[UUID]) -> None:
+    """`device_ids` are the trackers that the completion names. Any other must stay reachable."""
     company = await session.get_one(Company, order.company_id)
-    links = await session.scalars(select(DeviceLink).filter_by(work_order_id=order.id))
+    if company.fleet_platform_address is None or order.cancelled_at:
+        return
+    links = await session.scalars(
+        select(DeviceLink).where(
+            DeviceLink.work_order_id == order.id, DeviceLink.device_id.in_(device_ids)
+        )
+    )
     for link in links.all():
-        if company.fleet_platform_address and order.cancelled_at is None:
-            await _create_handover(session, link, company.fleet_platform_address)
-        await _request_delivery(session, link.device_id)
+        await _create_handover(session, link, company.fleet_platform_address)
+
+
+async def release_trackers(session: AsyncSession, order: WorkOrder) -> None:
+    """Deliver what follows a synced or cancelled order: the sleep restore, and any handover."""
+    device_ids = await session.scalars(
+        select(DeviceLink.device_id).filter_by(work_order_id=order.id)
+    )
+    for device_id in device_ids.all():
+        await _request_delivery(session, device_id)
 
 
 async def retry_handover(session: AsyncSession, handover: Handover) -> None:

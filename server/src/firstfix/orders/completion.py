@@ -1,18 +1,26 @@
 from uuid import UUID
 
+from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from firstfix.auth.models import User
 from firstfix.clock import get_current_time
-from firstfix.handovers.service import release_trackers
+from firstfix.handovers.service import release_trackers, request_handovers
+from firstfix.media.limits import MAX_PHOTO_COUNT
 from firstfix.orders.aggregates import load_aggregates
 from firstfix.orders.children import is_child_deleted
 from firstfix.orders.completion_blockers import check_blockers
 from firstfix.orders.completion_evidence import collect_evidence, get_uploaded_ids
 from firstfix.orders.completion_rules import CompletionEvidence
-from firstfix.orders.errors import FilesMissingError
+from firstfix.orders.errors import CompletionRefusedError, FilesMissingError
 from firstfix.orders.intervention import get_permitted_template, lock_order_for_work
-from firstfix.orders.models import OrderProgress, ReviewFlagKind, WorkOrder
+from firstfix.orders.models import (
+    Attachment,
+    AttachmentKind,
+    OrderProgress,
+    ReviewFlagKind,
+    WorkOrder,
+)
 from firstfix.orders.payloads import CompletionPayload
 from firstfix.orders.review_flags import add_review_flag, flag_template_change
 from firstfix.orders.schemas import WorkOrderAggregateSchema
@@ -36,12 +44,13 @@ async def complete_order(
     order = await lock_order_for_work(session, user, order_id)
     if order.is_completed:
         return
-    template = await get_permitted_template(session, user, payload.pinned_template_id)
-    [aggregate] = await load_aggregates(session, [order])
-    await _check_files(session, order, aggregate, payload)
-    evidence = await collect_evidence(
-        session, aggregate, payload, GuideTemplateSchema.model_validate(template), user.role
+    template = GuideTemplateSchema.model_validate(
+        await get_permitted_template(session, user, payload.pinned_template_id)
     )
+    [aggregate] = await load_aggregates(session, [order])
+    await _check_photo_count(session, user, payload)
+    await _check_files(session, order, aggregate, payload)
+    evidence = await collect_evidence(session, aggregate, payload, template, user.role)
     await check_blockers(session, user, aggregate, payload, evidence)
 
     for field_name, value in payload.model_dump(exclude=_EVIDENCE_FIELD_NAMES).items():
@@ -52,10 +61,26 @@ async def complete_order(
     order.completed_by_id = user.id
     order.synced_at = get_current_time()
 
+    await request_handovers(session, order, {device.device_id for device in evidence.devices})
     await release_trackers(session, order)
     await flag_template_change(session, order)
-    for kind in _get_review_flag_kinds(aggregate, payload, evidence):
+    for kind in _get_review_flag_kinds(aggregate, payload, evidence, template):
         await add_review_flag(session, order.id, kind)
+
+
+async def _check_photo_count(session: AsyncSession, user: User, payload: CompletionPayload) -> None:
+    """A refused photo would block the phone's queue. A refused completion reopens the order."""
+    result = await session.execute(
+        select(func.count()).where(
+            Attachment.id.in_(payload.attachment_ids),
+            Attachment.kind == AttachmentKind.PHOTO,
+            Attachment.created_by_id == user.id,
+        )
+    )
+    if (photo_count := result.scalar_one()) > MAX_PHOTO_COUNT:
+        raise CompletionRefusedError(
+            f"photo count {photo_count} exceeds MAX_PHOTO_COUNT {MAX_PHOTO_COUNT}"
+        )
 
 
 async def _check_files(
@@ -78,7 +103,10 @@ async def _check_files(
 
 
 def _get_review_flag_kinds(
-    aggregate: WorkOrderAggregateSchema, payload: CompletionPayload, evidence: CompletionEvidence
+    aggregate: WorkOrderAggregateSchema,
+    payload: CompletionPayload,
+    evidence: CompletionEvidence,
+    template: GuideTemplateSchema,
 ) -> list[ReviewFlagKind]:
     ran_at = max((run.ran_at for run in evidence.diagnostic_runs), default=payload.completed_at)
     conditions = {
@@ -88,16 +116,31 @@ def _get_review_flag_kinds(
         ReviewFlagKind.FIRMWARE_OVERRIDE: any(
             device.has_firmware_override for device in evidence.devices
         ),
+        ReviewFlagKind.TEMPLATE_CHANGED: _has_missing_check(aggregate, payload, template),
         ReviewFlagKind.EVIDENCE_CHANGED: _has_evidence_changed(aggregate, payload),
     }
     return [kind for kind, applies in conditions.items() if applies]
 
 
+def _has_missing_check(
+    aggregate: WorkOrderAggregateSchema, payload: CompletionPayload, template: GuideTemplateSchema
+) -> bool:
+    """A run from before a template change can lack the sensors and inputs of `template`."""
+    expected_names = {*(band.sensor for band in template.sensor_ranges), *template.input_tests}
+    return any(
+        not expected_names.issubset(check.name for check in run.checks)
+        for run in aggregate.diagnostic_runs
+        if run.id in payload.diagnostic_run_ids
+    )
+
+
 def _has_evidence_changed(aggregate: WorkOrderAggregateSchema, payload: CompletionPayload) -> bool:
     link_ids = {link.id for link in aggregate.device_links}
     latest_runs = {run.device_link_id: run for run in aggregate.diagnostic_runs}.values()
+    photo_count = sum(item.kind == AttachmentKind.PHOTO for item in aggregate.attachments)
     return (
         link_ids != set(payload.device_link_ids)
+        or photo_count > MAX_PHOTO_COUNT
         or not get_uploaded_ids(aggregate).issuperset(payload.attachment_ids)
         or any(not run.passed for run in latest_runs if run.device_link_id in link_ids)
     )

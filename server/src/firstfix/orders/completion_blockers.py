@@ -1,5 +1,7 @@
 """Refuses a completion, unless its blockers come from events that the phone could not know of."""
 
+from dataclasses import replace
+
 from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -17,9 +19,8 @@ from firstfix.orders.review_flags import add_review_flag
 from firstfix.orders.schemas import WorkOrderAggregateSchema
 from firstfix.sync.models import PushReceipt, SyncCounter
 
-_MISSING_FILE_CODES = {"step_incomplete", "signature_missing"}
-# Another assignee can also overwrite a value or reconfigure the tracker.
-_OTHER_WRITER_CODES = _MISSING_FILE_CODES | {"firmware_too_old", "diagnostics_stale"}
+# Another assignee can overwrite a value or reconfigure the tracker.
+_OTHER_WRITER_CODES = {"step_incomplete", "diagnostics_stale"}
 # A run also holds the firmware version that the phone saw.
 _LOST_RUN_CODES = {"diagnostics_missing", "firmware_too_old"}
 
@@ -31,6 +32,8 @@ async def check_blockers(
     payload: CompletionPayload,
     evidence: CompletionEvidence,
 ) -> None:
+    if not get_uploaded_ids(order).issuperset(payload.attachment_ids):
+        evidence = _assume_named_files(evidence, payload)
     blockers = list(find_completion_blockers(evidence))
     codes = {blocker.code for blocker in blockers}
     if codes & _LOST_RUN_CODES and await _has_lost_run(session, order, payload):
@@ -38,9 +41,20 @@ async def check_blockers(
         codes -= _LOST_RUN_CODES
     if not codes:
         return
-    if not codes <= await _get_concurrent_edit_codes(session, user, order, payload):
+    if not (codes <= _OTHER_WRITER_CODES and await _has_other_writer(session, user, order)):
         raise CompletionRefusedError(f"completion is blocked by {', '.join(map(str, blockers))}")
     await add_review_flag(session, order.id, ReviewFlagKind.EVIDENCE_CHANGED)
+
+
+def _assume_named_files(
+    evidence: CompletionEvidence, payload: CompletionPayload
+) -> CompletionEvidence:
+    """A file that another phone has deleted or not uploaded can be any photo, or the signature."""
+    return replace(
+        evidence,
+        photo_targets={(step.id, item.id) for step in evidence.steps for item in step.requirements},
+        has_signature=payload.signature_media_id is not None,
+    )
 
 
 async def _has_lost_run(
@@ -55,15 +69,10 @@ async def _has_lost_run(
     )
 
 
-async def _get_concurrent_edit_codes(
-    session: AsyncSession, user: User, order: WorkOrderAggregateSchema, payload: CompletionPayload
-) -> set[str]:
-    """Return the codes of the blockers that another phone can have caused."""
+async def _has_other_writer(
+    session: AsyncSession, user: User, order: WorkOrderAggregateSchema
+) -> bool:
     other_receipts = exists().where(
         PushReceipt.work_order_id == order.id, PushReceipt.user_id != user.id
     )
-    if await session.scalar(select(other_receipts)):
-        return _OTHER_WRITER_CODES
-    # Receipts do not tell two phones of one user apart.
-    has_every_file = get_uploaded_ids(order).issuperset(payload.attachment_ids)
-    return set() if has_every_file else _MISSING_FILE_CODES
+    return (await session.execute(select(other_receipts))).scalar_one()
