@@ -1,7 +1,7 @@
 import pytest
 
 from firstfix.addresses import split_address
-from tests.factories import create_device, create_link
+from tests.factories import create_device, create_link, create_order, create_self_installer
 from tests.sync.protocol import build_device_item, get_error, pull, push, push_successfully
 
 SIM_FIELDS = {"simPhoneNumber": "+44 (7700) 900-123", "iccid": "8944 1000 3012 3456 789"}
@@ -42,6 +42,15 @@ async def test_longest_values_fit_one_sms(app, client, link):
 @pytest.mark.parametrize("apn", ["m2m;2004:other.example.com", "m2m cpureset", "m2m\n"])
 async def test_rejects_an_apn_that_carries_a_second_command(client, link, apn):
     assert (await get_setup_message(client, link, apn=apn)).status_code == 422
+
+
+async def test_refuses_a_self_installer(session, create_client):
+    user = await create_self_installer(session)
+    link = await create_link(session, await create_order(session, user))
+
+    response = await get_setup_message(await create_client(user), link)
+
+    assert get_error(response) == (403, "forbidden")
 
 
 async def test_needs_the_gateway_address(app, client, link):

@@ -7,6 +7,7 @@ from firstfix.vehicles.models import Vehicle
 from tests.factories import (
     build_requirement,
     build_step,
+    create_attachment,
     create_company,
     create_device,
     create_diagnostic_run,
@@ -17,6 +18,7 @@ from tests.factories import (
     create_vehicle,
     save_record,
 )
+from tests.reports.builders import create_step_result
 from tests.sync.protocol import (
     build_attachment_item,
     build_company_item,
@@ -43,6 +45,7 @@ TECHNICIAN_ITEM_BUILDERS = {
     "new order": lambda order: build_header_item(order, uuid4()),
     "header": build_header_item,
     "hidden step": lambda order: build_step_item(order, stepId="wiring"),
+    "hidden photo": lambda order: build_attachment_item(order, stepId="wiring"),
     "override": lambda order: build_note_item(order, kind="firmware_override"),
     "manual": lambda order: build_attachment_item(order, kind="manual", libraryDocumentId=uuid4()),
 }
@@ -105,6 +108,17 @@ async def test_pull_omits_technician_steps(client, order):
     [template] = (await pull(client))["templates"]
 
     assert get_ids(template["steps"]) == {"mount"}
+
+
+@pytest.mark.parametrize("field_name", ["stepResults", "attachments"])
+async def test_pull_omits_the_entries_of_technician_steps(session, client, order, field_name):
+    for step_id in ("mount", "wiring"):
+        await create_step_result(session, order, step_id, {})
+        await create_attachment(session, order, step_id=step_id)
+
+    entries = (await pull_order(client))[field_name]
+
+    assert [entry["stepId"] for entry in entries] == ["mount"]
 
 
 @pytest.mark.parametrize("item_name", TECHNICIAN_ITEM_BUILDERS)

@@ -4,6 +4,7 @@ from fastapi import APIRouter
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from firstfix.auth.dependencies import AUTH_ERRORS, CurrentUser
+from firstfix.auth.service import require_technician
 from firstfix.clock import get_current_time
 from firstfix.commands import device_state, service
 from firstfix.commands.access import ACCESS_ERRORS, authorize_device
@@ -69,7 +70,9 @@ async def get_device_state(
 
 @router.get(
     "/devices/{device_id}/setup-message",
-    responses=describe_errors(*AUTH_ERRORS, *ACCESS_ERRORS, GatewayAddressMissingError),
+    responses=describe_errors(
+        *AUTH_ERRORS, *ACCESS_ERRORS, ForbiddenError, GatewayAddressMissingError
+    ),
 )
 async def get_setup_message(
     session: DatabaseSession,
@@ -79,6 +82,7 @@ async def get_setup_message(
     apn: Apn | None = None,
 ) -> SetupMessageSchema:
     """The SMS that points the tracker at the gateway. Without `apn`, it keeps its APN."""
+    require_technician(user, "set parameters")
     await authorize_device(session, user, device_id)
     if gateway_address is None:
         raise GatewayAddressMissingError("GATEWAY_PUBLIC_ADDRESS is not set")

@@ -7,6 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from firstfix.auth.models import User
 from firstfix.auth.service import require_technician
+from firstfix.commands.kit_settings import get_order_template
 from firstfix.devices.models import Device
 from firstfix.documents.models import LibraryDocument
 from firstfix.errors import InvalidRequestError
@@ -27,8 +28,6 @@ from firstfix.orders.payloads import (
     StepResultPayload,
 )
 from firstfix.references import check_reference, get_referenced_record
-from firstfix.templates.models import GuideTemplate
-from firstfix.templates.schemas import GuideTemplateSchema
 
 
 async def merge_step_result(
@@ -36,8 +35,7 @@ async def merge_step_result(
 ) -> StepResult:
     """Results are keyed by order and step, so the returned id can differ from `result_id`."""
     order = await lock_order_for_work(session, user, payload.work_order_id)
-    if user.is_self_installer and await _is_technician_step(session, order, payload.step_id):
-        require_technician(user, f"fill in step {payload.step_id}")
+    await _check_step_access(session, user, order, payload.step_id)
 
     result = await session.scalar(
         select(StepResult).filter_by(work_order_id=order.id, step_id=payload.step_id)
@@ -72,6 +70,7 @@ async def add_attachment(
     order = await lock_order_for_work(session, user, payload.work_order_id)
     if not await is_new_child(session, order, Attachment, attachment_id):
         return
+    await _check_step_access(session, user, order, payload.step_id)
     await _check_attachment_count(session, order)
 
     attachment = Attachment(
@@ -92,10 +91,14 @@ async def add_attachment(
     session.add(attachment)
 
 
-async def _is_technician_step(session: AsyncSession, order: WorkOrder, step_id: str) -> bool:
-    template = await session.get_one(GuideTemplate, order.pinned_template_id or order.template_id)
-    steps = GuideTemplateSchema.model_validate(template).steps
-    return any(step.id == step_id and not step.self_install_visible for step in steps)
+async def _check_step_access(
+    session: AsyncSession, user: User, order: WorkOrder, step_id: str | None
+) -> None:
+    if not user.is_self_installer:
+        return
+    template = await get_order_template(session, order)
+    if step_id in template.technician_step_ids:
+        require_technician(user, f"fill in step {step_id}")
 
 
 async def _check_attachment_count(session: AsyncSession, order: WorkOrder) -> None:

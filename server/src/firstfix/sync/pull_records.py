@@ -12,7 +12,6 @@ from firstfix.devices.models import Device
 from firstfix.documents.models import LibraryDocument
 from firstfix.orders.access import select_visible_orders
 from firstfix.orders.aggregates import load_aggregates
-from firstfix.orders.completion_rules import get_visible_steps
 from firstfix.orders.models import WorkOrder
 from firstfix.orders.schemas import WorkOrderAggregateSchema
 from firstfix.references import load_rows
@@ -31,10 +30,14 @@ async def load_page_records(
     orders, tombstones = await _load_orders(session, user, ids[SyncEntity.WORK_ORDER])
     for order in orders:
         _add_referenced_ids(ids, order)
+    template_rows = await load_rows(session, GuideTemplate, ids[SyncEntity.TEMPLATE])
+    templates = [GuideTemplateSchema.model_validate(row) for row in template_rows]
+    if user.is_self_installer:
+        _remove_technician_steps(orders, templates)
     return {
         "work_orders": orders,
         "tombstones": tombstones,
-        "templates": await _load_templates(session, user, ids[SyncEntity.TEMPLATE]),
+        "templates": templates,
         "library_documents": await load_rows(
             session, LibraryDocument, ids[SyncEntity.LIBRARY_DOCUMENT]
         ),
@@ -71,11 +74,14 @@ def _add_referenced_ids(ids: IdsByEntity, order: WorkOrderAggregateSchema) -> No
     ids[SyncEntity.DEVICE].update(link.device_id for link in order.device_links)
 
 
-async def _load_templates(
-    session: AsyncSession, user: User, template_ids: set[UUID]
-) -> list[GuideTemplateSchema]:
-    rows = await load_rows(session, GuideTemplate, template_ids)
-    templates = [GuideTemplateSchema.model_validate(row) for row in rows]
+def _remove_technician_steps(
+    orders: list[WorkOrderAggregateSchema], templates: list[GuideTemplateSchema]
+) -> None:
+    """Also remove what a technician entered in them before an order was reassigned."""
+    step_ids_by_template_id = {template.id: template.technician_step_ids for template in templates}
+    for order in orders:
+        step_ids = step_ids_by_template_id[order.pinned_template_id or order.template_id]
+        order.step_results = [item for item in order.step_results if item.step_id not in step_ids]
+        order.attachments = [item for item in order.attachments if item.step_id not in step_ids]
     for template in templates:
-        template.steps = get_visible_steps(template.steps, user.role)
-    return templates
+        template.steps = [step for step in template.steps if step.self_install_visible]

@@ -76,3 +76,7 @@ class GuideTemplateSchema(GuideContentSchema):
     id: UUID
     slug: str
     revision: int
+
+    @property
+    def technician_step_ids(self) -> set[str]:
+        return {step.id for step in self.steps if not step.self_install_visible}
