@@ -28,8 +28,8 @@ async def create_step_result(session, order, step_id, values):
     )
 
 
-async def create_note(session, order, text, kind="free"):
-    await save_record(session, OrderNote(work_order_id=order.id, kind=kind, text=text), {})
+async def create_note(session, order, text, kind="free", **overrides):
+    await save_record(session, OrderNote(work_order_id=order.id, kind=kind, text=text), overrides)
 
 
 async def download_report(client, order):

@@ -1,7 +1,20 @@
 import pytest
 
-from tests.factories import build_requirement, build_step, create_attachment, create_self_installer
-from tests.reports.builders import create_step_result, create_synced_order, download_text
+from tests.factories import (
+    build_requirement,
+    build_step,
+    create_attachment,
+    create_device,
+    create_diagnostic_run,
+    create_link,
+    create_self_installer,
+)
+from tests.reports.builders import (
+    create_note,
+    create_step_result,
+    create_synced_order,
+    download_text,
+)
 
 
 @pytest.mark.parametrize(
@@ -51,3 +64,19 @@ async def test_lists_attached_documents(session, client, technician):
     )
 
     assert "Permit.pdf Document 1.8 MB" in await download_text(client, order)
+
+
+async def test_omits_a_relink_note(session, client, technician):
+    order = await create_synced_order(session, technician)
+    await create_note(session, order, "Moved from ZZ-9 (Polar Fresh)", kind="relink")
+
+    assert "Polar Fresh" not in await download_text(client, order)
+
+
+async def test_omits_the_firmware_override_of_a_removed_tracker(session, client, technician):
+    order = await create_synced_order(session, technician)
+    await create_diagnostic_run(session, await create_link(session, order))
+    device = await create_device(session)
+    await create_note(session, order, "Booked", kind="firmware_override", device_id=device.id)
+
+    assert "override" not in await download_text(client, order)

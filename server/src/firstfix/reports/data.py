@@ -67,3 +67,9 @@ class ReportData:
     @property
     def is_archive_copy(self) -> bool:
         return self.office_record is not None
+
+    @property
+    def applicable_notes(self) -> list[OrderNote]:
+        """The notes without those about a tracker that was removed from the order."""
+        device_ids = {None, *(installed.device.id for installed in self.devices)}
+        return [note for note in self.notes if note.device_id in device_ids]

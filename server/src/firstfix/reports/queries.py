@@ -15,7 +15,7 @@ from firstfix.companies.models import Company
 from firstfix.devices.models import Device, DeviceLink
 from firstfix.diagnostics.models import DiagnosticRun
 from firstfix.diagnostics.schemas import DiagnosticRunSchema
-from firstfix.orders.completion_rules import get_visible_steps
+from firstfix.orders.completion_rules import DIAGNOSTICS_VALIDITY, get_visible_steps
 from firstfix.orders.models import (
     Attachment,
     AttachmentKind,
@@ -106,7 +106,16 @@ async def _list_installed_devices(
             device, runs_by_link_id.get(link.id), await list_calibrations(session, link)
         )
         for link, device in links
+        if _is_link_installed(order, link, runs_by_link_id.get(link.id))
     ]
+
+
+def _is_link_installed(order: WorkOrder, link: DeviceLink, run: DiagnosticRunSchema | None) -> bool:
+    """A link that another order ended first counts only if the completion can have relied on it."""
+    completed_at = order.completed_at
+    if link.unlinked_at is None or completed_at is None or link.unlinked_at > completed_at:
+        return True
+    return run is not None and run.passed and completed_at - run.ran_at < DIAGNOSTICS_VALIDITY
 
 
 def _list_performed_steps(

@@ -3,6 +3,7 @@
 from collections.abc import Callable
 from dataclasses import replace
 
+from firstfix.orders.models import NoteKind, OrderNote
 from firstfix.reports.data import ReportData
 from firstfix.templates.schemas import RequirementSchema
 
@@ -13,7 +14,12 @@ def build_archive_data(data: ReportData) -> ReportData:
 
 def build_customer_data(data: ReportData) -> ReportData:
     public_data = _remove_inputs(build_archive_data(data), lambda requirement: requirement.internal)
-    return replace(public_data, office_record=None)
+    return replace(public_data, notes=_list_customer_notes(data), office_record=None)
+
+
+def _list_customer_notes(data: ReportData) -> list[OrderNote]:
+    """A relink note names the previous vehicle and its owner, which can be another customer."""
+    return [note for note in data.applicable_notes if note.kind != NoteKind.RELINK]
 
 
 def _remove_inputs(data: ReportData, is_omitted: Callable[[RequirementSchema], bool]) -> ReportData:

@@ -35,7 +35,7 @@ def _list_remarks(data: ReportData) -> list[str]:
     remarks = []
     if any(installed.run and installed.run.warnings for installed in data.devices):
         remarks.append("a warning")
-    if any(note.kind == NoteKind.FIRMWARE_OVERRIDE for note in data.notes):
+    if any(note.kind == NoteKind.FIRMWARE_OVERRIDE for note in data.applicable_notes):
         remarks.append("a firmware override")
     return remarks
 
