@@ -150,7 +150,7 @@ test('leads from a passed tracker to one that has not run', async () => {
 
   await pressButton('Next tracker');
 
-  expect(await screen.findByText('Teltonika FMB130 · …7518')).toBeOnTheScreen();
+  expect(await screen.findByText('Teltonika FMB130 · …\u{2060}7518')).toBeOnTheScreen();
 });
 
 test('leads to the unfinished guide after a pass', async () => {
