@@ -127,6 +127,8 @@ export class Simulation {
     const action = order ? random.drawWeightedItem(USER_ACTIONS) : createNewOrder;
     await this.runUseCase(phone, `${tag} ${action.name} on ${order?.siteAddress}`, async () => {
       const detail = order && (await readWorkOrder(context, order.id));
+      // `scheduleCrash` mostly hits the engine, which runs far more statements than a use case.
+      if (random.drawBoolean(0.15)) phone.remainingOperationCount = random.drawInteger(10);
       await action({
         ...this,
         context,
