@@ -3,6 +3,8 @@ export const calibration = {
   calibrateLabel: 'Calibrate {{title}}',
   offline: 'Offline. Type the readings: they are saved on this phone.',
   read: 'Read tracker',
+  rawPlaceholder: 'Read or type it',
+  noReading: 'The tracker gave no reading. {{remediation}}',
   invalidNumber: 'Enter a number.',
   toggleSign: 'Change the sign of {{label}}',
   temperature: {
@@ -29,9 +31,8 @@ export const calibration = {
     summary_other: '{{count}} rows, up to {{volume}}',
     instructions: 'Park level, ignition on and engine off. Start with the tank empty.',
     nextPortion: 'Add 10 to 20 equal portions, until the tank is full.',
-    slopeChange:
-      'The curve bends sharply at {{volumes}}. Check the portion and the reading, unless the tank changes shape there.',
-    slopeBadge: 'Sharp bend',
+    slopeChange: 'Sudden change of slope at {{volumes}}. Check the portion and the reading.',
+    slopeBadge: 'Slope',
     curve: 'Curve of raw reading against litres',
     formTitle: 'Next row',
     table: 'Tank table',

@@ -85,7 +85,7 @@ export const diagnostics = {
         'Retry and turn the key when asked. If a step is never ticked, measure the ignition wire: it must be live with the key on and read 0 V with the key off.',
     },
     door: {
-      instruction: 'Close the door, open it, then close it',
+      instruction: 'Close the door, open it, then\u00A0close\u00A0it',
       limit: 'Follows the door',
       passed: 'Closed, open, closed',
       input_stuck_active: {

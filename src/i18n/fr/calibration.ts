@@ -6,6 +6,8 @@ export const calibration: Translation<typeof source> = {
   calibrateLabel: 'Calibrer : {{title}}',
   offline: 'Hors ligne. Saisissez les mesures : elles restent sur ce téléphone.',
   read: 'Lire le traceur',
+  rawPlaceholder: 'À lire ou à saisir',
+  noReading: 'Aucune mesure reçue. {{remediation}}',
   invalidNumber: 'Saisissez un nombre.',
   toggleSign: 'Changer le signe : {{label}}',
   temperature: {
@@ -34,9 +36,8 @@ export const calibration: Translation<typeof source> = {
     summary_other: '{{count}} lignes, jusqu’à {{volume}}',
     instructions: 'Garez-vous à plat, contact mis et moteur coupé. Commencez réservoir vide.',
     nextPortion: 'Versez 10 à 20 doses égales, jusqu’au plein.',
-    slopeChange:
-      'La pente change brusquement à {{volumes}}. Vérifiez la dose et la mesure, sauf si le réservoir change de forme à ce niveau.',
-    slopeBadge: 'Rupture de pente',
+    slopeChange: 'Rupture de pente à {{volumes}}. Vérifiez la dose et la mesure.',
+    slopeBadge: 'Pente',
     curve: 'Courbe de la valeur brute selon les litres',
     formTitle: 'Ligne suivante',
     table: 'Table de jaugeage',

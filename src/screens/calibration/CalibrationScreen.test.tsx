@@ -97,7 +97,7 @@ describe('fuel sensor', () => {
 
     await renderCalibration('fuel_level_1', { points });
 
-    expect(await screen.findByText(/The curve bends sharply at 40 L/)).toBeOnTheScreen();
+    expect(await screen.findByText(/Sudden change of slope at 40 L/)).toBeOnTheScreen();
   });
 
   test('deletes a row after confirmation', async () => {

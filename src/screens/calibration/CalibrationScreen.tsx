@@ -9,7 +9,6 @@ import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { type CalibratedSensor, type CalibrationPoint, getSensorKind } from '@/domain/calibration';
 import { usePlatform } from '@/hooks/usePlatform';
-import { useServiceContext } from '@/hooks/useServiceContext';
 import type { RootScreenProps } from '@/navigation/routes';
 import { getCalibrationPoints } from '@/services/calibrations/calibrationPoints';
 import { useSyncStatusStore } from '@/store/syncStatusStore';
@@ -22,7 +21,6 @@ import { TankTable } from './TankTable';
 import { usePointForm } from './usePointForm';
 import { getDeviceCaption } from '../devices/deviceText';
 import { type DeviceSelection, LinkedDeviceLoader } from '../devices/LinkedDeviceLoader';
-import { getRemediationText } from '../diagnostics/checkText';
 
 export function CalibrationScreen({ route }: RootScreenProps<'Calibration'>): ReactElement {
   const { t } = useTranslation();
@@ -49,7 +47,6 @@ function CalibrationEditor({
   sensor,
 }: CalibrationEditorProps): ReactElement {
   const { t } = useTranslation();
-  const { role } = useServiceContext().user;
   const isOnline = useSyncStatusStore((status) => status.isOnline);
   const [pointToDelete, setPointToDelete] = useState<CalibrationPoint | null>(null);
   const { isReadOnly } = detail;
@@ -58,18 +55,11 @@ function CalibrationEditor({
   const points = getCalibrationPoints(detail, device.id, sensor);
   const [firstPoint] = points;
   const form = usePointForm(reference, points);
-  const { remediationKey } = form;
   const needsReading = isOnline && !form.hasRawValue;
 
   const footer = !isReadOnly && (
     <>
       <ErrorBanner error={form.error} />
-      {remediationKey !== null && !form.hasRawValue && (
-        <Banner
-          tone="danger"
-          message={getRemediationText({ name: sensor, remediationKey }, role)}
-        />
-      )}
       <Button
         icon={kind === 'fuel' ? 'plus' : 'check'}
         label={t(`calibration.${kind}.${needsReading ? 'readAndSave' : 'save'}`)}
@@ -87,10 +77,9 @@ function CalibrationEditor({
       {!isReadOnly && !isOnline && (
         <Banner tone="neutral" icon="plane" message={t('calibration.offline')} />
       )}
-      <CalibrationSummary sensor={sensor} points={points}>
-        {kind === 'fuel' && <TankCurve points={points} />}
-      </CalibrationSummary>
-      {!isReadOnly && <PointFields kind={kind} form={form} />}
+      <CalibrationSummary sensor={sensor} points={points} />
+      {!isReadOnly && <PointFields sensor={sensor} form={form} />}
+      {kind === 'fuel' && <TankCurve points={points} />}
       {kind === 'fuel' && (
         <TankTable points={points} onDelete={isReadOnly ? null : setPointToDelete} />
       )}

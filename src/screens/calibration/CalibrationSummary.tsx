@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 
 import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Card';
@@ -49,14 +49,9 @@ function getWarning(kind: SensorKind, points: CalibrationPoint[]): string | null
 interface CalibrationSummaryProps {
   sensor: CalibratedSensor;
   points: CalibrationPoint[];
-  children: ReactNode;
 }
 
-export function CalibrationSummary({
-  sensor,
-  points,
-  children,
-}: CalibrationSummaryProps): ReactElement {
+export function CalibrationSummary({ sensor, points }: CalibrationSummaryProps): ReactElement {
   const kind = getSensorKind(sensor);
   const warning = getWarning(kind, points);
   const tone = hasEnoughPoints(sensor, points) ? 'success' : 'info';
@@ -75,7 +70,6 @@ export function CalibrationSummary({
           </Text>
         </Column>
       </Row>
-      {children}
       {warning !== null && <Banner tone="accent" message={warning} />}
     </Card>
   );

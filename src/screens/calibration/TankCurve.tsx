@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Circle, G, Line, Polygon, Polyline, Text as SvgText } from 'react-native-svg';
 
+import { Card } from '@/components/Card';
 import { type CalibrationPoint, findSlopeChanges } from '@/domain/calibration';
 import { formatUngroupedNumber } from '@/i18n/format';
 import { fonts, useTheme } from '@/theme';
@@ -39,41 +40,43 @@ export function TankCurve({ points }: { points: CalibrationPoint[] }): ReactElem
   const slopeChanges = findSlopeChanges(points);
   const labelProps = { fill: colors.muted, fontFamily: fonts.regular, fontSize: 12 };
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={t('calibration.fuel.curve')}
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-    >
-      <Svg width={width} height={HEIGHT}>
-        {[...new Set([first.rawValue, middleRawValue, last.rawValue])].map((rawValue) => (
-          <G key={rawValue} transform={`translate(0 ${getY(rawValue)})`}>
-            <Line x1={left} x2={right} stroke={colors.border} />
-            <SvgText {...labelProps} x={left - MARGIN} y={4} textAnchor="end">
-              {formatUngroupedNumber(rawValue)}
-            </SvgText>
-          </G>
-        ))}
-        <Polygon points={`${line} ${right},${PLOT_BOTTOM}`} fill={tints.info} />
-        <Polyline points={line} fill="none" stroke={colors.info} strokeWidth={2.5} />
-        {points.map((point) => (
-          <Circle
-            key={point.referenceValue}
-            cx={getX(point.referenceValue)}
-            cy={getY(point.rawValue)}
-            r={slopeChanges.includes(point) ? 7 : 4.5}
-            fill={slopeChanges.includes(point) ? colors.primary : colors.info}
-            stroke={colors.card}
-            strokeWidth={2}
-          />
-        ))}
-        <SvgText {...labelProps} x={left} y={HEIGHT - 4}>
-          {formatVolume(first.referenceValue)}
-        </SvgText>
-        <SvgText {...labelProps} x={right} y={HEIGHT - 4} textAnchor="end">
-          {formatVolume(last.referenceValue)}
-        </SvgText>
-      </Svg>
-    </View>
+    <Card>
+      <View
+        accessible
+        role="img"
+        aria-label={t('calibration.fuel.curve')}
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      >
+        <Svg width={width} height={HEIGHT}>
+          {[...new Set([first.rawValue, middleRawValue, last.rawValue])].map((rawValue) => (
+            <G key={rawValue} transform={`translate(0 ${getY(rawValue)})`}>
+              <Line x1={left} x2={right} stroke={colors.border} />
+              <SvgText {...labelProps} x={left - MARGIN} y={4} textAnchor="end">
+                {formatUngroupedNumber(rawValue)}
+              </SvgText>
+            </G>
+          ))}
+          <Polygon points={`${line} ${right},${PLOT_BOTTOM}`} fill={tints.info} />
+          <Polyline points={line} fill="none" stroke={colors.info} strokeWidth={2.5} />
+          {points.map((point) => (
+            <Circle
+              key={point.referenceValue}
+              cx={getX(point.referenceValue)}
+              cy={getY(point.rawValue)}
+              r={slopeChanges.includes(point) ? 7 : 4.5}
+              fill={slopeChanges.includes(point) ? colors.primary : colors.info}
+              stroke={colors.card}
+              strokeWidth={2}
+            />
+          ))}
+          <SvgText {...labelProps} x={left} y={HEIGHT - 4}>
+            {formatVolume(first.referenceValue)}
+          </SvgText>
+          <SvgText {...labelProps} x={right} y={HEIGHT - 4} textAnchor="end">
+            {formatVolume(last.referenceValue)}
+          </SvgText>
+        </Svg>
+      </View>
+    </Card>
   );
 }

@@ -61,11 +61,11 @@ function HandoverCard({
   useHandoverPolling(handover);
   const { id, deviceId, address, status, errorCode, finishedAt } = handover;
   const device = detail.devices.find((candidate) => candidate.id === deviceId);
-  const caption = joinDetails(
+  const details = joinDetails(
     device && detail.devices.length > 1 && getImeiSuffix(device),
-    address,
     finishedAt && formatDateTime(finishedAt),
   );
+  const caption = details === '' ? address : `${address}\n${details}`;
   return (
     <Card borderTone={status === 'failed' ? 'danger' : undefined}>
       <StatusRow status={status} caption={caption} />

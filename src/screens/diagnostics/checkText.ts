@@ -1,7 +1,7 @@
 import type { DiagnosticCheck, InputName, RemediationKey, User } from '@/api/types';
 import { getSensorKind, isCalibratedSensor } from '@/domain/calibration';
 import { i18n } from '@/i18n';
-import { formatNumber } from '@/i18n/format';
+import { formatNumber, formatUngroupedNumber } from '@/i18n/format';
 
 import { formatVolume } from '../calibration/calibrationText';
 
@@ -47,7 +47,8 @@ export function getValueText(check: DiagnosticCheck): string {
   if (isInput(name)) return getInputValueText(name, check);
   if (numericValue === null) return i18n.t('diagnostics.value.missing');
   const value = formatNumber(numericValue);
-  if (isFuelSensor(name)) return volumeLitres === null ? value : formatVolume(volumeLitres);
+  if (isFuelSensor(name))
+    return volumeLitres === null ? formatUngroupedNumber(numericValue) : formatVolume(volumeLitres);
   switch (name) {
     case 'last_report':
       return formatAge(numericValue);
@@ -66,7 +67,7 @@ export function getDetailText(check: DiagnosticCheck): string | null {
   if (numericValue === null) return null;
   if (isFuelSensor(name)) {
     if (volumeLitres === null) return i18n.t('calibration.notCalibrated');
-    return i18n.t('diagnostics.value.raw', { value: formatNumber(numericValue) });
+    return i18n.t('diagnostics.value.raw', { value: formatUngroupedNumber(numericValue) });
   }
   if (!hdop) return null;
   if (hdop.value === null) return i18n.t('diagnostics.value.hdopMissing');
@@ -76,7 +77,7 @@ export function getDetailText(check: DiagnosticCheck): string | null {
 export function getLimitText(check: DiagnosticCheck): string {
   const { name, unit, hdop, signalBars } = check;
   const upperLimit = hdop?.max ?? check.max ?? Infinity;
-  const limits = { min: formatNumber(check.min), max: formatNumber(upperLimit) };
+  const limits = { min: formatUngroupedNumber(check.min), max: formatUngroupedNumber(upperLimit) };
   if (isInput(name)) return i18n.t(`diagnostics.input.${name}.limit`);
   if (isFuelSensor(name)) return i18n.t('diagnostics.limit.rawRange', limits);
   switch (name) {
