@@ -1,5 +1,6 @@
 export const MAX_FUEL_POINT_COUNT = 50;
-export const MAX_POINT_VALUE = 1_000_000;
+const MAX_POINT_VALUE = 1_000_000;
+const MIN_POINT_DELTA = 1e-6;
 export const MAX_TEMPERATURE_OFFSET = 10;
 /** A larger offset usually means that the probe or the thermometer has not settled. */
 export const TEMPERATURE_TOLERANCE = 1;
@@ -88,8 +89,9 @@ export function validatePoints(
   }
   if (points.length > MAX_FUEL_POINT_COUNT) return 'calibration_point_limit';
   const deltas = getDeltas(points);
-  if (deltas.some((delta) => delta.referenceValue <= 0)) return 'calibration_reference_order';
-  return deltas.some((delta) => delta.rawValue <= 0) ? 'calibration_raw_order' : null;
+  if (deltas.some((delta) => delta.referenceValue < MIN_POINT_DELTA))
+    return 'calibration_reference_order';
+  return deltas.some((delta) => delta.rawValue < MIN_POINT_DELTA) ? 'calibration_raw_order' : null;
 }
 
 /** Returns each point that ends a segment much steeper or flatter than the previous segment. */

@@ -55,6 +55,7 @@ async def test_each_push_replaces_the_table(client, link):
     [
         ("fuel_level_1", [(100, 0), (100, 10)]),
         ("fuel_level_1", [(100, 10), (200, 10)]),
+        ("fuel_level_1", [(0, 0), (5e-324, 5e-324)]),
         ("fuel_level_1", [(-4, 0)]),
         ("fuel_level_1", [(index, index) for index in range(51)]),
         ("temperature_1", [(4, 4), (8, 8)]),

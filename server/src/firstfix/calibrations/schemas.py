@@ -12,6 +12,8 @@ from firstfix.templates.schemas import CalibratedSensorName, FuelSensorName
 FUEL_SENSOR_NAMES = get_args(FuelSensorName)
 MAX_POINT_COUNT = 50
 MAX_POINT_VALUE = 1_000_000
+# The report's chart cannot scale an axis to a range that is close to 0.
+MIN_POINT_DELTA = 1e-6
 MAX_TEMPERATURE_OFFSET = 10
 
 
@@ -56,7 +58,8 @@ def _check_fuel_points(points: list[CalibrationPointSchema]) -> None:
     if any(point.raw_value < 0 or point.reference_value < 0 for point in points):
         raise ValueError("rawValue and referenceValue of a fuel sensor must not be negative")
     for lower, upper in pairwise(points):
-        if upper.raw_value <= lower.raw_value or upper.reference_value <= lower.reference_value:
+        deltas = upper.raw_value - lower.raw_value, upper.reference_value - lower.reference_value
+        if min(deltas) < MIN_POINT_DELTA:
             raise ValueError("rawValue and referenceValue must increase from point to point")
 
 
