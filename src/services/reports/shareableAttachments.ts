@@ -25,7 +25,9 @@ export function findPhotoRequirement(
 export function listShareableAttachments(detail: OrderDetail): ShareableAttachment[] {
   const photos = detail.photos.map((photo): ShareableAttachment => {
     const requirement = findPhotoRequirement(detail, photo);
-    const group = requirement?.internal ? 'internalPhotos' : 'photos';
+    // A photo for an input of another guide could show where the tracker is hidden.
+    const isInternal = requirement?.internal ?? photo.requirementId !== null;
+    const group = isInternal ? 'internalPhotos' : 'photos';
     return { ...photo, group, label: requirement?.label ?? null };
   });
   const documents = detail.documents.map((document): ShareableAttachment => ({
