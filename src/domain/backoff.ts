@@ -1,6 +1,6 @@
 const RETRY_DELAYS_MS = [30_000, 120_000, 600_000];
 
-export const MAX_RETRY_DELAY_MS = 1_800_000;
+const MAX_RETRY_DELAY_MS = 1_800_000;
 
 /** After this many failed attempts an order shows `sync_error`. Retries continue. */
 export const SYNC_ERROR_ATTEMPT_COUNT = 5;

@@ -12,3 +12,8 @@ export const systemClock: Clock = {
     return () => clearTimeout(timer);
   },
 };
+
+/** Returns the value to add to the phone's time to get the server's. */
+export function getClockOffsetMs(serverTime: string, phoneTime: Date): number {
+  return Date.parse(serverTime) - phoneTime.getTime();
+}

@@ -6,7 +6,7 @@ import {
 import { isFirmwareSufficient } from './firmware';
 import { type GuideEvidence, isStepValid } from './steps';
 
-export interface DeviceEvidence {
+interface DeviceEvidence {
   deviceId: string;
   deviceLinkId: string;
   firmware: string | null;

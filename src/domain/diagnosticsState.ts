@@ -4,7 +4,7 @@ export const DIAGNOSTICS_VALIDITY_MS = 30 * 60 * 1000;
 
 export type DiagnosticsState = 'missing' | 'failed' | 'stale' | 'expired' | 'passed';
 
-export interface RunEvidence {
+interface RunEvidence {
   deviceId: string;
   deviceLinkId: string;
   ranAt: string;
@@ -12,7 +12,7 @@ export interface RunEvidence {
   calibratedAt: string | null;
 }
 
-export interface CommandEvidence {
+interface CommandEvidence {
   deviceId: string;
   kind: CommandAction['kind'];
   status: 'queued' | 'sent' | 'acknowledged' | 'failed';
@@ -20,7 +20,7 @@ export interface CommandEvidence {
   finishedAt: string | null;
 }
 
-export interface CalibrationEvidence {
+interface CalibrationEvidence {
   deviceId: string;
   calibratedAt: string;
 }

@@ -8,7 +8,7 @@ import {
 
 export type UserRole = 'technician' | 'self_installer';
 
-export interface StepRule {
+interface StepRule {
   id: string;
   requirements: readonly RequirementRule[];
 }

@@ -1,6 +1,7 @@
 import { and, eq, max, notExists } from 'drizzle-orm';
 
 import type { PullPage } from '@/api/types';
+import { getClockOffsetMs } from '@/domain/clock';
 import { getCompanySearchKey, getDeviceSearchKey, getVehicleSearchKey } from '@/domain/searchKeys';
 
 import { upsertRows } from '../bulk';
@@ -92,7 +93,7 @@ export async function applyPullPage(
   await upsertRows(transaction, templates, page.templates);
   await upsertRows(transaction, libraryDocuments, page.libraryDocuments);
   await savePulledOrders(transaction, page.workOrders, hasUnsentChange);
-  await saveTrackerRecords(transaction, page.workOrders, Date.parse(serverTime) - now.getTime());
+  await saveTrackerRecords(transaction, page.workOrders, getClockOffsetMs(serverTime, now));
   await acknowledgeStoredFiles(transaction, page.workOrders, now);
   const obsoletePaths = [
     ...reportPaths,

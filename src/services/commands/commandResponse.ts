@@ -1,6 +1,7 @@
 import type { CommandResponse } from '@/api/types';
 import { saveServerCommand } from '@/database/queries/commands';
 import { saveDeviceState } from '@/database/queries/trackerState';
+import { getClockOffsetMs } from '@/domain/clock';
 
 import type { SyncContext } from '../context';
 
@@ -8,7 +9,7 @@ export function saveCommandResponse(
   { database, clock }: SyncContext,
   { command, deviceState, serverTime }: CommandResponse,
 ): Promise<void> {
-  const clockOffsetMs = Date.parse(serverTime) - clock.now().getTime();
+  const clockOffsetMs = getClockOffsetMs(serverTime, clock.now());
   return database.runTransaction(async (transaction) => {
     await saveServerCommand(transaction, command, clockOffsetMs);
     await saveDeviceState(transaction, command.deviceId, deviceState);

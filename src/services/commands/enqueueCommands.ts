@@ -12,7 +12,7 @@ import { editOrder } from '../orders/orderChange';
 import { requireTechnician } from '../recordError';
 import { type DeviceLinkReference, requireLinkedDeviceId } from './deviceLink';
 
-export interface CommandsInput extends DeviceLinkReference {
+interface CommandsInput extends DeviceLinkReference {
   /** In the order of sending. */
   actions: CommandAction[];
 }

@@ -1,12 +1,13 @@
 import { postDiagnosticRun } from '@/api/diagnostics';
 import type { ServerDiagnosticRun } from '@/api/types';
 import { saveDiagnosticRun } from '@/database/queries/trackerState';
+import { getClockOffsetMs } from '@/domain/clock';
 import type { Position } from '@/platform';
 
 import { type DeviceLinkReference, pushDeviceLink } from '../commands/deviceLink';
 import type { ServiceContext } from '../context';
 
-export interface DiagnosticsInput extends DeviceLinkReference {
+interface DiagnosticsInput extends DeviceLinkReference {
   /** Lets the server warn about a tracker that is far from the phone. */
   phoneLocation?: Position | null;
 }
@@ -21,7 +22,7 @@ export async function runDiagnostics(
   const { workOrderId } = link;
   const request = { id: platform.createUuid(), workOrderId, deviceId, phoneLocation };
   const { run, serverTime } = await postDiagnosticRun(api, request);
-  const clockOffsetMs = Date.parse(serverTime) - clock.now().getTime();
+  const clockOffsetMs = getClockOffsetMs(serverTime, clock.now());
   await database.runTransaction((transaction) =>
     saveDiagnosticRun(transaction, run, clockOffsetMs),
   );

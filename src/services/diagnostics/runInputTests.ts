@@ -1,5 +1,6 @@
 import { pollInputTest, postInputTest } from '@/api/diagnostics';
 import type { InputName, InputTest, InputTestResponse } from '@/api/types';
+import { getClockOffsetMs } from '@/domain/clock';
 
 import { type DeviceLinkReference, pushDeviceLink } from '../commands/deviceLink';
 import type { ServiceContext } from '../context';
@@ -22,7 +23,7 @@ async function followInputTest(
   { test, serverTime }: InputTestResponse,
   { signal, onProgress }: InputTestsInput,
 ): Promise<void> {
-  const clockOffsetMs = Date.parse(serverTime) - clock.now().getTime();
+  const clockOffsetMs = getClockOffsetMs(serverTime, clock.now());
   const cancellation = new Promise<null>((resolve) => {
     signal.addEventListener('abort', () => resolve(null));
   });
