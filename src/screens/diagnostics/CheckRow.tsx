@@ -37,7 +37,7 @@ export function CheckRow({ check, isInList = false }: CheckRowProps): ReactEleme
       />
       <Column fill gap="none">
         <Text variant="bodyStrong">{title}</Text>
-        <Text variant="caption" color="muted">
+        <Text variant="caption" color="muted" maxFontSizeMultiplier={1.4}>
           {limit}
         </Text>
       </Column>
@@ -46,7 +46,7 @@ export function CheckRow({ check, isInList = false }: CheckRowProps): ReactEleme
           {value}
         </Text>
         {detail !== null && (
-          <Text variant="caption" color="muted" align="right">
+          <Text variant="caption" color="muted" maxFontSizeMultiplier={1.4} align="right">
             {detail}
           </Text>
         )}
