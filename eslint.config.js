@@ -21,6 +21,11 @@ const LAYERS = [
 ];
 const NODE_SAFE_FILES = ['src/{services,database,api,domain}/**', 'src/platform/*.ts'];
 const COLOR_LITERAL = String.raw`/^(#([0-9a-f]{3,4}|[0-9a-f]{6}|[0-9a-f]{8})$|(rgb|hsl)a?\()/i`;
+const HERMES_UNSUPPORTED_PROPERTIES = [
+  { property: 'toSorted' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'Map', property: 'groupBy' },
+];
 
 function getSourcePaths(directories) {
   return directories.map((directory) => `./src/${directory}`);
@@ -118,6 +123,13 @@ module.exports = defineConfig(
       'no-restricted-syntax': [
         'error',
         { selector: `Literal[value=${COLOR_LITERAL}]`, message: 'Take colours from src/theme.' },
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...HERMES_UNSUPPORTED_PROPERTIES.map((name) => ({
+          ...name,
+          message: 'Hermes does not implement it.',
+        })),
       ],
     },
   },
