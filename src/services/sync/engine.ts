@@ -28,7 +28,7 @@ export interface SyncEngine {
   pushOrder: (workOrderId: string) => Promise<void>;
 }
 
-export interface SyncEngineCallbacks {
+interface SyncEngineCallbacks {
   updateStatus: UpdateSyncStatus;
   /** Requests the user's profile. Never rejects. */
   refreshUser: () => Promise<void>;

@@ -13,7 +13,7 @@ const PULL_RETRY_DELAY_MS = 30_000;
 const PAGE_REPEAT_DELAY_MS = 1_000;
 const MIN_REPORT_POLL_DELAY_MS = 200;
 
-export interface PullCallbacks {
+interface PullCallbacks {
   updateStatus: UpdateSyncStatus;
   requestPrefetch: () => void;
   getIsPushRunning: () => boolean;

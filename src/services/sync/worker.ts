@@ -10,7 +10,7 @@ export interface RunOptions {
 }
 
 /** Reads its work from the database. Resolves to the delay before its next run, if it needs one. */
-export type SyncTask = (options: RunOptions) => Promise<number | null>;
+type SyncTask = (options: RunOptions) => Promise<number | null>;
 
 export interface SyncWorker {
   /** Resolves after a run that began after this call. Waiting calls share one run. Never rejects. */
