@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { skipToken, useQuery } from '@tanstack/react-query';
 
 import { getLinkIdsToRerun } from '@/services/diagnostics/outdatedRuns';
-import { runDiagnostics } from '@/services/diagnostics/runDiagnostics';
+import { rerunDiagnostics } from '@/services/diagnostics/runDiagnostics';
 import { useSyncStatusStore } from '@/store/syncStatusStore';
 
 import { useCurrentTime } from './useCurrentTime';
@@ -28,7 +28,7 @@ export function useDiagnosticsRerun(workOrderId: string): DiagnosticsRerun {
   const { isFetching, error } = useQuery({
     queryKey: ['diagnosticsRerun', deviceLinkId],
     queryFn: deviceLinkId
-      ? () => runDiagnostics(context, { workOrderId, deviceLinkId })
+      ? () => rerunDiagnostics(context, { workOrderId, deviceLinkId })
       : skipToken,
     enabled: isOnline && isFocused,
     gcTime: 0,

@@ -1,7 +1,7 @@
 import { createTrackerFixture } from '@/testing/createTrackerFixture';
 import { buildPushResult } from '@/testing/fakeServer';
 
-import { runDiagnostics } from './runDiagnostics';
+import { rerunDiagnostics, runDiagnostics } from './runDiagnostics';
 import { createDevice } from '../devices/createDevice';
 import { linkDevice } from '../devices/deviceLinks';
 
@@ -65,4 +65,13 @@ test('rejects offline and is not sent later', async () => {
   await context.sync.syncNow();
 
   expect(server.listInputs('/diagnostics')).toEqual([]);
+});
+
+test("a rerun sends the phone's location", async () => {
+  const { context, link, server } = await createTrackerFixture();
+
+  await rerunDiagnostics(context, link);
+
+  const phoneLocation = context.platform.fake.position;
+  expect(server.listInputs('/diagnostics')).toMatchObject([{ phoneLocation }]);
 });

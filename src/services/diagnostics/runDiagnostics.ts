@@ -7,6 +7,8 @@ import type { Position } from '@/platform';
 import { type DeviceLinkReference, pushDeviceLink } from '../commands/deviceLink';
 import type { ServiceContext } from '../context';
 
+const RERUN_LOCATION_TIMEOUT_MS = 3_000;
+
 interface DiagnosticsInput extends DeviceLinkReference {
   /** Lets the server warn about a tracker that is far from the phone. */
   phoneLocation?: Position | null;
@@ -27,4 +29,16 @@ export async function runDiagnostics(
     saveDiagnosticRun(transaction, run, clockOffsetMs),
   );
   return run;
+}
+
+/** The new run replaces the old one in the report, so it must repeat the distance check too. */
+export async function rerunDiagnostics(
+  context: ServiceContext,
+  link: DeviceLinkReference,
+): Promise<ServerDiagnosticRun> {
+  const result = await context.platform.getPosition(RERUN_LOCATION_TIMEOUT_MS, {
+    mayPrompt: false,
+  });
+  const phoneLocation = result.status === 'located' ? result.position : null;
+  return runDiagnostics(context, { ...link, phoneLocation });
 }
