@@ -3,6 +3,7 @@ import { expoPlatform } from '@/platform/expo';
 
 import { DatePicker } from './DatePicker';
 import { files, sharing } from './files';
+import { lifecycle } from './lifecycle';
 import { links } from './links';
 import { network } from './network';
 import { cameraPermission, getPosition, locationPermission } from './permissions';
@@ -17,7 +18,7 @@ export async function createBrowserPlatform(): Promise<PlatformServices> {
   await acquireTabLock();
   await clearStorageAfterReset();
 
-  const { appVersion, createUuid, lifecycle, settingsStore } = expoPlatform;
+  const { appVersion, createUuid, settingsStore } = expoPlatform;
   return {
     appVersion,
     createUuid,

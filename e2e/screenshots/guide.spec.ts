@@ -16,6 +16,7 @@ async function openStep(page: Page, title: string) {
 test.beforeEach(({ page }) => signInAsSeededTechnician(page));
 
 test('number and photo inputs', async ({ page }) => {
+  await setDevControls(page, { isPermissionUndetermined: true, isCameraDenied: true });
   await getButton(page, 'Resume').click();
   await openStep(page, 'Connect the power');
   await captureState(page, 'step', getButton(page, 'Enlarge picture'));
@@ -31,7 +32,6 @@ test('number and photo inputs', async ({ page }) => {
   await captureState(page, 'number-photo-invalid', 'Add this photo to continue');
   await getTextField(page, 'Supply voltage, key off').fill('12.6');
 
-  await setDevControls(page, { isPermissionUndetermined: true, isCameraDenied: true });
   await getButton(page, 'Take photo').click();
   await captureState(page, 'camera-explanation', 'Photos prove the work');
   await getButton(page, 'Continue').click();
