@@ -1,5 +1,6 @@
 """Each role is refused on each record of another user."""
 
+from unittest.mock import ANY
 from uuid import uuid4
 
 import pytest
@@ -77,7 +78,7 @@ async def test_write_to_an_order_of_another_user_is_refused(
     response = await push(outsider_client, ITEM_BUILDERS[item_name](order))
 
     assert get_error(response) in {(403, "forbidden"), (404, "not_found")}
-    assert await pull(client) == page
+    assert await pull(client) == page | {"serverTime": ANY}
 
 
 async def test_deletion_from_an_order_of_another_user_is_refused(
