@@ -10,7 +10,6 @@ import {
 import { readOpenedPdfText } from './support';
 
 test('a self-installer finishes their order and opens its report', async ({ page }) => {
-  test.slow();
   const { imei, plate, steps } = await signInAsNewSelfInstaller(page);
   await getButton(page, new RegExp(`^${plate}`)).click();
 

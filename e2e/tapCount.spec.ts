@@ -34,7 +34,6 @@ async function configureAndTestDevice(page: Page) {
 }
 
 test(`the hardwired job takes at most ${MAX_TAP_COUNT} taps`, async ({ page }) => {
-  test.slow();
   const login = await signInAsNewTechnician(page);
   await setDevControls(page, { labelImei: testData.spareImeis[2] });
   await createOrder(page, 'TP-045-AA');
