@@ -41,7 +41,6 @@ export interface FileStore {
   hasFile: (path: string) => Promise<boolean>;
   /** A URI for an image component. It is valid until the app exits, so it must not be stored. */
   getDisplayUri: (path: string) => Promise<string>;
-  getSizeBytes: (path: string) => Promise<number>;
   /** Resolves to the digest in lower-case hexadecimal. */
   computeSha256: (path: string) => Promise<string>;
   /** Does nothing for a missing file. */

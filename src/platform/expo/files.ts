@@ -69,7 +69,6 @@ export const files: FileStore = {
   readText: async (path) => getStoredFile(path).text(),
   hasFile: async (path) => getStoredFile(path).exists,
   getDisplayUri: async (path) => getStoredFile(path).uri,
-  getSizeBytes: async (path) => getStoredFile(path).size,
   computeSha256,
   deleteFile: async (path) => deleteIfExists(getStoredFile(path)),
   deleteDirectory: async (path) => deleteIfExists(getStoredDirectory(path)),

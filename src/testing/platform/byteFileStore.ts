@@ -90,7 +90,6 @@ export function createByteFileStore(options: ByteFileStoreOptions): FileStore {
     readText: async (path) => new TextDecoder().decode(await readBytes(path)),
     hasFile: async (path) => (await storage.get(path)) !== undefined,
     getDisplayUri: async (path) => createDisplayUri(path, await readBytes(path)),
-    getSizeBytes: async (path) => (await readBytes(path)).length,
     computeSha256,
     deleteFile: async (path) => void (await storage.delete(path)),
     deleteDirectory,
