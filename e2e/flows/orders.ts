@@ -26,7 +26,7 @@ export async function createOrder(
   await getTextField(page, 'Plate').fill(plate);
   await getTextField(page, 'Make').fill('Ford');
   await getTextField(page, 'Model').fill('Transit');
-  await getButton(page, /\d steps/).click();
+  await getButton(page, /Choose a kit|\d steps/).click();
   await page.getByRole('dialog').getByRole('button', { name: templateName }).click();
   await getButton(page, 'Create order').click();
   await expect(getButton(page, 'Start intervention')).toBeVisible();

@@ -43,6 +43,16 @@ it('creates the first company inline', async () => {
   expect(await screen.findByText('Harbour Couriers')).toBeOnTheScreen();
 });
 
+it('selects no kit for a first order when there are several', async () => {
+  const context = await createTestContext();
+  await insertTemplate(context);
+  await insertTemplate(context, { slug: 'fuel-level-sensor', name: 'Fuel level sensor' });
+
+  await renderApp(context, { name: 'NewOrder' });
+
+  expect(await screen.findByRole('button', { name: 'Choose a kit' })).toBeOnTheScreen();
+});
+
 it('fills the vehicle from a known plate', async () => {
   await renderForm();
 

@@ -49,6 +49,7 @@ export type OrderFormValues = z.infer<typeof orderFormSchema>;
 
 export function getDefaultOrderValues(options: NewOrderOptions): OrderFormValues {
   const noCompany = { isNew: false, id: '', name: '', contactName: '', contactPhone: '' };
+  const onlyTemplate = options.templates.length === 1 ? options.templates[0] : undefined;
   return {
     company: {
       ...noCompany,
@@ -57,7 +58,7 @@ export function getDefaultOrderValues(options: NewOrderOptions): OrderFormValues
     },
     carrier: noCompany,
     vehicle: { plate: '', vin: '', make: '', model: '' },
-    templateId: options.lastTemplateId ?? options.templates[0]?.id ?? '',
+    templateId: options.lastTemplateId ?? onlyTemplate?.id ?? '',
     scheduledAt: null,
     siteAddress: '',
     instructions: '',
