@@ -7,7 +7,6 @@ import { Row } from './Layout';
 const PATTERN_ROWS: { icons: IconName[]; opacity: number }[] = [
   { icons: ['satellite-dish', 'truck', 'screwdriver-wrench', 'sim-card'], opacity: 0.07 },
   { icons: ['plug', 'van-shuttle', 'location-dot', 'tower-cell'], opacity: 0.045 },
-  { icons: ['microchip', 'car-battery', 'signal', 'route'], opacity: 0.02 },
 ];
 
 /** Faint decoration at the top of the sign-in screen and of empty lists. */
