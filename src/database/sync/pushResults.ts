@@ -7,6 +7,7 @@ import { isUnacknowledged, supersedeOutboxItem } from '../outbox';
 import { deleteNotices, HEADER_FIELDS, recordConflicts, recordNotices } from './conflicts';
 import { updatePendingItems } from './queues';
 import { remapRecordId } from './remap';
+import { moveLinkedDevices } from '../queries/linkedDevices';
 import { type OutboxItem, outboxItems } from '../schema/sync';
 import { completionDrafts, workOrders } from '../schema/workOrders';
 
@@ -52,8 +53,12 @@ export async function acceptServerHeader(
   await transaction.delete(outboxItems).where(isQueuedForSameRecord(item));
   const isOrder = eq(workOrders.id, item.entityId);
   const [order] = await transaction.select().from(workOrders).where(isOrder);
-  if (order) await recordConflicts(transaction, order, header, HEADER_FIELDS);
+  if (!order) return;
+
+  await recordConflicts(transaction, order, header, HEADER_FIELDS);
   await transaction.update(workOrders).set(header).where(isOrder);
+  // A reassigned order is not pulled again, so no pull would undo a refused plate correction.
+  await moveLinkedDevices(transaction, order, header.vehicleId);
 }
 
 export async function reopenOrder(transaction: Transaction, completion: OutboxItem): Promise<void> {

@@ -1,7 +1,4 @@
-import { and, eq, inArray, isNull } from 'drizzle-orm';
-
-import { deviceLinks } from '@/database/schema/evidence';
-import { devices } from '@/database/schema/fleet';
+import { moveLinkedDevices } from '@/database/queries/linkedDevices';
 
 import type { ServiceContext } from '../context';
 import { requireTechnician } from '../recordError';
@@ -25,12 +22,6 @@ export async function correctOrderVehicle(
     await updateOrderRow(change, { vehicleId });
     await enqueueOrderHeader(change);
     // The server moves the links when it applies the header, so they need no outbox item.
-    const movedLinks = await transaction
-      .update(deviceLinks)
-      .set({ vehicleId })
-      .where(and(eq(deviceLinks.workOrderId, workOrderId), isNull(deviceLinks.unlinkedAt)))
-      .returning();
-    const deviceIds = movedLinks.map((link) => link.deviceId);
-    await transaction.update(devices).set({ vehicleId }).where(inArray(devices.id, deviceIds));
+    await moveLinkedDevices(transaction, order, vehicleId);
   });
 }
