@@ -83,7 +83,7 @@ export const orders = {
   },
   editVehicle: {
     title: 'Correct the vehicle',
-    relinkNotice: 'With another plate, the tracker moves too and diagnostics must run again.',
+    relinkNotice: 'With another plate, the linked tracker moves too.',
   },
   detail: {
     title: 'Work order',

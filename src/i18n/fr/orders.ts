@@ -89,8 +89,7 @@ export const orders: Translation<typeof source> = {
   },
   editVehicle: {
     title: 'Corriger le véhicule',
-    relinkNotice:
-      'Si l’immatriculation change, le traceur est transféré et le diagnostic est à refaire.',
+    relinkNotice: 'Si l’immatriculation change, le traceur associé est transféré aussi.',
   },
   detail: {
     title: 'Intervention',
