@@ -36,6 +36,7 @@ function formatSummary(settings: StackSettings): string {
 FirstFix is running. Press Ctrl-C to stop.
 
   App        ${getBrowserUrl(settings)} (the first load waits for Metro to compile)
+  Office     ${getUrl(settings, 'api')}/admin
   API        ${getUrl(settings, 'api')}
   Gateway    tcp://${LOOPBACK_HOST}:${ports.gateway.number}
   Simulator  ${getUrl(settings, 'simulator')}/trackers

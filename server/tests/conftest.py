@@ -10,7 +10,7 @@ from firstfix.auth.tokens import start_auth_session
 from firstfix.migrations.runner import upgrade_database
 from firstfix.settings import ApiSettings
 from tests.database import delete_all_rows, open_temporary_database
-from tests.factories import create_order, create_user
+from tests.factories import PASSWORD, create_admin_user, create_order, create_user
 
 
 @pytest.fixture(scope="session", autouse=True)
@@ -102,3 +102,29 @@ async def other_technician(session):
 @pytest.fixture
 async def other_client(create_client, other_technician):
     return await create_client(other_technician)
+
+
+@pytest.fixture
+async def admin_user(session):
+    return await create_admin_user(session)
+
+
+@pytest.fixture
+def browser(app, session_factory):
+    """An HTTP client that sends the header which a browser adds to a same-origin request."""
+    return AsyncClient(
+        transport=ASGITransport(app),
+        base_url="https://testserver.local",
+        headers={"Sec-Fetch-Site": "same-origin"},
+        follow_redirects=True,
+    )
+
+
+@pytest.fixture
+async def admin_client(browser, admin_user):
+    await browser.post(
+        "/admin/login",
+        data={"email": admin_user.email, "password": PASSWORD},
+        follow_redirects=False,
+    )
+    return browser

@@ -6,6 +6,7 @@ from uuid import uuid4
 
 from sqlalchemy import NullPool, create_engine, make_url, text
 
+from firstfix.audit.models import AuditEvent
 from firstfix.database import Base, build_engine_url
 from firstfix.sync.models import SyncCounter
 
@@ -34,8 +35,13 @@ async def delete_all_rows(session_factory):
     statements = [
         str(table.delete())
         for table in reversed(Base.metadata.sorted_tables)
-        if table is not SyncCounter.__table__
+        if table not in (SyncCounter.__table__, AuditEvent.__table__)
     ]
-    statements.append("UPDATE sync_counter SET epoch_reset_at = NULL")
+    statements += [
+        "UPDATE sync_counter SET epoch_reset_at = NULL",
+        "ALTER TABLE audit_events DISABLE TRIGGER refuse_audit_change",
+        "DELETE FROM audit_events",
+        "ALTER TABLE audit_events ENABLE TRIGGER refuse_audit_change",
+    ]
     async with session_factory.begin() as session:
         await session.execute(text(f"DO $$ BEGIN {'; '.join(statements)}; END $$"))

@@ -1,11 +1,13 @@
 """Each `create_` function commits one valid record. Keyword arguments override its columns."""
 
 import itertools
+from io import BytesIO
 from uuid import uuid4
 
+from PIL import Image
 from stdnum import luhn
 
-from firstfix.auth.models import User, UserRole
+from firstfix.auth.models import AdminUser, User, UserRole
 from firstfix.auth.passwords import hash_password
 from firstfix.clock import get_current_time
 from firstfix.companies.models import Company, CompanyType
@@ -16,6 +18,7 @@ from firstfix.diagnostics.models import DiagnosticRun
 from firstfix.orders import service as orders
 from firstfix.orders.models import Attachment, AttachmentKind
 from firstfix.orders.payloads import WorkOrderPayload
+from firstfix.reports.models import INSTALLER_PROFILE_ID, InstallerProfile
 from firstfix.sync.changes import record_change
 from firstfix.sync.models import SyncEntity
 from firstfix.templates.models import GuideTemplate
@@ -64,6 +67,15 @@ async def create_user(session, **overrides):
         role=UserRole.TECHNICIAN,
     )
     return await save_record(session, user, overrides)
+
+
+async def create_admin_user(session, **overrides):
+    admin_user = AdminUser(
+        email=f"office{next(_sequence)}@example.com",
+        display_name="Robin Hale",
+        password_hash=await hash_password(PASSWORD),
+    )
+    return await save_record(session, admin_user, overrides)
 
 
 async def create_self_installer(session, **overrides):
@@ -163,3 +175,15 @@ async def create_diagnostic_run(session, link, **overrides):
         passed=True,
     )
     return await save_record(session, run, overrides)
+
+
+async def create_uploaded_image(session, media_store, order, **overrides):
+    file = BytesIO()
+    Image.new("RGB", (8, 8)).save(file, "JPEG")
+    await media_store.save_file("image.jpg", BytesIO(file.getvalue()))
+    return await create_attachment(session, order, remote_key="image.jpg", **overrides)
+
+
+async def create_installer_profile(session, time_zone):
+    profile = InstallerProfile(id=INSTALLER_PROFILE_ID, company_name="Fit", time_zone=time_zone)
+    return await save_record(session, profile, {})

@@ -6,14 +6,17 @@ from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 from starlette.middleware.gzip import DEFAULT_EXCLUDED_CONTENT_TYPES, GZipMiddleware
 
+from firstfix.admin.app import create_admin_app
+from firstfix.admin.paths import ADMIN_PATH
 from firstfix.auth.router import router as auth_router
 from firstfix.commands.notifications import Channel, open_listener
 from firstfix.commands.router import router as commands_router
-from firstfix.database import open_database
+from firstfix.database import create_database_engine, create_session_factory
 from firstfix.devices.router import router as devices_router
 from firstfix.diagnostics.router import router as diagnostics_router
 from firstfix.error_handlers import register_error_handlers
 from firstfix.errors import DatabaseUnavailableError, InvalidRequestError, describe_errors
+from firstfix.exports.workbook import XLSX_MIME
 from firstfix.handovers.expiry import run_handover_expiry
 from firstfix.handovers.router import router as handovers_router
 from firstfix.health import router as health_router
@@ -47,12 +50,15 @@ ROUTERS = (
 def create_app(settings: ApiSettings) -> FastAPI:
     app = create_unconfigured_app()
     app.state.database_url = settings.database_url
+    app.state.engine = create_database_engine(settings.database_url)
+    app.state.session_factory = create_session_factory(app.state.engine)
     app.state.gateway_public_address = settings.gateway_public_address
     app.state.media_store = create_media_store(settings.media_storage_url)
+    app.mount(ADMIN_PATH, create_admin_app(app.state.engine, app.state.media_store))
     app.add_middleware(
         GZipMiddleware,
         compresslevel=GZIP_LEVEL,
-        exclude_content_types=(*DEFAULT_EXCLUDED_CONTENT_TYPES, "application/pdf"),
+        exclude_content_types=(*DEFAULT_EXCLUDED_CONTENT_TYPES, "application/pdf", XLSX_MIME),
     )
     app.add_middleware(
         CORSMiddleware,
@@ -86,12 +92,11 @@ def create_unconfigured_app() -> FastAPI:
 @asynccontextmanager
 async def _open_connections(app: FastAPI) -> AsyncIterator[None]:
     async with (
-        open_database(app.state.database_url) as session_factory,
         open_listener(app.state.database_url, Channel.DEVICE_UPDATES) as device_listener,
         open_listener(app.state.database_url, Channel.DEVICE_REQUESTS) as request_listener,
-        run_in_background(run_handover_expiry(session_factory)),
+        run_in_background(run_handover_expiry(app.state.session_factory)),
     ):
-        app.state.session_factory = session_factory
         app.state.device_listener = device_listener
         app.state.request_listener = request_listener
         yield
+    await app.state.engine.dispose()

@@ -15,6 +15,8 @@ from pydantic_settings import BaseSettings, SettingsError
 from sqlalchemy.exc import OperationalError, ProgrammingError
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from firstfix.audit.actors import Actor, set_audit_actor
+from firstfix.audit.models import ActorType
 from firstfix.database import open_database
 from firstfix.errors import ApiError, format_validation_errors
 from firstfix.templates.loader import InvalidGuideError
@@ -49,6 +51,7 @@ def run_in_transaction(
 ) -> ResultT:
     async def run_operation() -> ResultT:
         async with open_database(database_url) as factory, factory.begin() as session:
+            await set_audit_actor(session, Actor(type=ActorType.COMMAND))
             return await operation(session)
 
     return asyncio.run(run_operation())

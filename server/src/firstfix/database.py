@@ -1,17 +1,22 @@
 """The ORM base class, the engine and the session of a request."""
 
 import enum
-from collections.abc import AsyncIterator
+from collections.abc import AsyncIterator, Mapping
 from contextlib import asynccontextmanager
 from datetime import datetime
 from importlib import import_module
 from pathlib import Path
-from typing import Annotated
+from typing import Annotated, Any
 
 from fastapi import Depends, Request
 from sqlalchemy import URL, DateTime, Enum, MetaData, Text, make_url
-from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker, create_async_engine
-from sqlalchemy.orm import DeclarativeBase, registry
+from sqlalchemy.ext.asyncio import (
+    AsyncEngine,
+    AsyncSession,
+    async_sessionmaker,
+    create_async_engine,
+)
+from sqlalchemy.orm import DeclarativeBase, Mapped, Relationship, registry, relationship
 
 POOL_SIZE = 15
 
@@ -44,6 +49,16 @@ class Base(DeclarativeBase):
     )
 
 
+def declare_reference(foreign_key: Mapped[Any] | None = None) -> Relationship[Any]:
+    """Declare a read-only relationship for display. A query has to load it explicitly."""
+    return relationship(foreign_keys=foreign_key, viewonly=True, lazy="raise")
+
+
+def set_columns(record: Base, values_by_name: Mapping[str, object]) -> None:
+    for column_name, value in values_by_name.items():
+        setattr(record, column_name, value)
+
+
 def import_models() -> None:
     """Register every table, since foreign keys refer to other packages' tables by name."""
     for path in sorted(Path(__file__).parent.glob("*/models.py")):
@@ -54,11 +69,9 @@ def build_engine_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
-@asynccontextmanager
-async def open_database(database_url: str) -> AsyncIterator[SessionFactory]:
-    """Yield a session factory, and close its connection pool on exit."""
+def create_database_engine(database_url: str) -> AsyncEngine:
     import_models()
-    engine = create_async_engine(
+    return create_async_engine(
         build_engine_url(database_url),
         pool_size=POOL_SIZE,
         max_overflow=0,
@@ -66,8 +79,18 @@ async def open_database(database_url: str) -> AsyncIterator[SessionFactory]:
         hide_parameters=True,
         connect_args={"options": "-c timezone=UTC"},
     )
+
+
+def create_session_factory(engine: AsyncEngine) -> SessionFactory:
+    return async_sessionmaker(engine, expire_on_commit=False)
+
+
+@asynccontextmanager
+async def open_database(database_url: str) -> AsyncIterator[SessionFactory]:
+    """Yield a session factory, and close its connection pool on exit."""
+    engine = create_database_engine(database_url)
     try:
-        yield async_sessionmaker(engine, expire_on_commit=False)
+        yield create_session_factory(engine)
     finally:
         await engine.dispose()
 

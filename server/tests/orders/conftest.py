@@ -1,20 +1,18 @@
 from datetime import timedelta
 from functools import partial
-from io import BytesIO
 
 import pytest
-from PIL import Image
 
 from firstfix.clock import get_current_time
 from firstfix.orders.models import AttachmentKind
 from tests.factories import (
     build_requirement,
     build_step,
-    create_attachment,
     create_diagnostic_run,
     create_link,
     create_order,
     create_template,
+    create_uploaded_image,
 )
 from tests.sync.protocol import (
     build_completion_item,
@@ -22,13 +20,6 @@ from tests.sync.protocol import (
     build_step_item,
     push_successfully,
 )
-
-
-async def create_uploaded_image(session, media_store, order, **overrides):
-    file = BytesIO()
-    Image.new("RGB", (8, 8)).save(file, "JPEG")
-    await media_store.save_file("image.jpg", BytesIO(file.getvalue()))
-    return await create_attachment(session, order, remote_key="image.jpg", **overrides)
 
 
 @pytest.fixture

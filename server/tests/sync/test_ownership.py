@@ -38,7 +38,7 @@ ITEM_BUILDERS = {
     "note": build_note_item,
     "attachment": build_attachment_item,
     "completion": build_completion_item,
-    "plate": lambda order: build_vehicle_item(order.company_id, order.vehicle_id),
+    "vehicle_owner": lambda order: build_vehicle_item(uuid4(), order.vehicle_id),
 }
 
 

@@ -82,8 +82,20 @@ async def test_known_vehicle_takes_the_pushed_details(session, client):
     assert (await pull(client))["vehicles"][0]["make"] == "MAN"
 
 
-async def test_plate_of_a_vehicle_cannot_change(client, order):
-    response = await push(client, build_vehicle_item(order.company_id, order.vehicle_id))
+async def test_pushed_details_keep_a_plate_that_the_office_corrected(session, client):
+    vehicle = await create_vehicle(session, plate="AB-128-CD")
+    item = build_vehicle_item(vehicle.company_id, vehicle.id, plate="AB-123-CD", make="MAN")
+
+    await push_successfully(client, item)
+
+    [pulled_vehicle] = (await pull(client))["vehicles"]
+    assert (pulled_vehicle["plate"], pulled_vehicle["make"]) == ("AB-128-CD", "MAN")
+
+
+async def test_company_of_a_vehicle_cannot_change(session, client, order):
+    other_company = await create_company(session)
+
+    response = await push(client, build_vehicle_item(other_company.id, order.vehicle_id))
 
     assert get_error(response) == (403, "forbidden")
 

@@ -7,11 +7,12 @@ import type { Transaction } from '../connection';
 import { isUnacknowledged } from '../outbox';
 import { deleteNotices, recordNotices } from './conflicts';
 import { attachments, deviceLinks, orderNotes, reviewFlags } from '../schema/evidence';
+import { libraryDocuments } from '../schema/library';
 import { type FilePayload, orderTombstones, outboxItems } from '../schema/sync';
 import { handovers } from '../schema/tracker';
 import { workOrders } from '../schema/workOrders';
 
-// Each exported function resolves to the paths of the files to delete after the commit.
+// A function that resolves to strings gives the paths of the files to delete after the commit.
 
 const isFileItem = eq(outboxItems.entity, 'file');
 
@@ -41,6 +42,15 @@ export async function applyChildTombstones(
     .where(inJsonArray(attachments.id, attachmentIds))
     .returning({ localUri: attachments.localUri });
   return rows.flatMap((row) => row.localUri ?? []);
+}
+
+export async function deleteWithdrawnManuals(
+  transaction: Transaction,
+  page: PullPage,
+): Promise<void> {
+  const documentIds = getTombstoneIds(page, 'libraryDocument');
+  if (documentIds.length === 0) return;
+  await transaction.delete(libraryDocuments).where(inJsonArray(libraryDocuments.id, documentIds));
 }
 
 async function recordOrderTombstones(transaction: Transaction, page: PullPage): Promise<void> {

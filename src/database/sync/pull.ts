@@ -10,6 +10,7 @@ import {
   applyChildTombstones,
   applyOrderTombstones,
   deleteServerCreatedRows,
+  deleteWithdrawnManuals,
   pruneOutbox,
 } from './deletions';
 import { acknowledgeStoredFiles } from './files';
@@ -92,6 +93,7 @@ export async function applyPullPage(
   await saveFleetRecords(transaction, page, hasUnsentChange);
   await upsertRows(transaction, templates, page.templates);
   await upsertRows(transaction, libraryDocuments, page.libraryDocuments);
+  await deleteWithdrawnManuals(transaction, page);
   await savePulledOrders(transaction, page.workOrders, hasUnsentChange);
   await saveTrackerRecords(transaction, page.workOrders, getClockOffsetMs(serverTime, now));
   await acknowledgeStoredFiles(transaction, page.workOrders, now);

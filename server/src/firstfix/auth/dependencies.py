@@ -3,6 +3,8 @@ from typing import Annotated
 from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
+from firstfix.audit.actors import Actor, set_audit_actor
+from firstfix.audit.models import ActorType
 from firstfix.auth.errors import SelfInstallDisabledError
 from firstfix.auth.models import User
 from firstfix.auth.tokens import get_user_by_access_token
@@ -25,8 +27,14 @@ async def get_access_token(
 AccessToken = Annotated[str, Depends(get_access_token)]
 
 
-async def get_authenticated_user(session: DatabaseSession, access_token: AccessToken) -> User:
-    return await get_user_by_access_token(session, access_token)
+async def get_authenticated_user(
+    request: Request, session: DatabaseSession, access_token: AccessToken
+) -> User:
+    user = await get_user_by_access_token(session, access_token)
+    if request.method != "GET":
+        actor = Actor(type=ActorType.USER, id=user.id, name=user.display_name)
+        await set_audit_actor(session, actor)
+    return user
 
 
 # For account endpoints only: it admits a self-installer whose feature flag is off.

@@ -5,7 +5,8 @@ from uuid import UUID, uuid4
 from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
-from firstfix.database import Base
+from firstfix.companies.models import Company
+from firstfix.database import Base, declare_reference
 
 
 class UserRole(StrEnum):
@@ -20,6 +21,7 @@ class Account(Base):
     email: Mapped[str] = mapped_column(unique=True)
     display_name: Mapped[str]
     password_hash: Mapped[str]
+    is_active: Mapped[bool] = mapped_column(default=True, server_default="true")
 
 
 class User(Account):
@@ -28,6 +30,8 @@ class User(Account):
     role: Mapped[UserRole]
     company_id: Mapped[UUID | None] = mapped_column(ForeignKey("companies.id"))
     feature_self_install: Mapped[bool] = mapped_column(default=False)
+
+    company: Mapped[Company | None] = declare_reference()
 
     @property
     def is_self_installer(self) -> bool:
@@ -47,6 +51,16 @@ class AuthSession(Base):
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
+    expires_at: Mapped[datetime]
+
+
+class AdminSession(Base):
+    """One sign-in to the back office."""
+
+    __tablename__ = "admin_sessions"
+
+    token_hash: Mapped[bytes] = mapped_column(primary_key=True)
+    admin_user_id: Mapped[UUID] = mapped_column(ForeignKey("admin_users.id"), index=True)
     expires_at: Mapped[datetime]
 
 

@@ -5,6 +5,7 @@ from fastapi import APIRouter
 from firstfix.auth import service, tokens
 from firstfix.auth.dependencies import AccessToken, AuthenticatedUser, ClientAddress
 from firstfix.auth.errors import InvalidCredentialsError, TooManyAttemptsError, WrongPasswordError
+from firstfix.auth.models import User
 from firstfix.auth.schemas import (
     LoginRequest,
     PasswordChangeRequest,
@@ -22,7 +23,7 @@ router = APIRouter(prefix="/auth", tags=["auth"])
 async def create_auth_session(
     body: LoginRequest, session: DatabaseSession, client_address: ClientAddress
 ) -> TokensSchema:
-    user = await service.authenticate_user(session, body, client_address)
+    user = await service.authenticate_account(session, User, body, client_address)
     return await tokens.start_auth_session(session, user)
 
 

@@ -24,9 +24,12 @@ class UserSchema(Schema):
     feature_self_install: bool
 
 
-class AccountPayload(Schema):
+class AccountIdentity(Schema):
     email: Annotated[Email, Field(pattern=r"^[^@\s]+@[^@\s]+$")]
     display_name: RequiredText
+
+
+class AccountPayload(AccountIdentity):
     password: NewPassword
 
 
@@ -34,6 +37,18 @@ class UserPayload(AccountPayload):
     role: UserRole
     company_id: UUID | None = None
     feature_self_install: bool = False
+
+
+class AccountUpdatePayload(AccountIdentity):
+    new_password: NewPassword | None
+    is_active: bool
+
+
+class UserUpdatePayload(AccountUpdatePayload):
+    """Has no role, because a phone keeps the records that the previous role could read."""
+
+    company_id: UUID | None
+    feature_self_install: bool
 
 
 class TokensSchema(Schema):

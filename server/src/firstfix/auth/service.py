@@ -1,14 +1,26 @@
-from sqlalchemy import exists, select
+from typing import TypeVar
+
+from sqlalchemy import delete, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from firstfix.auth.errors import DuplicateEmailError, InvalidCredentialsError, WrongPasswordError
-from firstfix.auth.models import Account, AdminUser, User
+from firstfix.auth.models import Account, AdminSession, AdminUser, AuthSession, User
 from firstfix.auth.passwords import hash_password, verify_password
-from firstfix.auth.schemas import AccountPayload, LoginRequest, PasswordChangeRequest, UserPayload
+from firstfix.auth.schemas import (
+    AccountPayload,
+    AccountUpdatePayload,
+    LoginRequest,
+    PasswordChangeRequest,
+    UserPayload,
+    UserUpdatePayload,
+)
 from firstfix.auth.throttle import clear_password_attempts, count_password_attempt
 from firstfix.companies.models import Company
+from firstfix.database import set_columns
 from firstfix.errors import ForbiddenError
 from firstfix.references import check_reference
+
+AccountT = TypeVar("AccountT", bound=Account)
 
 
 async def create_user(session: AsyncSession, payload: UserPayload) -> User:
@@ -24,30 +36,49 @@ async def create_admin_user(session: AsyncSession, payload: AccountPayload) -> A
     return admin_user
 
 
-async def authenticate_user(
-    session: AsyncSession, credentials: LoginRequest, client_address: str
-) -> User:
-    await count_password_attempt(session, credentials.email, client_address)
-    user = await session.scalar(select(User).where(User.email == credentials.email))
+async def update_user(session: AsyncSession, user: User, payload: UserUpdatePayload) -> None:
+    """A deactivation or a new password signs out every phone."""
+    await check_reference(session, Company, payload.company_id)
+    await _update_account(session, user, payload)
+    if payload.new_password or not payload.is_active:
+        await session.execute(delete(AuthSession).filter_by(user_id=user.id))
+
+
+async def update_admin_user(
+    session: AsyncSession, admin_user: AdminUser, payload: AccountUpdatePayload
+) -> None:
+    """A deactivation or a new password signs out every browser."""
+    await _update_account(session, admin_user, payload)
+    if payload.new_password or not payload.is_active:
+        await session.execute(delete(AdminSession).filter_by(admin_user_id=admin_user.id))
+
+
+async def authenticate_account(
+    session: AsyncSession, model: type[AccountT], credentials: LoginRequest, client_address: str
+) -> AccountT:
+    account_key = _get_account_key(model, credentials.email)
+    await count_password_attempt(session, account_key, client_address)
+    account = await session.scalar(select(model).filter_by(email=credentials.email, is_active=True))
     # Releases the connection, so that queued password checks cannot exhaust the pool.
     await session.commit()
-    if user is None:
+    if account is None:
         # Takes as long as a verification, so that timing does not disclose which accounts exist.
         await hash_password(credentials.password)
-    if user is None or not await verify_password(credentials.password, user.password_hash):
+    if account is None or not await verify_password(credentials.password, account.password_hash):
         raise InvalidCredentialsError("email or password is incorrect")
-    await clear_password_attempts(session, user.email, client_address)
-    return user
+    await clear_password_attempts(session, account_key, client_address)
+    return account
 
 
 async def change_password(
     session: AsyncSession, user: User, request: PasswordChangeRequest, client_address: str
 ) -> None:
-    await count_password_attempt(session, user.email, client_address)
+    account_key = _get_account_key(User, user.email)
+    await count_password_attempt(session, account_key, client_address)
     if not await verify_password(request.current_password, user.password_hash):
         raise WrongPasswordError("currentPassword is incorrect")
     user.password_hash = await hash_password(request.new_password)
-    await clear_password_attempts(session, user.email, client_address)
+    await clear_password_attempts(session, account_key, client_address)
 
 
 def require_technician(user: User, action: str) -> None:
@@ -56,8 +87,27 @@ def require_technician(user: User, action: str) -> None:
 
 
 async def _add_account(session: AsyncSession, account: Account, password: str) -> None:
-    if await session.scalar(select(exists().where(type(account).email == account.email))):
-        raise DuplicateEmailError(f"an account with email {account.email} already exists")
+    await _check_email_is_free(session, type(account), account.email)
     account.password_hash = await hash_password(password)
     session.add(account)
     await session.flush()
+
+
+async def _update_account(
+    session: AsyncSession, account: Account, payload: AccountUpdatePayload
+) -> None:
+    if payload.email != account.email:
+        await _check_email_is_free(session, type(account), payload.email)
+    set_columns(account, payload.model_dump(exclude={"new_password"}))
+    if payload.new_password:
+        account.password_hash = await hash_password(payload.new_password)
+
+
+async def _check_email_is_free(session: AsyncSession, model: type[Account], email: str) -> None:
+    if await session.scalar(select(exists().where(model.email == email))):
+        raise DuplicateEmailError(f"an account with email {email} already exists")
+
+
+def _get_account_key(model: type[Account], email: str) -> str:
+    """An app sign-in must not clear the attempts on an office account with the same email."""
+    return f"{model.__tablename__} {email}"

@@ -17,14 +17,16 @@ MAX_ATTEMPTS_PER_ADDRESS = 10
 MAX_ATTEMPTS_PER_ACCOUNT = 50
 
 
-async def count_password_attempt(session: AsyncSession, email: str, client_address: str) -> None:
+async def count_password_attempt(
+    session: AsyncSession, account_key: str, client_address: str
+) -> None:
     """Count an attempt before the password is verified, so that parallel attempts all count.
 
     Commits, because the count must outlive the rollback of a request with a wrong password.
     """
     await _delete_expired_throttles(session)
     now = get_current_time()
-    for key, max_attempt_count in _get_limits_by_key(email, client_address).items():
+    for key, max_attempt_count in _get_limits_by_key(account_key, client_address).items():
         result = await session.execute(
             insert(LoginThrottle)
             .values(key=key, attempt_count=1, expires_at=now + THROTTLE_WINDOW)
@@ -40,15 +42,17 @@ async def count_password_attempt(session: AsyncSession, email: str, client_addre
             raise TooManyAttemptsError(math.ceil((expires_at - now).total_seconds()))
 
 
-async def clear_password_attempts(session: AsyncSession, email: str, client_address: str) -> None:
-    keys = list(_get_limits_by_key(email, client_address))
+async def clear_password_attempts(
+    session: AsyncSession, account_key: str, client_address: str
+) -> None:
+    keys = list(_get_limits_by_key(account_key, client_address))
     await session.execute(delete(LoginThrottle).where(LoginThrottle.key.in_(keys)))
 
 
-def _get_limits_by_key(email: str, client_address: str) -> dict[str, int]:
+def _get_limits_by_key(account_key: str, client_address: str) -> dict[str, int]:
     return {
-        f"address {client_address} {email}": MAX_ATTEMPTS_PER_ADDRESS,
-        f"account {email}": MAX_ATTEMPTS_PER_ACCOUNT,
+        f"address {client_address} {account_key}": MAX_ATTEMPTS_PER_ADDRESS,
+        f"account {account_key}": MAX_ATTEMPTS_PER_ACCOUNT,
     }
 
 

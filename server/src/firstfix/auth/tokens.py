@@ -65,6 +65,7 @@ async def get_user_by_access_token(session: AsyncSession, access_token: str) -> 
         .where(
             TokenPair.access_token_hash == hash_token(access_token),
             TokenPair.access_expires_at > get_current_time(),
+            User.is_active,
         )
     )
     if user is None:

@@ -13,6 +13,15 @@ class CompanyPayload(Schema):
     contact_phone: ShortText
 
 
+class CompanyUpdatePayload(Schema):
+    """Has no type, because an offline phone can have an order that names the carrier."""
+
+    name: RequiredText
+    contact_name: ShortText
+    contact_phone: ShortText
+    fleet_platform_address: ServerAddress | None
+
+
 class FleetPlatformPayload(Schema):
     address: ServerAddress | None
 

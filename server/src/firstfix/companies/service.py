@@ -3,7 +3,8 @@ from uuid import UUID, uuid4
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from firstfix.companies.models import Company
-from firstfix.companies.schemas import CompanyPayload, FleetPlatformPayload
+from firstfix.companies.schemas import CompanyPayload, CompanyUpdatePayload, FleetPlatformPayload
+from firstfix.database import set_columns
 from firstfix.references import get_referenced_record
 from firstfix.sync.changes import record_change
 from firstfix.sync.models import SyncEntity
@@ -21,6 +22,11 @@ async def create_company(
         await session.flush()
     record_change(session, SyncEntity.COMPANY, company.id)
     return company
+
+
+def update_company(session: AsyncSession, company: Company, payload: CompanyUpdatePayload) -> None:
+    set_columns(company, dict(payload))
+    record_change(session, SyncEntity.COMPANY, company.id)
 
 
 async def update_fleet_platform(

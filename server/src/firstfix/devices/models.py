@@ -4,7 +4,9 @@ from uuid import UUID, uuid4
 from sqlalchemy import ForeignKey, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from firstfix.database import Base
+from firstfix.companies.models import Company
+from firstfix.database import Base, declare_reference
+from firstfix.vehicles.models import Vehicle
 
 
 class Device(Base):
@@ -29,6 +31,9 @@ class Device(Base):
     vehicle_id: Mapped[UUID | None] = mapped_column(ForeignKey("vehicles.id"), index=True)
     company_id: Mapped[UUID | None] = mapped_column(ForeignKey("companies.id"))
     carrier_id: Mapped[UUID | None] = mapped_column(ForeignKey("companies.id"))
+
+    vehicle: Mapped[Vehicle | None] = declare_reference()
+    company: Mapped[Company | None] = declare_reference(company_id)
 
 
 class DeviceLink(Base):

@@ -20,6 +20,15 @@ class DevicePayload(Schema):
     iccid: Iccid | None = None
 
 
+class DeviceUpdatePayload(Schema):
+    serial: Serial
+    model: ShortText
+    firmware: ShortText | None
+    sim_phone_number: PhoneNumber | None
+    iccid: Iccid | None
+    company_id: UUID | None
+
+
 class DeviceSchema(Schema):
     id: UUID
     imei: str

@@ -1,5 +1,6 @@
-from sqlalchemy import Select, or_, select
+from sqlalchemy import ColumnElement, Select, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import QueryableAttribute
 
 from firstfix.auth.models import User
 from firstfix.companies.models import Company
@@ -38,6 +39,13 @@ async def search_devices(session: AsyncSession, user: User, query_text: str) -> 
     )
 
 
+def match_identifier(term: str, *columns: QueryableAttribute[str | None]) -> ColumnElement[bool]:
+    """Match the normalised `term` as a substring or, if it is too short, as the whole value."""
+    if len(term) < MIN_SUBSTRING_LENGTH:
+        return or_(*(column == term for column in columns))
+    return or_(*(column.contains(term, autoescape=True) for column in columns))
+
+
 def _build_queries(user: User, term: str) -> list[Select[Device]]:
     """Return the queries in order of relevance: exact matches come first."""
     exact_query = select(Device).where(or_(Device.imei == term, Device.serial == term))
@@ -51,14 +59,13 @@ def _build_queries(user: User, term: str) -> list[Select[Device]]:
             )
         ]
 
-    plate_query = select(Device).join(Vehicle)
+    plate_query = (
+        select(Device).join(Vehicle).where(match_identifier(term, Vehicle.normalized_plate))
+    )
     if len(term) < MIN_SUBSTRING_LENGTH:
-        return [plate_query.where(Vehicle.normalized_plate == term)]
+        return [plate_query]
     return [
         exact_query,
-        plate_query.where(Vehicle.normalized_plate.contains(term, autoescape=True)),
-        select(Device).where(
-            Device.imei.contains(term, autoescape=True)
-            | Device.serial.contains(term, autoescape=True)
-        ),
+        plate_query,
+        select(Device).where(match_identifier(term, Device.imei, Device.serial)),
     ]

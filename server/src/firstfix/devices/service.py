@@ -4,9 +4,13 @@ from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from firstfix.companies.models import Company
+from firstfix.database import set_columns
+from firstfix.devices.errors import DeviceInstalledError
 from firstfix.devices.models import Device
-from firstfix.devices.schemas import DevicePayload
+from firstfix.devices.schemas import DevicePayload, DeviceUpdatePayload
 from firstfix.errors import InvalidRequestError
+from firstfix.references import check_reference
 from firstfix.sync.changes import record_change
 from firstfix.sync.models import SyncEntity
 
@@ -27,3 +31,13 @@ async def create_device(
     device.iccid = payload.iccid or device.iccid
     record_change(session, SyncEntity.DEVICE, device.id)
     return device
+
+
+async def update_device(
+    session: AsyncSession, device: Device, payload: DeviceUpdatePayload
+) -> None:
+    if payload.company_id != device.company_id and device.vehicle_id is not None:
+        raise DeviceInstalledError(f"device {device.id} has the company of its vehicle")
+    await check_reference(session, Company, payload.company_id)
+    set_columns(device, dict(payload))
+    record_change(session, SyncEntity.DEVICE, device.id)

@@ -18,3 +18,5 @@ class LibraryDocument(Base):
     size_bytes: Mapped[int]
     sha256: Mapped[str]
     remote_key: Mapped[str] = mapped_column(unique=True)
+    # An inactive manual leaves the phones' library, and stays on the orders that have it.
+    is_active: Mapped[bool] = mapped_column(server_default="true")

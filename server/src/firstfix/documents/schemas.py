@@ -11,6 +11,7 @@ MAX_TITLE_LENGTH = 200
 class LibraryDocumentPayload(Schema):
     title: RequiredText = Field(max_length=MAX_TITLE_LENGTH)
     device_models: list[RequiredText] = Field(min_length=1)
+    is_active: bool = True
 
 
 class LibraryDocumentSchema(Schema):

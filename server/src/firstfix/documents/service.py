@@ -1,9 +1,11 @@
 import asyncio
+from pathlib import PurePosixPath
 from typing import BinaryIO
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from firstfix.database import set_columns
 from firstfix.documents.models import LibraryDocument
 from firstfix.documents.schemas import LibraryDocumentPayload
 from firstfix.media.files import check_file_limits, read_file_metadata
@@ -30,10 +32,15 @@ async def save_library_document(
         sha256=metadata.sha256,
         remote_key=metadata.remote_key,
     )
-    document.title = payload.title
-    document.file_name = f"{payload.title}.{metadata.extension}"
-    document.device_models = payload.device_models
     session.add(document)
+    await update_library_document(session, document, payload)
+    return document
+
+
+async def update_library_document(
+    session: AsyncSession, document: LibraryDocument, payload: LibraryDocumentPayload
+) -> None:
+    file_name = payload.title + PurePosixPath(document.remote_key).suffix
+    set_columns(document, dict(payload, file_name=file_name))
     await session.flush()
     record_change(session, SyncEntity.LIBRARY_DOCUMENT, document.id)
-    return document

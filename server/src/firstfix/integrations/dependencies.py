@@ -3,6 +3,8 @@ from typing import Annotated
 from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
+from firstfix.audit.actors import Actor, set_audit_actor
+from firstfix.audit.models import ActorType
 from firstfix.commands.notifications import DeviceListener
 from firstfix.database import DatabaseSession
 from firstfix.errors import UnauthorizedError
@@ -18,7 +20,9 @@ async def get_current_key(
 ) -> IntegrationKey:
     if credentials is None:
         raise UnauthorizedError("the Authorization header has no integration key")
-    return await authenticate_key(session, credentials.credentials)
+    key = await authenticate_key(session, credentials.credentials)
+    await set_audit_actor(session, Actor(type=ActorType.INTEGRATION, id=key.id, name=key.name))
+    return key
 
 
 async def get_request_listener(request: Request) -> DeviceListener:

@@ -7,7 +7,8 @@ from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from firstfix.clock import get_current_time
-from firstfix.database import Base
+from firstfix.companies.models import Company
+from firstfix.database import Base, declare_reference
 
 
 class IntegrationKey(Base):
@@ -20,6 +21,8 @@ class IntegrationKey(Base):
     token_hash: Mapped[bytes] = mapped_column(unique=True)
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
     revoked_at: Mapped[datetime | None]
+
+    company: Mapped[Company | None] = declare_reference()
 
 
 class RequestClaim(Base):

@@ -20,13 +20,21 @@ async def build_download_response(
 ) -> StreamingResponse:
     if record.remote_key is None:
         raise NotFoundError(f"attachment {record.id} has no uploaded file")
+    response = await stream_download(media_store, record.remote_key, record.file_name, record.mime)
+    response.headers["Content-Length"] = str(record.size_bytes)
+    return response
+
+
+async def stream_download(
+    media_store: MediaStore, key: str, file_name: str, mime: str
+) -> StreamingResponse:
     try:
-        chunks = await media_store.stream_file(record.remote_key)
+        chunks = await media_store.stream_file(key)
     except FileNotFoundError as error:
-        raise NotFoundError(f"key {record.remote_key} is missing from the media store") from error
-    headers = {
-        **FILE_HEADERS,
-        "Content-Length": str(record.size_bytes),
-        "Content-Disposition": f"attachment; filename*=UTF-8''{quote(record.file_name, safe='')}",
-    }
-    return StreamingResponse(chunks, media_type=record.mime, headers=headers)
+        raise NotFoundError(f"key {key} is missing from the media store") from error
+    return StreamingResponse(chunks, media_type=mime, headers=build_download_headers(file_name))
+
+
+def build_download_headers(file_name: str) -> dict[str, str]:
+    disposition = f"attachment; filename*=UTF-8''{quote(file_name, safe='')}"
+    return {**FILE_HEADERS, "Content-Disposition": disposition}

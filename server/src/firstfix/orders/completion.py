@@ -5,6 +5,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from firstfix.auth.models import User
 from firstfix.clock import get_current_time
+from firstfix.database import set_columns
 from firstfix.handovers.service import release_trackers, request_handovers
 from firstfix.media.limits import MAX_PHOTO_COUNT
 from firstfix.orders.aggregates import load_aggregates
@@ -53,8 +54,7 @@ async def complete_order(
     evidence = await collect_evidence(session, aggregate, payload, template, user.role)
     await check_blockers(session, user, aggregate, payload, evidence)
 
-    for field_name, value in payload.model_dump(exclude=_EVIDENCE_FIELD_NAMES).items():
-        setattr(order, field_name, value)
+    set_columns(order, payload.model_dump(exclude=_EVIDENCE_FIELD_NAMES))
     if not evidence.has_signature:
         order.signature_media_id = None
     order.progress = OrderProgress.COMPLETED

@@ -30,3 +30,15 @@ class OrderCompletedError(ApiError):
 
 class CompletionRefusedError(InvalidRequestError):
     code = "completion_refused"
+
+
+class InactiveAssigneeError(InvalidRequestError):
+    code = "inactive_assignee"
+
+
+class SelfInstallNotAllowedError(InvalidRequestError):
+    pass
+
+
+class DuplicateExternalRefError(InvalidRequestError):
+    code = "duplicate_external_ref"

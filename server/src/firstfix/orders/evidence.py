@@ -71,7 +71,7 @@ async def add_attachment(
     if not await is_new_child(session, order, Attachment, attachment_id):
         return
     await _check_step_access(session, user, order, payload.step_id)
-    await _check_attachment_count(session, order)
+    await check_attachment_count(session, order)
 
     attachment = Attachment(
         id=attachment_id,
@@ -101,7 +101,7 @@ async def _check_step_access(
         require_technician(user, f"fill in step {step_id}")
 
 
-async def _check_attachment_count(session: AsyncSession, order: WorkOrder) -> None:
+async def check_attachment_count(session: AsyncSession, order: WorkOrder) -> None:
     result = await session.execute(select(func.count()).where(Attachment.work_order_id == order.id))
     if result.scalar_one() >= MAX_ATTACHMENT_COUNT:
         raise InvalidRequestError(

@@ -2,12 +2,16 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlalchemy import ForeignKey, Sequence, UniqueConstraint
+from sqlalchemy import Computed, ForeignKey, Index, Sequence, UniqueConstraint, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
+from firstfix.auth.models import AdminUser, User
 from firstfix.clock import get_current_time
-from firstfix.database import Base
+from firstfix.companies.models import Company
+from firstfix.database import Base, declare_reference
+from firstfix.templates.models import GuideTemplate
+from firstfix.vehicles.models import Vehicle
 
 ORDER_NUMBER_SEQUENCE = Sequence("work_order_numbers", start=1001, metadata=Base.metadata)
 
@@ -18,17 +22,28 @@ class OrderProgress(StrEnum):
     COMPLETED = "completed"
 
 
+class OrderStatus(StrEnum):
+    """An order's state as the office sees it."""
+
+    OPEN = "open"
+    IN_PROGRESS = "in_progress"
+    COMPLETED = "completed"
+    CANCELLED = "cancelled"
+
+
 class WorkOrder(Base):
     __tablename__ = "work_orders"
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+    # The customer's own reference, by which a repeated import finds the order.
+    external_ref: Mapped[str | None] = mapped_column(unique=True)
 
     # `version` increases only when a field of this group, the header, changes.
     version: Mapped[int] = mapped_column(default=1)
     number: Mapped[str] = mapped_column(unique=True)
     vehicle_id: Mapped[UUID] = mapped_column(ForeignKey("vehicles.id"), index=True)
-    company_id: Mapped[UUID] = mapped_column(ForeignKey("companies.id"))
+    company_id: Mapped[UUID] = mapped_column(ForeignKey("companies.id"), index=True)
     carrier_id: Mapped[UUID | None] = mapped_column(ForeignKey("companies.id"))
     template_id: Mapped[UUID] = mapped_column(ForeignKey("guide_templates.id"))
     assignee_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
@@ -51,6 +66,32 @@ class WorkOrder(Base):
     signature_media_id: Mapped[UUID | None]
     unsigned_reason: Mapped[str | None]
     synced_at: Mapped[datetime | None]
+
+    reviewed_at: Mapped[datetime | None]
+    reviewed_by_id: Mapped[UUID | None] = mapped_column(ForeignKey("admin_users.id"))
+
+    # An offline phone can complete a cancelled order.
+    status: Mapped[OrderStatus] = mapped_column(
+        Computed(
+            "CASE WHEN cancelled_at IS NOT NULL AND progress <> 'completed' THEN 'cancelled'"
+            " ELSE progress END",
+            persisted=True,
+        )
+    )
+    # The time by which the office's lists sort and filter.
+    listed_at: Mapped[datetime] = mapped_column(
+        Computed("coalesce(completed_at, scheduled_at, started_at, created_at)", persisted=True),
+        index=True,
+    )
+
+    vehicle: Mapped[Vehicle] = declare_reference()
+    company: Mapped[Company] = declare_reference(company_id)
+    carrier: Mapped[Company | None] = declare_reference(carrier_id)
+    template: Mapped[GuideTemplate] = declare_reference(template_id)
+    assignee: Mapped[User] = declare_reference(assignee_id)
+    completed_by: Mapped[User | None] = declare_reference(completed_by_id)
+    reviewed_by: Mapped[AdminUser | None] = declare_reference()
+    review_flags: Mapped[list["ReviewFlag"]] = declare_reference()
 
     @property
     def is_completed(self) -> bool:
@@ -103,6 +144,9 @@ class AttachmentKind(StrEnum):
     REPORT = "report"
 
 
+DOCUMENT_KINDS = (AttachmentKind.DOCUMENT, AttachmentKind.MANUAL)
+
+
 class Attachment(Base):
     """A file's metadata. `remote_key` is null until the file is in the media store."""
 
@@ -142,9 +186,17 @@ class ReviewFlagKind(StrEnum):
 
 class ReviewFlag(Base):
     __tablename__ = "review_flags"
-    __table_args__ = (UniqueConstraint("work_order_id", "kind"),)
+    __table_args__ = (
+        UniqueConstraint("work_order_id", "kind"),
+        Index(
+            "ix_review_flags_unresolved",
+            "work_order_id",
+            postgresql_where=text("resolved_at IS NULL"),
+        ),
+    )
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     work_order_id: Mapped[UUID] = mapped_column(ForeignKey("work_orders.id"))
     kind: Mapped[ReviewFlagKind]
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+    resolved_at: Mapped[datetime | None]

@@ -27,6 +27,10 @@ class WorkOrderPayload(Schema):
     instructions: LongText | None = None
 
 
+class ExternalRefPayload(Schema):
+    external_ref: RequiredText | None
+
+
 class InterventionPayload(Schema):
     started_at: Timestamp
     pinned_template_id: UUID

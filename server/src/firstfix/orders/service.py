@@ -2,6 +2,7 @@
 
 from uuid import UUID, uuid4
 
+from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -9,13 +10,20 @@ from firstfix.auth.models import User
 from firstfix.auth.service import require_technician
 from firstfix.clock import get_current_time
 from firstfix.companies.models import Company, CompanyType
+from firstfix.database import set_columns
 from firstfix.devices.links import update_active_links
 from firstfix.errors import ForbiddenError, InvalidRequestError
 from firstfix.handovers.service import release_trackers
 from firstfix.orders.access import lock_order, lock_writable_order
-from firstfix.orders.errors import OrderCompletedError, VersionConflictError
+from firstfix.orders.errors import (
+    DuplicateExternalRefError,
+    InactiveAssigneeError,
+    OrderCompletedError,
+    SelfInstallNotAllowedError,
+    VersionConflictError,
+)
 from firstfix.orders.models import ORDER_NUMBER_SEQUENCE, OrderAssignment, ReviewFlagKind, WorkOrder
-from firstfix.orders.payloads import WorkOrderPayload
+from firstfix.orders.payloads import ExternalRefPayload, WorkOrderPayload
 from firstfix.orders.review_flags import add_review_flag, flag_template_change
 from firstfix.orders.schemas import WorkOrderHeaderSchema
 from firstfix.references import check_reference, get_referenced_record
@@ -41,7 +49,7 @@ async def update_order_header(
     session: AsyncSession, order_id: UUID, **changes: object
 ) -> WorkOrder:
     """Apply an office edit. `changes` are fields of WorkOrderPayload; `assignee_id` reassigns."""
-    order = await _lock_unfinished_order(session, order_id)
+    order = await lock_unfinished_order(session, order_id)
     previous_header = WorkOrderPayload.model_validate(order)
     header = WorkOrderPayload.model_validate(previous_header.model_dump() | changes, extra="forbid")
     await _set_header(session, order, header)
@@ -50,8 +58,19 @@ async def update_order_header(
     return order
 
 
+async def update_external_ref(
+    session: AsyncSession, order: WorkOrder, payload: ExternalRefPayload
+) -> None:
+    external_ref = payload.external_ref
+    if external_ref not in (None, order.external_ref) and await session.scalar(
+        select(WorkOrder.id).filter_by(external_ref=external_ref)
+    ):
+        raise DuplicateExternalRefError(f"another work order has external_ref {external_ref}")
+    order.external_ref = external_ref
+
+
 async def cancel_order(session: AsyncSession, order_id: UUID) -> WorkOrder:
-    order = await _lock_unfinished_order(session, order_id)
+    order = await lock_unfinished_order(session, order_id)
     order.cancelled_at = order.cancelled_at or get_current_time()
     await release_trackers(session, order)
     record_change(session, SyncEntity.WORK_ORDER, order.id)
@@ -82,8 +101,7 @@ async def _set_header(session: AsyncSession, order: WorkOrder, header: WorkOrder
     if header == WorkOrderPayload.model_validate(order):
         return
     await _check_header(session, header)
-    for field_name, value in header:
-        setattr(order, field_name, value)
+    set_columns(order, dict(header))
     order.version += 1
     await _record_assignment(session, order)
     await update_active_links(session, order)
@@ -96,7 +114,7 @@ def _require_self_assignment(user: User, header: WorkOrderPayload) -> None:
         raise ForbiddenError(f"assigneeId {header.assignee_id} is not the caller's id")
 
 
-async def _lock_unfinished_order(session: AsyncSession, order_id: UUID) -> WorkOrder:
+async def lock_unfinished_order(session: AsyncSession, order_id: UUID) -> WorkOrder:
     order = await lock_order(session, order_id)
     if order.is_completed:
         raise OrderCompletedError(f"work order {order.id} is completed and cannot be changed")
@@ -112,8 +130,12 @@ async def _check_header(session: AsyncSession, header: WorkOrderPayload) -> None
             raise InvalidRequestError(f"carrierId {carrier.id} is a company of type {carrier.type}")
     template = await get_referenced_record(session, GuideTemplate, header.template_id)
     assignee = await get_referenced_record(session, User, header.assignee_id)
+    if not assignee.is_active:
+        raise InactiveAssigneeError(f"assignee {assignee.email} is deactivated")
     if assignee.is_self_installer and not template.self_install_allowed:
-        raise InvalidRequestError(f"template {template.slug} does not allow a self-installer")
+        raise SelfInstallNotAllowedError(
+            f"template {template.slug} does not allow a self-installer"
+        )
 
 
 async def _record_assignment(session: AsyncSession, order: WorkOrder) -> None:

@@ -4,12 +4,11 @@ from pathlib import Path
 from typing import Annotated
 
 import typer
-from sqlalchemy.ext.asyncio import AsyncSession
 
 from firstfix.cli_support import exit_with_error, load_settings, run_in_transaction
 from firstfix.media.storage import MediaStore, create_media_store
 from firstfix.reports.installer_profile import convert_logo, save_installer_profile
-from firstfix.reports.models import InstallerProfile, Report
+from firstfix.reports.models import Report
 from firstfix.reports.schemas import InstallerProfilePayload
 from firstfix.reports.verification import find_report
 from firstfix.settings import ApiSettings, DatabaseSettings
@@ -25,14 +24,10 @@ def set_installer_profile(
     settings = load_settings(DatabaseSettings)
     payload = InstallerProfilePayload(company_name=company_name, time_zone=time_zone)
     logo_png = convert_logo(logo) if logo else None
-
-    async def save_profile(session: AsyncSession) -> InstallerProfile:
-        profile = await save_installer_profile(session, payload)
-        if logo_png or remove_logo:
-            profile.logo_png = logo_png
-        return profile
-
-    profile = run_in_transaction(settings.database_url, save_profile)
+    operation = partial(
+        save_installer_profile, payload=payload, logo_png=logo_png, remove_logo=remove_logo
+    )
+    profile = run_in_transaction(settings.database_url, operation)
     typer.echo(f"New reports are issued by {profile.company_name}, in {profile.time_zone} time")
 
 

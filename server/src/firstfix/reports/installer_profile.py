@@ -1,6 +1,8 @@
 from io import BytesIO
 from typing import BinaryIO
+from zoneinfo import ZoneInfo
 
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from firstfix.media.errors import FileTooLargeError, UnsupportedFileTypeError
@@ -17,17 +19,28 @@ from firstfix.reports.schemas import InstallerProfilePayload
 _LOGO_EDGE_PIXELS = 600
 
 
+async def get_time_zone(session: AsyncSession) -> ZoneInfo:
+    return ZoneInfo(await session.scalar(select(InstallerProfile.time_zone)) or "UTC")
+
+
 async def save_installer_profile(
-    session: AsyncSession, payload: InstallerProfilePayload
+    session: AsyncSession,
+    payload: InstallerProfilePayload,
+    logo_png: bytes | None = None,
+    *,
+    remove_logo: bool = False,
 ) -> InstallerProfile:
-    """Create or update the profile. Its logo stays as it is."""
-    return await session.merge(
+    """Create or update the profile. By default, its logo stays as it is."""
+    profile = await session.merge(
         InstallerProfile(
             id=INSTALLER_PROFILE_ID,
             company_name=payload.company_name,
             time_zone=payload.time_zone.key,
         )
     )
+    if logo_png or remove_logo:
+        profile.logo_png = logo_png
+    return profile
 
 
 def convert_logo(file: BinaryIO) -> bytes:

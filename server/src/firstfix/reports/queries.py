@@ -3,7 +3,6 @@
 from collections.abc import Sequence
 from typing import TypeVar
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -17,6 +16,7 @@ from firstfix.diagnostics.models import DiagnosticRun
 from firstfix.diagnostics.schemas import DiagnosticRunSchema
 from firstfix.orders.completion_rules import DIAGNOSTICS_VALIDITY, get_visible_steps
 from firstfix.orders.models import (
+    DOCUMENT_KINDS,
     Attachment,
     AttachmentKind,
     OrderNote,
@@ -25,14 +25,13 @@ from firstfix.orders.models import (
     WorkOrder,
 )
 from firstfix.reports.data import CaptionedPhoto, InstalledDevice, OfficeRecord, ReportData
+from firstfix.reports.installer_profile import get_time_zone
 from firstfix.reports.models import INSTALLER_PROFILE_ID, InstallerProfile
 from firstfix.templates.models import GuideTemplate
 from firstfix.templates.schemas import GuideTemplateSchema, StepSchema
 from firstfix.vehicles.models import Vehicle
 
 RecordT = TypeVar("RecordT", Attachment, ConfigCommand, OrderNote, ReviewFlag)
-
-_DOCUMENT_KINDS = (AttachmentKind.DOCUMENT, AttachmentKind.MANUAL)
 
 
 async def load_report_data(
@@ -50,7 +49,7 @@ async def load_report_data(
     return ReportData(
         verification_code=verification_code,
         installer=profile,
-        time_zone=ZoneInfo(profile.time_zone if profile else "UTC"),
+        time_zone=await get_time_zone(session),
         order=order,
         customer=await session.get_one(Company, order.company_id),
         carrier=await session.get_one(Company, order.carrier_id) if order.carrier_id else None,
@@ -66,7 +65,7 @@ async def load_report_data(
         notes=await _list_order_records(session, OrderNote, order.id),
         signature=next((item for item in attachments if item.id == order.signature_media_id), None),
         photos=_list_captioned_photos(steps, attachments),
-        documents=[item for item in attachments if item.kind in _DOCUMENT_KINDS],
+        documents=[item for item in attachments if item.kind in DOCUMENT_KINDS],
         office_record=OfficeRecord(
             review_flags=await _list_order_records(session, ReviewFlag, order.id),
             runs=sorted(runs, key=lambda run: run.ran_at),

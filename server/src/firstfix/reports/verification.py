@@ -27,12 +27,12 @@ class VerifiedReport:
 
 
 def generate_verification_code() -> str:
-    return _format_verification_code(secrets.token_hex(_CODE_BYTES))
+    return format_verification_code(secrets.token_hex(_CODE_BYTES))
 
 
 async def find_report(session: AsyncSession, verification_code: str) -> VerifiedReport:
     """Case and separators in `verification_code` are ignored."""
-    formatted_code = _format_verification_code(verification_code)
+    formatted_code = format_verification_code(verification_code)
     report = await session.get(Report, formatted_code)
     if report is None:
         raise NotFoundError(f"no report has verification code {formatted_code}")
@@ -47,5 +47,5 @@ async def find_report(session: AsyncSession, verification_code: str) -> Verified
     )
 
 
-def _format_verification_code(text: str) -> str:
+def format_verification_code(text: str) -> str:
     return "-".join(wrap(normalize_identifier(text), _GROUP_LENGTH))

@@ -50,6 +50,7 @@ class TombstoneEntity(StrEnum):
     DEVICE_LINK = "deviceLink"
     ORDER_NOTE = "orderNote"
     ATTACHMENT = "attachment"
+    LIBRARY_DOCUMENT = "libraryDocument"
 
 
 class Tombstone(Base):

@@ -34,13 +34,17 @@ async def load_page_records(
     templates = [GuideTemplateSchema.model_validate(row) for row in template_rows]
     if user.is_self_installer:
         _remove_technician_steps(orders, templates)
+    documents = await load_rows(session, LibraryDocument, ids[SyncEntity.LIBRARY_DOCUMENT])
+    tombstones += [
+        TombstoneSchema(entity=TombstoneEntity.LIBRARY_DOCUMENT, entity_id=document["id"])
+        for document in documents
+        if not document["is_active"]
+    ]
     return {
         "work_orders": orders,
         "tombstones": tombstones,
         "templates": templates,
-        "library_documents": await load_rows(
-            session, LibraryDocument, ids[SyncEntity.LIBRARY_DOCUMENT]
-        ),
+        "library_documents": [document for document in documents if document["is_active"]],
         "companies": await load_rows(session, Company, ids[SyncEntity.COMPANY]),
         "vehicles": await load_rows(session, Vehicle, ids[SyncEntity.VEHICLE]),
         "devices": await load_rows(session, Device, ids[SyncEntity.DEVICE]),

@@ -15,7 +15,7 @@ from firstfix.vehicles.schemas import VehicleSchema
 
 
 class TombstoneSchema(Schema):
-    """A deleted child of an order, or an order that was reassigned to another user."""
+    """A deleted child of an order, an order that was reassigned, or a withdrawn manual."""
 
     entity: TombstoneEntity
     entity_id: UUID

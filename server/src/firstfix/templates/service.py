@@ -1,9 +1,10 @@
 from dataclasses import asdict
 from pathlib import Path
 
-from sqlalchemy import func, select
+from sqlalchemy import Select, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import aliased
 
 from firstfix.errors import NotFoundError
 from firstfix.sync.changes import record_change
@@ -16,6 +17,14 @@ from firstfix.templates.loader import (
 )
 from firstfix.templates.models import GuideImage, GuideTemplate
 from firstfix.templates.schemas import GuideContentSchema
+
+
+def select_current_templates() -> Select[GuideTemplate]:
+    revisions = aliased(GuideTemplate)
+    latest_revision = select(func.max(revisions.revision)).where(
+        revisions.slug == GuideTemplate.slug
+    )
+    return select(GuideTemplate).where(GuideTemplate.revision == latest_revision.scalar_subquery())
 
 
 def load_shipped_guides() -> list[LoadedGuide]:

@@ -3,7 +3,8 @@ from uuid import UUID, uuid4
 from sqlalchemy import ForeignKey, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
-from firstfix.database import Base
+from firstfix.companies.models import Company
+from firstfix.database import Base, declare_reference
 
 
 class Vehicle(Base):
@@ -16,6 +17,13 @@ class Vehicle(Base):
             postgresql_using="gin",
             postgresql_ops={"normalized_plate": "gin_trgm_ops"},
         ),
+        Index(None, "normalized_plate"),
+        Index(
+            "ix_vehicles_vin_search",
+            "vin",
+            postgresql_using="gin",
+            postgresql_ops={"vin": "gin_trgm_ops"},
+        ),
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
@@ -25,3 +33,5 @@ class Vehicle(Base):
     vin: Mapped[str | None]
     make: Mapped[str]
     model: Mapped[str]
+
+    company: Mapped[Company] = declare_reference()

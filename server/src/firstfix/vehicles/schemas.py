@@ -4,12 +4,15 @@ from firstfix.identifiers import Plate, Vin
 from firstfix.schemas import Schema, ShortText
 
 
-class VehiclePayload(Schema):
-    company_id: UUID
+class VehicleUpdatePayload(Schema):
     plate: Plate
     vin: Vin | None = None
     make: ShortText
     model: ShortText
+
+
+class VehiclePayload(VehicleUpdatePayload):
+    company_id: UUID
 
 
 class VehicleSchema(Schema):

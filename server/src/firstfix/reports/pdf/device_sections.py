@@ -4,9 +4,8 @@ from zoneinfo import ZoneInfo
 
 from reportlab.platypus import Flowable
 
-from firstfix.commands.kit_settings import KitSettingsSchema
 from firstfix.commands.models import CommandKind, CommandStatus, ConfigCommand
-from firstfix.diagnostics.schemas import CheckName, DiagnosticCheckSchema, DiagnosticWarningSchema
+from firstfix.diagnostics.schemas import DiagnosticCheckSchema, DiagnosticWarningSchema
 from firstfix.diagnostics.vehicle_warnings import MAX_DISTANCE_METERS
 from firstfix.reports.data import InstalledDevice, ReportData
 from firstfix.reports.pdf import theme
@@ -18,7 +17,7 @@ from firstfix.reports.pdf.elements import (
     build_text,
     format_time,
 )
-from firstfix.reports.pdf.labels import CHECK_LABELS, PARAMETER_FORMATS, describe_device
+from firstfix.reports.pdf.labels import CHECK_LABELS, describe_command, describe_device
 
 _CHECK_COLUMNS = {"Check": 0.25, "Measured": 0.28, "Limit": 0.34, "Result": 0.13}
 _COMMAND_COLUMNS = {"Change": 0.53, "Sent": 0.25, "Tracker's answer": 0.22}
@@ -76,30 +75,9 @@ def _build_command_row(command: ConfigCommand, time_zone: ZoneInfo) -> list[Cell
         response = build_text("Acknowledged", theme.PASSED)
     else:
         response = build_text(command.error or "Not answered yet", theme.FAILED)
+    title, *details = describe_command(command)
     return [
-        _describe_command(command),
+        [build_text(title), build_text("\n".join(details), theme.MUTED)] if details else title,
         build_text(format_time(command.created_at, time_zone), theme.MUTED),
         response,
     ]
-
-
-def _describe_command(command: ConfigCommand) -> Cell:
-    if command.kind == CommandKind.CALIBRATE:
-        return f"Calibrate the {command.payload['sensor']}"
-    if command.kind == CommandKind.APPLY_KIT_SETTINGS:
-        lines = _list_kit_settings(KitSettingsSchema.model_validate(command.payload))
-        return [build_text("Kit settings"), build_text("\n".join(lines), theme.MUTED)]
-    parameter_format = PARAMETER_FORMATS[str(command.payload["parameter"])]
-    return parameter_format.format(value=command.payload["value"])
-
-
-def _list_kit_settings(settings: KitSettingsSchema) -> list[str]:
-    lines = [
-        PARAMETER_FORMATS[item.parameter].format(value=item.value) for item in settings.parameters
-    ]
-    if settings.wired_ignition:
-        lines.append("Ignition source: wired input")
-    reading_names: list[CheckName] = [*settings.sensors, *settings.inputs]
-    if reading_names:
-        lines.append("Readings: " + ", ".join(CHECK_LABELS[name].lower() for name in reading_names))
-    return lines

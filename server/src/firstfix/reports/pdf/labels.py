@@ -1,3 +1,5 @@
+from firstfix.commands.kit_settings import KitSettingsSchema
+from firstfix.commands.models import CommandKind, ConfigCommand
 from firstfix.devices.models import Device
 from firstfix.diagnostics.schemas import CheckName
 
@@ -24,3 +26,30 @@ PARAMETER_FORMATS = {
 
 def describe_device(device: Device) -> str:
     return f"{device.model}, IMEI {device.imei}"
+
+
+def describe_command(command: ConfigCommand) -> list[str]:
+    """Return a title, followed by any details."""
+    if command.kind == CommandKind.FIRMWARE_CHECK:
+        return ["Check the firmware"]
+    if command.kind == CommandKind.CALIBRATE:
+        return [f"Calibrate the {command.payload['sensor']}"]
+    if command.kind == CommandKind.APPLY_KIT_SETTINGS:
+        return [
+            "Kit settings",
+            *_list_kit_settings(KitSettingsSchema.model_validate(command.payload)),
+        ]
+    parameter_format = PARAMETER_FORMATS[str(command.payload["parameter"])]
+    return [parameter_format.format(value=command.payload["value"])]
+
+
+def _list_kit_settings(settings: KitSettingsSchema) -> list[str]:
+    lines = [
+        PARAMETER_FORMATS[item.parameter].format(value=item.value) for item in settings.parameters
+    ]
+    if settings.wired_ignition:
+        lines.append("Ignition source: wired input")
+    reading_names: list[CheckName] = [*settings.sensors, *settings.inputs]
+    if reading_names:
+        lines.append("Readings: " + ", ".join(CHECK_LABELS[name].lower() for name in reading_names))
+    return lines

@@ -1,0 +1,1 @@
+"""The lists and forms that sqladmin serves. Each list has a template in `lists/`."""

@@ -1,0 +1,61 @@
+"""Form fields only collect text. The payload classes validate it."""
+
+from uuid import UUID
+
+from sqlalchemy import Select, select
+from sqlalchemy.ext.asyncio import AsyncSession
+from wtforms import SelectField, StringField, TextAreaField
+from wtforms.validators import DataRequired
+
+from firstfix.companies.models import Company
+
+Choices = list[tuple[str, str]]
+
+REQUIRED = DataRequired("Fill in this field.")
+
+
+def build_required_field(label: str, description: str = "") -> StringField:
+    return StringField(label, [REQUIRED], description=description)
+
+
+def build_text_field(label: str, description: str = "") -> StringField:
+    """Its value is "" if it is left empty."""
+    return StringField(label, filters=[_strip_text], description=description)
+
+
+def build_nullable_field(label: str, description: str = "") -> StringField:
+    """Its value is None if it is left empty."""
+    return StringField(label, filters=[_strip_nullable_text], description=description)
+
+
+def build_text_area(label: str, description: str = "") -> TextAreaField:
+    return TextAreaField(label, filters=[_strip_nullable_text], description=description)
+
+
+def build_reference_field(
+    label: str, choices: Choices, *, is_required: bool = False, description: str = ""
+) -> SelectField:
+    return SelectField(
+        label,
+        [REQUIRED] if is_required else [],
+        choices=[("", "Choose…" if is_required else "None"), *choices],
+        coerce=lambda value: UUID(str(value)) if value else None,
+        description=description,
+    )
+
+
+def select_company_names() -> Select[UUID, str]:
+    return select(Company.id, Company.name).order_by(Company.name)
+
+
+async def load_choices(session: AsyncSession, query: Select[UUID, str]) -> Choices:
+    return [(str(record_id), label) for record_id, label in await session.execute(query)]
+
+
+def _strip_text(text: str | None) -> str:
+    # A browser submits each line break as CRLF.
+    return (text or "").strip().replace("\r\n", "\n")
+
+
+def _strip_nullable_text(text: str | None) -> str | None:
+    return _strip_text(text) or None

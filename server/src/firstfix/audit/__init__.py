@@ -1,0 +1,1 @@
+"""The audit trail, which database triggers write."""

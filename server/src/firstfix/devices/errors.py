@@ -1,0 +1,5 @@
+from firstfix.errors import InvalidRequestError
+
+
+class DeviceInstalledError(InvalidRequestError):
+    code = "device_installed"

@@ -1,0 +1,62 @@
+"""Loads orders in batches, so that an export holds neither them all nor a connection."""
+
+from collections.abc import AsyncIterator, Sequence
+from dataclasses import dataclass
+from uuid import UUID
+
+from sqlalchemy import Select, select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import selectinload
+
+from firstfix.database import SessionFactory
+from firstfix.devices.models import Device, DeviceLink
+from firstfix.orders.models import Attachment, WorkOrder
+from firstfix.reports.models import Report
+
+BATCH_SIZE = 500
+
+
+@dataclass
+class ExportedOrder:
+    order: WorkOrder
+    devices: list[Device]
+    report: Report | None = None
+
+
+async def list_order_ids(session: AsyncSession, query: Select[WorkOrder]) -> Sequence[UUID]:
+    id_query = query.with_only_columns(WorkOrder.id).order_by(WorkOrder.listed_at, WorkOrder.number)
+    return (await session.scalars(id_query)).all()
+
+
+async def read_order_batches(
+    session_factory: SessionFactory, order_ids: Sequence[UUID]
+) -> AsyncIterator[list[ExportedOrder]]:
+    for start_index in range(0, len(order_ids), BATCH_SIZE):
+        async with session_factory() as session:
+            batch = await load_orders(session, order_ids[start_index : start_index + BATCH_SIZE])
+        yield batch
+
+
+async def load_orders(session: AsyncSession, order_ids: Sequence[UUID]) -> list[ExportedOrder]:
+    references = (
+        *(WorkOrder.vehicle, WorkOrder.company, WorkOrder.carrier, WorkOrder.template),
+        *(WorkOrder.assignee, WorkOrder.completed_by, WorkOrder.review_flags),
+    )
+    orders = await session.scalars(
+        select(WorkOrder).where(WorkOrder.id.in_(order_ids)).options(*map(selectinload, references))
+    )
+    items_by_id = {order.id: ExportedOrder(order, []) for order in orders}
+    for order_id, device in await session.execute(
+        select(DeviceLink.work_order_id, Device)
+        .join(Device)
+        .where(DeviceLink.work_order_id.in_(order_ids))
+        .order_by(DeviceLink.linked_at)
+    ):
+        items_by_id[order_id].devices.append(device)
+    for order_id, report in await session.execute(
+        select(Attachment.work_order_id, Report)
+        .join(Report)
+        .where(Attachment.work_order_id.in_(order_ids))
+    ):
+        items_by_id[order_id].report = report
+    return [items_by_id[order_id] for order_id in order_ids]

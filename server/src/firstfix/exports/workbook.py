@@ -1,0 +1,117 @@
+import asyncio
+import re
+from collections.abc import AsyncIterable, AsyncIterator, Callable
+from datetime import datetime
+from tempfile import TemporaryFile
+from typing import NamedTuple
+from zoneinfo import ZoneInfo
+
+from openpyxl import Workbook
+from openpyxl.cell import Cell, WriteOnlyCell
+from openpyxl.styles import Font
+from openpyxl.utils import get_column_letter
+
+from firstfix.exports.queries import ExportedOrder
+from firstfix.orders.models import WorkOrder
+
+XLSX_MIME = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet"
+
+_CHUNK_BYTES = 256 * 1024
+_NON_XML_PATTERN = re.compile(r"[\x00-\x08\x0b\x0c\x0e-\x1f\ufffe\uffff]")
+
+CellValue = str | float | datetime | None
+
+
+class Column(NamedTuple):
+    title: str
+    width: int
+    get_value: Callable[[ExportedOrder], CellValue]
+
+
+def _format_name(name: str) -> str:
+    return name.replace("_", " ").capitalize()
+
+
+def _list_open_flags(order: WorkOrder) -> str:
+    return ", ".join(_format_name(flag.kind) for flag in order.review_flags if not flag.resolved_at)
+
+
+COLUMNS = (
+    Column("Order", 11, lambda item: item.order.number),
+    Column("Reference", 16, lambda item: item.order.external_ref),
+    Column("Status", 14, lambda item: _format_name(item.order.status)),
+    Column("Company", 26, lambda item: item.order.company.name),
+    Column("Carrier", 22, lambda item: item.order.carrier.name if item.order.carrier else None),
+    Column("Plate", 13, lambda item: item.order.vehicle.plate),
+    Column("VIN", 21, lambda item: item.order.vehicle.vin),
+    Column("Make", 14, lambda item: item.order.vehicle.make),
+    Column("Model", 14, lambda item: item.order.vehicle.model),
+    Column("Kit", 26, lambda item: item.order.template.name),
+    Column(
+        "Installer", 20, lambda item: (item.order.completed_by or item.order.assignee).display_name
+    ),
+    Column("Site address", 34, lambda item: item.order.site_address),
+    Column("Instructions", 34, lambda item: item.order.instructions),
+    Column("Scheduled", 17, lambda item: item.order.scheduled_at),
+    Column("Started", 17, lambda item: item.order.started_at),
+    Column("Finished", 17, lambda item: item.order.completed_at),
+    Column("IMEI", 18, lambda item: ", ".join(device.imei for device in item.devices)),
+    Column("Serial", 14, lambda item: ", ".join(device.serial for device in item.devices)),
+    Column("Contact", 20, lambda item: item.order.customer_contact_name),
+    Column("Contact phone", 17, lambda item: item.order.customer_contact_phone),
+    Column("Latitude", 11, lambda item: item.order.completed_lat),
+    Column("Longitude", 11, lambda item: item.order.completed_lng),
+    Column(
+        "Verification code", 18, lambda item: item.report.verification_code if item.report else None
+    ),
+    Column("Needs review", 26, lambda item: _list_open_flags(item.order)),
+    Column("Reviewed", 17, lambda item: item.order.reviewed_at),
+)
+
+
+class OrderSheet:
+    """openpyxl's write-only mode keeps the rows in a temporary file."""
+
+    def __init__(self, time_zone: ZoneInfo) -> None:
+        self.workbook = Workbook(write_only=True)
+        self._time_zone = time_zone
+        self._sheet = self.workbook.create_sheet("Orders")
+        self._sheet.freeze_panes = "B2"
+        for number, column in enumerate(COLUMNS, start=1):
+            self._sheet.column_dimensions[get_column_letter(number)].width = column.width
+        header_cells = [WriteOnlyCell(self._sheet, column.title) for column in COLUMNS]
+        for cell in header_cells:
+            cell.font = Font(bold=True)
+        self._sheet.append(header_cells)
+
+    def append_orders(self, items: list[ExportedOrder]) -> None:
+        for item in items:
+            self._sheet.append([self._build_cell(column.get_value(item)) for column in COLUMNS])
+
+    def _build_cell(self, value: CellValue) -> Cell | float | None:
+        if isinstance(value, str):
+            cell = WriteOnlyCell(self._sheet, _NON_XML_PATTERN.sub(" ", value))
+            # openpyxl stores text that starts with = as a formula.
+            cell.data_type = "s"
+            cell.number_format = "@"
+            return cell
+        if isinstance(value, datetime):
+            cell = WriteOnlyCell(
+                self._sheet, value.astimezone(self._time_zone).replace(tzinfo=None)
+            )
+            cell.number_format = "yyyy-mm-dd hh:mm"
+            return cell
+        return value
+
+
+async def stream_workbook(
+    batches: AsyncIterable[list[ExportedOrder]], time_zone: ZoneInfo
+) -> AsyncIterator[bytes]:
+    sheet = OrderSheet(time_zone)
+    async for batch in batches:
+        await asyncio.to_thread(sheet.append_orders, batch)
+    with TemporaryFile() as file:
+        await asyncio.to_thread(sheet.workbook.save, file)
+        file.seek(0)
+        while chunk := file.read(_CHUNK_BYTES):
+            yield chunk

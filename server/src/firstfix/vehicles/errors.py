@@ -1,0 +1,5 @@
+from firstfix.errors import InvalidRequestError
+
+
+class DuplicatePlateError(InvalidRequestError):
+    code = "duplicate_plate"
