@@ -9,6 +9,7 @@ from firstfix.auth import cli as auth_cli
 from firstfix.cli_support import configure_logging, load_settings, report_errors, run_in_transaction
 from firstfix.documents import cli as documents_cli
 from firstfix.gateway import cli as gateway_cli
+from firstfix.imports import cli as imports_cli
 from firstfix.integrations import cli as integrations_cli
 from firstfix.migrations.runner import upgrade_database
 from firstfix.reports import cli as reports_cli
@@ -31,6 +32,8 @@ app.command()(reports_cli.verify_report)
 app.command()(templates_cli.validate_guide)
 app.command()(templates_cli.publish_guide)
 app.command()(documents_cli.add_manual)
+app.command()(imports_cli.import_devices)
+app.command()(imports_cli.import_orders)
 
 
 @app.callback()

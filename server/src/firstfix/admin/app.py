@@ -17,6 +17,7 @@ from firstfix.admin.routers import (
     downloads,
     exports,
     guides,
+    imports,
     order_actions,
     orders,
     overview,
@@ -47,6 +48,7 @@ ROUTERS = (
     devices.router,
     exports.router,
     guides.router,
+    imports.router,
     settings.router,
 )
 VIEWS = (

@@ -1,0 +1,1 @@
+"""Imports devices and orders from CSV and XLSX files."""

@@ -1,0 +1,54 @@
+import csv
+import re
+from collections.abc import Iterator, Sequence
+from io import StringIO
+
+from charset_normalizer import from_bytes
+
+from firstfix.imports.columns import Column
+from firstfix.imports.errors import InvalidFileError, Message
+from firstfix.imports.headers import find_header
+from firstfix.imports.limits import MAX_COLUMN_COUNT
+
+# A few names are too little text to tell one single-byte encoding from another.
+_ENCODINGS = ["utf_8", "utf_16", "utf_16_le", "utf_16_be", "cp1252"]
+_DELIMITERS = ",;\t|"
+_DELIMITER_LINE_PATTERN = re.compile(rf'"?sep=([{_DELIMITERS}])"?[,;]*(\r\n?|\n)', re.IGNORECASE)
+_SAMPLE_LENGTH = 64 * 1024
+
+
+def read_csv_rows(content: bytes, columns: Sequence[Column]) -> Iterator[list[str]]:
+    """Yield the rows as Excel shows them: with the empty ones, and without a `sep=` line."""
+    # The default threshold takes text that consists of identifiers for binary data.
+    decoded = from_bytes(content, cp_isolation=_ENCODINGS, threshold=1).best()
+    if decoded is None:
+        raise InvalidFileError(Message("The file cannot be read. Save it as XLSX or CSV UTF-8."))
+    text = str(decoded)
+    if match := _DELIMITER_LINE_PATTERN.match(text):
+        return _split_rows(text[match.end() :], match[1])
+    return _split_rows(text, _choose_delimiter(text[:_SAMPLE_LENGTH], columns))
+
+
+def _choose_delimiter(sample: str, columns: Sequence[Column]) -> str:
+    def score_delimiter(delimiter: str) -> tuple[int, int]:
+        file = StringIO(sample, newline="")
+        rows = csv.reader(file, delimiter=delimiter, skipinitialspace=True)
+        return find_header(rows, columns).score
+
+    return max(_DELIMITERS, key=score_delimiter)
+
+
+def _split_rows(text: str, delimiter: str) -> Iterator[list[str]]:
+    file = StringIO(text, newline="")
+    row_number = 1
+    try:
+        # Without `strict`, an unclosed quotation mark turns the remaining rows into one cell.
+        for cells in csv.reader(file, delimiter=delimiter, skipinitialspace=True, strict=True):
+            if len(cells) > MAX_COLUMN_COUNT:
+                cause = f"This row has more than {MAX_COLUMN_COUNT:,} columns."
+                raise InvalidFileError(Message(cause, row_number))
+            yield cells
+            row_number += 1
+    except csv.Error as error:
+        cause = 'A quotation mark (") is misplaced or never closed. Correct or remove it.'
+        raise InvalidFileError(Message(cause, row_number)) from error

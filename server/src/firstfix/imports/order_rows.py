@@ -1,0 +1,58 @@
+from dataclasses import dataclass
+from datetime import datetime, time
+from functools import partial
+from zoneinfo import ZoneInfo
+
+from firstfix.identifiers import normalize_identifier
+from firstfix.imports.dates import infer_date_order, localize_time, parse_date_time
+from firstfix.imports.errors import InvalidCellError
+from firstfix.imports.order_columns import INSTALL_JOB_TYPE
+from firstfix.imports.results import ImportRow
+from firstfix.imports.tables import Table
+
+
+@dataclass(slots=True, kw_only=True)
+class OrderRow(ImportRow):
+    company: str
+    plate: str
+    kit: str
+    technician_email: str
+    external_ref: str | None = None
+    job_type: str = INSTALL_JOB_TYPE
+    scheduled_at: datetime | None = None
+    scheduled_time: time | None = None
+    site_address: str | None = None
+    contact_name: str = ""
+    contact_phone: str = ""
+    carrier: str | None = None
+    vin: str | None = None
+    make: str = ""
+    model: str = ""
+    notes: str | None = None
+
+    @property
+    def normalized_plate(self) -> str:
+        return normalize_identifier(self.plate)
+
+
+def parse_order_rows(table: Table, time_zone: ZoneInfo) -> list[OrderRow]:
+    date_order = infer_date_order(table.list_cells("scheduled_at"))
+    parsed_rows = table.parse_rows(scheduled_at=partial(parse_date_time, date_order=date_order))
+    rows = [OrderRow(**values) for values in parsed_rows]
+    for row in rows:
+        if row.scheduled_time:
+            with table.collect_error(row.row_number, "scheduled_time"):
+                row.scheduled_at = _combine_date_and_time(row.scheduled_at, row.scheduled_time)
+        if row.scheduled_at:
+            parsed_time, row.scheduled_at = row.scheduled_at, None
+            with table.collect_error(row.row_number, "scheduled_at"):
+                row.scheduled_at = localize_time(parsed_time, time_zone)
+    return rows
+
+
+def _combine_date_and_time(scheduled_at: datetime | None, time_of_day: time) -> datetime:
+    if scheduled_at is None:
+        raise InvalidCellError("This time has no date. Add the date, or empty this cell.")
+    if scheduled_at.timetz() not in (time(), time_of_day):
+        raise InvalidCellError(f"The date already has the time {scheduled_at:%H:%M}. Keep one.")
+    return datetime.combine(scheduled_at, time_of_day)

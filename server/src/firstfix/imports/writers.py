@@ -1,0 +1,42 @@
+"""Writes files that an import accepts: the rows of a dry run, and the samples."""
+
+import csv
+from collections.abc import Iterable, Sequence
+from io import BytesIO, StringIO
+
+from openpyxl import Workbook
+from openpyxl.styles import Font
+from openpyxl.styles.numbers import FORMAT_TEXT
+from openpyxl.utils import get_column_letter
+
+from firstfix.imports.columns import Column
+
+_SAMPLE_COLUMN_WIDTH = 24
+
+
+def build_csv(columns: Sequence[Column], rows: Iterable[Sequence[str]]) -> bytes:
+    output = StringIO()
+    writer = csv.writer(output, lineterminator="\n")
+    writer.writerow(column.name for column in columns)
+    writer.writerows(rows)
+    return output.getvalue().encode()
+
+
+def build_sample_csv(columns: Sequence[Column]) -> bytes:
+    return build_csv(columns, [[column.example for column in columns]])
+
+
+def build_sample_workbook(columns: Sequence[Column]) -> bytes:
+    """Its columns have the text format, so Excel keeps long numbers as they are typed."""
+    workbook = Workbook()
+    sheet = workbook.worksheets[0]
+    sheet.freeze_panes = "A2"
+    for number, column in enumerate(columns, start=1):
+        dimension = sheet.column_dimensions[get_column_letter(number)]
+        dimension.width = _SAMPLE_COLUMN_WIDTH
+        dimension.number_format = FORMAT_TEXT
+        sheet.cell(1, number, column.name).font = Font(bold=True)
+        sheet.cell(2, number, column.example or None).number_format = FORMAT_TEXT
+    output = BytesIO()
+    workbook.save(output)
+    return output.getvalue()
