@@ -18,7 +18,7 @@ export interface StackCommand {
   env: Record<string, string>;
 }
 
-function getServerEnvironment(settings: StackSettings): Record<string, string> {
+export function getServerEnvironment(settings: StackSettings): Record<string, string> {
   const origins = [getBrowserUrl(settings), `http://${LOOPBACK_HOST}:${settings.ports.app.number}`];
   return {
     DATABASE_URL: settings.databaseUrl,
@@ -49,11 +49,17 @@ export function runPython(settings: StackSettings, ...args: string[]): string {
   throw new SetupError(result.stderr.trim());
 }
 
-/** Creates, migrates and seeds the database as needed. Returns its PostgreSQL object id. */
-export function prepareData(settings: StackSettings): string {
+/** Creates and migrates the database as needed. Returns its PostgreSQL object id. */
+export function createEmptyData(settings: StackSettings): string {
   const databaseId = runPython(settings, DATABASE_SCRIPT, 'create');
   mkdirSync(settings.mediaDirectory, { recursive: true });
   runPython(settings, FIRSTFIX, 'migrate-database');
+  return databaseId;
+}
+
+/** Like `createEmptyData`, and seeds the database as needed. */
+export function prepareData(settings: StackSettings): string {
+  const databaseId = createEmptyData(settings);
   runPython(settings, 'dev/seed');
   return databaseId;
 }

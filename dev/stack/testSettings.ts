@@ -12,12 +12,7 @@ import {
 const SERVER_AND_DATABASE = /^(\w+:\/\/[^/?]*)[^?]*/;
 
 /** The base port also names the database and the data directory, so stacks can run side by side. */
-export function readTestSettings(
-  suiteName: string,
-  portVariableName: string,
-  defaultBasePort: number,
-): StackSettings {
-  const basePort = readPort(portVariableName, defaultBasePort);
+export function buildTestSettings(suiteName: string, basePort: Port): StackSettings {
   const databaseName = `firstfix_${suiteName}_${basePort.number}`;
 
   function getPort(offset: number): Port {
@@ -30,4 +25,12 @@ export function readTestSettings(
     lanAddress: null,
     ports: { app: getPort(0), api: getPort(1), gateway: getPort(2), simulator: getPort(3) },
   };
+}
+
+export function readTestSettings(
+  suiteName: string,
+  portVariableName: string,
+  defaultBasePort: number,
+): StackSettings {
+  return buildTestSettings(suiteName, readPort(portVariableName, defaultBasePort));
 }

@@ -1,3 +1,4 @@
+export * from './backOffice';
 export * from './intervention';
 export * from './locators';
 export * from './orders';

@@ -7,14 +7,14 @@ import { getUrl } from '../../dev/stack/settings';
 import { e2eSettings } from '../support/settings';
 
 /** Resolves to what the server holds for `login`, independently of the app. */
-export async function fetchServerRecords({ email, password }: Credentials) {
-  const client = createClient<paths>({ baseUrl: getUrl(e2eSettings, 'api') });
+export async function fetchServerRecords({ email, password }: Credentials, settings = e2eSettings) {
+  const client = createClient<paths>({ baseUrl: getUrl(settings, 'api') });
   const tokens = await client.POST('/auth/login', { body: { email, password } });
   const headers = { Authorization: `Bearer ${tokens.data.accessToken}` };
   return (await client.GET('/sync/pull', { headers })).data;
 }
 
-export async function fetchTemplate(login: Credentials, name: string) {
-  const { templates } = await fetchServerRecords(login);
+export async function fetchTemplate(login: Credentials, name: string, settings = e2eSettings) {
+  const { templates } = await fetchServerRecords(login, settings);
   return templates.find((template) => template.name === name);
 }

@@ -4,6 +4,7 @@ import { expect, type Page } from '@playwright/test';
 
 import { e2eSettings } from './settings';
 import { FIRSTFIX, runPython } from '../../dev/stack/server';
+import type { StackSettings } from '../../dev/stack/settings';
 import testData from '../../dev/test-data.json';
 
 interface Login {
@@ -17,7 +18,7 @@ export function getTestLogin(email: string): Login {
   return login;
 }
 
-function createLogin(): Login {
+export function createLogin(): Login {
   return { email: `user.${randomUUID().slice(0, 8)}@example.com`, password: randomUUID() };
 }
 
@@ -26,6 +27,13 @@ export function createTechnician(): Login {
   const login = createLogin();
   const options = [login.email, `--password=${login.password}`, '--name=Alex Moreau'];
   runPython(e2eSettings, FIRSTFIX, 'create-user', ...options);
+  return login;
+}
+
+export function createOfficeAccount(settings: StackSettings): Login {
+  const login = createLogin();
+  const options = [login.email, `--password=${login.password}`, '--name=Robin Hale'];
+  runPython(settings, FIRSTFIX, 'create-user', '--role=admin', ...options);
   return login;
 }
 

@@ -1,4 +1,5 @@
 import { execFileSync } from 'node:child_process';
+import { readFileSync } from 'node:fs';
 
 import type { Locator } from '@playwright/test';
 
@@ -22,6 +23,16 @@ export async function readOpenedPdfText(control: Locator) {
     tab.url(),
   );
   await tab.close();
+  return extractPdfText(bytes);
+}
+
+/** Clicks a link that downloads a PDF, and returns the text of that PDF. */
+export async function readDownloadedPdfText(link: Locator) {
+  const [download] = await Promise.all([link.page().waitForEvent('download'), link.click()]);
+  return extractPdfText(readFileSync(await download.path()));
+}
+
+function extractPdfText(bytes: Uint8Array) {
   return execFileSync(PYTHON, ['-c', EXTRACT_TEXT_SCRIPT], {
     cwd: ROOT_DIRECTORY,
     input: bytes,

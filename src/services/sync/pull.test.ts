@@ -1,7 +1,13 @@
+import { listLibraryDocuments } from '@/database/queries/referenceData';
 import { getSyncSummary } from '@/database/queries/syncState';
 import { templates } from '@/database/schema/library';
 import { listConflicts, listNotices } from '@/database/sync/conflicts';
-import { buildCommand, buildTemplate, buildVehicle } from '@/testing/builders';
+import {
+  buildCommand,
+  buildLibraryDocument,
+  buildTemplate,
+  buildVehicle,
+} from '@/testing/builders';
 import { addExtraPhoto, createSyncFixture, enqueueCompletion } from '@/testing/createSyncFixture';
 import { buildErrorResponse, buildOrderAggregate, buildPullPage } from '@/testing/fakeServer';
 import { insertCommand, insertLinkedDevice, listOutboxItems } from '@/testing/insertRecords';
@@ -145,6 +151,16 @@ test("an attachment's tombstone deletes its row and file", async () => {
 
   expect((await fixture.readOrder()).photos).toEqual([]);
   expect(fixture.context.platform.fake.storedFiles.size).toBe(0);
+});
+
+test("a manual's tombstone removes it from the library", async () => {
+  const fixture = await createSyncFixture();
+  const manual = buildLibraryDocument();
+  await pullPage(fixture, { libraryDocuments: [manual] });
+
+  await pullPage(fixture, { tombstones: [{ entity: 'libraryDocument', entityId: manual.id }] });
+
+  expect(await listLibraryDocuments(fixture.context.database.reader)).toEqual([]);
 });
 
 test('reports a cancellation', async () => {

@@ -43,6 +43,9 @@ _HIDDEN_COLUMNS = {
 }
 _COLUMN_LABELS = {
     "assignee_id": "Installer",
+    "completed_accuracy_meters": "Location accuracy, m",
+    "completed_lat": "Latitude",
+    "completed_lng": "Longitude",
     "external_ref": "Customer's reference",
     "feature_self_install": "Self-install",
     "iccid": "ICCID",
@@ -51,7 +54,7 @@ _COLUMN_LABELS = {
     "mime": "Type",
     "password_hash": "Password",
     "pinned_template_id": "Guide followed",
-    "remote_key": "Stored as",
+    "remote_key": "Uploaded",
     "sha256": "SHA-256",
     "sim_phone_number": "SIM number",
     "template_id": "Kit",
@@ -161,6 +164,8 @@ def _format_label(name: str) -> str:
 def _format_column(name: str, value: JsonValue, names_by_id: dict[str, str]) -> DisplayValue:
     if not isinstance(value, str):
         return _format_value(value)
+    if name == "remote_key":
+        return "Yes"
     if name.endswith("_at"):
         return datetime.fromisoformat(value)
     if name in ("kind", "role", "status"):

@@ -27,6 +27,10 @@
 .icon-tile {
   background: color-mix(in srgb, var(--tone) 12%, transparent);
 }
+.tone-accent:is(.pill, .notice, .icon-tile),
+.tone-accent > .icon-tile {
+  background: color-mix(in srgb, var(--amber) 16%, transparent);
+}
 .pill {
   display: inline-flex;
   align-items: center;
@@ -183,7 +187,7 @@ a.tile:hover {
   width: 22rem;
   padding: 0.75rem;
   border-radius: 12px;
-  background: var(--inset);
+  background: #f4f4f5;
 }
 
 .table td {

@@ -173,6 +173,9 @@
   .sidebar h2 {
     display: none;
   }
+  .table {
+    min-width: 44rem;
+  }
   .account {
     justify-content: end;
   }

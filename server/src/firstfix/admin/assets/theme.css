@@ -144,6 +144,9 @@ a:hover {
 .form-check-input {
   border-color: var(--input-border);
 }
+.form-check:not(.form-switch) .form-check-input {
+  border-radius: 4px;
+}
 .form-control::placeholder {
   color: var(--muted);
 }

@@ -9,7 +9,7 @@
     {{ ui.fact("Duration", guide.estimated_minutes ~ " min") }}
     {{ ui.fact("Self-install", "Allowed" if guide.self_install_allowed else "No") }}
     {% for name in guide.input_tests %}{{ ui.fact(CHECK_LABELS[name], "Tested live") }}{% endfor %}
-    {% for band in guide.sensor_ranges %}{{ ui.fact(CHECK_LABELS[band.sensor], "%g to %g" | format(band.min, band.max)) }}{% endfor %}
+    {% for band in guide.sensor_ranges %}{{ ui.fact(CHECK_LABELS[band.sensor], "%.10g to %.10g" | format(band.min, band.max)) }}{% endfor %}
   </dl>
 </section>
 
@@ -30,8 +30,8 @@
               <span class="muted me-1">{{ ui.icon(INPUT_ICONS[input.type]) }}</span>
               <strong>{{ input.label }}</strong>
               <span class="muted">
-                {{ "from %g" | format(input.min) if input.min is not none }}
-                {{ "up to %g" | format(input.max) if input.max is not none }}
+                {{ "from %.10g" | format(input.min) if input.min is not none }}
+                {{ "up to %.10g" | format(input.max) if input.max is not none }}
                 {{ input.unit or "" }} {{ input.options | join(" / ") }}
                 {{ "· optional" if not input.required }} {{ "· not on the customer's copy" if input.internal }}
               </span>

@@ -1,0 +1,77 @@
+import { expect } from '@playwright/test';
+
+import {
+  fetchTemplate,
+  followGuide,
+  followLinks,
+  getButton,
+  getVisibleText,
+  OBD_TEMPLATE_NAME,
+  openBackOffice,
+  openOfficeOrder,
+  previewImport,
+  signAndComplete,
+  signInToBackOffice,
+} from './flows';
+import {
+  createImei,
+  createLogin,
+  createOfficeAccount,
+  readDownloadedPdfText,
+  signIn,
+} from './support';
+import { test } from './support/emptyServer';
+
+const PLATE = 'BO-204-FX';
+
+test('back office', async ({ browser, page, emptyServer }) => {
+  const technician = createLogin();
+  const imei = createImei();
+  const office = await openBackOffice(browser, emptyServer);
+  await signInToBackOffice(office, createOfficeAccount(emptyServer));
+
+  await test.step('create a technician', async () => {
+    await followLinks(office, 'App users', 'New app user');
+    await office.getByLabel('Name').fill('Alex Moreau');
+    await office.getByLabel('E-mail').fill(technician.email);
+    await office.getByLabel('Password').fill(technician.password);
+    await getButton(office, 'Create app user').click();
+    await expect(office.getByRole('cell', { name: technician.email })).toBeVisible();
+  });
+
+  await test.step('import devices', async () => {
+    await previewImport(office, 'Devices', [
+      'IMEI;Serial;Model',
+      `${imei};1102447719;Teltonika FMB003`,
+    ]);
+    await getButton(office, /^Import/).click();
+    await expect(office.getByRole('link', { name: imei })).toBeVisible();
+  });
+
+  await test.step('import orders', async () => {
+    await previewImport(office, 'Orders', [
+      'company,contact_name,plate,kit,technician_email',
+      `Acme Haulage,Dana Reyes,${PLATE},${OBD_TEMPLATE_NAME},${technician.email}`,
+    ]);
+    await getButton(office, /^Import/).click();
+    await expect(office.getByRole('link', { name: /^WO-/ })).toBeVisible();
+  });
+
+  await test.step('complete the order in the app', async () => {
+    await signIn(page, technician);
+    await getButton(page, new RegExp(`^${PLATE}`)).click();
+    await getButton(page, 'Add device').click();
+    await page.getByRole('searchbox').fill(imei);
+    await getButton(page, /In stock/).click();
+    await followGuide(page, await fetchTemplate(technician, OBD_TEMPLATE_NAME, emptyServer));
+    await signAndComplete(page);
+    await expect(getVisibleText(page, 'Report ready')).toBeVisible();
+  });
+
+  await test.step('find its report', async () => {
+    await openOfficeOrder(office, imei);
+    const text = await readDownloadedPdfText(office.getByRole('link', { name: 'Download report' }));
+    expect(text).toContain(PLATE);
+    expect(text).toContain(imei);
+  });
+});
