@@ -2,6 +2,7 @@
 
 import re
 import unicodedata
+from collections.abc import Iterable
 from datetime import date, time, timedelta
 
 from firstfix.imports.errors import InvalidCellError, quote_value
@@ -25,6 +26,10 @@ class UncalculatedFormula:
 
 
 Cell = str | float | date | time | timedelta | UncalculatedFormula
+
+
+def has_value(cells: Iterable[Cell]) -> bool:
+    return any(map(str.strip, map(str, cells)))
 
 
 def clean_cell(cell: Cell) -> Cell | None:
@@ -67,9 +72,9 @@ def parse_literal(cell: Cell) -> str:
 
 def parse_identifier(cell: Cell) -> str:
     """Also remove number formatting, provided that every digit is still there."""
+    if isinstance(cell, str) and cell.isalnum():
+        return _check_length(cell, MAX_SHORT_TEXT_LENGTH)
     text = parse_literal(cell)
-    if text.isalnum():
-        return text
     if match := _SCIENTIFIC_PATTERN.fullmatch(text):
         digits = match[1] + (match[2] or "")
         if len(digits) != int(match[3]) + 1 or len(digits) > MAX_EXACT_DIGIT_COUNT:

@@ -1,3 +1,4 @@
+import gc
 from collections.abc import Iterator
 from functools import partial
 from pathlib import Path
@@ -35,6 +36,8 @@ def import_orders(file: InputFileArgument, is_dry_run: DryRunOption = False) -> 
 
 def _run_import(kind: ImportKind, path: Path, is_dry_run: bool) -> None:
     database_url = load_settings(DatabaseSettings).database_url
+    # Otherwise, each collection that the rows trigger rescans the loaded modules.
+    gc.freeze()
     with path.open("rb") as file:
         content = file.read(MAX_FILE_BYTES + 1)
     try:

@@ -9,6 +9,8 @@ from firstfix.imports.duplicates import remove_duplicate_rows
 from firstfix.imports.results import ImportRow
 from firstfix.imports.tables import Table
 
+_MIN_LENGTH_WITH_CHECK_DIGIT = 19
+
 DEVICE_COLUMNS = (
     Column(
         "imei",
@@ -102,7 +104,9 @@ def parse_device_rows(table: Table) -> list[DeviceRow]:
 
 
 def _check_iccids(table: Table, rows: list[DeviceRow]) -> None:
-    rounded_iccids = _find_rounded_iccids({row.iccid for row in rows if row.iccid})
+    rounded_iccids = _find_rounded_iccids(
+        {row.iccid for row in rows if row.iccid and len(row.iccid) >= _MIN_LENGTH_WITH_CHECK_DIGIT}
+    )
     row_numbers_by_iccid: dict[str, int] = {}
     for row in rows:
         if row.iccid is None:

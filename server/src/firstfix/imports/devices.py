@@ -27,7 +27,7 @@ async def import_devices(session: AsyncSession, table: Table, is_dry_run: bool) 
         values = [_build_values(row) for row in batch if row.status != RowStatus.UNCHANGED]
         if values and not is_dry_run:
             await upsert_devices(session, values)
-    return ImportResult(rows, table.list_ignored_columns(), table.warnings)
+    return ImportResult(rows, await asyncio.to_thread(table.list_ignored_columns), table.warnings)
 
 
 def _resolve_companies(table: Table, rows: list[DeviceRow], companies: CompanyIndex) -> None:

@@ -3,7 +3,7 @@
 from collections.abc import Iterable, Sequence
 from itertools import chain, islice
 
-from firstfix.imports.cells import Cell
+from firstfix.imports.cells import Cell, has_value
 from firstfix.imports.columns import Column
 from firstfix.imports.csv_files import read_csv_rows
 from firstfix.imports.errors import InvalidFileError, Message, quote_value
@@ -41,7 +41,7 @@ def _read_xlsx_table(content: bytes, columns: Sequence[Column], max_row_count: i
     matching_names = [
         name
         for name, header in headers.items()
-        if not header.missing_names and any(map(_has_value, sheets[name][header.row_number :]))
+        if not header.missing_names and any(map(has_value, sheets[name][header.row_number :]))
     ]
     if len(matching_names) > 1:
         raise InvalidFileError(
@@ -62,14 +62,10 @@ def _list_data_rows(
     numbered_rows = islice(enumerate(rows, start=1), header.row_number - 1, None)
     _, header_cells = next(numbered_rows)
     # Concatenated lists repeat their header.
-    filled_rows = (row for row in numbered_rows if _has_value(row[1]) and row[1] != header_cells)
+    filled_rows = (row for row in numbered_rows if has_value(row[1]) and row[1] != header_cells)
     data_rows = list(islice(filled_rows, max_row_count + 1))
     if len(data_rows) > max_row_count:
         raise InvalidFileError(Message(f"The file has more than {max_row_count:,} rows. Split it."))
     if not data_rows:
         raise InvalidFileError(Message("The file has no rows below the column names."))
     return data_rows
-
-
-def _has_value(cells: Sequence[Cell]) -> bool:
-    return any(map(str.strip, map(str, cells)))

@@ -1,9 +1,10 @@
 from collections.abc import Callable, Iterator, Sequence
 from contextlib import contextmanager
 from dataclasses import dataclass, field
+from functools import lru_cache
 from typing import Any
 
-from firstfix.imports.cells import Cell, clean_cell
+from firstfix.imports.cells import Cell, clean_cell, has_value
 from firstfix.imports.columns import Column
 from firstfix.imports.errors import InvalidCellError, InvalidFileError, Message
 from firstfix.imports.headers import Header
@@ -25,12 +26,13 @@ class Table:
     def parse_rows(self, **parser_overrides: Callable[[Cell], object]) -> Iterator[RowValues]:
         """Yield each valid row's `row_number` and non-empty values. Other rows add errors."""
         parsers = [
-            (index, column, parser_overrides.get(column.name, column.parse))
+            (index, column, _build_cell_parser(parser_overrides.get(column.name, column.parse)))
             for column in self.columns
             for index in self.header.indexes_by_name.get(column.name, [])
         ]
+        header_width = len(self.header.titles)
         for row_number, cells in self.rows:
-            if any(str(cell).strip() for cell in cells[len(self.header.titles) :]):
+            if len(cells) > header_width and has_value(cells[header_width:]):
                 text = "This row has too many values. Put quotation marks around text with a comma."
                 self.add_error(row_number, None, text)
                 continue
@@ -38,8 +40,7 @@ class Table:
             values: RowValues = {"row_number": row_number}
             for index, column, parse in parsers:
                 try:
-                    cell = clean_cell(cells[index]) if index < len(cells) else None
-                    if cell is not None and (value := parse(cell)):
+                    if index < len(cells) and (value := parse(cells[index])):
                         values[column.name] = value
                     elif column.is_required:
                         self.add_error(row_number, column.name, "This cell is empty. Fill it in.")
@@ -58,7 +59,7 @@ class Table:
         return [
             self.header.get_label(index)
             for index in range(len(self.header.titles))
-            if index not in known_indexes and any(cell != "" for cell in self._iterate_cells(index))
+            if index not in known_indexes and has_value(self._iterate_cells(index))
         ]
 
     def add_error(self, row_number: int, column_name: str | None, text: str) -> None:
@@ -87,3 +88,13 @@ class Table:
     def _build_message(self, row_number: int, column_name: str | None, text: str) -> Message:
         indexes = self.header.indexes_by_name.get(column_name or "")
         return Message(text, row_number, self.header.get_label(indexes[0]) if indexes else None)
+
+
+def _build_cell_parser(parse: Callable[[Cell], object]) -> Callable[[Cell], object]:
+    # Most columns repeat a few values, such as a model or a company.
+    @lru_cache(typed=True)
+    def parse_cell(cell: Cell) -> object:
+        cleaned_cell = clean_cell(cell)
+        return None if cleaned_cell is None else parse(cleaned_cell)
+
+    return parse_cell

@@ -29,6 +29,7 @@ _ARCHIVE_ERRORS = (BadZipFile, zlib.error, KeyError, RuntimeError)
 _FILLED_CELL_PATTERN = re.compile(rb' r="([A-Z]{1,3})(\d+)"[^>/]*>')
 # A formula whose result is empty text has an empty value too, but its type is "str".
 _UNCALCULATED_PATTERN = re.compile(rb'</f></c>|<c(?![^>]*"str")[^>]*><f[^<]*</f><v( ?/>|></v>)')
+_CONSTANT_FORMULA_PATTERN = re.compile(r'="([^"]*)"')
 
 RowsBySheetName = dict[str, list[list[Cell]]]
 
@@ -123,12 +124,15 @@ def _mark_uncalculated_formulas(content: bytes, sheets: RowsBySheetName) -> None
             for row_index, cells in enumerate(workbook[sheet_name].iter_rows()):
                 for column_index, cell in enumerate(cells):
                     if cell.data_type == "f":
-                        _mark_empty_cell(rows, row_index, column_index)
+                        _fill_formula_cell(rows, row_index, column_index, str(cell.value))
 
 
-def _mark_empty_cell(rows: list[list[Cell]], row_index: int, column_index: int) -> None:
+def _fill_formula_cell(
+    rows: list[list[Cell]], row_index: int, column_index: int, formula: str
+) -> None:
     rows.extend([] for _ in range(len(rows), row_index + 1))
     cells = rows[row_index]
     cells.extend("" for _ in range(len(cells), column_index + 1))
     if cells[column_index] == "":
-        cells[column_index] = UncalculatedFormula()
+        match = _CONSTANT_FORMULA_PATTERN.fullmatch(formula)
+        cells[column_index] = match[1] if match else UncalculatedFormula()

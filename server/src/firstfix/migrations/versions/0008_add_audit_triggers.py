@@ -63,12 +63,33 @@ BEGIN
     RETURN NULL;
 END $$;
 
+-- Runs once for each statement, which halves the cost of auditing a bulk insert.
+CREATE FUNCTION record_insert_events() RETURNS trigger LANGUAGE plpgsql AS $$
+DECLARE
+    actor jsonb := nullif(current_setting('firstfix.audit_actor', true), '');
+    omitted_columns text[] := array_append(TG_ARGV, 'updated_at');
+    order_column text := CASE TG_TABLE_NAME WHEN 'work_orders' THEN 'id' ELSE 'work_order_id' END;
+BEGIN
+    INSERT INTO audit_events (
+        actor_type, actor_id, actor_name, action, table_name, record_id, work_order_id,
+        old_values, new_values
+    )
+    SELECT
+        coalesce(actor ->> 'type', 'server'), CAST(actor ->> 'id' AS uuid), actor ->> 'name',
+        'insert', TG_TABLE_NAME, new_row ->> 'id', CAST(new_row ->> order_column AS uuid),
+        '{}', jsonb_strip_nulls(new_row - omitted_columns)
+    FROM inserted_rows, to_jsonb(inserted_rows) AS new_row;
+    RETURN NULL;
+END $$;
+
 CREATE PROCEDURE enable_audit(table_name text, VARIADIC omitted_columns text[] DEFAULT '{}')
 LANGUAGE plpgsql AS $$
 BEGIN
     EXECUTE format(
-        'CREATE OR REPLACE TRIGGER record_audit_event AFTER INSERT OR UPDATE OR DELETE ON %I'
-        ' FOR EACH ROW EXECUTE FUNCTION record_audit_event(%s)',
+        'CREATE OR REPLACE TRIGGER record_audit_event AFTER UPDATE OR DELETE ON %1$I'
+        ' FOR EACH ROW EXECUTE FUNCTION record_audit_event(%2$s);'
+        'CREATE OR REPLACE TRIGGER record_insert_events AFTER INSERT ON %1$I'
+        ' REFERENCING NEW TABLE AS inserted_rows EXECUTE FUNCTION record_insert_events(%2$s)',
         table_name,
         (SELECT string_agg(quote_literal(name), ', ') FROM unnest(omitted_columns) AS name)
     );
