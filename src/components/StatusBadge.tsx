@@ -1,36 +1,47 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { WorkOrder } from '@/database/schema/workOrders';
 import type { OrderStatus } from '@/domain/orderStatus';
 
 import { Badge, type BadgeProps } from './Badge';
 
-const STATUS_STYLES: Record<OrderStatus, Omit<BadgeProps, 'label'>> = {
+type DisplayStatus = OrderStatus | 'cancelled' | 'not_completed' | 'awaiting_diagnostics';
+
+const STATUS_STYLES: Record<DisplayStatus, Omit<BadgeProps, 'label'>> = {
   open: { icon: 'circle-dot', tone: 'info' },
   in_progress: { icon: 'screwdriver-wrench', tone: 'accent' },
   completed: { icon: 'check', tone: 'completed' },
   synced: { icon: 'check-double', tone: 'success' },
   sync_error: { icon: 'triangle-exclamation', tone: 'danger' },
+  cancelled: { icon: 'ban', tone: 'neutral' },
+  not_completed: { icon: 'circle-xmark', tone: 'neutral' },
+  awaiting_diagnostics: { icon: 'satellite-dish', tone: 'accent' },
 };
 
 interface StatusBadgeProps {
   status: OrderStatus;
-  isCancelled?: boolean;
+  order?: Pick<WorkOrder, 'cancelledAt' | 'failureReason' | 'signOff'>;
   isOnHero?: boolean;
 }
 
-export function StatusBadge({
-  status,
-  isCancelled = false,
-  isOnHero = false,
-}: StatusBadgeProps): ReactElement {
+function getDisplayStatus({ status, order }: StatusBadgeProps): DisplayStatus {
+  // A sync error needs the user's action, so it outranks the others.
+  if (status === 'sync_error' || !order) return status;
+  if (order.cancelledAt !== null) return 'cancelled';
+  if (order.failureReason !== null) return 'not_completed';
+  return status === 'in_progress' && order.signOff !== null ? 'awaiting_diagnostics' : status;
+}
+
+export function StatusBadge(props: StatusBadgeProps): ReactElement {
   const { t } = useTranslation();
-  // A sync error needs the user's action, so it outranks the cancellation.
-  if (isCancelled && status !== 'sync_error') {
-    return <Badge label={t('orders.list.cancelled')} icon="ban" tone="neutral" />;
-  }
+  const status = getDisplayStatus(props);
   const { icon, tone } = STATUS_STYLES[status];
   return (
-    <Badge label={t(`common.status.${status}`)} icon={icon} tone={isOnHero ? 'onHero' : tone} />
+    <Badge
+      label={t(`common.status.${status}`)}
+      icon={icon}
+      tone={props.isOnHero ? 'onHero' : tone}
+    />
   );
 }

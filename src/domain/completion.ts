@@ -5,6 +5,7 @@ import {
 } from './diagnosticsState';
 import { isFirmwareSufficient } from './firmware';
 import { type GuideEvidence, isStepValid } from './steps';
+import { requiresDevice, requiresRemoval, type WorkOrderType } from './workOrderTypes';
 
 interface DeviceEvidence {
   deviceId: string;
@@ -14,8 +15,10 @@ interface DeviceEvidence {
 }
 
 export interface CompletionEvidence extends GuideEvidence, DiagnosticsEvidence {
+  workOrderType: WorkOrderType;
   minFirmware: string;
   devices: readonly DeviceEvidence[];
+  hasRemoval: boolean;
   customerContactName: string | null;
   hasSignature: boolean;
   unsignedReason: string | null;
@@ -26,7 +29,7 @@ type DeviceBlockerCode = `diagnostics_${Exclude<DiagnosticsState, 'passed'>}` | 
 export type CompletionBlocker =
   | { code: 'step_incomplete'; stepId: string }
   | { code: DeviceBlockerCode; deviceId: string }
-  | { code: 'device_missing' | 'contact_name_missing' | 'signature_missing' };
+  | { code: 'removal_missing' | 'device_missing' | 'contact_name_missing' | 'signature_missing' };
 
 function getDeviceBlockers(
   device: DeviceEvidence,
@@ -51,7 +54,12 @@ export function getCompletionBlockers(
     .filter((step) => !isStepValid(step, evidence))
     .map((step) => ({ code: 'step_incomplete', stepId: step.id }));
 
-  if (evidence.devices.length === 0) blockers.push({ code: 'device_missing' });
+  if (requiresRemoval(evidence.workOrderType) && !evidence.hasRemoval) {
+    blockers.push({ code: 'removal_missing' });
+  }
+  if (requiresDevice(evidence.workOrderType) && evidence.devices.length === 0) {
+    blockers.push({ code: 'device_missing' });
+  }
   for (const device of evidence.devices) {
     blockers.push(...getDeviceBlockers(device, evidence, serverTimeMs));
   }

@@ -7,6 +7,8 @@ import {
   type OrderListOptions,
   type OrderSummary,
 } from '@/database/queries/orderSummaries';
+import type { WorkOrder } from '@/database/schema/workOrders';
+import { findNextOrderAtSite } from '@/services/orders/nextOrder';
 
 import { useDatabaseQuery } from './useDatabaseQuery';
 
@@ -23,5 +25,14 @@ export function useOrderCounts(searchText: string): UseQueryResult<OrderCounts> 
     ['orderCounts', searchText],
     ({ database }) => countOrders(database.reader, searchText),
     { placeholderData: keepPreviousData },
+  );
+}
+
+export function useNextOrder({
+  companyId,
+  siteAddress,
+}: WorkOrder): UseQueryResult<OrderSummary | null> {
+  return useDatabaseQuery(['nextOrder', companyId, siteAddress], (context) =>
+    findNextOrderAtSite(context, { companyId, siteAddress }),
   );
 }

@@ -7,8 +7,10 @@ import { type NewOrderOptions, readNewOrderOptions } from '@/services/orders/cre
 
 import { useDatabaseQuery } from './useDatabaseQuery';
 
-export function useNewOrderOptions(): UseQueryResult<NewOrderOptions> {
-  return useDatabaseQuery(['newOrderOptions'], readNewOrderOptions);
+export function useNewOrderOptions(previousOrderId?: string): UseQueryResult<NewOrderOptions> {
+  return useDatabaseQuery(['newOrderOptions', previousOrderId], (context) =>
+    readNewOrderOptions(context, previousOrderId),
+  );
 }
 
 export function useVehicleByPlate(

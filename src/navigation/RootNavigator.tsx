@@ -8,6 +8,7 @@ import { SignInScreen } from '@/screens/auth/SignInScreen';
 import { CalibrationScreen } from '@/screens/calibration/CalibrationScreen';
 import { CompleteScreen } from '@/screens/completion/CompleteScreen';
 import { ConfirmationScreen } from '@/screens/completion/ConfirmationScreen';
+import { FailedVisitScreen } from '@/screens/completion/FailedVisitScreen';
 import { SignatureScreen } from '@/screens/completion/SignatureScreen';
 import { ConfigureScreen } from '@/screens/configure/ConfigureScreen';
 import { AddDeviceScreen } from '@/screens/devices/AddDeviceScreen';
@@ -52,6 +53,7 @@ const signedInScreens = (
       // A stroke that starts at the edge must not be taken for the back gesture.
       options={{ gestureEnabled: false }}
     />
+    <Stack.Screen name="FailedVisit" component={FailedVisitScreen} />
     <Stack.Screen name="Confirmation" component={ConfirmationScreen} />
   </>
 );

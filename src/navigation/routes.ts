@@ -14,6 +14,11 @@ interface WorkOrderParams {
   workOrderId: string;
 }
 
+interface DeviceChoiceParams extends WorkOrderParams {
+  /** The chosen device is removed from the vehicle instead of linked to it. */
+  isRemoval?: boolean;
+}
+
 export type RootStackParamList = {
   SignIn: undefined;
   SelfInstallDisabled: undefined;
@@ -21,11 +26,11 @@ export type RootStackParamList = {
   Reauthenticate: undefined;
   Sync: undefined;
   ChangePassword: undefined;
-  NewOrder: undefined;
+  NewOrder: { previousOrderId: string } | undefined;
   OrderDetail: WorkOrderParams;
   EditVehicle: WorkOrderParams;
-  AddDevice: WorkOrderParams;
-  NewDevice: WorkOrderParams & { imei?: string };
+  AddDevice: DeviceChoiceParams;
+  NewDevice: DeviceChoiceParams & { imei?: string };
   DeviceDetail: { deviceId: string };
   GuidedStep: WorkOrderParams & { stepId?: string };
   PhotoViewer: WorkOrderParams & { attachmentId: string };
@@ -33,6 +38,7 @@ export type RootStackParamList = {
   Calibration: WorkOrderParams & { deviceId: string; sensor: CalibratedSensor };
   Diagnostics: WorkOrderParams & { deviceId?: string };
   Complete: WorkOrderParams;
+  FailedVisit: WorkOrderParams;
   Signature: WorkOrderParams;
   Confirmation: WorkOrderParams;
 };

@@ -17,6 +17,8 @@ export type RecordErrorCode =
   | 'commands_pending'
   | 'completion_blocked'
   | 'device_not_available'
+  | 'device_linked'
+  | 'device_removed'
   | 'order_read_only'
   | 'photo_limit'
   | 'record_not_found'

@@ -66,6 +66,7 @@ export const buildTemplate = defineBuilder({
   slug: 'hardwired-tracker',
   revision: 1,
   name: 'Hardwired tracker',
+  workOrderType: 'install',
   icon: 'plug',
   estimatedMinutes: 45,
   appliesToModels: ['Teltonika FMB130'],
@@ -104,6 +105,7 @@ export const buildWorkOrder = defineBuilder({
   startedAt: null,
   pinnedTemplateId: null,
   cancelledAt: null,
+  signOff: null,
   completedAt: null,
   completedById: null,
   completedLat: null,
@@ -113,6 +115,8 @@ export const buildWorkOrder = defineBuilder({
   customerContactPhone: null,
   signatureMediaId: null,
   unsignedReason: null,
+  failureReason: null,
+  failureNote: null,
   syncedAt: null,
 });
 

@@ -14,6 +14,7 @@ export function buildPullPage(overrides = {}) {
     templates: [],
     libraryDocuments: [],
     workOrders: [],
+    mountings: [],
     tombstones: [],
     ...overrides,
   };
@@ -22,6 +23,7 @@ export function buildPullPage(overrides = {}) {
 export function buildOrderAggregate(overrides = {}) {
   return buildWorkOrder({
     deviceLinks: [],
+    deviceRemovals: [],
     stepResults: [],
     notes: [],
     attachments: [],

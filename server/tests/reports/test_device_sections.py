@@ -7,7 +7,7 @@ import pytest
 from firstfix.commands.models import ConfigCommand
 from firstfix.commands.parameters import DeviceParametersSchema
 from firstfix.diagnostics.schemas import CheckName
-from firstfix.reports.pdf.labels import CHECK_LABELS, PARAMETER_FORMATS
+from firstfix.reports.labels import CHECK_LABELS, PARAMETER_FORMATS
 from tests.factories import create_diagnostic_run, create_link, save_record
 from tests.reports.builders import COMPLETED_AT, create_note, create_synced_order, download_text
 

@@ -3,6 +3,7 @@ import { alias } from 'drizzle-orm/sqlite-core';
 
 import type { Company, Device, GuideTemplate, Handover, Vehicle } from '@/api/types';
 
+import { listRemovedDevices, type RemovedDevice } from './vehicleDevices';
 import type { Executor } from '../connection';
 import { listSensorCalibrations } from './calibrations';
 import { listHandovers } from './handovers';
@@ -20,6 +21,7 @@ import {
 } from '../schema/evidence';
 import { companies, devices, vehicles } from '../schema/fleet';
 import { templates } from '../schema/library';
+import { syncState } from '../schema/sync';
 import {
   commands,
   type ConfigCommand,
@@ -43,6 +45,8 @@ export interface OrderWithReferences {
   template: GuideTemplate;
   draft: CompletionDraft | null;
   syncState: OrderSyncState;
+  /** Server time minus phone time at the latest pull. */
+  pullClockOffsetMs: number | null;
 }
 
 export interface DeviceWithLink extends Device {
@@ -53,6 +57,7 @@ export interface DeviceWithLink extends Device {
 /** Each list is in chronological order. */
 export interface OrderChildren {
   devices: DeviceWithLink[];
+  removedDevices: RemovedDevice[];
   stepResults: StepResult[];
   notes: OrderNote[];
   attachments: Attachment[];
@@ -79,6 +84,7 @@ export async function findOrderWithReferences(
       template: templates,
       draft: completionDrafts,
       syncState: selectOrderSyncState(workOrders.id),
+      pullClockOffsetMs: sql<number | null>`(select clock_offset_ms from ${syncState})`,
     })
     .from(workOrders)
     .innerJoin(vehicles, eq(vehicles.id, workOrders.vehicleId))
@@ -115,6 +121,7 @@ export async function listOrderChildren(
 ): Promise<OrderChildren> {
   const [
     deviceRows,
+    removedDevices,
     resultRows,
     noteRows,
     attachmentRows,
@@ -125,6 +132,7 @@ export async function listOrderChildren(
     handovers,
   ] = await Promise.all([
     listOrderDevices(executor, workOrderId),
+    listRemovedDevices(executor, workOrderId),
     executor.select().from(stepResults).where(eq(stepResults.workOrderId, workOrderId)),
     executor
       .select()
@@ -156,6 +164,7 @@ export async function listOrderChildren(
   ]);
   return {
     devices: deviceRows,
+    removedDevices,
     stepResults: resultRows,
     notes: noteRows,
     attachments: attachmentRows,

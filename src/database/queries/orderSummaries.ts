@@ -25,11 +25,14 @@ const orderColumns = {
   id: workOrders.id,
   number: workOrders.number,
   progress: workOrders.progress,
+  companyId: workOrders.companyId,
   siteAddress: workOrders.siteAddress,
   scheduledAt: workOrders.scheduledAt,
   startedAt: workOrders.startedAt,
   completedAt: workOrders.completedAt,
   cancelledAt: workOrders.cancelledAt,
+  signOff: workOrders.signOff,
+  failureReason: workOrders.failureReason,
   syncedAt: workOrders.syncedAt,
 };
 
@@ -120,6 +123,17 @@ export async function listOrderSummaries(
     limit - currentOrders.length,
   );
   return [...currentOrders, ...syncedOrders];
+}
+
+/** The orders whose vehicle still needs a visit, in the order of their schedule. */
+export function listUnvisitedOrders(executor: Executor): Promise<OrderSummary[]> {
+  const { syncedAt, completedAt, cancelledAt, signOff, scheduledAt, createdAt } = workOrders;
+  return selectSummaries(
+    executor,
+    and(...[syncedAt, completedAt, cancelledAt, signOff].map(isNull)),
+    sql`${scheduledAt} nulls last, ${createdAt}`,
+    Number.MAX_SAFE_INTEGER,
+  );
 }
 
 export async function countOrders(executor: Executor, searchText: string): Promise<OrderCounts> {

@@ -6,7 +6,7 @@ import { getVehicleSearchKey } from '@/domain/searchKeys';
 import type { Executor } from '../connection';
 import { companies, vehicles } from '../schema/fleet';
 import { type LibraryDocument, libraryDocuments, templates } from '../schema/library';
-import { workOrders } from '../schema/workOrders';
+import { type WorkOrder, workOrders } from '../schema/workOrders';
 
 export async function listCompanies(executor: Executor): Promise<Company[]> {
   return executor.select().from(companies).orderBy(companies.searchKey);
@@ -43,13 +43,21 @@ export async function findVehicleByPlate(
   return vehicle ?? null;
 }
 
-export async function findLatestOrderChoices(
+type OrderChoices = Pick<WorkOrder, 'companyId' | 'carrierId' | 'siteAddress'> & {
+  templateSlug: string;
+};
+
+/** Without `workOrderId`, it finds the latest installation. */
+export async function findOrderChoices(
   executor: Executor,
-): Promise<{ companyId: string; templateSlug: string } | undefined> {
+  workOrderId?: string,
+): Promise<OrderChoices | undefined> {
+  const { companyId, carrierId, siteAddress } = workOrders;
   return executor
-    .select({ companyId: workOrders.companyId, templateSlug: templates.slug })
+    .select({ companyId, carrierId, siteAddress, templateSlug: templates.slug })
     .from(workOrders)
     .innerJoin(templates, eq(templates.id, workOrders.templateId))
+    .where(workOrderId ? eq(workOrders.id, workOrderId) : eq(templates.workOrderType, 'install'))
     .orderBy(desc(sql`coalesce(${workOrders.startedAt}, ${workOrders.createdAt})`))
     .limit(1)
     .get();

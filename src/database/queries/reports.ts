@@ -1,5 +1,6 @@
 import { and, desc, eq, inArray, isNotNull, type SQL, sql } from 'drizzle-orm';
 
+import type { FailureReason } from '@/api/types';
 import { getOrderStatus, type OrderStatus } from '@/domain/orderStatus';
 
 import type { Executor } from '../connection';
@@ -21,6 +22,7 @@ export interface ReportSummary {
   plate: string;
   companyName: string;
   completedAt: string;
+  failureReason: FailureReason | null;
   status: OrderStatus;
   photoCount: number;
   /** The files that come from a phone, as opposed to manuals and the report. */
@@ -57,6 +59,7 @@ export async function listReports(
       plate: vehicles.plate,
       companyName: companies.name,
       completedAt: sql<string>`${workOrders.completedAt}`,
+      failureReason: workOrders.failureReason,
       syncedAt: workOrders.syncedAt,
       syncState: selectOrderSyncState(workOrders.id),
       photoCount: countAttachments(eq(attachments.kind, 'photo')),

@@ -1,6 +1,6 @@
 import { index, integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
 
-import type { AttachmentKind, NoteKind, ReviewFlagKind } from '@/api/types';
+import type { AttachmentKind, Disposition, NoteKind, ReviewFlagKind } from '@/api/types';
 import type { StepValues } from '@/domain/requirements';
 
 import { workOrders } from './workOrders';
@@ -25,6 +25,18 @@ export const deviceLinks = sqliteTable(
     index('device_links_work_order_id_index').on(table.workOrderId),
     index('device_links_device_id_index').on(table.deviceId),
   ],
+);
+
+export const deviceRemovals = sqliteTable(
+  'device_removals',
+  {
+    ...orderChildColumns,
+    deviceId: text().notNull(),
+    disposition: text().$type<Disposition>().notNull(),
+    removedAt: text().notNull(),
+    previousVehicleId: text(),
+  },
+  (table) => [index('device_removals_work_order_id_index').on(table.workOrderId)],
 );
 
 export const stepResults = sqliteTable(
@@ -92,6 +104,7 @@ export const photoRequests = sqliteTable('photo_requests', {
 });
 
 export type DeviceLink = typeof deviceLinks.$inferSelect;
+export type DeviceRemoval = typeof deviceRemovals.$inferSelect;
 export type StepResult = typeof stepResults.$inferSelect;
 export type OrderNote = typeof orderNotes.$inferSelect;
 export type Attachment = typeof attachments.$inferSelect;

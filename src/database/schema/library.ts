@@ -7,6 +7,7 @@ export const templates = sqliteTable('templates', {
   slug: text().notNull(),
   revision: integer().notNull(),
   name: text().notNull(),
+  workOrderType: text().$type<GuideTemplate['workOrderType']>().notNull().default('install'),
   icon: text().$type<GuideTemplate['icon']>().notNull(),
   estimatedMinutes: integer().notNull(),
   appliesToModels: text({ mode: 'json' }).$type<string[]>().notNull(),

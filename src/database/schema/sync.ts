@@ -76,6 +76,8 @@ export const syncState = sqliteTable('sync_state', {
   epoch: text().notNull(),
   /** When a pull last reached the final page. Null during the first sync. */
   lastPulledAt: text(),
+  /** Server time minus phone time when the page arrived. */
+  clockOffsetMs: integer().notNull().default(0),
 });
 
 export type OutboxItem = typeof outboxItems.$inferSelect;

@@ -1,6 +1,19 @@
-import { index, integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
+import {
+  index,
+  integer,
+  primaryKey,
+  sqliteTable,
+  text,
+  uniqueIndex,
+} from 'drizzle-orm/sqlite-core';
 
-import type { Handover, ServerCommand, ServerDeviceState, ServerDiagnosticRun } from '@/api/types';
+import type {
+  Handover,
+  Mounting,
+  ServerCommand,
+  ServerDeviceState,
+  ServerDiagnosticRun,
+} from '@/api/types';
 import type { CalibratedSensor, CalibrationPoint } from '@/domain/calibration';
 
 import { orderChildColumns } from './evidence';
@@ -90,6 +103,21 @@ export const handovers = sqliteTable(
     finishedAt: text(),
   },
   (table) => [index('handovers_work_order_id_index').on(table.workOrderId)],
+);
+
+/** Where the latest job left a tracker, for each vehicle of the user's orders. */
+export const mountings = sqliteTable(
+  'mountings',
+  {
+    vehicleId: text().notNull(),
+    deviceId: text().notNull(),
+    orderNumber: text().notNull(),
+    completedAt: text().notNull(),
+    entries: text({ mode: 'json' }).$type<Mounting['entries']>().notNull(),
+    photoKey: text(),
+    parameters: text({ mode: 'json' }).$type<Mounting['parameters']>().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.vehicleId, table.deviceId] })],
 );
 
 export type SensorCalibration = typeof sensorCalibrations.$inferSelect;

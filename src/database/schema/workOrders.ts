@@ -1,5 +1,6 @@
 import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
+import type { FailureReason, SignOff } from '@/api/types';
 import type { OrderProgress } from '@/domain/orderStatus';
 
 export const workOrders = sqliteTable(
@@ -22,6 +23,8 @@ export const workOrders = sqliteTable(
     startedAt: text(),
     pinnedTemplateId: text(),
     cancelledAt: text(),
+    /** Set if the customer signed before diagnostics had passed. */
+    signOff: text({ mode: 'json' }).$type<SignOff>(),
     completedAt: text(),
     completedById: text(),
     completedLat: real(),
@@ -31,6 +34,9 @@ export const workOrders = sqliteTable(
     customerContactPhone: text(),
     signatureMediaId: text(),
     unsignedReason: text(),
+    /** A visit that could not be completed ends its order too, with progress `completed`. */
+    failureReason: text().$type<FailureReason>(),
+    failureNote: text(),
     syncedAt: text(),
     /** Only on the phone: the step at which the guide reopens. */
     currentStepId: text(),

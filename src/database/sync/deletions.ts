@@ -6,7 +6,13 @@ import { inJsonArray, upsertRows } from '../bulk';
 import type { Transaction } from '../connection';
 import { isUnacknowledged } from '../outbox';
 import { deleteNotices, recordNotices } from './conflicts';
-import { attachments, deviceLinks, orderNotes, reviewFlags } from '../schema/evidence';
+import {
+  attachments,
+  deviceLinks,
+  deviceRemovals,
+  orderNotes,
+  reviewFlags,
+} from '../schema/evidence';
 import { libraryDocuments } from '../schema/library';
 import { type FilePayload, orderTombstones, outboxItems } from '../schema/sync';
 import { handovers } from '../schema/tracker';
@@ -29,10 +35,12 @@ export async function applyChildTombstones(
 ): Promise<string[]> {
   if (page.tombstones.length === 0) return [];
   const linkIds = getTombstoneIds(page, 'deviceLink');
+  const removalIds = getTombstoneIds(page, 'deviceRemoval');
   const noteIds = getTombstoneIds(page, 'orderNote');
   const attachmentIds = getTombstoneIds(page, 'attachment');
 
   await transaction.delete(deviceLinks).where(inJsonArray(deviceLinks.id, linkIds));
+  await transaction.delete(deviceRemovals).where(inJsonArray(deviceRemovals.id, removalIds));
   await transaction.delete(orderNotes).where(inJsonArray(orderNotes.id, noteIds));
   await transaction
     .delete(outboxItems)

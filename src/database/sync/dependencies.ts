@@ -1,4 +1,4 @@
-import { and, eq, lt, sql } from 'drizzle-orm';
+import { and, eq, inArray, lt, sql } from 'drizzle-orm';
 
 import type { Executor } from '../connection';
 import { listPushQueues } from './queues';
@@ -12,16 +12,16 @@ function getReferencedIds({ payload }: OutboxItem): string[] {
   );
 }
 
-/** The link that arrives last becomes active, so one device's links keep their order. */
+/** The last link or removal to arrive decides a device's vehicle, so they keep their order. */
 async function listEarlierLinkOrderIds(executor: Executor, item: OutboxItem): Promise<string[]> {
-  if (!('linkedAt' in item.payload)) return [];
+  if (!('previousVehicleId' in item.payload)) return [];
   const links = await executor
     .select({ workOrderId: outboxItems.workOrderId })
     .from(outboxItems)
     .where(
       and(
         eq(outboxItems.state, 'pending'),
-        eq(outboxItems.entity, 'deviceLink'),
+        inArray(outboxItems.entity, ['deviceLink', 'deviceRemoval']),
         eq(sql`${outboxItems.payload} ->> 'deviceId'`, item.payload.deviceId),
         lt(outboxItems.sequence, item.sequence),
       ),

@@ -8,16 +8,27 @@ import { isUnacknowledged } from '../outbox';
 import { attachments } from '../schema/evidence';
 import { templates } from '../schema/library';
 import { outboxItems } from '../schema/sync';
+import { mountings } from '../schema/tracker';
 import { workOrders } from '../schema/workOrders';
+
+const isUnfinished = and(isNull(workOrders.syncedAt), isNull(workOrders.cancelledAt));
 
 export async function listGuideImageUrls(executor: Executor): Promise<string[]> {
   const rows = await executor.select({ steps: templates.steps }).from(templates);
   return [...new Set(rows.flatMap((row) => row.steps).flatMap((step) => step.imageUrls))];
 }
 
+export async function listMountingPhotoKeys(executor: Executor): Promise<string[]> {
+  const rows = await executor
+    .selectDistinct({ photoKey: mountings.photoKey })
+    .from(workOrders)
+    .innerJoin(mountings, eq(mountings.vehicleId, workOrders.vehicleId))
+    .where(isUnfinished);
+  return rows.flatMap((row) => row.photoKey ?? []);
+}
+
 /** Smallest first, so that a large file that keeps timing out delays no other. */
 export async function listPrefetchAttachmentIds(executor: Executor): Promise<string[]> {
-  const isUnfinished = and(isNull(workOrders.syncedAt), isNull(workOrders.cancelledAt));
   const rows = await executor
     .select({ id: attachments.id })
     .from(workOrders)

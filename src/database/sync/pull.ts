@@ -29,6 +29,7 @@ import { attachments } from '../schema/evidence';
 import { companies, devices, vehicles } from '../schema/fleet';
 import { libraryDocuments, templates } from '../schema/library';
 import { outboxItems, syncState } from '../schema/sync';
+import { mountings } from '../schema/tracker';
 import { workOrders } from '../schema/workOrders';
 
 const ACKNOWLEDGED_RETENTION_MS = 30 * 24 * 60 * 60 * 1000;
@@ -87,15 +88,17 @@ export async function applyPullPage(
   const isRepeatRequired = hasOverlappingPush(page, unsentItems, isPushRunning);
   const cursor = isRepeatRequired ? (state?.cursor ?? '') : page.cursor;
   const lastPulledAt = hasMore ? state?.lastPulledAt : now.toISOString();
-  await upsertRows(transaction, syncState, [{ id: 1, cursor, epoch, lastPulledAt }]);
+  const clockOffsetMs = getClockOffsetMs(serverTime, now);
+  await upsertRows(transaction, syncState, [{ id: 1, cursor, epoch, lastPulledAt, clockOffsetMs }]);
 
   const hasUnsentChange = createUnsentChangeLookup(unsentItems);
   await saveFleetRecords(transaction, page, hasUnsentChange);
   await upsertRows(transaction, templates, page.templates);
   await upsertRows(transaction, libraryDocuments, page.libraryDocuments);
   await deleteWithdrawnManuals(transaction, page);
+  await upsertRows(transaction, mountings, page.mountings);
   await savePulledOrders(transaction, page.workOrders, hasUnsentChange);
-  await saveTrackerRecords(transaction, page.workOrders, getClockOffsetMs(serverTime, now));
+  await saveTrackerRecords(transaction, page.workOrders, clockOffsetMs);
   await acknowledgeStoredFiles(transaction, page.workOrders, now);
   const obsoletePaths = [
     ...reportPaths,

@@ -4,7 +4,14 @@ import { inJsonArray, upsertRows } from '../bulk';
 import type { Transaction } from '../connection';
 import { HEADER_FIELDS, recordConflicts, recordNotices } from './conflicts';
 import { getCalibrationKey, getStepKey, type HasUnsentChange } from './unsentChanges';
-import { attachments, deviceLinks, orderNotes, reviewFlags, stepResults } from '../schema/evidence';
+import {
+  attachments,
+  deviceLinks,
+  deviceRemovals,
+  orderNotes,
+  reviewFlags,
+  stepResults,
+} from '../schema/evidence';
 import type { OutboxItem } from '../schema/sync';
 import { handovers, sensorCalibrations } from '../schema/tracker';
 import { type WorkOrder, workOrders } from '../schema/workOrders';
@@ -13,6 +20,7 @@ import { type WorkOrder, workOrders } from '../schema/workOrders';
 const ORDER_COLUMNS: [OutboxItem['entity'], (keyof WorkOrder)[]][] = [
   ['workOrder', ['version', ...HEADER_FIELDS]],
   ['intervention', ['progress', 'startedAt', 'pinnedTemplateId']],
+  ['signOff', ['signOff']],
   [
     'completion',
     [
@@ -26,6 +34,8 @@ const ORDER_COLUMNS: [OutboxItem['entity'], (keyof WorkOrder)[]][] = [
       'customerContactPhone',
       'signatureMediaId',
       'unsignedReason',
+      'failureReason',
+      'failureNote',
     ],
   ],
 ];
@@ -82,6 +92,9 @@ export async function savePulledOrders(
   const linkRows = orders
     .flatMap((order) => order.deviceLinks)
     .filter((row) => !hasUnsentChange('deviceLink', row.id));
+  const removalRows = orders
+    .flatMap((order) => order.deviceRemovals)
+    .filter((row) => !hasUnsentChange('deviceRemoval', row.id));
   const stepRows = orders
     .flatMap((order) => order.stepResults)
     .filter((row) => !hasUnsentChange('stepResult', getStepKey(row)));
@@ -101,6 +114,7 @@ export async function savePulledOrders(
 
   await saveOrderRows(transaction, orders, hasUnsentChange);
   await upsertRows(transaction, deviceLinks, linkRows);
+  await upsertRows(transaction, deviceRemovals, removalRows);
   await upsertRows(transaction, stepResults, stepRows);
   await upsertRows(transaction, orderNotes, noteRows);
   await upsertRows(transaction, attachments, attachmentRows);

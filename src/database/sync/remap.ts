@@ -1,7 +1,7 @@
 import { eq, sql } from 'drizzle-orm';
 
 import type { Transaction } from '../connection';
-import { deviceLinks, orderNotes } from '../schema/evidence';
+import { deviceLinks, deviceRemovals, orderNotes } from '../schema/evidence';
 import { devices, vehicles } from '../schema/fleet';
 import { outboxItems } from '../schema/sync';
 import { commands, sensorCalibrations } from '../schema/tracker';
@@ -27,8 +27,12 @@ export async function remapRecordId(
         .set({ vehicleId: serverId })
         .where(eq(table.vehicleId, localId));
     }
+    await transaction
+      .update(deviceRemovals)
+      .set({ previousVehicleId: serverId })
+      .where(eq(deviceRemovals.previousVehicleId, localId));
   } else {
-    for (const table of [deviceLinks, orderNotes, commands]) {
+    for (const table of [deviceLinks, deviceRemovals, orderNotes, commands]) {
       await transaction
         .update(table)
         .set({ deviceId: serverId })

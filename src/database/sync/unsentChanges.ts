@@ -31,8 +31,9 @@ export function getCalibrationKey(calibration: Omit<SensorCalibration, 'id'>): s
 function getChangeKeys({ entity, entityId, payload }: OutboxItem): string[] {
   if ('values' in payload) return [`stepResult:${getStepKey(payload)}`];
   if ('points' in payload) return [`sensorCalibration:${getCalibrationKey(payload)}`];
-  // Linking also moves the device to the order's vehicle.
-  if ('linkedAt' in payload) return [`deviceLink:${entityId}`, `device:${payload.deviceId}`];
+  // A link or a removal also changes the device's vehicle.
+  if ('previousVehicleId' in payload)
+    return [`${entity}:${entityId}`, `device:${payload.deviceId}`];
   return [`${entity}:${entityId}`];
 }
 

@@ -32,6 +32,9 @@ export const common = {
     completed: 'Completed',
     synced: 'Synced',
     sync_error: 'Sync error',
+    cancelled: 'Cancelled',
+    not_completed: 'Not completed',
+    awaiting_diagnostics: 'Waiting for diagnostics',
   },
   tabs: {
     WorkOrders: 'Orders',

@@ -7,6 +7,7 @@ import { configure } from './configure';
 import { devices } from './devices';
 import { diagnostics } from './diagnostics';
 import { guide } from './guide';
+import { jobs } from './jobs';
 import { orders } from './orders';
 import { recordErrors } from './recordErrors';
 import { reports } from './reports';
@@ -23,6 +24,7 @@ export const en = {
   diagnostics,
   errors: { ...apiErrors, ...recordErrors },
   guide,
+  jobs,
   orders,
   reports,
   settings,

@@ -17,6 +17,8 @@ export const recordErrors = {
     'FirstFix cannot use the camera. Choose from the gallery, or allow it in Settings.',
   commands_pending: 'Some commands have not finished. Wait for them, or cancel the queued ones.',
   completion_blocked: 'This order is not ready to complete. Check the list on this screen.',
+  device_linked: 'This is the tracker that you are fitting. Choose the one that you took out.',
+  device_removed: 'You recorded this tracker as removed. Choose the new one, or undo the removal.',
   device_not_available: 'This tracker is not available for your vehicle. Contact your supplier.',
   document_size: `This file is too large. Choose one of ${MAX_DOCUMENT_MEGABYTES} MB or less.`,
   document_type: 'Only PDF and image files can be attached.',

@@ -66,6 +66,8 @@ export const sync = {
     sensorCalibration: 'Calibration',
     deviceLink_one: '{{count}} device link',
     deviceLink_other: '{{count}} device links',
+    deviceRemoval_one: '{{count}} removal',
+    deviceRemoval_other: '{{count}} removals',
     stepResult_one: '{{count}} step',
     stepResult_other: '{{count}} steps',
     orderNote_one: '{{count}} note',
@@ -74,6 +76,7 @@ export const sync = {
     attachment_other: '{{count}} attachments',
     command_one: '{{count}} tracker command',
     command_other: '{{count}} tracker commands',
+    signOff: 'Early signature',
     completion: 'Completion',
   },
   file: {

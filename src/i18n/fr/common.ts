@@ -36,6 +36,9 @@ export const common: Translation<typeof source> = {
     completed: 'Clôturée',
     synced: 'Synchronisée',
     sync_error: 'Échec synchro',
+    cancelled: 'Annulée',
+    not_completed: 'Non réalisée',
+    awaiting_diagnostics: 'Diagnostic en attente',
   },
   tabs: {
     WorkOrders: 'Planning',

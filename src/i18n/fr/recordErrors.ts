@@ -19,6 +19,8 @@ export const recordErrors: Translation<typeof source> = {
     'FirstFix n’a pas accès à l’appareil photo. Utilisez la galerie ou autorisez-le dans les réglages.',
   commands_pending: 'Des commandes sont en cours. Patientez ou annulez celles en attente.',
   completion_blocked: 'La clôture n’est pas encore possible. Consultez la liste sur cet écran.',
+  device_linked: 'C’est le traceur que vous posez. Choisissez celui que vous avez déposé.',
+  device_removed: 'Ce traceur est noté comme déposé. Choisissez le nouveau, ou annulez la dépose.',
   device_not_available:
     'Ce traceur n’est pas disponible pour votre véhicule. Contactez votre fournisseur.',
   document_size: `Ce fichier est trop lourd. Choisissez-en un de ${MAX_DOCUMENT_MEGABYTES} Mo au plus.`,

@@ -69,6 +69,8 @@ export const sync: Translation<typeof source> = {
     sensorCalibration: 'Calibrage',
     deviceLink_one: '{{count}} association',
     deviceLink_other: '{{count}} associations',
+    deviceRemoval_one: '{{count}} dépose',
+    deviceRemoval_other: '{{count}} déposes',
     stepResult_one: '{{count}} étape',
     stepResult_other: '{{count}} étapes',
     orderNote_one: '{{count}} note',
@@ -77,6 +79,7 @@ export const sync: Translation<typeof source> = {
     attachment_other: '{{count}} pièces jointes',
     command_one: '{{count}} commande',
     command_other: '{{count}} commandes',
+    signOff: 'Signature anticipée',
     completion: 'Clôture',
   },
   file: {

@@ -6,12 +6,14 @@ import { ListCard } from '@/components/ListCard';
 import type { CompletionBlocker } from '@/domain/completion';
 import type { CompletionLocation } from '@/hooks/useCompletionLocation';
 import { useDiagnosticsRerun } from '@/hooks/useDiagnosticsRerun';
+import { joinDetails } from '@/i18n/format';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 import type { OrderDetail } from '@/services/orders/orderDetail';
 
 import { ChecklistRow } from './ChecklistRow';
 import { DiagnosticsRow, FirmwareRow } from './DeviceRows';
 import { LocationRow } from './LocationRow';
+import { getImeiSuffix } from '../devices/deviceText';
 
 interface ChecklistProps {
   detail: OrderDetail;
@@ -37,6 +39,11 @@ export function Checklist({
     'stepId' in blocker ? blocker.stepId : [],
   );
   const firstIncompleteStep = detail.steps.find(({ id }) => id === incompleteStepIds[0]);
+  const codes = blockers.map(({ code }) => code);
+
+  function openStep(stepId?: string): void {
+    navigation.navigate('GuidedStep', { workOrderId, stepId }, { pop: true });
+  }
 
   return (
     <Field error={isHighlighted ? t('completion.fixBlockers') : undefined}>
@@ -46,16 +53,31 @@ export function Checklist({
             state="blocked"
             title={t('completion.steps.incomplete', { count: incompleteStepIds.length })}
             subtitle={t('completion.steps.next', { title: firstIncompleteStep.title })}
+            onPress={() => openStep(firstIncompleteStep.id)}
+          />
+        )}
+        {codes.includes('removal_missing') && (
+          <ChecklistRow
+            state="blocked"
+            title={t('jobs.removal.missing')}
+            subtitle={t('jobs.removal.missingHint')}
             onPress={() =>
-              navigation.navigate(
-                'GuidedStep',
-                { workOrderId, stepId: firstIncompleteStep.id },
-                { pop: true },
-              )
+              openStep(detail.steps.find(({ action }) => action === 'remove_device')?.id)
             }
           />
         )}
-        {detail.devices.length === 0 && (
+        {detail.removedDevices.map(({ device, removal }) => (
+          <ChecklistRow
+            key={removal.id}
+            state="passed"
+            title={t('jobs.removal.recorded')}
+            subtitle={joinDetails(
+              getImeiSuffix(device),
+              t(`jobs.dispositions.${removal.disposition}`),
+            )}
+          />
+        ))}
+        {codes.includes('device_missing') && (
           <ChecklistRow
             state="blocked"
             title={t('completion.device.missing')}
@@ -73,7 +95,7 @@ export function Checklist({
           />,
           <FirmwareRow key={`firmware-${device.id}`} detail={detail} device={device} />,
         ])}
-        <LocationRow location={location} />
+        {!detail.order.signOff && <LocationRow location={location} />}
       </ListCard>
     </Field>
   );

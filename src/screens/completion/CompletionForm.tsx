@@ -7,7 +7,8 @@ import { Button } from '@/components/Button';
 import { ErrorBanner } from '@/components/ErrorBanner';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
-import { getCompletionBlockers } from '@/domain/completion';
+import { type CompletionBlocker, getCompletionBlockers } from '@/domain/completion';
+import { isDeferrableBlocker } from '@/domain/signOff';
 import { useAutosave } from '@/hooks/useAutosave';
 import { useCompletionLocation } from '@/hooks/useCompletionLocation';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
@@ -28,10 +29,20 @@ import type { OrderDetail } from '@/services/orders/orderDetail';
 import { Checklist } from './Checklist';
 import { CompletionTotals } from './CompletionTotals';
 import { ContactFields } from './ContactFields';
+import { FailedVisitButton } from './FailedVisitButton';
 import { PendingCommands } from './PendingCommands';
 import { SignatureField } from './SignatureField';
+import { SignOffButton } from './SignOffButton';
+import { CompletionSummary } from '../orders/detail/CompletionSummary';
 
 const VALIDITY_REFRESH_INTERVAL_MS = 5_000;
+
+/** A sign-off is blocked only by what must be done on site. */
+type BlockerScope = 'all' | 'onSite';
+
+function isWorkBlocker({ code }: CompletionBlocker): boolean {
+  return code !== 'contact_name_missing' && code !== 'signature_missing';
+}
 
 export function CompletionForm({ detail }: { detail: OrderDetail }): ReactElement {
   const { t } = useTranslation();
@@ -40,23 +51,24 @@ export function CompletionForm({ detail }: { detail: OrderDetail }): ReactElemen
   const phoneTime = useCurrentTime(VALIDITY_REFRESH_INTERVAL_MS);
   const scrollView = useRef<KeyboardAwareScrollViewRef>(null);
   const [contact, setContact] = useState(getCustomerContact(detail));
-  const [isHighlighted, setIsHighlighted] = useState(false);
+  const [highlightScope, setHighlightScope] = useState<BlockerScope | null>(null);
 
-  const workOrderId = detail.order.id;
+  const { id: workOrderId, signOff } = detail.order;
   const contactSave = useAutosave(saveCustomerContact);
   const completion = useServiceMutation(async (context) => {
     // Saved once more, in case the save of a keystroke failed.
     await saveCustomerContact(context, { ...contact, workOrderId });
-    await completeOrder(context, { workOrderId, position: await location.resolvePosition() });
+    const position = signOff ? null : await location.resolvePosition();
+    await completeOrder(context, { workOrderId, position });
     playHaptic('success');
   });
 
   const evidence = { ...buildCompletionEvidence(detail), ...contact };
   const blockers = getCompletionBlockers(evidence, getServerTimeMs(detail, phoneTime));
-  const highlightedCodes = isHighlighted ? blockers.map(({ code }) => code) : [];
-  const hasWorkBlocker = blockers.some(
-    ({ code }) => code !== 'contact_name_missing' && code !== 'signature_missing',
-  );
+  const onSiteBlockers = blockers.filter((blocker) => !isDeferrableBlocker(blocker));
+  const blockersByScope = { all: blockers, onSite: onSiteBlockers };
+  const highlightedBlockers = highlightScope ? blockersByScope[highlightScope] : [];
+  const highlightedCodes = highlightedBlockers.map(({ code }) => code);
   const pendingCommands = getPendingCommands(detail);
 
   function changeContact(nextContact: CustomerContact): void {
@@ -64,11 +76,13 @@ export function CompletionForm({ detail }: { detail: OrderDetail }): ReactElemen
     contactSave.mutate({ ...nextContact, workOrderId });
   }
 
-  function highlightBlockers(): void {
-    setIsHighlighted(true);
+  function highlightBlockers(scope: BlockerScope): void {
+    setHighlightScope(scope);
     playHaptic('error');
     Keyboard.dismiss();
-    if (hasWorkBlocker || pendingCommands.length > 0) scrollView.current?.scrollTo({ y: 0 });
+    const hasCommandBlocker = scope === 'all' && pendingCommands.length > 0;
+    if (blockersByScope[scope].some(isWorkBlocker) || hasCommandBlocker)
+      scrollView.current?.scrollTo({ y: 0 });
     else scrollView.current?.scrollToEnd();
   }
 
@@ -81,12 +95,21 @@ export function CompletionForm({ detail }: { detail: OrderDetail }): ReactElemen
   const footer = (
     <>
       <ErrorBanner error={completion.error ?? contactSave.error} />
+      {!signOff && blockers.some(({ code }) => code.startsWith('diagnostics_')) && (
+        <SignOffButton
+          detail={detail}
+          contact={contact}
+          location={location}
+          isDisabled={onSiteBlockers.length > 0}
+          onDisabledPress={() => highlightBlockers('onSite')}
+        />
+      )}
       <Button
         icon="check"
         label={t('completion.title')}
         isDisabled={blockers.length > 0 || pendingCommands.length > 0}
         isLoading={completion.isPending || completion.isSuccess}
-        onDisabledPress={highlightBlockers}
+        onDisabledPress={() => highlightBlockers('all')}
         onPress={() => completion.mutate()}
       />
     </>
@@ -101,17 +124,24 @@ export function CompletionForm({ detail }: { detail: OrderDetail }): ReactElemen
         blockers={blockers}
         phoneTime={phoneTime}
         location={location}
-        isHighlighted={isHighlighted && hasWorkBlocker}
+        isHighlighted={highlightedBlockers.some(isWorkBlocker)}
       />
-      <ContactFields
-        contact={contact}
-        isHighlighted={highlightedCodes.includes('contact_name_missing')}
-        onChange={changeContact}
-      />
-      <SignatureField
-        detail={detail}
-        isHighlighted={highlightedCodes.includes('signature_missing')}
-      />
+      {signOff ? (
+        <CompletionSummary order={detail.order} />
+      ) : (
+        <ContactFields
+          contact={contact}
+          isHighlighted={highlightedCodes.includes('contact_name_missing')}
+          onChange={changeContact}
+        />
+      )}
+      {(!signOff || blockers.some(({ code }) => code === 'signature_missing')) && (
+        <SignatureField
+          detail={detail}
+          isHighlighted={highlightedCodes.includes('signature_missing')}
+        />
+      )}
+      {blockers.some(isWorkBlocker) && <FailedVisitButton detail={detail} />}
     </Screen>
   );
 }

@@ -10,15 +10,32 @@ import { Column } from '@/components/Layout';
 import { Plate } from '@/components/Plate';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
+import type { WorkOrder } from '@/database/schema/workOrders';
 import { useWorkOrder } from '@/hooks/useWorkOrder';
 import { joinDetails } from '@/i18n/format';
 import type { RootScreenProps } from '@/navigation/routes';
 import { createThemedStyles, radii, spacing } from '@/theme';
 
+import { NextVehicleCard } from './NextVehicleCard';
 import { UploadCard } from './UploadCard';
 import { CompletionSummary } from '../orders/detail/CompletionSummary';
 
 const CHECK_MARK_ANIMATION = ZoomIn.duration(250);
+
+const OUTCOMES = {
+  completed: { icon: 'circle-check', color: 'success', titleKey: 'completion.confirmation.title' },
+  failed: { icon: 'clipboard-check', color: 'accent', titleKey: 'jobs.failure.confirmation' },
+  signedOff: {
+    icon: 'satellite-dish',
+    color: 'accent',
+    titleKey: 'common.status.awaiting_diagnostics',
+  },
+} as const;
+
+function getOutcome({ completedAt, failureReason }: WorkOrder): keyof typeof OUTCOMES {
+  if (completedAt === null) return 'signedOff';
+  return failureReason === null ? 'completed' : 'failed';
+}
 
 export function ConfirmationScreen({
   navigation,
@@ -31,13 +48,15 @@ export function ConfirmationScreen({
   const detail = query.data;
 
   // If the server refuses the completion, sync reopens the order and Order Detail says why.
-  const isReopened = detail?.order.progress === 'in_progress';
+  const isReopened = detail?.order.progress === 'in_progress' && detail.order.signOff === null;
   useEffect(() => {
     if (isReopened) navigation.popTo('OrderDetail', { workOrderId });
   }, [isReopened, navigation, workOrderId]);
 
   if (!detail) return <FallbackScreen title={t('completion.confirmation.title')} query={query} />;
 
+  const outcome = getOutcome(detail.order);
+  const { icon, color, titleKey } = OUTCOMES[outcome];
   const footer = (
     <ButtonRow>
       <Button
@@ -58,17 +77,18 @@ export function ConfirmationScreen({
     <Screen hasIconPattern footer={footer}>
       <Column align="center" style={styles.heading}>
         <Animated.View entering={CHECK_MARK_ANIMATION} style={styles.checkMark}>
-          <Icon name="circle-check" size={72} color="success" />
+          <Icon name={icon} size={56} color={color} />
         </Animated.View>
         <Text role="heading" variant="title" align="center">
-          {t('completion.confirmation.title')}
+          {t(titleKey)}
         </Text>
         <Plate plate={detail.vehicle.plate} />
         <Text color="muted" align="center">
           {joinDetails(detail.order.number, detail.company.name)}
         </Text>
       </Column>
-      <UploadCard detail={detail} />
+      <NextVehicleCard order={detail.order} />
+      {outcome !== 'signedOff' && <UploadCard detail={detail} />}
       <CompletionSummary order={detail.order} />
     </Screen>
   );
@@ -81,5 +101,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingTop: spacing.xl,
     paddingBottom: spacing.md,
   },
-  checkMark: { padding: spacing.lg, borderRadius: radii.full, backgroundColor: colors.card },
+  checkMark: {
+    width: 96,
+    height: 96,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.full,
+    backgroundColor: colors.card,
+  },
 }));

@@ -28,6 +28,7 @@ import { ConfigureActions } from './ConfigureActions';
 import { ConnectionBadge, ConnectionBanner } from './ConnectionStatus';
 import { FirmwareCard } from './FirmwareCard';
 import { KitSettingsCard } from './KitSettingsCard';
+import { OldParametersCard } from './OldParametersCard';
 import { ParameterCard } from './ParameterCard';
 import { SensorSection } from './SensorSection';
 import { useParameterForm } from './useParameterForm';
@@ -59,6 +60,7 @@ function DeviceConfiguration(selection: DeviceSelection): ReactElement {
   const form = useParameterForm(liveState.state, commands);
   const kitState = getKitSettingsState(commands);
   const needsKitSettings = isTechnician && (kitState === 'unsent' || kitState === 'failed');
+  const isSwap = detail.template.workOrderType === 'swap';
 
   function enqueueActions(actions: CommandAction[], onSuccess?: () => void): void {
     const link = { workOrderId, deviceLinkId: device.deviceLinkId };
@@ -75,7 +77,9 @@ function DeviceConfiguration(selection: DeviceSelection): ReactElement {
   function sendChanges(changes: ParameterChange[]): void {
     const actions = changes.map((payload) => ({ kind: 'set_param' as const, payload }));
     Keyboard.dismiss();
-    enqueueActions(actions, form.markAsSent);
+    // Applied later, the kit's parameters would replace those copied from the old tracker.
+    const kitActions = isSwap && needsKitSettings ? [KIT_SETTINGS_ACTION] : [];
+    enqueueActions([...kitActions, ...actions], form.markAsSent);
   }
 
   const sectionProps = { commands, isReadOnly, onEnqueue: enqueueActions };
@@ -116,6 +120,7 @@ function DeviceConfiguration(selection: DeviceSelection): ReactElement {
             state={kitState}
             isExpanded={needsKitSettings}
           />
+          {isSwap && <OldParametersCard detail={detail} form={form} />}
           <ParameterCard form={form} isReading={liveState.isReading} />
         </>
       )}

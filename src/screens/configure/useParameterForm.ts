@@ -13,6 +13,7 @@ import {
 } from '@/domain/parameters';
 import { i18n } from '@/i18n';
 
+export type ParameterValues = DeviceState['parameters'];
 type ParameterTexts = Record<ParameterName, string>;
 
 export interface ParameterForm {
@@ -21,6 +22,7 @@ export interface ParameterForm {
   currentTexts: ParameterTexts;
   changedParameters: ParameterName[];
   changeCount: number;
+  fillFields: (values: ParameterValues) => void;
   /** Shows the field errors, or else passes the changes to `onValid`. */
   submitChanges: (onValid: (changes: ParameterChange[]) => void) => void;
   /** Lets the fields follow `currentTexts` again. */
@@ -69,7 +71,7 @@ export function useParameterForm(
   commands: ConfigCommand[],
 ): ParameterForm {
   const currentTexts = getCurrentTexts(state, commands);
-  const { control, getValues, handleSubmit, reset } = useForm<ParameterTexts>({
+  const { control, getValues, handleSubmit, reset, setValue } = useForm<ParameterTexts>({
     values: currentTexts,
     resetOptions: { keepDirtyValues: true, keepErrors: true },
     resolver: zodResolver(buildSchema(currentTexts)),
@@ -81,11 +83,18 @@ export function useParameterForm(
     return changedParameters.flatMap((name) => parseParameter(name, texts[name]) ?? []);
   }
 
+  function fillFields(values: ParameterValues): void {
+    for (const name of PARAMETER_NAMES.filter((parameter) => values[parameter] !== null)) {
+      setValue(name, String(values[name]), { shouldDirty: true, shouldValidate: true });
+    }
+  }
+
   return {
     control,
     currentTexts,
     changedParameters,
     changeCount: changedParameters.length,
+    fillFields,
     submitChanges: (onValid) => void handleSubmit((texts) => onValid(parseChanges(texts)))(),
     markAsSent: () => reset(getValues(), { keepDirtyValues: false }),
   };

@@ -26,21 +26,28 @@ export function AddDeviceScreen({ route }: RootScreenProps<'AddDevice'>): ReactE
   const query = useWorkOrder(route.params.workOrderId);
   if (!query.data) return <FallbackScreen title={t('devices.add.title')} query={query} />;
   return isTechnician ? (
-    <DevicePicker detail={query.data} />
+    <DevicePicker detail={query.data} isRemoval={route.params.isRemoval} />
   ) : (
     <SelfInstallLinkForm detail={query.data} />
   );
 }
 
-function DevicePicker({ detail }: { detail: OrderDetail }): ReactElement {
+interface DevicePickerProps {
+  detail: OrderDetail;
+  isRemoval?: boolean;
+}
+
+function DevicePicker({ detail, isRemoval }: DevicePickerProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const linking = useDeviceLinking(detail);
-  const [searchText, setSearchText] = useState('');
+  const linking = useDeviceLinking(detail, isRemoval);
+  const [searchText, setSearchText] = useState(
+    detail.template.workOrderType === 'repair' ? detail.vehicle.plate : '',
+  );
 
   function openNewDevice(): void {
     const imei = validateImei(searchText) === null ? normalizeIdentifier(searchText) : undefined;
-    navigation.navigate('NewDevice', { workOrderId: detail.order.id, imei });
+    navigation.navigate('NewDevice', { workOrderId: detail.order.id, imei, isRemoval });
   }
 
   const footer = (
@@ -61,7 +68,12 @@ function DevicePicker({ detail }: { detail: OrderDetail }): ReactElement {
   return (
     <Screen
       layout="fill"
-      header={<ScreenHeader title={t('devices.add.title')} subtitle={detail.vehicle.plate} />}
+      header={
+        <ScreenHeader
+          title={t(isRemoval ? 'jobs.removal.searchTitle' : 'devices.add.title')}
+          subtitle={detail.vehicle.plate}
+        />
+      }
       footer={footer}
     >
       <DeviceSearch

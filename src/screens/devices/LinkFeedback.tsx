@@ -39,6 +39,18 @@ export function LinkFeedback({ detail, linking }: LinkFeedbackProps): ReactEleme
     onConfirm: () => linking.confirmLink(request),
     onClose: linking.cancelLink,
   };
+  if (request.isRemoval) {
+    return (
+      <ConfirmSheet
+        {...sheetProps}
+        title={t('jobs.removal.elsewhere.title')}
+        message={t('jobs.removal.elsewhere.message', {
+          vehicle: joinDetails(device.plate, device.companyName),
+        })}
+        confirmLabel={t('jobs.removal.submit')}
+      />
+    );
+  }
   if (!isRelink) {
     return (
       <ConfirmSheet

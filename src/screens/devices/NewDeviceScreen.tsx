@@ -33,18 +33,25 @@ export function NewDeviceScreen({ route }: RootScreenProps<'NewDevice'>): ReactE
   const { t } = useTranslation();
   const query = useWorkOrder(route.params.workOrderId);
   if (!query.data) return <FallbackScreen title={t('devices.new.title')} query={query} />;
-  return <NewDeviceForm detail={query.data} initialImei={route.params.imei ?? ''} />;
+  return (
+    <NewDeviceForm
+      detail={query.data}
+      initialImei={route.params.imei ?? ''}
+      isRemoval={route.params.isRemoval}
+    />
+  );
 }
 
 interface NewDeviceFormProps {
   detail: OrderDetail;
   initialImei: string;
+  isRemoval?: boolean;
 }
 
-function NewDeviceForm({ detail, initialImei }: NewDeviceFormProps): ReactElement {
+function NewDeviceForm({ detail, initialImei, isRemoval }: NewDeviceFormProps): ReactElement {
   const { t } = useTranslation();
   const creation = useServiceMutation(createDevice);
-  const linking = useDeviceLinking(detail);
+  const linking = useDeviceLinking(detail, isRemoval);
   const kitModels = detail.template.appliesToModels;
   const { control, formState, handleSubmit, setValue } = useForm<Required<NewDeviceInput>>({
     defaultValues: {
@@ -74,8 +81,8 @@ function NewDeviceForm({ detail, initialImei }: NewDeviceFormProps): ReactElemen
       <ErrorBanner error={creation.error} />
       <LinkFeedback detail={detail} linking={linking} />
       <Button
-        icon="link"
-        label={t('devices.new.submit')}
+        icon={isRemoval ? 'box-open' : 'link'}
+        label={t(isRemoval ? 'jobs.removal.submit' : 'devices.new.submit')}
         isLoading={creation.isPending || linking.isLinking}
         onPress={() => void handleSubmit(saveDevice)()}
       />

@@ -7,11 +7,13 @@ import { isModelInKit } from '@/domain/deviceModels';
 import { useServiceMutation } from '@/hooks/useServiceMutation';
 import { type RootNavigation, useRootNavigation } from '@/navigation/useRootNavigation';
 import { linkDevice } from '@/services/devices/deviceLinks';
+import { removeDevice } from '@/services/devices/deviceRemovals';
 import type { OrderDetail } from '@/services/orders/orderDetail';
 
 interface LinkRequest {
   device: DeviceSummary;
   isRelink: boolean;
+  isRemoval: boolean;
   isOutsideKit: boolean;
 }
 
@@ -32,9 +34,14 @@ export function leaveLinkScreens(navigation: RootNavigation): void {
   if (origin) navigation.dispatch(StackActions.popTo(origin.name, origin.params));
 }
 
-export function useDeviceLinking({ order, template, devices }: OrderDetail): DeviceLinking {
+/** With `isRemoval`, the requested device goes to van stock, which the guide's step can change. */
+export function useDeviceLinking(
+  { order, template, devices }: OrderDetail,
+  isRemoval = false,
+): DeviceLinking {
   const navigation = useRootNavigation();
   const linking = useServiceMutation(linkDevice);
+  const removal = useServiceMutation(removeDevice);
   const [unconfirmedRequest, setUnconfirmedRequest] = useState<LinkRequest | null>(null);
 
   function finishLink(): void {
@@ -43,18 +50,21 @@ export function useDeviceLinking({ order, template, devices }: OrderDetail): Dev
   }
 
   function confirmLink({ device, isRelink }: LinkRequest): void {
-    const input = { workOrderId: order.id, deviceId: device.id, isRelinkConfirmed: isRelink };
-    linking.mutate(input, { onSuccess: finishLink });
+    const reference = { workOrderId: order.id, deviceId: device.id };
+    const options = { onSuccess: finishLink };
+    if (isRemoval) removal.mutate({ ...reference, disposition: 'van_stock' }, options);
+    else linking.mutate({ ...reference, isRelinkConfirmed: isRelink }, options);
   }
 
   function requestLink(device: DeviceSummary, acceptedModel?: string): void {
     Keyboard.dismiss();
-    if (devices.some(({ id }) => id === device.id)) return finishLink();
+    if (!isRemoval && devices.some(({ id }) => id === device.id)) return finishLink();
     const { model, vehicleId } = device;
     const request = {
       device,
       isRelink: vehicleId !== null && vehicleId !== order.vehicleId,
-      isOutsideKit: model !== acceptedModel && !isModelInKit(model, template),
+      isRemoval,
+      isOutsideKit: !isRemoval && model !== acceptedModel && !isModelInKit(model, template),
     };
     if (request.isRelink || request.isOutsideKit) setUnconfirmedRequest(request);
     else confirmLink(request);
@@ -65,6 +75,6 @@ export function useDeviceLinking({ order, template, devices }: OrderDetail): Dev
     linking.reset();
   }
 
-  const { isPending: isLinking, error } = linking;
+  const { isPending: isLinking, error } = isRemoval ? removal : linking;
   return { requestLink, unconfirmedRequest, confirmLink, cancelLink, isLinking, error };
 }

@@ -21,7 +21,8 @@ function openNextScreen(navigation: RootNavigation, detail: OrderDetail): void {
     navigation.goBack();
     return;
   }
-  const isGuideDone = detail.doneStepIds.length === detail.steps.length;
+  const isGuideDone =
+    detail.doneStepIds.length === detail.steps.length || detail.order.signOff !== null;
   navigation.replace(isGuideDone ? 'Complete' : 'GuidedStep', { workOrderId: detail.order.id });
 }
 

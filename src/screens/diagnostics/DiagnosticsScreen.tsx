@@ -10,6 +10,7 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import type { RootScreenProps } from '@/navigation/routes';
 import { getDeviceDiagnosticsState, getServerTimeMs } from '@/services/completion/evidence';
+import { getLiveInputs } from '@/services/completion/signOff';
 import { useSyncStatusStore } from '@/store/syncStatusStore';
 
 import { CheckPreview } from './CheckPreview';
@@ -90,7 +91,9 @@ function DeviceDiagnostics(selection: DeviceSelection): ReactElement {
       {run ? (
         <CheckResults checks={run.checks} selection={selection} />
       ) : (
-        <CheckPreview template={detail.template} />
+        <CheckPreview
+          template={{ ...detail.template, inputTests: getLiveInputs(detail, device) }}
+        />
       )}
     </Screen>
   );

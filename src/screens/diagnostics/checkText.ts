@@ -44,6 +44,13 @@ function getInputValueText(name: InputName, { pass, remediationKey }: Diagnostic
 
 export function getValueText(check: DiagnosticCheck): string {
   const { name, numericValue, unit, signalBars, volumeLitres } = check;
+  if (check.meterReading) {
+    const { keyOffVolts, keyOnVolts } = check.meterReading;
+    return i18n.t('jobs.signOff.readingValue', {
+      off: formatNumber(keyOffVolts),
+      on: formatNumber(keyOnVolts),
+    });
+  }
   if (isInput(name)) return getInputValueText(name, check);
   if (numericValue === null) return i18n.t('diagnostics.value.missing');
   const value = formatNumber(numericValue);
@@ -78,6 +85,7 @@ export function getLimitText(check: DiagnosticCheck): string {
   const { name, unit, hdop, signalBars } = check;
   const upperLimit = hdop?.max ?? check.max ?? Infinity;
   const limits = { min: formatUngroupedNumber(check.min), max: formatUngroupedNumber(upperLimit) };
+  if (check.meterReading) return i18n.t('jobs.signOff.readingLimit');
   if (isInput(name)) return i18n.t(`diagnostics.input.${name}.limit`);
   if (isFuelSensor(name)) return i18n.t('diagnostics.limit.rawRange', limits);
   switch (name) {

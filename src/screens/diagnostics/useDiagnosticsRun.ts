@@ -3,6 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import { usePhonePosition } from '@/hooks/usePhonePosition';
 import { usePlatform } from '@/hooks/usePlatform';
 import { useServiceMutation } from '@/hooks/useServiceMutation';
+import { getLiveInputs } from '@/services/completion/signOff';
 import { runDiagnostics } from '@/services/diagnostics/runDiagnostics';
 import { type InputTestProgress, runInputTests } from '@/services/diagnostics/runInputTests';
 
@@ -28,7 +29,7 @@ export function useDiagnosticsRun({ detail, device }: DeviceSelection): Diagnost
   const { data, error, isPending, mutate } = useServiceMutation(
     async (context, signal: AbortSignal) => {
       const link = { workOrderId: detail.order.id, deviceLinkId: device.deviceLinkId };
-      const inputs = detail.template.inputTests;
+      const inputs = getLiveInputs(detail, device);
       await runInputTests(context, { ...link, inputs, signal, onProgress: setInputTest });
       return runDiagnostics(context, { ...link, phoneLocation: getPhonePosition() });
     },

@@ -10,7 +10,10 @@ import { useRootNavigation } from '@/navigation/useRootNavigation';
 import type { OrderDetail } from '@/services/orders/orderDetail';
 
 import { DeviceTestRows } from './DeviceTestRows';
+import { RemovalAction } from './RemovalAction';
+import { MountingSection } from '../devices/MountingSection';
 import { DevicesSection } from '../orders/detail/DevicesSection';
+import { RemovedDevicesSection } from '../orders/detail/RemovedDevicesSection';
 
 interface StepActionProps {
   detail: OrderDetail;
@@ -18,11 +21,26 @@ interface StepActionProps {
   isHighlighted: boolean;
 }
 
-/** The part of a step that is done on another screen. */
+/** A test does not hold up the guide, because it can follow later. */
+export function isActionUnfinished(detail: OrderDetail, action: Step['action']): boolean {
+  if (action === 'link_device') return detail.devices.length === 0;
+  return action === 'remove_device' && detail.removedDevices.length === 0;
+}
+
+/** The part of a step that concerns the order's trackers. */
 export function StepAction({ detail, action, isHighlighted }: StepActionProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
 
+  if (action === 'locate_device') return <MountingSection detail={detail} />;
+  if (action === 'remove_device') {
+    if (!detail.isReadOnly) return <RemovalAction detail={detail} isHighlighted={isHighlighted} />;
+    return (
+      <Column>
+        <RemovedDevicesSection detail={detail} />
+      </Column>
+    );
+  }
   if (detail.devices.length === 0 && !detail.isReadOnly) {
     return (
       <Field

@@ -14,7 +14,7 @@ import { usePlatform } from '@/hooks/usePlatform';
 import type { OrderDetail } from '@/services/orders/orderDetail';
 
 import { RequirementInput } from './inputs/RequirementInput';
-import { StepAction } from './StepAction';
+import { isActionUnfinished, StepAction } from './StepAction';
 import { StepImage } from './StepImage';
 import { useStepForm } from './useStepForm';
 
@@ -46,7 +46,7 @@ export function StepPage({
   const inputOffsets = useRef(new Map<string | undefined, number>());
 
   const { isReadOnly } = detail;
-  const isDeviceMissing = step.action === 'link_device' && detail.devices.length === 0;
+  const isDeviceMissing = isActionUnfinished(detail, step.action);
   const [firstInvalidKey] = isDeviceMissing ? [ACTION_KEY] : form.errors.keys();
 
   function recordOffset(key: string, event: LayoutChangeEvent): void {

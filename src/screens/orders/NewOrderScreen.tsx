@@ -13,6 +13,7 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import { SectionHeader } from '@/components/SectionHeader';
 import { useNewOrderOptions } from '@/hooks/useReferenceData';
 import { useServiceMutation } from '@/hooks/useServiceMutation';
+import type { RootScreenProps } from '@/navigation/routes';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 import { createOrder, type NewOrderOptions } from '@/services/orders/createOrder';
 
@@ -71,7 +72,10 @@ function NewOrderForm({ options }: { options: NewOrderOptions }): ReactElement {
       <FormProvider {...form}>
         <CompanyFields name="company" companies={options.customers} />
         <SectionHeader title={t('orders.form.vehicle')} />
-        <VehicleFields companyId={company.isNew ? null : company.id || null} />
+        <VehicleFields
+          companyId={company.isNew ? null : company.id || null}
+          autoFocus={options.site !== null}
+        />
         <SectionHeader title={t('orders.form.kit')} />
         <TemplateField templates={options.templates} />
         <SectionHeader title={t('orders.form.scheduled')} />
@@ -83,9 +87,9 @@ function NewOrderForm({ options }: { options: NewOrderOptions }): ReactElement {
   );
 }
 
-export function NewOrderScreen(): ReactElement {
+export function NewOrderScreen({ route }: RootScreenProps<'NewOrder'>): ReactElement {
   const { t } = useTranslation();
-  const query = useNewOrderOptions();
+  const query = useNewOrderOptions(route.params?.previousOrderId);
   if (!query.data) return <FallbackScreen title={t('orders.form.title')} query={query} />;
   return <NewOrderForm options={query.data} />;
 }

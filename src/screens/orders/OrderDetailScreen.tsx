@@ -11,6 +11,9 @@ import { useWorkOrder } from '@/hooks/useWorkOrder';
 import { joinDetails } from '@/i18n/format';
 import type { RootScreenProps } from '@/navigation/routes';
 
+import { RemovedDevicesSection } from './detail/RemovedDevicesSection';
+import { FailedVisitButton } from '../completion/FailedVisitButton';
+import { MountingSection } from '../devices/MountingSection';
 import { CompletionSummary } from './detail/CompletionSummary';
 import { DevicesSection } from './detail/DevicesSection';
 import { DocumentsSection } from './detail/DocumentsSection';
@@ -36,7 +39,8 @@ export function OrderDetailScreen({ route }: RootScreenProps<'OrderDetail'>): Re
         <ScreenHeader
           title={order.number ?? t('orders.detail.title')}
           subtitle={joinDetails(formatSchedule(order.scheduledAt), template.name)}
-          trailing={<StatusBadge status={detail.status} isCancelled={order.cancelledAt !== null} />}
+          // The header has no room for the badge of a sign-off, which OrderAlerts shows.
+          trailing={<StatusBadge status={detail.status} order={{ ...order, signOff: null }} />}
         />
       }
       footer={
@@ -52,6 +56,8 @@ export function OrderDetailScreen({ route }: RootScreenProps<'OrderDetail'>): Re
       <CompletionSummary order={order} />
       <HandoverSection detail={detail} />
       <OrderStages detail={detail} />
+      {!isReadOnly && template.workOrderType !== 'install' && <MountingSection detail={detail} />}
+      <RemovedDevicesSection detail={detail} />
       <DevicesSection detail={detail} />
       <DocumentsSection detail={detail} />
       {(photos.length > 0 || !isReadOnly) && (
@@ -61,6 +67,7 @@ export function OrderDetailScreen({ route }: RootScreenProps<'OrderDetail'>): Re
         </>
       )}
       <NotesSection detail={detail} />
+      <FailedVisitButton detail={detail} />
     </Screen>
   );
 }

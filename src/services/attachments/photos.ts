@@ -4,16 +4,15 @@ import { hasPhotoSlot, MAX_PHOTO_COUNT } from '@/domain/photos';
 import type { ServiceContext } from '../context';
 import { markOrderStarted } from '../orders/intervention';
 import { assertOrderEditable, type OrderChange, runOrderTransaction } from '../orders/orderChange';
-import { readWorkOrder } from '../orders/orderDetail';
-import { RecordError, requireRecord } from '../recordError';
+import { readChangedOrder } from '../orders/orderDetail';
+import { RecordError } from '../recordError';
 import { storeAttachment } from './attachmentStore';
 
 export type PhotoSource = 'camera' | 'gallery';
 
 async function assertPhotoSlot(change: OrderChange, request: PhotoRequest): Promise<void> {
-  const { context, transaction, order } = change;
-  const detail = await readWorkOrder(context, order.id, transaction);
-  if (!hasPhotoSlot(requireRecord(detail, `Work order ${order.id}`), request)) {
+  const { order } = change;
+  if (!hasPhotoSlot(await readChangedOrder(change), request)) {
     throw new RecordError(
       'photo_limit',
       `Work order ${order.id} has no free slot within MAX_PHOTO_COUNT ${MAX_PHOTO_COUNT}`,

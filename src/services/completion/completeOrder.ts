@@ -1,17 +1,28 @@
+import type { WorkOrder } from '@/database/schema/workOrders';
 import { getCompletionBlockers } from '@/domain/completion';
 import type { Position } from '@/platform';
 
 import type { ServiceContext } from '../context';
 import { markOrderStarted } from '../orders/intervention';
-import { editOrder, enqueueOrderItem, updateOrderRow } from '../orders/orderChange';
-import { type OrderDetail, readWorkOrder } from '../orders/orderDetail';
-import { RecordError, requireRecord } from '../recordError';
+import {
+  editOrder,
+  enqueueOrderItem,
+  type OrderChange,
+  updateOrderRow,
+} from '../orders/orderChange';
+import { type OrderDetail, readChangedOrder } from '../orders/orderDetail';
+import { RecordError } from '../recordError';
 import {
   buildCompletionEvidence,
-  getCustomerContact,
+  getAcceptance,
   getPendingCommands,
   getServerTimeMs,
 } from './evidence';
+
+interface Completion extends Partial<Pick<WorkOrder, 'failureReason' | 'failureNote'>> {
+  serverTimeMs: number;
+  position: Position | null;
+}
 
 function assertCompletable(detail: OrderDetail, serverTimeMs: number): void {
   const { id } = detail.order;
@@ -25,47 +36,50 @@ function assertCompletable(detail: OrderDetail, serverTimeMs: number): void {
   }
 }
 
+/** After a sign-off, the order keeps the location of the signing instead of `position`. */
+export async function saveCompletion(
+  change: OrderChange,
+  detail: OrderDetail,
+  { serverTimeMs, position, ...failure }: Completion,
+): Promise<void> {
+  const location = detail.order.signOff ?? position;
+  const completion = {
+    completedAt: new Date(serverTimeMs).toISOString(),
+    completedLat: location?.latitude ?? null,
+    completedLng: location?.longitude ?? null,
+    completedAccuracyMeters: location?.accuracyMeters ?? null,
+    ...getAcceptance(detail),
+    ...failure,
+  };
+  await updateOrderRow(change, {
+    ...completion,
+    progress: 'completed',
+    completedById: change.context.user.id,
+  });
+  await enqueueOrderItem(change, {
+    entity: 'completion',
+    entityId: detail.order.id,
+    op: 'upsert',
+    payload: {
+      ...completion,
+      pinnedTemplateId: detail.template.id,
+      deviceLinkIds: detail.devices.map(({ deviceLinkId }) => deviceLinkId),
+      diagnosticRunIds: detail.devices.flatMap(({ latestRun }) => latestRun?.id ?? []),
+      attachmentIds: detail.attachments.map(({ id }) => id),
+    },
+  });
+}
+
 /** A null `position` completes the order with no location. */
 export function completeOrder(
   context: ServiceContext,
   { workOrderId, position }: { workOrderId: string; position: Position | null },
 ): Promise<void> {
   return editOrder(context, workOrderId, async (change) => {
-    const detail = requireRecord(
-      await readWorkOrder(context, workOrderId, change.transaction),
-      `Work order ${workOrderId}`,
-    );
+    const detail = await readChangedOrder(change);
     const serverTimeMs = getServerTimeMs(detail, context.clock.now());
     assertCompletable(detail, serverTimeMs);
-
-    const contact = getCustomerContact(detail);
-    const completion = {
-      completedAt: new Date(serverTimeMs).toISOString(),
-      completedLat: position?.latitude ?? null,
-      completedLng: position?.longitude ?? null,
-      completedAccuracyMeters: position?.accuracyMeters ?? null,
-      customerContactName: contact.customerContactName.trim(),
-      customerContactPhone: contact.customerContactPhone.trim() || null,
-      signatureMediaId: detail.signature?.id ?? null,
-      unsignedReason: detail.draft?.unsignedReason ?? null,
-    };
     await markOrderStarted(change);
-    await updateOrderRow(change, {
-      ...completion,
-      progress: 'completed',
-      completedById: context.user.id,
-    });
-    await enqueueOrderItem(change, {
-      entity: 'completion',
-      entityId: workOrderId,
-      op: 'upsert',
-      payload: {
-        ...completion,
-        pinnedTemplateId: detail.template.id,
-        deviceLinkIds: detail.devices.map(({ deviceLinkId }) => deviceLinkId),
-        diagnosticRunIds: detail.devices.flatMap(({ latestRun }) => latestRun?.id ?? []),
-        attachmentIds: detail.attachments.map(({ id }) => id),
-      },
-    });
+    await saveCompletion(change, detail, { serverTimeMs, position });
   });
 }

@@ -1,3 +1,4 @@
+import type { SignOff } from '@/api/types';
 import type { ConfigCommand } from '@/database/schema/tracker';
 import { isCommandPending } from '@/domain/commands';
 import type { CompletionEvidence } from '@/domain/completion';
@@ -10,11 +11,31 @@ export interface CustomerContact {
   customerContactPhone: string;
 }
 
-/** The contact as typed, or else the company's. */
-export function getCustomerContact({ draft, company }: OrderDetail): CustomerContact {
+/** The contact who signed off, or as typed, or else the company's. */
+export function getCustomerContact({ order, draft, company }: OrderDetail): CustomerContact {
+  if (order.signOff) {
+    const { customerContactName, customerContactPhone } = order.signOff;
+    return { customerContactName, customerContactPhone: customerContactPhone ?? '' };
+  }
   return {
     customerContactName: draft?.customerContactName ?? company.contactName,
     customerContactPhone: draft?.customerContactPhone ?? company.contactPhone,
+  };
+}
+
+type Acceptance = Pick<
+  SignOff,
+  'customerContactName' | 'customerContactPhone' | 'signatureMediaId' | 'unsignedReason'
+>;
+
+export function getAcceptance(detail: OrderDetail): Acceptance {
+  const { order, draft, signature } = detail;
+  const contact = getCustomerContact(detail);
+  return {
+    customerContactName: contact.customerContactName.trim(),
+    customerContactPhone: contact.customerContactPhone.trim() || null,
+    signatureMediaId: signature?.id ?? null,
+    unsignedReason: draft?.unsignedReason ?? order.signOff?.unsignedReason ?? null,
   };
 }
 
@@ -27,6 +48,7 @@ export function buildCompletionEvidence(detail: OrderDetail): CompletionEvidence
     steps: detail.steps,
     stepResults: detail.stepResults,
     photos: detail.photos,
+    workOrderType: detail.template.workOrderType,
     minFirmware: detail.template.minFirmware,
     devices: detail.devices.map((device) => ({
       deviceId: device.id,
@@ -34,6 +56,7 @@ export function buildCompletionEvidence(detail: OrderDetail): CompletionEvidence
       firmware: device.firmware,
       hasFirmwareOverride: device.firmwareOverride !== null,
     })),
+    hasRemoval: detail.removedDevices.length > 0,
     diagnosticRuns: detail.diagnosticRuns,
     sensorCalibrations: detail.sensorCalibrations,
     commands: detail.commands.map((command) => ({
@@ -42,7 +65,7 @@ export function buildCompletionEvidence(detail: OrderDetail): CompletionEvidence
     })),
     customerContactName: getCustomerContact(detail).customerContactName,
     hasSignature: detail.signature !== null,
-    unsignedReason: detail.draft?.unsignedReason ?? null,
+    unsignedReason: getAcceptance(detail).unsignedReason,
   };
 }
 

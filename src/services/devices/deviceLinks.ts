@@ -1,8 +1,10 @@
 import { and, eq, isNull } from 'drizzle-orm';
 
 import type { Device } from '@/api/types';
+import type { Transaction } from '@/database/connection';
 import { type DeviceSummary, findDevice } from '@/database/queries/deviceSearch';
 import { listOrderDevices } from '@/database/queries/orderRecords';
+import { findRemoval } from '@/database/queries/vehicleDevices';
 import { deviceLinks } from '@/database/schema/evidence';
 import { devices } from '@/database/schema/fleet';
 import { commands } from '@/database/schema/tracker';
@@ -17,12 +19,23 @@ import {
 } from '../orders/orderChange';
 import { RecordError, requireRecord } from '../recordError';
 
-interface DeviceReference {
+export interface DeviceReference {
   workOrderId: string;
   deviceId: string;
 }
 
-async function insertDeviceLink(change: OrderChange, device: Device): Promise<void> {
+export async function endActiveLinks(
+  transaction: Transaction,
+  deviceId: string,
+  unlinkedAt: string,
+): Promise<void> {
+  await transaction
+    .update(deviceLinks)
+    .set({ unlinkedAt })
+    .where(and(eq(deviceLinks.deviceId, deviceId), isNull(deviceLinks.unlinkedAt)));
+}
+
+export async function insertDeviceLink(change: OrderChange, device: Device): Promise<void> {
   const { context, transaction, order } = change;
   const { vehicleId, companyId, carrierId } = order;
   const id = context.platform.createUuid();
@@ -32,10 +45,7 @@ async function insertDeviceLink(change: OrderChange, device: Device): Promise<vo
     linkedAt: context.clock.now().toISOString(),
   };
 
-  await transaction
-    .update(deviceLinks)
-    .set({ unlinkedAt: link.linkedAt })
-    .where(and(eq(deviceLinks.deviceId, device.id), isNull(deviceLinks.unlinkedAt)));
+  await endActiveLinks(transaction, device.id, link.linkedAt);
   await transaction.insert(deviceLinks).values({ ...link, id, vehicleId });
   await transaction
     .update(devices)
@@ -49,7 +59,7 @@ async function insertDeviceLink(change: OrderChange, device: Device): Promise<vo
   });
 }
 
-async function findActiveLinkId(
+export async function findActiveLinkId(
   change: OrderChange,
   deviceId: string,
 ): Promise<string | undefined> {
@@ -70,6 +80,12 @@ export function linkDevice(
 ): Promise<void> {
   return editOrder(context, workOrderId, async (change) => {
     if (await findActiveLinkId(change, deviceId)) return;
+    if (await findRemoval(change.transaction, workOrderId, deviceId)) {
+      throw new RecordError(
+        'device_removed',
+        `Work order ${workOrderId} has removed device ${deviceId}`,
+      );
+    }
 
     const { role, companyId } = context.user;
     const device = requireRecord(

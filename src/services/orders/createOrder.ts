@@ -1,11 +1,11 @@
 import type { Company, GuideTemplate } from '@/api/types';
 import {
-  findLatestOrderChoices,
+  findOrderChoices,
   findVehicleByPlate,
   listCompanies,
   listCurrentTemplates,
 } from '@/database/queries/referenceData';
-import { workOrders } from '@/database/schema/workOrders';
+import { type WorkOrder, workOrders } from '@/database/schema/workOrders';
 
 import type { ServiceContext } from '../context';
 import { requireTechnician } from '../recordError';
@@ -30,18 +30,27 @@ export interface NewOrderOptions {
   /** The company and kit of the latest order, which the next one usually repeats. */
   lastCompanyId: string | null;
   lastTemplateId: string | null;
+  /** Set only for the next vehicle after a given order. */
+  site: Pick<WorkOrder, 'carrierId' | 'siteAddress'> | null;
 }
 
-export async function readNewOrderOptions({ database }: ServiceContext): Promise<NewOrderOptions> {
+export async function readNewOrderOptions(
+  { database }: ServiceContext,
+  previousOrderId?: string,
+): Promise<NewOrderOptions> {
   const companies = await listCompanies(database.reader);
   const templates = await listCurrentTemplates(database.reader);
-  const latest = await findLatestOrderChoices(database.reader);
+  const latest = await findOrderChoices(database.reader, previousOrderId);
   return {
     customers: companies.filter((company) => company.type === 'customer'),
     carriers: companies.filter((company) => company.type === 'carrier'),
     templates,
     lastCompanyId: latest?.companyId ?? null,
     lastTemplateId: templates.find(({ slug }) => slug === latest?.templateSlug)?.id ?? null,
+    site:
+      previousOrderId && latest
+        ? { carrierId: latest.carrierId, siteAddress: latest.siteAddress }
+        : null,
   };
 }
 

@@ -15,6 +15,8 @@ import { getOrderStatus, isOrderReadOnly, type OrderStatus } from '@/domain/orde
 import { getCurrentStepIndex, getDoneStepIds, getVisibleSteps } from '@/domain/steps';
 
 import type { ServiceContext } from '../context';
+import { requireRecord } from '../recordError';
+import type { OrderChange } from './orderChange';
 
 export interface LinkedDevice extends DeviceWithLink {
   firmwareOverride: OrderNote | null;
@@ -40,9 +42,9 @@ export interface OrderDetail extends OrderWithReferences, OrderChildren {
 
 /** A device that has moved to another vehicle stays on a completed order, as evidence. */
 function getLinkedDevices(order: WorkOrder, children: OrderChildren): LinkedDevice[] {
-  const links = children.devices.filter(
-    (device) => device.unlinkedAt === null || order.progress === 'completed',
-  );
+  const links = children.devices
+    .filter((device) => device.unlinkedAt === null || order.progress === 'completed')
+    .filter(({ id }) => !children.removedDevices.some(({ device }) => device.id === id));
   const latestLinks = new Map(links.map((device) => [device.id, device]));
   const overrideNotes = children.notes.filter((note) => note.kind === 'firmware_override');
   return [...latestLinks.values()].map((device) => ({
@@ -82,6 +84,20 @@ export async function readWorkOrder(
     documents: attachments.filter(({ kind }) => kind === 'document' || kind === 'manual'),
     signature: attachments.findLast(({ kind }) => kind === 'signature') ?? null,
     report: attachments.find(({ kind }) => kind === 'report') ?? null,
-    clockOffsetMs: diagnosticRuns.findLast((run) => run.clockOffsetMs !== null)?.clockOffsetMs ?? 0,
+    clockOffsetMs:
+      diagnosticRuns.findLast((run) => run.clockOffsetMs !== null)?.clockOffsetMs ??
+      references.pullClockOffsetMs ??
+      0,
   };
+}
+
+export async function readChangedOrder({
+  context,
+  transaction,
+  order,
+}: OrderChange): Promise<OrderDetail> {
+  return requireRecord(
+    await readWorkOrder(context, order.id, transaction),
+    `Work order ${order.id}`,
+  );
 }

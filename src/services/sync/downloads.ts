@@ -9,7 +9,7 @@ import { getAttachmentPath } from '../attachments/attachmentPath';
 import type { SyncContext } from '../context';
 import { getExportDirectory } from '../storage/exportDirectory';
 
-// Each exported function resolves to a `FileStore` path, without a request if the file is there.
+// Each download resolves to a `FileStore` path, without a request if the file is there.
 
 const PDF_MARKER_RANGE_BYTES = 16;
 
@@ -17,6 +17,10 @@ interface Download {
   urlPath: string;
   path: string;
   sha256: string;
+}
+
+export function getMediaUrlPath(remoteKey: string): string {
+  return `/media/${remoteKey}`;
 }
 
 /** The digest exposes a truncated file, and a captive portal's page served with status 200. */
@@ -56,7 +60,7 @@ export async function downloadAttachment(
   }
 
   const localUri = await downloadVerifiedFile(context, {
-    urlPath: `/media/${attachment.remoteKey}`,
+    urlPath: getMediaUrlPath(attachment.remoteKey),
     path: getAttachmentPath(context, attachment),
     sha256: attachment.sha256,
   });

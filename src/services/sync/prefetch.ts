@@ -1,14 +1,21 @@
 import { getErrorCode } from '@/api/errors';
-import { listGuideImageUrls, listPrefetchAttachmentIds } from '@/database/sync/files';
+import {
+  listGuideImageUrls,
+  listMountingPhotoKeys,
+  listPrefetchAttachmentIds,
+} from '@/database/sync/files';
 
 import type { SyncContext } from '../context';
-import { downloadAttachment, downloadGuideImage } from './downloads';
+import { downloadAttachment, downloadGuideImage, getMediaUrlPath } from './downloads';
 
 const PREFETCH_RETRY_DELAY_MS = 120_000;
 
 /** Downloads what unfinished orders need offline. Resolves to a delay if a retry is needed. */
 export async function prefetchFiles(context: SyncContext): Promise<number | null> {
-  const imageUrls = await listGuideImageUrls(context.database.reader);
+  const imageUrls = [
+    ...(await listGuideImageUrls(context.database.reader)),
+    ...(await listMountingPhotoKeys(context.database.reader)).map(getMediaUrlPath),
+  ];
   const attachmentIds = await listPrefetchAttachmentIds(context.database.reader);
   const downloads = [
     ...imageUrls.map((imageUrl) => () => downloadGuideImage(context, imageUrl)),

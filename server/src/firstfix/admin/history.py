@@ -34,6 +34,7 @@ _HIDDEN_COLUMNS = {
     "id",
     "created_by_id",
     "device_link_id",
+    "ended_link_id",
     "listed_at",
     "normalized_plate",
     "previous_link_id",
@@ -168,7 +169,7 @@ def _format_column(name: str, value: JsonValue, names_by_id: dict[str, str]) -> 
         return "Yes"
     if name.endswith("_at"):
         return datetime.fromisoformat(value)
-    if name in ("kind", "role", "status"):
+    if name in ("disposition", "failure_reason", "kind", "role", "status"):
         return value.replace("_", " ")
     return names_by_id.get(value, value)
 

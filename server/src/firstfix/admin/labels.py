@@ -5,13 +5,21 @@ from firstfix.audit.models import ActorType
 from firstfix.auth.models import UserRole
 from firstfix.handovers.models import HandoverErrorCode
 from firstfix.orders.models import NoteKind, OrderStatus, ReviewFlagKind
-from firstfix.reports.pdf.labels import CHECK_LABELS, describe_command
+from firstfix.reports.labels import (
+    CHECK_LABELS,
+    DISPOSITION_LABELS,
+    FAILURE_LABELS,
+    JOB_LABELS,
+    describe_command,
+)
 
 # Each value is the label, the colour tone and the Font Awesome icon.
 STATUS_BADGES = {
     OrderStatus.OPEN: ("Open", "info", "circle-dot"),
     OrderStatus.IN_PROGRESS: ("In progress", "accent", "screwdriver-wrench"),
+    OrderStatus.AWAITING_DIAGNOSTICS: ("Waiting for diagnostics", "violet", "satellite-dish"),
     OrderStatus.COMPLETED: ("Completed", "success", "circle-check"),
+    OrderStatus.NOT_COMPLETED: ("Not completed", "danger", "circle-xmark"),
     OrderStatus.CANCELLED: ("Cancelled", "neutral", "ban"),
 }
 ROLE_LABELS = {UserRole.TECHNICIAN: "Technician", UserRole.SELF_INSTALLER: "Self-installer"}
@@ -89,6 +97,11 @@ REVIEW_FLAG_TEXTS = {
         "Handover failed",
         "A tracker may not be reporting to the fleet platform.",
     ),
+    ReviewFlagKind.NOT_COMPLETED: ("Needs a follow-up", "The installer could not do the work."),
+    ReviewFlagKind.DIAGNOSTICS_DEFERRED: (
+        "Tested later",
+        "The customer signed first, and the tracker was tested from elsewhere.",
+    ),
 }
 TABLE_LABELS = {
     "admin_users": "Office account",
@@ -96,6 +109,7 @@ TABLE_LABELS = {
     "companies": "Company",
     "config_commands": "Command",
     "device_links": "Tracker link",
+    "device_removals": "Tracker removal",
     "devices": "Device",
     "diagnostic_runs": "Diagnostic run",
     "guide_templates": "Guide",
@@ -115,7 +129,10 @@ TABLE_LABELS = {
 TEMPLATE_GLOBALS = {
     "ACTOR_LABELS": ACTOR_LABELS,
     "CHECK_LABELS": CHECK_LABELS,
+    "DISPOSITION_LABELS": DISPOSITION_LABELS,
+    "FAILURE_LABELS": FAILURE_LABELS,
     "HANDOVER_ERROR_LABELS": HANDOVER_ERROR_LABELS,
+    "JOB_LABELS": JOB_LABELS,
     "NOTE_LABELS": NOTE_LABELS,
     "REVIEW_FLAG_TEXTS": REVIEW_FLAG_TEXTS,
     "ROLE_LABELS": ROLE_LABELS,

@@ -56,7 +56,7 @@ async def link_device(
         previous_company_id=device.company_id,
         previous_carrier_id=device.carrier_id,
     )
-    _copy_order_references(session, order, link, device)
+    copy_order_references(session, order, link, device)
     session.add(link)
 
 
@@ -91,10 +91,10 @@ async def update_active_links(session: AsyncSession, order: WorkOrder) -> None:
         .with_for_update(key_share=True)
     )
     for device, link in rows:
-        _copy_order_references(session, order, link, device)
+        copy_order_references(session, order, link, device)
 
 
-def _copy_order_references(
+def copy_order_references(
     session: AsyncSession, order: WorkOrder, link: DeviceLink, device: Device
 ) -> None:
     link.vehicle_id = order.vehicle_id

@@ -3,6 +3,7 @@
 from firstfix.diagnostics.schemas import NOT_REPORTED_TEXT, DiagnosticCheckSchema, RemediationKey
 from firstfix.input_tests.models import InputTest
 from firstfix.input_tests.states import EXPECTED_STATES
+from firstfix.orders.payloads import IgnitionReadingPayload
 from firstfix.templates.schemas import InputName
 
 # Any other failure means that the tracker was unreachable then, so the test must be repeated.
@@ -38,6 +39,15 @@ def evaluate_input(
         check.value = _describe_failure(test)
         check.remediation_key = test.get_failure_cause()
     return check
+
+
+def apply_meter_reading(check: DiagnosticCheckSchema, reading: IgnitionReadingPayload) -> None:
+    """Pass the ignition check without its live test, for which someone must be at the vehicle."""
+    check.passed = True
+    check.value = f"Meter: {reading.key_off_volts:g} V off, {reading.key_on_volts:g} V on"
+    check.limit = "Meter reading in place of the live test"
+    check.meter_reading = reading
+    check.remediation_key = None
 
 
 def _describe_failure(test: InputTest) -> str:

@@ -6,6 +6,7 @@ from uuid import UUID
 from pydantic import Field
 
 from firstfix.commands.schemas import TrackerReference, TrackerRequest
+from firstfix.orders.payloads import IgnitionReadingPayload
 from firstfix.schemas import Schema
 from firstfix.templates.schemas import CalibratedSensorName, InputName, SensorName
 
@@ -87,6 +88,9 @@ class DiagnosticCheckSchema(Schema):
     )
     volume_litres: float | None = Field(
         default=None, description="Only for a calibrated fuel sensor, whose numericValue is raw."
+    )
+    meter_reading: IgnitionReadingPayload | None = Field(
+        default=None, description="Only for `ignition`, if it replaces the live test."
     )
     remediation_key: RemediationKey | None = Field(description="Null if the check passed.")
 

@@ -11,12 +11,14 @@ from firstfix.commands.notifications import DeviceListener
 from firstfix.commands.service import ensure_kit_settings, has_apn_change_since
 from firstfix.devices.models import DeviceLink
 from firstfix.diagnostics.checks import evaluate_checks
-from firstfix.diagnostics.input_checks import evaluate_input
+from firstfix.diagnostics.input_checks import apply_meter_reading, evaluate_input
 from firstfix.diagnostics.models import DiagnosticRun
 from firstfix.diagnostics.schemas import DiagnosticRunRequest, DiagnosticRunSchema
 from firstfix.diagnostics.statuses import get_merged_status
 from firstfix.diagnostics.vehicle_warnings import evaluate_warnings
 from firstfix.input_tests.service import get_decisive_tests
+from firstfix.orders.payloads import SignOffPayload
+from firstfix.orders.sign_off import get_sign_off
 from firstfix.sync.changes import record_change
 from firstfix.sync.models import SyncEntity
 from firstfix.templates.schemas import GuideTemplateSchema
@@ -37,7 +39,8 @@ async def run_diagnostics(
         await refresh_device_state(
             session, listener, link.device_id, build_reading_settings(template)
         )
-        await _insert_run(session, await _evaluate_run(session, request, link, template))
+        run = await _evaluate_run(session, request, link, template, get_sign_off(order))
+        await _insert_run(session, run)
     return await get_visible_record(session, user, DiagnosticRun, request.id)
 
 
@@ -46,6 +49,7 @@ async def _evaluate_run(
     request: DiagnosticRunRequest,
     link: DeviceLink,
     template: GuideTemplateSchema,
+    sign_off: SignOffPayload | None,
 ) -> DiagnosticRunSchema:
     now = get_current_time()
     state = await get_device_state(session, link.device_id)
@@ -65,9 +69,15 @@ async def _evaluate_run(
         evaluate_input(input_name, tests_by_input.get(input_name), has_report=has_report)
         for input_name in template.input_tests
     ]
+    if sign_off and sign_off.ignition_reading and link.id in sign_off.device_link_ids:
+        for check in checks:
+            if check.name == "ignition" and not check.passed:
+                apply_meter_reading(check, sign_off.ignition_reading)
     warnings = []
     if status and has_report:
-        warnings = evaluate_warnings(status, request.phone_location, vehicle.vin)
+        # After a sign-off, neither the phone nor the vehicle is expected to be at the site.
+        phone_location = None if sign_off else request.phone_location
+        warnings = evaluate_warnings(status, phone_location, vehicle.vin)
     return DiagnosticRunSchema(
         id=request.id,
         work_order_id=link.work_order_id,

@@ -1,7 +1,7 @@
 """Loads orders in batches, so that an export holds neither them all nor a connection."""
 
 from collections.abc import AsyncIterator, Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from uuid import UUID
 
 from sqlalchemy import Select, select
@@ -11,6 +11,7 @@ from sqlalchemy.orm import selectinload
 from firstfix.database import SessionFactory
 from firstfix.devices.models import Device, DeviceLink
 from firstfix.orders.models import Attachment, WorkOrder
+from firstfix.removals.models import DeviceRemoval
 from firstfix.reports.models import Report
 
 BATCH_SIZE = 500
@@ -19,7 +20,8 @@ BATCH_SIZE = 500
 @dataclass
 class ExportedOrder:
     order: WorkOrder
-    devices: list[Device]
+    devices: list[Device] = field(default_factory=list)
+    removed_devices: list[Device] = field(default_factory=list)
     report: Report | None = None
 
 
@@ -45,7 +47,7 @@ async def load_orders(session: AsyncSession, order_ids: Sequence[UUID]) -> list[
     orders = await session.scalars(
         select(WorkOrder).where(WorkOrder.id.in_(order_ids)).options(*map(selectinload, references))
     )
-    items_by_id = {order.id: ExportedOrder(order, []) for order in orders}
+    items_by_id = {order.id: ExportedOrder(order) for order in orders}
     for order_id, device in await session.execute(
         select(DeviceLink.work_order_id, Device)
         .join(Device)
@@ -53,6 +55,12 @@ async def load_orders(session: AsyncSession, order_ids: Sequence[UUID]) -> list[
         .order_by(DeviceLink.linked_at)
     ):
         items_by_id[order_id].devices.append(device)
+    for order_id, device in await session.execute(
+        select(DeviceRemoval.work_order_id, Device)
+        .join(Device)
+        .where(DeviceRemoval.work_order_id.in_(order_ids))
+    ):
+        items_by_id[order_id].removed_devices.append(device)
     for order_id, report in await session.execute(
         select(Attachment.work_order_id, Report)
         .join(Report)

@@ -31,6 +31,7 @@ class OrderRecordSchema(Schema):
     carrier: CompanySchema | None
     vehicle: VehicleSchema
     devices: list[DeviceSchema]
+    removed_devices: list[DeviceSchema]
     guide: GuideTemplateSchema
     files: list[ArchivedFileSchema]
 
@@ -49,6 +50,7 @@ async def build_order_record(session: AsyncSession, item: ExportedOrder) -> Orde
         carrier=order.carrier,
         vehicle=order.vehicle,
         devices=item.devices,
+        removed_devices=item.removed_devices,
         guide=guide,
         files=[],
     )

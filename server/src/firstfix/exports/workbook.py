@@ -40,6 +40,8 @@ COLUMNS = (
     Column("Order", 11, lambda item: item.order.number),
     Column("Reference", 16, lambda item: item.order.external_ref),
     Column("Status", 14, lambda item: _format_name(item.order.status)),
+    Column("Not completed", 18, lambda item: _format_name(item.order.failure_reason or "")),
+    Column("Job type", 11, lambda item: _format_name(item.order.template.work_order_type)),
     Column("Company", 26, lambda item: item.order.company.name),
     Column("Carrier", 22, lambda item: item.order.carrier.name if item.order.carrier else None),
     Column("Plate", 13, lambda item: item.order.vehicle.plate),
@@ -57,6 +59,9 @@ COLUMNS = (
     Column("Finished", 17, lambda item: item.order.completed_at),
     Column("IMEI", 18, lambda item: ", ".join(device.imei for device in item.devices)),
     Column("Serial", 14, lambda item: ", ".join(device.serial for device in item.devices)),
+    Column(
+        "Removed IMEI", 18, lambda item: ", ".join(device.imei for device in item.removed_devices)
+    ),
     Column("Contact", 20, lambda item: item.order.customer_contact_name),
     Column("Contact phone", 17, lambda item: item.order.customer_contact_phone),
     Column("Latitude", 11, lambda item: item.order.completed_lat),

@@ -1,12 +1,13 @@
 """Lists which tracker went on which vehicle, in the order of the sync changes."""
 
-from sqlalchemy import select
+from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from firstfix.devices.models import Device, DeviceLink
 from firstfix.integrations.models import IntegrationKey
 from firstfix.integrations.schemas import InstallationPageSchema, InstallationSchema
 from firstfix.orders.models import WorkOrder
+from firstfix.removals.models import DeviceRemoval
 from firstfix.sync.models import SyncChange, SyncCounter, SyncEntity
 from firstfix.vehicles.models import Vehicle
 
@@ -30,6 +31,13 @@ _INSTALLATIONS = (
     .join(WorkOrder, WorkOrder.id == DeviceLink.work_order_id)
     .join(Device, Device.id == DeviceLink.device_id)
     .join(Vehicle, Vehicle.id == DeviceLink.vehicle_id)
+    # A visit that could not be completed can have taken its own tracker away again.
+    .where(
+        ~exists().where(
+            DeviceRemoval.work_order_id == DeviceLink.work_order_id,
+            DeviceRemoval.device_id == DeviceLink.device_id,
+        )
+    )
     .order_by(WorkOrder.synced_at, DeviceLink.linked_at)
 )
 

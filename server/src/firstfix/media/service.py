@@ -12,6 +12,7 @@ from firstfix.media.errors import ChecksumMismatchError
 from firstfix.media.files import IMAGE_KINDS, FileMetadata, check_file_limits, read_file_metadata
 from firstfix.media.print_images import load_print_image
 from firstfix.media.storage import MediaStore
+from firstfix.mountings.service import select_visible_photo_keys
 from firstfix.orders.access import lock_order, select_visible_order_ids, select_writable_order_ids
 from firstfix.orders.models import Attachment
 from firstfix.sync.changes import record_change
@@ -57,6 +58,12 @@ async def get_visible_file_record(
     )
     if record is None and not user.is_self_installer:
         record = await session.scalar(select(LibraryDocument).filter_by(remote_key=key))
+        record = record or await session.scalar(
+            select(Attachment)
+            .filter_by(remote_key=key)
+            .where(Attachment.remote_key.in_(select_visible_photo_keys(user)))
+            .limit(1)
+        )
     if record is None:
         raise NotFoundError(f"media key {key} not found")
     return record

@@ -12,9 +12,11 @@ from firstfix.diagnostics.models import DiagnosticRun
 from firstfix.handovers.models import Handover
 from firstfix.orders.models import Attachment, OrderNote, ReviewFlag, StepResult, WorkOrder
 from firstfix.orders.schemas import WorkOrderAggregateSchema, WorkOrderSchema
+from firstfix.removals.models import DeviceRemoval
 
 _CHILD_QUERIES = {
     "device_links": select(DeviceLink).order_by(DeviceLink.linked_at),
+    "device_removals": select(DeviceRemoval).order_by(DeviceRemoval.removed_at),
     "step_results": select(StepResult).order_by(StepResult.step_id),
     "notes": select(OrderNote).order_by(OrderNote.created_at),
     "attachments": select(Attachment).order_by(Attachment.created_at),

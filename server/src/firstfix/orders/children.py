@@ -10,9 +10,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from firstfix.devices.models import DeviceLink
 from firstfix.errors import NotFoundError
 from firstfix.orders.models import Attachment, OrderNote, WorkOrder
+from firstfix.removals.models import DeviceRemoval
 from firstfix.sync.models import Tombstone, TombstoneEntity
 
-OrderChild = DeviceLink | OrderNote | Attachment
+OrderChild = DeviceLink | DeviceRemoval | OrderNote | Attachment
 ChildT = TypeVar("ChildT", bound=OrderChild)
 
 

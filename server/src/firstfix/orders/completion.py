@@ -1,13 +1,16 @@
+from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from firstfix.auth.models import User
+from firstfix.auth.service import require_technician
 from firstfix.clock import get_current_time
 from firstfix.database import set_columns
 from firstfix.handovers.service import release_trackers, request_handovers
 from firstfix.media.limits import MAX_PHOTO_COUNT
+from firstfix.mountings.service import record_mountings
 from firstfix.orders.aggregates import load_aggregates
 from firstfix.orders.children import is_child_deleted
 from firstfix.orders.completion_blockers import check_blockers
@@ -25,7 +28,11 @@ from firstfix.orders.models import (
 from firstfix.orders.payloads import CompletionPayload
 from firstfix.orders.review_flags import add_review_flag, flag_template_change
 from firstfix.orders.schemas import WorkOrderAggregateSchema
+from firstfix.orders.sign_off import get_sign_off
 from firstfix.templates.schemas import GuideTemplateSchema
+
+# A phone's clock drifts between the pull that measures its offset and the completion.
+CLOCK_DRIFT_TOLERANCE = timedelta(seconds=5)
 
 _EVIDENCE_FIELD_NAMES = {
     "device_link_ids",
@@ -52,20 +59,38 @@ async def complete_order(
     await _check_photo_count(session, user, payload)
     await _check_files(session, order, aggregate, payload)
     evidence = await collect_evidence(session, aggregate, payload, template, user.role)
-    await check_blockers(session, user, aggregate, payload, evidence)
+    if payload.failure_reason:
+        require_technician(user, "end an order as not completed")
+    else:
+        await check_blockers(session, user, aggregate, payload, evidence)
 
+    _set_completion(order, user, payload, evidence)
+    flag_kinds = _get_visit_flag_kinds(order, evidence)
+    if payload.failure_reason:
+        flag_kinds.append(ReviewFlagKind.NOT_COMPLETED)
+    else:
+        flag_kinds += _get_evidence_flag_kinds(aggregate, payload, evidence, template)
+        await request_handovers(session, order, {device.device_id for device in evidence.devices})
+        await record_mountings(session, order, aggregate, template)
+    await release_trackers(session, order)
+    await flag_template_change(session, order)
+    for kind in flag_kinds:
+        await add_review_flag(session, order.id, kind)
+
+
+def _set_completion(
+    order: WorkOrder, user: User, payload: CompletionPayload, evidence: CompletionEvidence
+) -> None:
     set_columns(order, payload.model_dump(exclude=_EVIDENCE_FIELD_NAMES))
+    if sign_off := get_sign_off(order):
+        order.completed_lat = sign_off.latitude
+        order.completed_lng = sign_off.longitude
+        order.completed_accuracy_meters = sign_off.accuracy_meters
     if not evidence.has_signature:
         order.signature_media_id = None
     order.progress = OrderProgress.COMPLETED
     order.completed_by_id = user.id
     order.synced_at = get_current_time()
-
-    await request_handovers(session, order, {device.device_id for device in evidence.devices})
-    await release_trackers(session, order)
-    await flag_template_change(session, order)
-    for kind in _get_review_flag_kinds(aggregate, payload, evidence, template):
-        await add_review_flag(session, order.id, kind)
 
 
 async def _check_photo_count(session: AsyncSession, user: User, payload: CompletionPayload) -> None:
@@ -102,16 +127,25 @@ async def _check_files(
         raise FilesMissingError(missing_ids)
 
 
-def _get_review_flag_kinds(
+def _get_visit_flag_kinds(order: WorkOrder, evidence: CompletionEvidence) -> list[ReviewFlagKind]:
+    completed_at = evidence.completed_at
+    ran_at = max((run.ran_at for run in evidence.diagnostic_runs), default=completed_at)
+    latest_time = get_current_time() + CLOCK_DRIFT_TOLERANCE
+    conditions = {
+        ReviewFlagKind.CLOCK_MISMATCH: not ran_at <= completed_at <= latest_time,
+        ReviewFlagKind.NO_LOCATION: None in (order.completed_lat, order.completed_lng),
+    }
+    return [kind for kind, applies in conditions.items() if applies]
+
+
+def _get_evidence_flag_kinds(
     aggregate: WorkOrderAggregateSchema,
     payload: CompletionPayload,
     evidence: CompletionEvidence,
     template: GuideTemplateSchema,
 ) -> list[ReviewFlagKind]:
-    ran_at = max((run.ran_at for run in evidence.diagnostic_runs), default=payload.completed_at)
     conditions = {
-        ReviewFlagKind.CLOCK_MISMATCH: not ran_at <= payload.completed_at <= get_current_time(),
-        ReviewFlagKind.NO_LOCATION: None in (payload.completed_lat, payload.completed_lng),
+        ReviewFlagKind.DIAGNOSTICS_DEFERRED: aggregate.sign_off is not None,
         ReviewFlagKind.UNSIGNED: not evidence.has_signature,
         ReviewFlagKind.FIRMWARE_OVERRIDE: any(
             device.has_firmware_override for device in evidence.devices

@@ -19,8 +19,8 @@ from firstfix.orders.review_flags import add_review_flag
 from firstfix.orders.schemas import WorkOrderAggregateSchema
 from firstfix.sync.models import PushReceipt, SyncCounter
 
-# Another assignee can overwrite a value or reconfigure the tracker.
-_OTHER_WRITER_CODES = {"step_incomplete", "diagnostics_stale"}
+# Another assignee can overwrite a value, undo a removal or reconfigure the tracker.
+_OTHER_WRITER_CODES = {"step_incomplete", "removal_missing", "diagnostics_stale"}
 # A run also holds the firmware version that the phone saw.
 _LOST_RUN_CODES = {"diagnostics_missing", "firmware_too_old"}
 

@@ -38,6 +38,7 @@ async def collect_evidence(
     runs = [run for run in order.diagnostic_runs if run.id in payload.diagnostic_run_ids]
     commands = await session.scalars(select(ConfigCommand).filter_by(work_order_id=order.id))
     return CompletionEvidence(
+        work_order_type=template.work_order_type,
         completed_at=payload.completed_at,
         min_firmware=template.min_firmware,
         steps=get_visible_steps(template.steps, role),
@@ -48,6 +49,7 @@ async def collect_evidence(
             if attachment.kind == AttachmentKind.PHOTO and attachment.id in payload.attachment_ids
         },
         devices=await _collect_devices(session, order, payload, runs),
+        has_removal=bool(order.device_removals),
         diagnostic_runs=[
             RunEvidence(
                 run.device_id, run.device_link_id, run.ran_at, run.passed, run.calibrated_at

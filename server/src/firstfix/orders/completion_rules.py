@@ -9,7 +9,7 @@ from firstfix.auth.models import UserRole
 from firstfix.commands.models import CommandKind
 from firstfix.devices.firmware import is_firmware_sufficient
 from firstfix.orders.requirements import StepValue, is_requirement_met
-from firstfix.templates.schemas import StepSchema
+from firstfix.templates.schemas import StepSchema, WorkOrderType
 
 DIAGNOSTICS_VALIDITY = timedelta(minutes=30)
 
@@ -47,6 +47,7 @@ class CommandEvidence:
 
 @dataclass(frozen=True)
 class CompletionEvidence:
+    work_order_type: WorkOrderType
     completed_at: datetime
     min_firmware: str
     steps: list[StepSchema]
@@ -54,6 +55,7 @@ class CompletionEvidence:
     # Pairs of step id and requirement id.
     photo_targets: set[tuple[str | None, str | None]]
     devices: list[DeviceEvidence]
+    has_removal: bool
     diagnostic_runs: list[RunEvidence]
     commands: list[CommandEvidence]
     sensor_calibrations: list[CalibrationEvidence]
@@ -80,7 +82,17 @@ def find_completion_blockers(evidence: CompletionEvidence) -> Iterator[Completio
     for step in evidence.steps:
         if not _is_step_valid(step, evidence):
             yield CompletionBlocker("step_incomplete", step.id)
-    if not evidence.devices:
+    yield from _find_device_blockers(evidence)
+    if not evidence.customer_contact_name.strip():
+        yield CompletionBlocker("contact_name_missing")
+    if not evidence.has_signature and not evidence.unsigned_reason.strip():
+        yield CompletionBlocker("signature_missing")
+
+
+def _find_device_blockers(evidence: CompletionEvidence) -> Iterator[CompletionBlocker]:
+    if evidence.work_order_type in ("swap", "removal") and not evidence.has_removal:
+        yield CompletionBlocker("removal_missing")
+    if evidence.work_order_type != "removal" and not evidence.devices:
         yield CompletionBlocker("device_missing")
     for device in evidence.devices:
         if code := _get_diagnostics_blocker_code(device, evidence):
@@ -88,10 +100,6 @@ def find_completion_blockers(evidence: CompletionEvidence) -> Iterator[Completio
         has_firmware = is_firmware_sufficient(device.firmware, evidence.min_firmware)
         if not has_firmware and not device.has_firmware_override:
             yield CompletionBlocker("firmware_too_old", device.device_id)
-    if not evidence.customer_contact_name.strip():
-        yield CompletionBlocker("contact_name_missing")
-    if not evidence.has_signature and not evidence.unsigned_reason.strip():
-        yield CompletionBlocker("signature_missing")
 
 
 def _is_step_valid(step: StepSchema, evidence: CompletionEvidence) -> bool:

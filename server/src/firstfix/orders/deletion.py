@@ -9,10 +9,13 @@ from firstfix.errors import ForbiddenError
 from firstfix.orders.children import OrderChild, add_tombstone, get_child
 from firstfix.orders.intervention import lock_order_for_work
 from firstfix.orders.models import Attachment, NoteKind, OrderNote
+from firstfix.removals.models import DeviceRemoval
+from firstfix.removals.service import revert_removal
 from firstfix.sync.models import TombstoneEntity
 
 _MODELS_BY_ENTITY: dict[TombstoneEntity, type[OrderChild]] = {
     TombstoneEntity.DEVICE_LINK: DeviceLink,
+    TombstoneEntity.DEVICE_REMOVAL: DeviceRemoval,
     TombstoneEntity.ORDER_NOTE: OrderNote,
     TombstoneEntity.ATTACHMENT: Attachment,
 }
@@ -21,7 +24,7 @@ _MODELS_BY_ENTITY: dict[TombstoneEntity, type[OrderChild]] = {
 async def delete_child(
     session: AsyncSession, user: User, order_id: UUID, entity: TombstoneEntity, child_id: UUID
 ) -> None:
-    """Delete a link, note or attachment. An unknown id gets a tombstone too, for a late upsert.
+    """Delete a child of an order. An unknown id gets a tombstone too, for a late upsert.
 
     A deletion that an offline phone could not know to be too late succeeds without effect.
     """
@@ -38,6 +41,8 @@ async def delete_child(
 
     if isinstance(child, DeviceLink):
         await revert_link(session, child)
+    elif isinstance(child, DeviceRemoval):
+        await revert_removal(session, child)
     elif child is not None:
         await session.delete(child)
     await add_tombstone(session, order, entity, child_id)

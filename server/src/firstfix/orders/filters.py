@@ -13,6 +13,7 @@ from firstfix.devices.models import Device, DeviceLink
 from firstfix.devices.search import match_identifier
 from firstfix.identifiers import normalize_identifier
 from firstfix.orders.models import Attachment, OrderStatus, ReviewFlag, WorkOrder
+from firstfix.removals.models import DeviceRemoval
 from firstfix.reports.models import Report
 from firstfix.reports.verification import format_verification_code
 from firstfix.schemas import ShortText
@@ -76,6 +77,9 @@ def _select_matching_ids(search_text: str) -> CompoundSelect[UUID]:
         .join(Vehicle)
         .where(match_identifier(term, Vehicle.normalized_plate, Vehicle.vin)),
         select(DeviceLink.work_order_id)
+        .join(Device)
+        .where(match_identifier(term, Device.imei, Device.serial)),
+        select(DeviceRemoval.work_order_id)
         .join(Device)
         .where(match_identifier(term, Device.imei, Device.serial)),
         select(Attachment.work_order_id)

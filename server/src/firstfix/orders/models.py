@@ -2,6 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
 
+from pydantic import JsonValue
 from sqlalchemy import Computed, ForeignKey, Index, Sequence, UniqueConstraint, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
@@ -27,8 +28,31 @@ class OrderStatus(StrEnum):
 
     OPEN = "open"
     IN_PROGRESS = "in_progress"
+    AWAITING_DIAGNOSTICS = "awaiting_diagnostics"
     COMPLETED = "completed"
+    NOT_COMPLETED = "not_completed"
     CANCELLED = "cancelled"
+
+
+class FailureReason(StrEnum):
+    VEHICLE_ABSENT = "vehicle_absent"
+    NO_KEYS = "no_keys"
+    CUSTOMER_REFUSED = "customer_refused"
+    MISSING_PART = "missing_part"
+    FAULTY_DEVICE = "faulty_device"
+    NO_COVERAGE = "no_coverage"
+    UNSAFE = "unsafe"
+    OTHER = "other"
+
+
+# An offline phone can finish a cancelled order, so the outcome comes first.
+_STATUS_EXPRESSION = (
+    "CASE WHEN failure_reason IS NOT NULL THEN 'not_completed'"
+    " WHEN progress = 'completed' THEN 'completed'"
+    " WHEN cancelled_at IS NOT NULL THEN 'cancelled'"
+    " WHEN sign_off IS NOT NULL THEN 'awaiting_diagnostics'"
+    " ELSE progress END"
+)
 
 
 class WorkOrder(Base):
@@ -55,6 +79,8 @@ class WorkOrder(Base):
     started_at: Mapped[datetime | None]
     pinned_template_id: Mapped[UUID | None] = mapped_column(ForeignKey("guide_templates.id"))
     cancelled_at: Mapped[datetime | None]
+    # A SignOffPayload, if the customer signed before diagnostics had passed.
+    sign_off: Mapped[dict[str, JsonValue] | None] = mapped_column(JSONB(none_as_null=True))
 
     completed_at: Mapped[datetime | None]
     completed_by_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"), index=True)
@@ -65,19 +91,16 @@ class WorkOrder(Base):
     customer_contact_phone: Mapped[str | None]
     signature_media_id: Mapped[UUID | None]
     unsigned_reason: Mapped[str | None]
+    # A visit that could not be completed ends its order too, with progress `completed`.
+    failure_reason: Mapped[FailureReason | None]
+    failure_note: Mapped[str | None]
     synced_at: Mapped[datetime | None]
 
+    follow_up_id: Mapped[UUID | None] = mapped_column(ForeignKey("work_orders.id"))
     reviewed_at: Mapped[datetime | None]
     reviewed_by_id: Mapped[UUID | None] = mapped_column(ForeignKey("admin_users.id"))
 
-    # An offline phone can complete a cancelled order.
-    status: Mapped[OrderStatus] = mapped_column(
-        Computed(
-            "CASE WHEN cancelled_at IS NOT NULL AND progress <> 'completed' THEN 'cancelled'"
-            " ELSE progress END",
-            persisted=True,
-        )
-    )
+    status: Mapped[OrderStatus] = mapped_column(Computed(_STATUS_EXPRESSION, persisted=True))
     # The time by which the office's lists sort and filter.
     listed_at: Mapped[datetime] = mapped_column(
         Computed("coalesce(completed_at, scheduled_at, started_at, created_at)", persisted=True),
@@ -182,6 +205,8 @@ class ReviewFlagKind(StrEnum):
     NO_LOCATION = "no_location"
     UNSIGNED = "unsigned"
     HANDOVER_FAILED = "handover_failed"
+    NOT_COMPLETED = "not_completed"
+    DIAGNOSTICS_DEFERRED = "diagnostics_deferred"
 
 
 class ReviewFlag(Base):

@@ -5,6 +5,7 @@ from pathlib import PurePath
 from typing import BinaryIO
 from uuid import UUID
 
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from firstfix.devices.models import Device
@@ -15,7 +16,7 @@ from firstfix.media.files import FileMetadata, check_file_limits, read_file_meta
 from firstfix.media.storage import MediaStore
 from firstfix.orders.children import add_tombstone, get_child
 from firstfix.orders.evidence import check_attachment_count
-from firstfix.orders.models import Attachment, AttachmentKind, NoteKind, OrderNote
+from firstfix.orders.models import DOCUMENT_KINDS, Attachment, AttachmentKind, NoteKind, OrderNote
 from firstfix.orders.service import lock_unfinished_order
 from firstfix.references import check_reference, get_referenced_record
 from firstfix.sync.changes import record_change
@@ -40,6 +41,23 @@ async def attach_manual(session: AsyncSession, order_id: UUID, document_id: UUID
         kind=AttachmentKind.MANUAL, file_name=document.file_name, library_document_id=document.id
     )
     await _add_attachment(session, order_id, attachment, document)
+
+
+async def copy_documents(session: AsyncSession, source_order_id: UUID, order_id: UUID) -> None:
+    documents = await session.scalars(
+        select(Attachment).where(
+            Attachment.work_order_id == source_order_id,
+            Attachment.kind.in_(DOCUMENT_KINDS),
+            Attachment.remote_key.is_not(None),
+        )
+    )
+    for source in documents.all():
+        attachment = Attachment(
+            kind=source.kind,
+            file_name=source.file_name,
+            library_document_id=source.library_document_id,
+        )
+        await _add_attachment(session, order_id, attachment, source)
 
 
 async def remove_document(session: AsyncSession, order_id: UUID, attachment_id: UUID) -> None:
@@ -74,7 +92,7 @@ async def _add_attachment(
     session: AsyncSession,
     order_id: UUID,
     attachment: Attachment,
-    stored_file: FileMetadata | LibraryDocument,
+    stored_file: FileMetadata | LibraryDocument | Attachment,
 ) -> None:
     order = await lock_unfinished_order(session, order_id)
     await check_attachment_count(session, order)

@@ -5,13 +5,16 @@ from uuid import UUID
 
 from pydantic import Field, StrictBool, model_validator
 
-from firstfix.orders.models import NoteKind
+from firstfix.orders.models import FailureReason, NoteKind
 from firstfix.schemas import LongText, RequiredText, Schema, ShortText, Timestamp
 
 MAX_ATTACHMENT_COUNT = 200
 MAX_DEVICE_COUNT = 50
 MAX_STEP_VALUE_COUNT = 100
 MAX_INTEGER = 2**31 - 1
+
+Latitude = Annotated[float, Field(ge=-90, le=90)]
+Longitude = Annotated[float, Field(ge=-180, le=180)]
 
 
 class WorkOrderPayload(Schema):
@@ -29,6 +32,11 @@ class WorkOrderPayload(Schema):
 
 class ExternalRefPayload(Schema):
     external_ref: RequiredText | None
+
+
+class FollowUpPayload(Schema):
+    assignee_id: UUID
+    scheduled_at: Timestamp | None
 
 
 class InterventionPayload(Schema):
@@ -74,17 +82,45 @@ class AttachmentPayload(OrderChildPayload):
         return self
 
 
+class IgnitionReadingPayload(Schema):
+    """Voltages on the tracker's ignition wire, measured with a multimeter."""
+
+    key_off_volts: float = Field(ge=0, le=1)
+    key_on_volts: float = Field(ge=10, le=30)
+
+
+class SignOffPayload(Schema):
+    """The customer's acceptance at the vehicle, given before diagnostics have passed."""
+
+    signed_at: Timestamp
+    latitude: Latitude | None
+    longitude: Longitude | None
+    accuracy_meters: float | None
+    customer_contact_name: ShortText
+    customer_contact_phone: ShortText | None
+    signature_media_id: UUID | None
+    unsigned_reason: LongText | None
+    ignition_reading: IgnitionReadingPayload | None
+    device_link_ids: list[UUID] = Field(
+        max_length=MAX_DEVICE_COUNT, description="The links that ignitionReading is valid for."
+    )
+
+
 class CompletionPayload(Schema):
     """The completion and the evidence that the phone relied on."""
 
     completed_at: Timestamp
-    completed_lat: Annotated[float, Field(ge=-90, le=90)] | None = None
-    completed_lng: Annotated[float, Field(ge=-180, le=180)] | None = None
+    completed_lat: Latitude | None = None
+    completed_lng: Longitude | None = None
     completed_accuracy_meters: float | None = None
     customer_contact_name: ShortText
     customer_contact_phone: ShortText | None = None
     signature_media_id: UUID | None = None
     unsigned_reason: LongText | None = None
+    failure_reason: FailureReason | None = Field(
+        default=None, description="Ends the order as not completed. No completion rule applies."
+    )
+    failure_note: LongText | None = None
     pinned_template_id: UUID
     device_link_ids: list[UUID] = Field(max_length=MAX_DEVICE_COUNT)
     diagnostic_run_ids: list[UUID] = Field(max_length=MAX_DEVICE_COUNT)

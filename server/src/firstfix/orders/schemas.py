@@ -6,7 +6,15 @@ from firstfix.commands.schemas import ConfigCommandSchema
 from firstfix.devices.schemas import DeviceLinkSchema
 from firstfix.diagnostics.schemas import DiagnosticRunSchema
 from firstfix.handovers.schemas import HandoverSchema
-from firstfix.orders.models import AttachmentKind, NoteKind, OrderProgress, ReviewFlagKind
+from firstfix.orders.models import (
+    AttachmentKind,
+    FailureReason,
+    NoteKind,
+    OrderProgress,
+    ReviewFlagKind,
+)
+from firstfix.orders.payloads import SignOffPayload
+from firstfix.removals.schemas import DeviceRemovalSchema
 from firstfix.schemas import Schema
 
 
@@ -71,6 +79,7 @@ class WorkOrderSchema(WorkOrderHeaderSchema):
     started_at: datetime | None
     pinned_template_id: UUID | None
     cancelled_at: datetime | None
+    sign_off: SignOffPayload | None
     completed_at: datetime | None
     completed_by_id: UUID | None
     completed_lat: float | None
@@ -80,11 +89,14 @@ class WorkOrderSchema(WorkOrderHeaderSchema):
     customer_contact_phone: str | None
     signature_media_id: UUID | None
     unsigned_reason: str | None
+    failure_reason: FailureReason | None
+    failure_note: str | None
     synced_at: datetime | None
 
 
 class WorkOrderAggregateSchema(WorkOrderSchema):
     device_links: list[DeviceLinkSchema]
+    device_removals: list[DeviceRemovalSchema]
     step_results: list[StepResultSchema]
     notes: list[OrderNoteSchema]
     attachments: list[AttachmentSchema]

@@ -11,8 +11,10 @@ from firstfix.companies.models import Company
 from firstfix.devices.models import Device
 from firstfix.diagnostics.schemas import DiagnosticRunSchema
 from firstfix.orders.models import Attachment, OrderNote, ReviewFlag, WorkOrder
+from firstfix.removals.models import Disposition
+from firstfix.reports.labels import JOB_LABELS
 from firstfix.reports.models import InstallerProfile
-from firstfix.templates.schemas import StepSchema
+from firstfix.templates.schemas import StepSchema, WorkOrderType
 from firstfix.vehicles.models import Vehicle
 
 
@@ -25,6 +27,12 @@ class InstalledDevice:
     @property
     def passed(self) -> bool:
         return self.run is not None and self.run.passed
+
+
+@dataclass(frozen=True)
+class RemovedDevice:
+    device: Device
+    disposition: Disposition
 
 
 @dataclass(frozen=True)
@@ -49,6 +57,7 @@ class ReportData:
     carrier: Company | None
     vehicle: Vehicle
     completed_by: User
+    work_order_type: WorkOrderType
     template_name: str
     template_revision: int
     steps: list[StepSchema]
@@ -56,6 +65,7 @@ class ReportData:
     # By requirement id.
     values: dict[str, str | bool | None]
     devices: list[InstalledDevice]
+    removed_devices: list[RemovedDevice]
     commands: Sequence[ConfigCommand]
     notes: Sequence[OrderNote]
     signature: Attachment | None
@@ -63,6 +73,14 @@ class ReportData:
     documents: list[Attachment]
     office_record: OfficeRecord | None
     has_omitted_inputs: bool = False
+
+    @property
+    def job_label(self) -> str:
+        return "Visit" if self.order.failure_reason else JOB_LABELS[self.work_order_type]
+
+    @property
+    def title(self) -> str:
+        return "Visit report" if self.order.failure_reason else f"{self.job_label} certificate"
 
     @property
     def is_archive_copy(self) -> bool:

@@ -24,7 +24,14 @@ from firstfix.orders.models import (
     StepResult,
     WorkOrder,
 )
-from firstfix.reports.data import CaptionedPhoto, InstalledDevice, OfficeRecord, ReportData
+from firstfix.removals.models import DeviceRemoval
+from firstfix.reports.data import (
+    CaptionedPhoto,
+    InstalledDevice,
+    OfficeRecord,
+    RemovedDevice,
+    ReportData,
+)
 from firstfix.reports.installer_profile import get_time_zone
 from firstfix.reports.models import INSTALLER_PROFILE_ID, InstallerProfile
 from firstfix.templates.models import GuideTemplate
@@ -43,9 +50,12 @@ async def load_report_data(
         await session.get_one(GuideTemplate, order.pinned_template_id)
     )
     results = (await session.scalars(select(StepResult).filter_by(work_order_id=order.id))).all()
-    steps = _list_performed_steps(template, completed_by, results)
     attachments = await _list_order_records(session, Attachment, order.id)
+    steps = _list_performed_steps(order, template, completed_by, [*results, *attachments])
     runs = await _list_runs(session, order)
+    removed_devices = await _list_removed_devices(session, order)
+    removed_ids = {removed.device.id for removed in removed_devices}
+    linked_devices = await _list_installed_devices(session, order, runs)
     return ReportData(
         verification_code=verification_code,
         installer=profile,
@@ -55,12 +65,14 @@ async def load_report_data(
         carrier=await session.get_one(Company, order.carrier_id) if order.carrier_id else None,
         vehicle=await session.get_one(Vehicle, order.vehicle_id),
         completed_by=completed_by,
+        work_order_type=template.work_order_type,
         template_name=template.name,
         template_revision=template.revision,
         steps=steps,
         completed_step_ids={result.step_id for result in results if result.completed_at},
         values=_collect_values(steps, results),
-        devices=await _list_installed_devices(session, order, runs),
+        devices=[item for item in linked_devices if item.device.id not in removed_ids],
+        removed_devices=removed_devices,
         commands=await _list_order_records(session, ConfigCommand, order.id),
         notes=await _list_order_records(session, OrderNote, order.id),
         signature=next((item for item in attachments if item.id == order.signature_media_id), None),
@@ -117,12 +129,26 @@ def _is_link_installed(order: WorkOrder, link: DeviceLink, run: DiagnosticRunSch
     return run is not None and run.passed and completed_at - run.ran_at < DIAGNOSTICS_VALIDITY
 
 
+async def _list_removed_devices(session: AsyncSession, order: WorkOrder) -> list[RemovedDevice]:
+    rows = await session.execute(
+        select(Device, DeviceRemoval.disposition)
+        .join(DeviceRemoval)
+        .where(DeviceRemoval.work_order_id == order.id)
+        .order_by(DeviceRemoval.removed_at)
+    )
+    return [RemovedDevice(device, disposition) for device, disposition in rows]
+
+
 def _list_performed_steps(
-    template: GuideTemplateSchema, completed_by: User, results: Sequence[StepResult]
+    order: WorkOrder,
+    template: GuideTemplateSchema,
+    completed_by: User,
+    evidence: Sequence[StepResult | Attachment],
 ) -> list[StepSchema]:
     # A technician can do some steps before the order is reassigned to a self-installer.
-    step_ids = {step.id for step in get_visible_steps(template.steps, completed_by.role)}
-    step_ids.update(result.step_id for result in results)
+    step_ids = {item.step_id for item in evidence}
+    if order.failure_reason is None:
+        step_ids.update(step.id for step in get_visible_steps(template.steps, completed_by.role))
     return [step for step in template.steps if step.id in step_ids]
 
 

@@ -12,6 +12,7 @@ from firstfix.media.files import read_file_metadata
 from firstfix.media.storage import MediaStore
 from firstfix.orders.access import lock_order
 from firstfix.orders.models import Attachment, AttachmentKind, WorkOrder
+from firstfix.reports.data import ReportData
 from firstfix.reports.errors import OrderNotSyncedError
 from firstfix.reports.images import load_report_images
 from firstfix.reports.models import Report
@@ -49,7 +50,7 @@ async def _create_report(
         customer_pdf = await asyncio.to_thread(render_pdf, build_customer_data(data), images)
         archive_pdf = await asyncio.to_thread(render_pdf, archive_data, images)
 
-    customer_copy = await _save_customer_copy(session, media_store, order, BytesIO(customer_pdf))
+    customer_copy = await _save_customer_copy(session, media_store, data, BytesIO(customer_pdf))
     report = Report(
         verification_code=data.verification_code,
         customer_copy_id=customer_copy.id,
@@ -63,14 +64,14 @@ async def _create_report(
 
 
 async def _save_customer_copy(
-    session: AsyncSession, media_store: MediaStore, order: WorkOrder, file: BytesIO
+    session: AsyncSession, media_store: MediaStore, data: ReportData, file: BytesIO
 ) -> Attachment:
     metadata = await asyncio.to_thread(read_file_metadata, file)
     await media_store.save_file(metadata.remote_key, file)
     attachment = Attachment(
-        work_order_id=order.id,
+        work_order_id=data.order.id,
         kind=AttachmentKind.REPORT,
-        file_name=f"{order.number} installation certificate.pdf",
+        file_name=f"{data.order.number} {data.title.lower()}.pdf",
         mime=metadata.mime,
         size_bytes=metadata.size_bytes,
         sha256=metadata.sha256,

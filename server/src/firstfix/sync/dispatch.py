@@ -13,6 +13,8 @@ from firstfix.orders.deletion import delete_child
 from firstfix.orders.evidence import add_attachment, merge_step_result, save_note
 from firstfix.orders.intervention import start_intervention
 from firstfix.orders.service import save_pushed_header
+from firstfix.orders.sign_off import save_sign_off
+from firstfix.removals.service import save_removal
 from firstfix.sync import push_schemas as schemas
 from firstfix.sync.aliases import save_alias
 from firstfix.sync.models import TombstoneEntity
@@ -47,6 +49,8 @@ async def dispatch_item(  # noqa: C901 - one flat case for each entity
             await start_intervention(session, user, item.entity_id, item.payload)
         case schemas.DeviceLinkItem():
             await link_device(session, user, item.entity_id, item.payload)
+        case schemas.DeviceRemovalItem():
+            await save_removal(session, user, item.entity_id, item.payload)
         case schemas.StepResultItem():
             step_result = await merge_step_result(session, user, item.entity_id, item.payload)
             result.entity_id = step_result.id
@@ -57,6 +61,8 @@ async def dispatch_item(  # noqa: C901 - one flat case for each entity
             await save_note(session, user, item.entity_id, item.payload)
         case schemas.AttachmentItem():
             await add_attachment(session, user, item.entity_id, item.payload)
+        case schemas.SignOffItem():
+            await save_sign_off(session, user, item.entity_id, item.payload)
         case schemas.CompletionItem():
             await complete_order(session, user, item.entity_id, item.payload)
         case schemas.DeleteItem():

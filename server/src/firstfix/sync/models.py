@@ -48,6 +48,7 @@ class SyncChange(Base):
 class TombstoneEntity(StrEnum):
     WORK_ORDER = "workOrder"
     DEVICE_LINK = "deviceLink"
+    DEVICE_REMOVAL = "deviceRemoval"
     ORDER_NOTE = "orderNote"
     ATTACHMENT = "attachment"
     LIBRARY_DOCUMENT = "libraryDocument"

@@ -10,6 +10,7 @@ from firstfix.auth.models import User
 from firstfix.companies.models import Company
 from firstfix.devices.models import Device
 from firstfix.documents.models import LibraryDocument
+from firstfix.mountings.service import list_mountings
 from firstfix.orders.access import select_visible_orders
 from firstfix.orders.aggregates import load_aggregates
 from firstfix.orders.models import WorkOrder
@@ -43,6 +44,7 @@ async def load_page_records(
     return {
         "work_orders": orders,
         "tombstones": tombstones,
+        "mountings": await list_mountings(session, user, {order.vehicle_id for order in orders}),
         "templates": templates,
         "library_documents": [document for document in documents if document["is_active"]],
         "companies": await load_rows(session, Company, ids[SyncEntity.COMPANY]),
@@ -76,6 +78,7 @@ def _add_referenced_ids(ids: IdsByEntity, order: WorkOrderAggregateSchema) -> No
     ids[SyncEntity.COMPANY].update(filter(None, (order.company_id, order.carrier_id)))
     ids[SyncEntity.TEMPLATE].update(filter(None, (order.template_id, order.pinned_template_id)))
     ids[SyncEntity.DEVICE].update(link.device_id for link in order.device_links)
+    ids[SyncEntity.DEVICE].update(removal.device_id for removal in order.device_removals)
 
 
 def _remove_technician_steps(

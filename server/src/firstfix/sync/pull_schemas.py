@@ -7,6 +7,7 @@ from firstfix.clock import get_current_time
 from firstfix.companies.schemas import CompanySchema
 from firstfix.devices.schemas import DeviceSchema
 from firstfix.documents.schemas import LibraryDocumentSchema
+from firstfix.mountings.schemas import MountingSchema
 from firstfix.orders.schemas import WorkOrderAggregateSchema
 from firstfix.schemas import Schema
 from firstfix.sync.models import TombstoneEntity
@@ -33,4 +34,5 @@ class PullPageSchema(Schema):
     templates: list[GuideTemplateSchema] = Field(default_factory=list)
     library_documents: list[LibraryDocumentSchema] = Field(default_factory=list)
     work_orders: list[WorkOrderAggregateSchema] = Field(default_factory=list)
+    mountings: list[MountingSchema] = Field(default_factory=list)
     tombstones: list[TombstoneSchema] = Field(default_factory=list)

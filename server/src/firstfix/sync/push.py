@@ -20,6 +20,7 @@ from firstfix.sync.push_schemas import (
     CompanyItem,
     DeviceItem,
     DeviceLinkItem,
+    DeviceRemovalItem,
     InvalidItem,
     PushItem,
     PushResultSchema,
@@ -84,7 +85,7 @@ def _record_item_change(session: AsyncSession, item: PushItem, result: PushResul
         record_change(session, SyncEntity.WORK_ORDER, order_id)
     else:
         record_change(session, SyncEntity(item.entity), result.entity_id)
-    if isinstance(item, DeviceLinkItem):
+    if isinstance(item, DeviceLinkItem | DeviceRemovalItem):
         record_change(session, SyncEntity.DEVICE, item.payload.device_id)
 
 

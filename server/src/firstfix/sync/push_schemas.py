@@ -20,10 +20,12 @@ from firstfix.orders.payloads import (
     InterventionPayload,
     OrderChildPayload,
     OrderNotePayload,
+    SignOffPayload,
     StepResultPayload,
     WorkOrderPayload,
 )
 from firstfix.orders.schemas import WorkOrderHeaderSchema
+from firstfix.removals.schemas import DeviceRemovalPayload
 from firstfix.schemas import Schema
 from firstfix.vehicles.schemas import VehiclePayload
 
@@ -74,6 +76,11 @@ class DeviceLinkItem(UpsertItem):
     payload: DeviceLinkPayload
 
 
+class DeviceRemovalItem(UpsertItem):
+    entity: Literal["deviceRemoval"]
+    payload: DeviceRemovalPayload
+
+
 class StepResultItem(UpsertItem):
     entity: Literal["stepResult"]
     payload: StepResultPayload
@@ -94,6 +101,13 @@ class AttachmentItem(UpsertItem):
     payload: AttachmentPayload
 
 
+class SignOffItem(UpsertItem):
+    """`entityId` is the order's id."""
+
+    entity: Literal["signOff"]
+    payload: SignOffPayload
+
+
 class CompletionItem(UpsertItem):
     """`entityId` is the order's id."""
 
@@ -103,7 +117,7 @@ class CompletionItem(UpsertItem):
 
 class DeleteItem(Item):
     op: Literal["delete"]
-    entity: Literal["deviceLink", "orderNote", "attachment"]
+    entity: Literal["deviceLink", "deviceRemoval", "orderNote", "attachment"]
     payload: OrderChildPayload
 
 
@@ -137,10 +151,12 @@ PushItem = Annotated[
     | Annotated[WorkOrderItem, Tag("workOrder")]
     | Annotated[InterventionItem, Tag("intervention")]
     | Annotated[DeviceLinkItem, Tag("deviceLink")]
+    | Annotated[DeviceRemovalItem, Tag("deviceRemoval")]
     | Annotated[StepResultItem, Tag("stepResult")]
     | Annotated[SensorCalibrationItem, Tag("sensorCalibration")]
     | Annotated[OrderNoteItem, Tag("orderNote")]
     | Annotated[AttachmentItem, Tag("attachment")]
+    | Annotated[SignOffItem, Tag("signOff")]
     | Annotated[CompletionItem, Tag("completion")]
     | Annotated[DeleteItem, Tag("delete")],
     Discriminator(_get_item_tag),

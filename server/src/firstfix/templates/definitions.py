@@ -16,6 +16,7 @@ from firstfix.templates.schemas import (
     RequirementType,
     SensorName,
     StepAction,
+    WorkOrderType,
 )
 
 SLUG_PATTERN = r"^[a-z0-9]+(-[a-z0-9]+)*$"
@@ -48,6 +49,7 @@ class RequirementDefinition(Definition):
     options: list[RequiredText] = []
     internal: bool = False
     credential: bool = False
+    describes_position: bool = False
     prefill: RequirementPrefill | None = None
 
     @model_validator(mode="after")
@@ -69,6 +71,10 @@ class RequirementDefinition(Definition):
 
 class StepReference(Definition):
     use: Slug
+
+
+class BaseReference(Definition, extra="ignore"):
+    based_on: Slug
 
 
 class StepDefinition(Definition):
@@ -100,6 +106,7 @@ class ParametersDefinition(Definition):
 
 class GuideDefinition(Definition):
     name: RequiredText
+    work_order_type: WorkOrderType = "install"
     icon: GuideIcon
     estimated_minutes: Annotated[int, Field(ge=1, le=24 * 60)]
     applies_to_models: Annotated[list[RequiredText], Field(min_length=1)]
@@ -127,6 +134,15 @@ class GuideDefinition(Definition):
         if photo_count > MAX_PHOTO_COUNT:
             raise ValueError(f"{photo_count} required photos exceed the limit of {MAX_PHOTO_COUNT}")
         return steps
+
+    @model_validator(mode="after")
+    def check_work_order_type(self) -> Self:
+        has_removal_step = any(step.action == "remove_device" for step in self.steps)
+        if self.work_order_type in ("swap", "removal") and not has_removal_step:
+            raise ValueError(f"a {self.work_order_type} needs a step with action remove_device")
+        if self.self_install_allowed and (self.work_order_type != "install" or has_removal_step):
+            raise ValueError("self_install_allowed is only for an install that removes no device")
+        return self
 
 
 def _check_range(minimum: float | None, maximum: float | None) -> None:

@@ -10,6 +10,7 @@ from pydantic import ValidationError
 
 from firstfix.templates.definitions import (
     SLUG_PATTERN,
+    BaseReference,
     Definition,
     GuideDefinition,
     StepDefinition,
@@ -53,7 +54,7 @@ def load_guide(guide_path: Path) -> LoadedGuide:
         raise InvalidGuideError(
             f"{guide_path.name}: file name must consist of lower-case letters, digits and hyphens"
         )
-    document = _read_yaml(guide_path)
+    document = _resolve_base(guide_path, _read_yaml(guide_path))
     if isinstance(document, dict) and isinstance(document.get("steps"), list):
         document["steps"] = [_resolve_step(guide_path, step) for step in document["steps"]]
     definition = _validate_document(GuideDefinition, document, f"{guide_path.name}: ")
@@ -74,6 +75,18 @@ def _read_yaml(path: Path) -> object:
         return UniqueKeyLoader(path.read_bytes()).get_single_data()
     except yaml.YAMLError as error:
         raise InvalidGuideError(f"{path.name}: {error}") from error
+
+
+def _resolve_base(guide_path: Path, document: object) -> object:
+    """Take each top-level field that `document` lacks from the guide that it is based on."""
+    if not isinstance(document, dict) or "based_on" not in document:
+        return document
+    error_prefix = f"{guide_path.name}: "
+    file_name = f"{_validate_document(BaseReference, document, error_prefix).based_on}.yaml"
+    base = _read_yaml(_find_file(guide_path, file_name, f"{error_prefix}based_on: "))
+    if not isinstance(base, dict) or "based_on" in base:
+        raise InvalidGuideError(f"{error_prefix}based_on: {file_name} is not a complete guide")
+    return base | {key: value for key, value in document.items() if key != "based_on"}
 
 
 def _resolve_step(guide_path: Path, step: object) -> object:

@@ -6,6 +6,7 @@ from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from firstfix.database import Base
+from firstfix.templates.schemas import WorkOrderType
 
 
 class GuideTemplate(Base):
@@ -18,6 +19,7 @@ class GuideTemplate(Base):
     slug: Mapped[str]
     revision: Mapped[int]
     name: Mapped[str]
+    work_order_type: Mapped[WorkOrderType] = mapped_column(Text, server_default="install")
     icon: Mapped[str]
     estimated_minutes: Mapped[int]
     applies_to_models: Mapped[list[str]] = mapped_column(ARRAY(Text))

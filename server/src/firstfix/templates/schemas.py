@@ -5,14 +5,15 @@ from firstfix.schemas import Schema
 
 RequirementType = Literal["photo", "serial", "check", "number", "note", "choice"]
 RequirementPrefill = Literal["device_serial"]
-StepAction = Literal["link_device", "test_device"]
+StepAction = Literal["link_device", "test_device", "locate_device", "remove_device"]
+WorkOrderType = Literal["install", "swap", "removal", "repair"]
 TemperatureSensorName = Literal["temperature_1", "temperature_2"]
 FuelSensorName = Literal["fuel_level_1", "fuel_level_2"]
 CalibratedSensorName = Literal[TemperatureSensorName, FuelSensorName]
 SensorName = Literal["supply_voltage", "battery_voltage", CalibratedSensorName]
 InputName = Literal["ignition", "door", "driver_key"]
 # Font Awesome solid icon names.
-GuideIcon = Literal["plug", "car", "truck", "temperature-half", "gas-pump", "id-badge"]
+GuideIcon = Literal["plug", "car", "truck", "temperature-half", "gas-pump", "id-badge", "box-open"]
 
 
 class RequirementSchema(Schema):
@@ -26,6 +27,7 @@ class RequirementSchema(Schema):
     options: list[str]
     internal: bool
     credential: bool = False
+    describes_position: bool = False
     prefill: RequirementPrefill | None
 
 
@@ -58,6 +60,7 @@ class GuideContentSchema(Schema):
     """The fields whose change creates a new revision."""
 
     name: str
+    work_order_type: WorkOrderType
     icon: GuideIcon
     estimated_minutes: int
     applies_to_models: list[str]

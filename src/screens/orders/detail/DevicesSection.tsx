@@ -8,6 +8,7 @@ import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
 import { SectionHeader } from '@/components/SectionHeader';
 import { formatImei } from '@/domain/imei';
+import { requiresDevice } from '@/domain/workOrderTypes';
 import { useServiceMutation } from '@/hooks/useServiceMutation';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 import { unlinkDevice } from '@/services/devices/deviceLinks';
@@ -73,8 +74,8 @@ function DeviceRow({
 export function DevicesSection({ detail }: { detail: OrderDetail }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const { order, devices, isReadOnly } = detail;
-  if (isReadOnly && devices.length === 0) return null;
+  const { order, template, devices, isReadOnly } = detail;
+  if (devices.length === 0 && (isReadOnly || !requiresDevice(template.workOrderType))) return null;
 
   function openAddDevice(): void {
     navigation.navigate('AddDevice', { workOrderId: order.id });

@@ -19,6 +19,15 @@ export function InterventionButton({ detail: { order } }: { detail: OrderDetail 
     });
   }
 
+  if (order.signOff) {
+    return (
+      <Button
+        icon="satellite-dish"
+        label={t('jobs.signOff.resume')}
+        onPress={() => navigation.navigate('Diagnostics', { workOrderId: order.id })}
+      />
+    );
+  }
   return (
     <>
       <ErrorBanner error={start.error} />

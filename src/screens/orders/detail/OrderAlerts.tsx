@@ -34,7 +34,11 @@ function ConflictLine({ field, oldValue, newValue }: ConflictView): ReactElement
   );
 }
 
-export function OrderAlerts({ detail: { order, status } }: { detail: OrderDetail }): ReactElement {
+export function OrderAlerts({
+  detail: { order, status, isReadOnly },
+}: {
+  detail: OrderDetail;
+}): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const conflicts = useSyncConflicts(order.id).data ?? [];
@@ -60,6 +64,15 @@ export function OrderAlerts({ detail: { order, status } }: { detail: OrderDetail
       )}
       {order.cancelledAt !== null && (
         <Banner tone="info" icon="ban" message={t('orders.detail.cancelled')} />
+      )}
+      {order.signOff && !isReadOnly && (
+        <Banner
+          tone="accent"
+          icon="satellite-dish"
+          message={t('common.status.awaiting_diagnostics')}
+        >
+          <Text variant="caption">{t('jobs.signOff.waitingHint')}</Text>
+        </Banner>
       )}
       {conflicts.length > 0 && (
         <Banner

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
+import { requiresDevice } from '@/domain/workOrderTypes';
 import { joinDetails } from '@/i18n/format';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 import type { OrderDetail } from '@/services/orders/orderDetail';
@@ -20,6 +21,9 @@ export function OrderStages({ detail }: { detail: OrderDetail }): ReactElement {
   const navigation = useRootNavigation();
   const { order, steps, doneStepIds, photos } = detail;
   const params = { workOrderId: order.id };
+  const hasTests =
+    detail.devices.length > 0 ||
+    (requiresDevice(detail.template.workOrderType) && !detail.isReadOnly);
   return (
     <ListCard>
       <ListRow
@@ -32,7 +36,7 @@ export function OrderStages({ detail }: { detail: OrderDetail }): ReactElement {
         )}
         onPress={() => navigation.navigate('GuidedStep', params)}
       />
-      <DeviceTestRows detail={detail} />
+      {hasTests && <DeviceTestRows detail={detail} />}
       {!detail.isReadOnly && (
         <ListRow
           icon="signature"

@@ -26,7 +26,7 @@ export function getOrderDiagnosticsState(
 ): DiagnosticsState | 'noDevice' {
   if (detail.devices.length === 0) return 'noDevice';
   // A run expires only while the order is unfinished.
-  if (detail.order.progress === 'completed') return 'passed';
+  if (detail.order.progress === 'completed' && !detail.order.failureReason) return 'passed';
   const states = detail.devices.map((device) => getDeviceDiagnosticsState(detail, device, now));
   return states.find((state) => state !== 'passed') ?? 'passed';
 }

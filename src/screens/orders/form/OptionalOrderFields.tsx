@@ -14,8 +14,10 @@ import type { OrderFormValues } from './orderForm';
 
 export function OptionalOrderFields({ carriers }: { carriers: Company[] }): ReactElement {
   const { t } = useTranslation();
-  const { control } = useFormContext<OrderFormValues>();
-  const [isExpanded, setIsExpanded] = useState(false);
+  const { control, getValues } = useFormContext<OrderFormValues>();
+  const [isExpanded, setIsExpanded] = useState(
+    getValues(['carrier.id', 'siteAddress']).some(Boolean),
+  );
   if (!isExpanded) {
     return (
       <ListCard>

@@ -4,10 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import type { GuideTemplate } from '@/api/types';
 import { BottomSheet } from '@/components/BottomSheet';
+import { Chip } from '@/components/Chip';
+import { ChipRow } from '@/components/ChipRow';
 import { Field } from '@/components/Field';
 import { Icon, type IconName, isIconName } from '@/components/Icon';
 import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
+import { WORK_ORDER_TYPES, type WorkOrderType } from '@/domain/workOrderTypes';
 
 import type { OrderFormValues } from './orderForm';
 
@@ -42,6 +45,19 @@ export function TemplateField({ templates }: { templates: GuideTemplate[] }): Re
   });
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const selectedTemplate = templates.find(({ id }) => id === field.value);
+  const [workOrderType, setWorkOrderType] = useState(selectedTemplate?.workOrderType ?? 'install');
+
+  function listTemplates(type: WorkOrderType): GuideTemplate[] {
+    return templates.filter((template) => template.workOrderType === type);
+  }
+
+  function selectWorkOrderType(type: WorkOrderType): void {
+    if (type === workOrderType) return;
+    const [firstTemplate, secondTemplate] = listTemplates(type);
+    setWorkOrderType(type);
+    field.onChange(secondTemplate ? '' : firstTemplate?.id);
+    setIsSheetVisible(secondTemplate !== undefined);
+  }
 
   function selectTemplate(templateId: string): void {
     field.onChange(templateId);
@@ -50,6 +66,16 @@ export function TemplateField({ templates }: { templates: GuideTemplate[] }): Re
 
   return (
     <Field error={fieldState.error?.message}>
+      <ChipRow accessibilityLabel={t('jobs.typeLabel')}>
+        {WORK_ORDER_TYPES.filter((type) => listTemplates(type).length > 0).map((type) => (
+          <Chip
+            key={type}
+            label={t(`jobs.types.${type}`)}
+            isSelected={type === workOrderType}
+            onPress={() => selectWorkOrderType(type)}
+          />
+        ))}
+      </ChipRow>
       <ListCard>
         {selectedTemplate ? (
           <TemplateRow
@@ -73,7 +99,7 @@ export function TemplateField({ templates }: { templates: GuideTemplate[] }): Re
         onClose={() => setIsSheetVisible(false)}
       >
         <ListCard>
-          {templates.map((template) => (
+          {listTemplates(workOrderType).map((template) => (
             <TemplateRow
               key={template.id}
               template={template}

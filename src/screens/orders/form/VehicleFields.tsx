@@ -18,7 +18,12 @@ const IDENTIFIER_INPUT_PROPS = {
   autoCorrect: false,
 } as const;
 
-export function VehicleFields({ companyId }: { companyId: string | null }): ReactElement {
+interface VehicleFieldsProps {
+  companyId: string | null;
+  autoFocus?: boolean;
+}
+
+export function VehicleFields({ companyId, autoFocus }: VehicleFieldsProps): ReactElement {
   const { t } = useTranslation();
   const { control, formState, setValue } = useFormContext<VehicleFormValues>();
   const vin = useWatch({ control, name: 'vehicle.vin' });
@@ -30,6 +35,7 @@ export function VehicleFields({ companyId }: { companyId: string | null }): Reac
         control={control}
         name="vehicle.plate"
         label={t('orders.form.plate')}
+        autoFocus={autoFocus}
         hint={isKnownVehicle && isPlateEdited ? t('orders.form.knownVehicle') : undefined}
         {...IDENTIFIER_INPUT_PROPS}
       />

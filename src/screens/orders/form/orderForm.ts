@@ -56,11 +56,11 @@ export function getDefaultOrderValues(options: NewOrderOptions): OrderFormValues
       isNew: options.customers.length === 0,
       id: options.lastCompanyId ?? '',
     },
-    carrier: noCompany,
+    carrier: { ...noCompany, id: options.site?.carrierId ?? '' },
     vehicle: { plate: '', vin: '', make: '', model: '' },
     templateId: options.lastTemplateId ?? onlyTemplate?.id ?? '',
     scheduledAt: null,
-    siteAddress: '',
+    siteAddress: options.site?.siteAddress ?? '',
     instructions: '',
   };
 }

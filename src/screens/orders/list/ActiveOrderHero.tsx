@@ -42,7 +42,7 @@ export function ActiveOrderHero({ order }: { order: OrderSummary }): ReactElemen
         <Column gap="sm">
           <Row justify="space-between" gap="sm" wrap>
             <Plate plate={order.plate} />
-            <StatusBadge status={order.status} isOnHero />
+            <StatusBadge status={order.status} order={order} isOnHero />
           </Row>
           <Column gap="none">
             <Text variant="cardTitle" color="onHero" numberOfLines={2}>

@@ -35,7 +35,7 @@ export function OrderCard({ order, group }: OrderCardProps): ReactElement {
       <Column gap="sm">
         <Row justify="space-between" gap="sm" wrap>
           <Plate plate={order.plate} />
-          <StatusBadge status={order.status} isCancelled={order.cancelledAt !== null} />
+          <StatusBadge status={order.status} order={order} />
         </Row>
         <Row>
           <Column fill gap="none">

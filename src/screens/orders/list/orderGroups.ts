@@ -39,5 +39,6 @@ export function buildOrderListItems(orders: OrderSummary[], now: Date): OrderLis
 export function findActiveOrder(orders: OrderSummary[]): OrderSummary | undefined {
   return orders
     .filter(({ status, cancelledAt }) => status === 'in_progress' && cancelledAt === null)
+    .filter(({ signOff }) => !signOff)
     .sort((first, second) => dayjs(second.startedAt).diff(first.startedAt))[0];
 }

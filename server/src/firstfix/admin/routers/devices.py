@@ -11,6 +11,7 @@ from firstfix.audit.models import AuditEvent
 from firstfix.commands.models import DeviceState
 from firstfix.devices.models import Device, DeviceLink
 from firstfix.orders.models import WorkOrder
+from firstfix.removals.models import DeviceRemoval
 from firstfix.vehicles.models import Vehicle
 
 router = APIRouter(prefix="/devices")
@@ -27,11 +28,19 @@ async def show_device(request: Request, session: AdminDatabaseSession, device_id
         .where(DeviceLink.device_id == device.id)
         .order_by(DeviceLink.unlinked_at.desc())
     )
+    removals = await session.execute(
+        select(DeviceRemoval, WorkOrder)
+        .join(WorkOrder)
+        .options(joinedload(WorkOrder.vehicle))
+        .where(DeviceRemoval.device_id == device.id)
+        .order_by(DeviceRemoval.removed_at.desc())
+    )
     return await render_page(
         request,
         "device.html",
         device=device,
         state=await session.get(DeviceState, device.id),
         links=links.all(),
+        removals=removals.all(),
         history=await load_recent_history(session, AuditEvent.record_id == str(device.id)),
     )

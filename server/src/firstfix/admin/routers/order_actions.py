@@ -4,6 +4,7 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Form, Request, Response, UploadFile
+from pydantic import NaiveDatetime
 
 from firstfix.admin.context import AdminDatabaseSession, CurrentAdmin
 from firstfix.admin.pages import load_record, redirect_with_message
@@ -11,6 +12,8 @@ from firstfix.handovers import service as handovers
 from firstfix.handovers.models import Handover
 from firstfix.media.storage import MediaStoreDependency
 from firstfix.orders import office_records, service
+from firstfix.orders.follow_up import create_follow_up
+from firstfix.orders.payloads import FollowUpPayload
 from firstfix.orders.review_flags import mark_order_reviewed
 from firstfix.schemas import RequiredText
 
@@ -33,6 +36,23 @@ async def review_order(
 ) -> Response:
     await mark_order_reviewed(session, order_id, admin.user, flag_ids)
     return _confirm_action(request, order_id, "Marked as reviewed.")
+
+
+@router.post("/orders/{order_id}/follow-up")
+async def create_follow_up_order(
+    request: Request,
+    session: AdminDatabaseSession,
+    admin: CurrentAdmin,
+    order_id: UUID,
+    assignee_id: Annotated[UUID, Form()],
+    flag_ids: Annotated[list[UUID], Form(default_factory=list)],
+    scheduled_at: Annotated[NaiveDatetime | None, Form()] = None,
+) -> Response:
+    scheduled_at = scheduled_at and scheduled_at.replace(tzinfo=admin.time_zone)
+    payload = FollowUpPayload(assignee_id=assignee_id, scheduled_at=scheduled_at)
+    follow_up = await create_follow_up(session, order_id, payload)
+    await mark_order_reviewed(session, order_id, admin.user, flag_ids)
+    return _confirm_action(request, follow_up.id, "Follow-up order created.")
 
 
 @router.post("/orders/{order_id}/documents")

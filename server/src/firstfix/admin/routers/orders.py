@@ -6,6 +6,8 @@ from sqlalchemy import select
 from firstfix.admin.context import AdminDatabaseSession
 from firstfix.admin.history import load_recent_history
 from firstfix.admin.pages import load_record, render_page
+from firstfix.admin.views.fields import load_choices
+from firstfix.admin.views.order_form import select_assignee_names
 from firstfix.audit.models import AuditEvent
 from firstfix.commands.kit_settings import get_order_template
 from firstfix.commands.models import ConfigCommand
@@ -49,6 +51,10 @@ async def show_order(request: Request, session: AdminDatabaseSession, order_id: 
         report=await session.scalar(
             select(Report).join(Attachment).filter_by(work_order_id=order.id)
         ),
+        follow_up=await session.scalar(select(WorkOrder).filter_by(id=order.follow_up_id)),
+        assignees=await load_choices(session, select_assignee_names())
+        if order.failure_reason
+        else [],
         history=await load_recent_history(session, AuditEvent.work_order_id == order.id),
         is_firmware_sufficient=is_firmware_sufficient,
     )
@@ -57,6 +63,7 @@ async def show_order(request: Request, session: AdminDatabaseSession, order_id: 
 def _get_device_ids(evidence: WorkOrderAggregateSchema) -> set[UUID]:
     return {
         *(link.device_id for link in evidence.device_links),
+        *(removal.device_id for removal in evidence.device_removals),
         *(run.device_id for run in evidence.diagnostic_runs),
         *(command.root.device_id for command in evidence.commands),
     }

@@ -48,6 +48,21 @@
     {% endif %}
   {% endcall %}
 
+  {% if removals %}
+    {% call ui.card("Removals") %}
+      {% call ui.table(["Vehicle", "Removed", "Where it went", "Order"]) %}
+        {% for removal, order in removals %}
+          <tr>
+            <td>{{ ui.plate(order.vehicle) }}</td>
+            <td>{{ removal.removed_at | format_time }}</td>
+            <td>{{ DISPOSITION_LABELS[removal.disposition] }}</td>
+            <td><a href="/admin/orders/{{ order.id }}">{{ order.number }}</a></td>
+          </tr>
+        {% endfor %}
+      {% endcall %}
+    {% endcall %}
+  {% endif %}
+
   {% call ui.card("History", ui.link("Show all", "/admin/audit-event/list?record_id=" ~ device.id)) %}
     {{ history_entries(history) }}
   {% endcall %}

@@ -17,6 +17,7 @@ from firstfix.orders import service
 from firstfix.orders.models import WorkOrder
 from firstfix.orders.payloads import ExternalRefPayload, WorkOrderPayload
 from firstfix.reports.installer_profile import get_time_zone
+from firstfix.reports.labels import JOB_LABELS
 from firstfix.templates.models import GuideTemplate
 from firstfix.templates.service import select_current_templates
 from firstfix.vehicles.models import Vehicle
@@ -40,8 +41,6 @@ async def build_order_fields(session: AsyncSession) -> dict[str, Field]:
     companies = await fields.load_choices(session, company_names)
     carriers = await fields.load_choices(session, company_names.filter_by(type=CompanyType.CARRIER))
     assignees = await fields.load_choices(session, select_assignee_names())
-    templates = await session.scalars(select_current_templates().order_by(GuideTemplate.name))
-    kits = [("", "Choose…"), *((template.slug, template.name) for template in templates)]
     return {
         "company_id": fields.build_reference_field("Company", companies, is_required=True),
         "carrier_id": fields.build_reference_field("Carrier", carriers),
@@ -49,7 +48,9 @@ async def build_order_fields(session: AsyncSession) -> dict[str, Field]:
         "vin": fields.build_nullable_field("VIN"),
         "make": fields.build_text_field("Make"),
         "model": fields.build_text_field("Model"),
-        "template_slug": SelectField("Kit", [fields.REQUIRED], choices=kits),
+        "template_slug": SelectField(
+            "Job and kit", [fields.REQUIRED], choices=await _load_kit_choices(session)
+        ),
         "assignee_id": fields.build_reference_field("Installer", assignees, is_required=True),
         "scheduled_at": DateTimeLocalField(
             "Scheduled for",
@@ -91,6 +92,16 @@ async def save_order_form(
         await service.update_order_header(session, order.id, **dict(header))
     await service.update_external_ref(session, order, ExternalRefPayload(**values))
     return order
+
+
+async def _load_kit_choices(session: AsyncSession) -> dict[str, fields.Choices]:
+    templates = (
+        await session.scalars(select_current_templates().order_by(GuideTemplate.name))
+    ).all()
+    return {"": [("", "Choose…")]} | {
+        label: [(item.slug, item.name) for item in templates if item.work_order_type == order_type]
+        for order_type, label in JOB_LABELS.items()
+    }
 
 
 async def _build_header(session: AsyncSession, values: FormValues) -> WorkOrderPayload:

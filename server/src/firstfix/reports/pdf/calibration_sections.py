@@ -10,6 +10,7 @@ from firstfix.calibrations.schemas import (
     SensorCalibrationSchema,
 )
 from firstfix.reports.data import InstalledDevice, ReportData
+from firstfix.reports.labels import CHECK_LABELS, describe_device
 from firstfix.reports.pdf import theme
 from firstfix.reports.pdf.elements import (
     Cell,
@@ -19,7 +20,6 @@ from firstfix.reports.pdf.elements import (
     build_text,
     format_time,
 )
-from firstfix.reports.pdf.labels import CHECK_LABELS, describe_device
 
 _TEMPERATURE_COLUMNS = {"Probe reading": 0.25, "Reference thermometer": 0.28, "Offset": 0.47}
 _TEMPERATURE_NOTICE = "This is an installation check, not a recorder verification to EN 13486."

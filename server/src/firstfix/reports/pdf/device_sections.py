@@ -8,6 +8,7 @@ from firstfix.commands.models import CommandKind, CommandStatus, ConfigCommand
 from firstfix.diagnostics.schemas import DiagnosticCheckSchema, DiagnosticWarningSchema
 from firstfix.diagnostics.vehicle_warnings import MAX_DISTANCE_METERS
 from firstfix.reports.data import InstalledDevice, ReportData
+from firstfix.reports.labels import CHECK_LABELS, describe_command, describe_device
 from firstfix.reports.pdf import theme
 from firstfix.reports.pdf.calibration_sections import build_calibration_sections
 from firstfix.reports.pdf.elements import (
@@ -17,7 +18,6 @@ from firstfix.reports.pdf.elements import (
     build_text,
     format_time,
 )
-from firstfix.reports.pdf.labels import CHECK_LABELS, describe_command, describe_device
 
 _CHECK_COLUMNS = {"Check": 0.25, "Measured": 0.28, "Limit": 0.34, "Result": 0.13}
 _COMMAND_COLUMNS = {"Change": 0.53, "Sent": 0.25, "Tracker's answer": 0.22}

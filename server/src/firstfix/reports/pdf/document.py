@@ -32,7 +32,7 @@ def render_pdf(data: ReportData, images: ReportImages) -> bytes:
         pagesize=(theme.PAGE_WIDTH, theme.PAGE_HEIGHT),
         pageTemplates=_build_page_templates(data),
         initialFontName=theme.REGULAR_FONT,
-        title=f"Installation certificate {data.order.number}",
+        title=f"{data.title} {data.order.number}",
         subject=data.vehicle.plate,
         author=data.installer.company_name if data.installer else data.completed_by.display_name,
         creator="FirstFix",
@@ -44,9 +44,7 @@ def render_pdf(data: ReportData, images: ReportImages) -> bytes:
 
 
 def _build_sections(data: ReportData, images: ReportImages) -> list[Flowable]:
-    return [
-        *build_summary(data, images),
-        PageBreak(),
+    details = [
         *(item for installed in data.devices for item in build_device_sections(data, installed)),
         *build_note_section(data, "Firmware overrides", {NoteKind.FIRMWARE_OVERRIDE}),
         *build_step_section(data),
@@ -55,6 +53,9 @@ def _build_sections(data: ReportData, images: ReportImages) -> list[Flowable]:
         *build_document_section(data),
         *build_office_sections(data),
     ]
+    # A visit report is short, so its photos follow on the first page.
+    separator = [] if data.order.failure_reason else [PageBreak()]
+    return [*build_summary(data, images), *separator, *details]
 
 
 def _build_page_templates(data: ReportData) -> list[PageTemplate]:

@@ -4,6 +4,7 @@ from reportlab.platypus import Flowable
 
 from firstfix.diagnostics.schemas import DiagnosticRunSchema
 from firstfix.reports.data import OfficeRecord, ReportData
+from firstfix.reports.labels import CHECK_LABELS
 from firstfix.reports.pdf import theme
 from firstfix.reports.pdf.elements import (
     Cell,
@@ -12,7 +13,6 @@ from firstfix.reports.pdf.elements import (
     build_text,
     format_time,
 )
-from firstfix.reports.pdf.labels import CHECK_LABELS
 
 _SIM_COLUMNS = {"Tracker IMEI": 0.25, "Phone number": 0.28, "ICCID": 0.47}
 _RUN_COLUMNS = {"Run": 0.25, "Tracker IMEI": 0.2, "Findings": 0.42, "Result": 0.13}
@@ -52,6 +52,7 @@ def _build_order_section(data: ReportData, record: OfficeRecord) -> list[Flowabl
 
 def _build_run_row(data: ReportData, run: DiagnosticRunSchema) -> list[Cell]:
     imeis_by_device_id = {item.device.id: item.device.imei for item in data.devices}
+    imeis_by_device_id |= {item.device.id: item.device.imei for item in data.removed_devices}
     findings = [
         *(f"{CHECK_LABELS[check.name]}: {check.value}" for check in run.checks if not check.passed),
         *(warning.value for warning in run.warnings),

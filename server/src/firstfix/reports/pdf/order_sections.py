@@ -4,6 +4,7 @@ from reportlab.platypus import Flowable
 
 from firstfix.orders.models import NoteKind
 from firstfix.reports.data import ReportData
+from firstfix.reports.labels import JOB_LABELS
 from firstfix.reports.pdf import theme
 from firstfix.reports.pdf.elements import Cell, build_table_section, build_text, format_time
 from firstfix.templates.schemas import RequirementSchema, StepSchema
@@ -17,7 +18,9 @@ def build_step_section(data: ReportData) -> list[Flowable]:
     rows = [row for step in data.steps for row in _build_step_rows(data, step)]
     notice = _CREDENTIAL_NOTICE if data.is_archive_copy else _INTERNAL_NOTICE
     subtitle = notice if data.has_omitted_inputs else ""
-    return build_table_section("Installation steps", _STEP_COLUMNS, rows, subtitle)
+    return build_table_section(
+        f"{JOB_LABELS[data.work_order_type]} steps", _STEP_COLUMNS, rows, subtitle
+    )
 
 
 def build_note_section(data: ReportData, title: str, kinds: set[NoteKind]) -> list[Flowable]:

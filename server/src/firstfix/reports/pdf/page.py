@@ -37,7 +37,7 @@ def draw_first_page(canvas: Canvas, data: ReportData) -> None:
     text_x = theme.MARGIN + _draw_issuer_logo(canvas, data, bottom + 26) + 14
     canvas.setFillColor(white)
     canvas.setFont(theme.BOLD_FONT, 22)
-    canvas.drawString(text_x, bottom + 53, "Installation certificate")
+    canvas.drawString(text_x, bottom + 53, data.title)
     canvas.setFillColor(theme.AMBER)
     canvas.drawRightString(_RIGHT_EDGE, bottom + 53, data.order.number)
     canvas.setFillColor(theme.TEXT_ON_NAVY)
@@ -60,7 +60,7 @@ def draw_later_page(canvas: Canvas, data: ReportData) -> None:
     draw_app_logo(canvas, theme.MARGIN, bottom + 9, size=20)
     canvas.setFillColor(white)
     canvas.setFont(theme.SEMIBOLD_FONT, 11)
-    canvas.drawString(theme.MARGIN + 28, bottom + 15, "Installation certificate")
+    canvas.drawString(theme.MARGIN + 28, bottom + 15, data.title)
     canvas.drawRightString(_RIGHT_EDGE, bottom + 15, f"{data.order.number} · {data.vehicle.plate}")
     if data.is_archive_copy:
         _draw_archive_label(canvas, theme.MARGIN + 146, bottom + 15)

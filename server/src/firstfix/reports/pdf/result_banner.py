@@ -3,32 +3,47 @@ from reportlab.platypus import Flowable
 
 from firstfix.orders.models import NoteKind
 from firstfix.reports.data import ReportData
+from firstfix.reports.labels import FAILURE_LABELS
 from firstfix.reports.pdf import theme
 from firstfix.reports.pdf.elements import build_grid, build_text
 
+_OUTCOMES = {"install": "Installed", "swap": "Swapped", "removal": "Removed", "repair": "Repaired"}
+_DESCRIPTIONS = {
+    "install": "The equipment below was fitted to this vehicle and passed every live check.",
+    "swap": "A new tracker replaces the old one on this vehicle, and passed every live check.",
+    "removal": "The equipment below is no longer fitted to this vehicle.",
+    "repair": "The equipment below was repaired on this vehicle and passed every live check.",
+}
+
 
 def build_result_banner(data: ReportData) -> Flowable:
+    order = data.order
+    if order.failure_reason:
+        return _build_banner(
+            f"Not completed: {FAILURE_LABELS[order.failure_reason].lower()}",
+            order.failure_note or "The installer could not do the work on this visit.",
+            theme.WARNING,
+            theme.WARNING_TINT,
+        )
+    outcome, description = _OUTCOMES[data.work_order_type], _DESCRIPTIONS[data.work_order_type]
+    if data.work_order_type == "removal":
+        return _build_banner(outcome, description, theme.SUCCESS, theme.SUCCESS_TINT)
     # A second phone can add or remove a link before the completion arrives.
     if not data.devices or not all(installed.passed for installed in data.devices):
         return _build_banner(
-            "Installed, but not fully tested",
+            f"{outcome}, but not fully tested",
             "The record lacks a passed test for a tracker. Ask the installer to review this order.",
             theme.DANGER,
             theme.DANGER_TINT,
         )
     if remarks := _list_remarks(data):
         return _build_banner(
-            f"Installed and tested, with {' and '.join(remarks)}",
+            f"{outcome} and tested, with {' and '.join(remarks)}",
             "Every live check passed. The details are on the following pages.",
             theme.WARNING,
             theme.WARNING_TINT,
         )
-    return _build_banner(
-        "Installed and tested",
-        "The equipment below was fitted to this vehicle and passed every live check.",
-        theme.SUCCESS,
-        theme.SUCCESS_TINT,
-    )
+    return _build_banner(f"{outcome} and tested", description, theme.SUCCESS, theme.SUCCESS_TINT)
 
 
 def _list_remarks(data: ReportData) -> list[str]:
@@ -37,6 +52,9 @@ def _list_remarks(data: ReportData) -> list[str]:
         remarks.append("a warning")
     if any(note.kind == NoteKind.FIRMWARE_OVERRIDE for note in data.applicable_notes):
         remarks.append("a firmware override")
+    checks = [check for item in data.devices if item.run for check in item.run.checks]
+    if any(check.meter_reading for check in checks):
+        remarks.append("ignition checked by meter")
     return remarks
 
 

@@ -4,8 +4,10 @@ from reportlab.lib.styles import ParagraphStyle
 from reportlab.platypus import Flowable, Spacer
 
 from firstfix.orders.models import WorkOrder
-from firstfix.reports.data import InstalledDevice, ReportData
+from firstfix.orders.sign_off import get_sign_off
+from firstfix.reports.data import InstalledDevice, RemovedDevice, ReportData
 from firstfix.reports.images import ReportImages
+from firstfix.reports.labels import DISPOSITION_LABELS
 from firstfix.reports.pdf import theme
 from firstfix.reports.pdf.elements import (
     Cell,
@@ -28,21 +30,26 @@ _DEVICE_COLUMNS = {
     "Firmware": 0.2,
     "Diagnostics": 0.13,
 }
+_REMOVAL_COLUMNS = {"Model": 0.25, "IMEI": 0.22, "Serial number": 0.2, "Where it went": 0.33}
 
 
 def build_summary(data: ReportData, images: ReportImages) -> list[Flowable]:
     device_rows = [_build_device_row(installed) for installed in data.devices]
+    removal_rows = [_build_removal_row(removed) for removed in data.removed_devices]
     return [
         Spacer(0, 8),
         build_result_banner(data),
         *_build_field_section("Vehicle and customer", _list_vehicle_fields(data)),
         *build_table_section("Equipment fitted", _DEVICE_COLUMNS, device_rows),
-        *_build_field_section("Installation", _list_installation_fields(data)),
+        *build_table_section("Equipment removed", _REMOVAL_COLUMNS, removal_rows),
+        *_build_field_section(data.job_label, _list_job_fields(data)),
         *_build_field_section("Customer's acceptance", _list_acceptance_fields(data, images)),
     ]
 
 
 def _build_field_section(title: str, rows: list[list[Cell]]) -> list[Flowable]:
+    if not rows:
+        return []
     heading = build_heading(title, min_height=2 * _SIGNATURE_HEIGHT)
     return [*heading, build_grid(rows, [0.47, 0.53])]
 
@@ -84,16 +91,24 @@ def _build_device_row(installed: InstalledDevice) -> list[Cell]:
     ]
 
 
-def _list_installation_fields(data: ReportData) -> list[list[Cell]]:
+def _build_removal_row(removed: RemovedDevice) -> list[Cell]:
+    device = removed.device
+    disposition = DISPOSITION_LABELS[removed.disposition]
+    return [build_text(device.model, theme.STRONG), device.imei, device.serial, disposition]
+
+
+def _list_job_fields(data: ReportData) -> list[list[Cell]]:
     role = "Customer, self-install" if data.completed_by.is_self_installer else "Technician"
     completion_time = format_time(data.order.completed_at, data.time_zone)
+    installer_label = "Installed by" if data.job_label == "Installation" else "Attended by"
+    time_label = "Recorded" if data.order.failure_reason else "Completed"
     return [
         [
-            _build_field("Installed by", data.completed_by.display_name, role),
+            _build_field(installer_label, data.completed_by.display_name, role),
             _build_field("Guide", data.template_name, f"Revision {data.template_revision}"),
         ],
         [
-            _build_field("Completed", completion_time, f"Time zone {data.time_zone.key}"),
+            _build_field(time_label, completion_time, f"Time zone {data.time_zone.key}"),
             _build_location_field(data.order),
         ],
     ]
@@ -112,7 +127,13 @@ def _build_location_field(order: WorkOrder) -> Cell:
 
 def _list_acceptance_fields(data: ReportData, images: ReportImages) -> list[list[Cell]]:
     order = data.order
+    sign_off = get_sign_off(order)
+    if order.failure_reason and sign_off is None:
+        return []
     contact = _build_field("Contact", order.customer_contact_name, order.customer_contact_phone)
+    if sign_off:
+        signing_time = format_time(sign_off.signed_at, data.time_zone)
+        contact += [Spacer(0, 6), *_build_field("Recorded before the tests", signing_time)]
     if data.signature is None:
         return [[contact, _build_field("Signature", "Nobody signed", order.unsigned_reason)]]
     signature = build_image(images[data.signature.id], _SIGNATURE_WIDTH, _SIGNATURE_HEIGHT)

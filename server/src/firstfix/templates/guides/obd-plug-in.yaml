@@ -13,14 +13,7 @@ recommended_parameters:
 
 steps:
   - use: check-vehicle
-
-  - id: identify-tracker
-    title: Add the tracker
-    body: >-
-      Look for the 15-digit number marked IMEI on the tracker's label or its box. Scan it or type it
-      in now, because the label is hard to see once it is plugged in.
-    images: [identify-plug-in.svg]
-    action: link_device
+  - use: identify-plug-in
 
   - id: find-port
     title: Find the socket
@@ -30,54 +23,8 @@ steps:
     warning: If the socket is damaged or round, stop and ask for a technician.
     images: [find-port.svg]
 
-  - id: measure-port
-    title: Measure the socket
-    body: >-
-      With the key off, measure between pin 16 and pin 4. On a 24 V vehicle, first confirm in the
-      maker's manual that the tracker accepts it.
-    warning: Use thin probes, and never bridge two pins.
-    images: [measure-port.svg]
-    self_install_visible: false
-    requirements:
-      - id: supply-voltage
-        type: number
-        label: Supply voltage, key off
-        min: 10
-        max: 30
-        unit: V
-
-  - id: plug-in
-    title: Plug it in
-    body: >-
-      Line up the wide edge of the tracker with the wide edge of the socket and push until it stops.
-      Pull a cable tie tight around both.
-    warning: If it stays loose or a foot could hit it, unplug it and ask for a technician.
-    images: [plug-in.svg]
-    requirements:
-      - id: plugged-in-photo
-        type: photo
-        label: Photo of the tracker in the socket
-      - id: socket-note
-        type: note
-        label: Where is the socket?
-
-  - id: test-tracker
-    title: Test the tracker
-    body: >-
-      Start the engine and give the tracker about 3 minutes to find its position. Then test it.
-    warning: Never run the engine in a closed garage.
-    images: [test-tracker.svg]
-    action: test_device
-
-  - id: seal-tracker
-    title: Seal the tracker
-    body: Stick a numbered seal across the gap, so that it tears if the tracker is pulled out.
-    images: [seal-plug-in.svg]
-    self_install_visible: false
-    requirements:
-      - id: seal-number
-        type: serial
-        label: Seal number
-        required: false
-
+  - use: measure-port
+  - use: plug-in
+  - use: test-plug-in
+  - use: seal-plug-in
   - use: check-vehicle-again

@@ -1,25 +1,34 @@
 {% import "macros/ui.html" as ui %}
 
-{% macro format_location() %}
-  {%- if order.completed_lat is none or order.completed_lng is none %}No location
-  {%- else %}{{ "%.5f, %.5f" | format(order.completed_lat, order.completed_lng) }}{% endif %}
-{%- endmacro %}
+{% macro format_location(latitude, longitude) %}
+  {{- "No location" if none in (latitude, longitude) else "%.5f, %.5f" | format(latitude, longitude) -}}
+{% endmacro %}
+
+{# `record` is the order or its sign-off. The caller supplies the first facts. #}
+{% macro acceptance(record) %}
+  <div class="card-body stack">
+    <dl class="facts">
+      {{ caller() }}
+      {{ ui.fact("Customer's contact", record.customer_contact_name) }}
+      {{ ui.fact("Phone", record.customer_contact_phone) }}
+      {{ ui.fact("Nobody signed", not record.signature_media_id and record.unsigned_reason) }}
+    </dl>
+    {% for signature in evidence.attachments if signature.id == record.signature_media_id and signature.remote_key %}
+      <img class="paper w-100" src="/admin/attachments/{{ signature.id }}/preview" alt="Customer's signature">
+    {% endfor %}
+  </div>
+{% endmacro %}
+
+{% set sign_off = evidence.sign_off %}
 
 {% if order.is_completed %}
   {% call ui.card("Completion") %}
-    <div class="card-body stack">
-      <dl class="facts">
-        {{ ui.fact("Finished", order.completed_at | format_time) }}
-        {{ ui.fact("By", order.completed_by.display_name) }}
-        {{ ui.fact("Location", format_location()) }}
-        {{ ui.fact("Customer's contact", order.customer_contact_name) }}
-        {{ ui.fact("Phone", order.customer_contact_phone) }}
-        {{ ui.fact("Nobody signed", not order.signature_media_id and order.unsigned_reason) }}
-      </dl>
-      {% if order.signature_media_id %}
-        <img class="paper w-100" src="/admin/attachments/{{ order.signature_media_id }}/preview" alt="Customer's signature">
-      {% endif %}
-    </div>
+    {% call acceptance(order) %}
+      {{ ui.fact("Finished", order.completed_at | format_time) }}
+      {{ ui.fact("Signed before the tests", sign_off and sign_off.signed_at | format_time) }}
+      {{ ui.fact("By", order.completed_by.display_name) }}
+      {{ ui.fact("Location", format_location(order.completed_lat, order.completed_lng)) }}
+    {% endcall %}
   {% endcall %}
 
   {% call ui.card("Report") %}
@@ -30,5 +39,14 @@
       {{ ui.link_button("Everything as ZIP", "/admin/exports/orders.zip?id=" ~ order.id, "file-zipper") }}
       <span class="form-hint">The last two show where the tracker is hidden. Keep them in the office.</span>
     </div>
+  {% endcall %}
+{% elif sign_off %}
+  {% set reading = sign_off.ignition_reading %}
+  {% call ui.card("Signed before the tests") %}
+    {% call acceptance(sign_off) %}
+      {{ ui.fact("Signed", sign_off.signed_at | format_time) }}
+      {{ ui.fact("Location", format_location(sign_off.latitude, sign_off.longitude)) }}
+      {{ ui.fact("Ignition wire", reading and "%g V off, %g V on" | format(reading.key_off_volts, reading.key_on_volts)) }}
+    {% endcall %}
   {% endcall %}
 {% endif %}

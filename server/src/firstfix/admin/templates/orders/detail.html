@@ -16,18 +16,20 @@
     {% endcall %}
     {{ ui.link_button("Edit, assign or reschedule", "/admin/work-order/edit/" ~ order.id, "pen", is_primary=true) }}
   {% elif order.is_completed %}
-    {{ ui.link_button("Download report", order_url ~ "/report", "file-pdf", is_primary=true) }}
+    {{ ui.link_button("Download report", order_url ~ "/report", "file-pdf", is_primary=not order.failure_reason) }}
   {% endif %}
 {% endblock %}
 
 {% block content %}
   {% include "orders/review.html" %}
+  {% if order.failure_reason %}{% include "orders/failure.html" %}{% endif %}
   <section class="hero">
     <h2 class="inline gap-3">{{ ui.plate(order.vehicle) }} {{ order.vehicle.make }} {{ order.vehicle.model }}</h2>
     <dl class="facts">
       {{ ui.fact("Company", order.company.name) }}
       {{ ui.fact("Carrier", order.carrier and order.carrier.name) }}
       {{ ui.fact("VIN", order.vehicle.vin) }}
+      {{ ui.fact("Job", JOB_LABELS[guide.work_order_type]) }}
       {{ ui.fact("Kit", ui.link(guide.name ~ ", revision " ~ guide.revision, "/admin/guides/" ~ guide.id)) }}
       {{ ui.fact("Installer", order.assignee.display_name) }}
       {{ ui.fact("Scheduled for", order.scheduled_at | format_time or "Not scheduled") }}

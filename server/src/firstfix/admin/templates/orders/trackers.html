@@ -36,7 +36,19 @@
         {% endif %}
       </div>
     </div>
-  {% else %}
-    <div class="card-body muted">No tracker is linked.</div>
   {% endfor %}
+  {% for removal in evidence.device_removals %}
+    {% set device = devices_by_id[removal.device_id] %}
+    <div class="entry">
+      <span class="icon-tile tone-neutral">{{ ui.icon("box-open") }}</span>
+      <div class="stack gap-1">
+        <strong>{{ device.model }}</strong>
+        {{ ui.device_link(device) }}
+        <span class="muted">Removed · {{ DISPOSITION_LABELS[removal.disposition] }}</span>
+      </div>
+    </div>
+  {% endfor %}
+  {% if not evidence.device_links and not evidence.device_removals %}
+    <div class="card-body muted">No tracker is linked.</div>
+  {% endif %}
 {% endcall %}

@@ -11,8 +11,10 @@ requirements:
     label: Mounting position
     options: [Behind the instruments, Behind the glovebox, Centre console, Elsewhere]
     internal: true
+    describes_position: true
   - id: position-note
     type: note
     label: How to find it next time
     required: false
     internal: true
+    describes_position: true

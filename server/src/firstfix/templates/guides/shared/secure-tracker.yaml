@@ -10,6 +10,7 @@ requirements:
     type: photo
     label: Photo of the mounted tracker
     internal: true
+    describes_position: true
   - id: seal-number
     type: serial
     label: Seal number

@@ -2,6 +2,9 @@ from firstfix.commands.kit_settings import KitSettingsSchema
 from firstfix.commands.models import CommandKind, ConfigCommand
 from firstfix.devices.models import Device
 from firstfix.diagnostics.schemas import CheckName
+from firstfix.orders.models import FailureReason
+from firstfix.removals.models import Disposition
+from firstfix.templates.schemas import WorkOrderType
 
 CHECK_LABELS: dict[CheckName, str] = {
     "last_report": "Last report when tested",
@@ -16,6 +19,28 @@ CHECK_LABELS: dict[CheckName, str] = {
     "ignition": "Ignition input",
     "door": "Door switch",
     "driver_key": "Driver key",
+}
+JOB_LABELS: dict[WorkOrderType, str] = {
+    "install": "Installation",
+    "swap": "Swap",
+    "removal": "Removal",
+    "repair": "Repair",
+}
+FAILURE_LABELS = {
+    FailureReason.VEHICLE_ABSENT: "Vehicle absent",
+    FailureReason.NO_KEYS: "No keys",
+    FailureReason.CUSTOMER_REFUSED: "Customer refused",
+    FailureReason.MISSING_PART: "Missing part",
+    FailureReason.FAULTY_DEVICE: "Faulty device",
+    FailureReason.NO_COVERAGE: "No coverage",
+    FailureReason.UNSAFE: "Unsafe to work",
+    FailureReason.OTHER: "Another reason",
+}
+DISPOSITION_LABELS = {
+    Disposition.VAN_STOCK: "Van stock",
+    Disposition.RETURNED_FAULTY: "Returned as faulty",
+    Disposition.LEFT_WITH_CUSTOMER: "Left with the customer",
+    Disposition.NOT_FOUND: "Not found",
 }
 PARAMETER_FORMATS = {
     "reportingIntervalSeconds": "Reporting interval: {value} s",

@@ -1,0 +1,1 @@
+"""Trackers that an order takes off a vehicle."""

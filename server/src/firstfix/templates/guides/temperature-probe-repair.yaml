@@ -1,0 +1,14 @@
+based_on: temperature-probe
+name: Fridge temperature probe repair
+work_order_type: repair
+estimated_minutes: 40
+# The tracker keeps the parameters that the customer has been using.
+recommended_parameters: {}
+
+steps:
+  - use: check-vehicle
+  - use: locate-tracker
+  - use: fix-fault
+  - use: test-tracker
+  - use: secure-tracker
+  - use: check-vehicle-again

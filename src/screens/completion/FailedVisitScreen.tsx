@@ -1,0 +1,120 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { Checkbox } from '@/components/Checkbox';
+import { Chip } from '@/components/Chip';
+import { ChipRow } from '@/components/ChipRow';
+import { DiscardGuard } from '@/components/DiscardGuard';
+import { ErrorBanner } from '@/components/ErrorBanner';
+import { FallbackScreen } from '@/components/FallbackScreen';
+import { Field } from '@/components/Field';
+import { FormTextField } from '@/components/FormTextField';
+import { ListCard } from '@/components/ListCard';
+import { PhotoGrid } from '@/components/photos/PhotoGrid';
+import { Screen } from '@/components/Screen';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { Text } from '@/components/Text';
+import { useCompletionLocation } from '@/hooks/useCompletionLocation';
+import { useServiceMutation } from '@/hooks/useServiceMutation';
+import { useWorkOrder } from '@/hooks/useWorkOrder';
+import { joinDetails } from '@/i18n/format';
+import type { RootScreenProps } from '@/navigation/routes';
+import { useRootNavigation } from '@/navigation/useRootNavigation';
+import { recordFailedVisit } from '@/services/completion/failedVisit';
+import type { OrderDetail } from '@/services/orders/orderDetail';
+
+import { FAILURE_REASONS, failedVisitSchema, type FailedVisitValues } from './failedVisitSchema';
+import { LocationRow } from './LocationRow';
+import { openConfirmation } from './resetStack';
+
+export function FailedVisitScreen({ route }: RootScreenProps<'FailedVisit'>): ReactElement {
+  const { t } = useTranslation();
+  const query = useWorkOrder(route.params.workOrderId);
+  if (!query.data) return <FallbackScreen title={t('jobs.failure.title')} query={query} />;
+  return <FailedVisitForm detail={query.data} />;
+}
+
+function FailedVisitForm({ detail }: { detail: OrderDetail }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const location = useCompletionLocation();
+  const { order, vehicle, template, devices } = detail;
+  const { control, formState, handleSubmit } = useForm<FailedVisitValues>({
+    defaultValues: {
+      note: '',
+      keepsDevices: template.workOrderType === 'repair' || order.signOff !== null,
+    },
+    resolver: zodResolver(failedVisitSchema),
+  });
+  const { field: reason, fieldState: reasonState } = useController({ control, name: 'reason' });
+  const { field: keepsDevices } = useController({ control, name: 'keepsDevices' });
+  const recording = useServiceMutation(async (context, values: FailedVisitValues) => {
+    const position = await location.resolvePosition();
+    await recordFailedVisit(context, { ...values, workOrderId: order.id, position });
+    openConfirmation(navigation, order.id);
+  });
+
+  const footer = (
+    <>
+      <ErrorBanner error={recording.error} />
+      <Button
+        label={t('jobs.failure.submit')}
+        isLoading={recording.isPending || recording.isSuccess}
+        onPress={() => void handleSubmit((values) => recording.mutate(values))()}
+      />
+    </>
+  );
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title={t('jobs.failure.title')}
+          subtitle={joinDetails(order.number, vehicle.plate)}
+        />
+      }
+      footer={footer}
+    >
+      <Field label={t('jobs.failure.reason')} error={reasonState.error?.message}>
+        <ChipRow accessibilityLabel={t('jobs.failure.reason')}>
+          {FAILURE_REASONS.map((option) => (
+            <Chip
+              key={option}
+              label={t(`jobs.failure.reasons.${option}`)}
+              isSelected={option === reason.value}
+              onPress={() => reason.onChange(option)}
+            />
+          ))}
+        </ChipRow>
+      </Field>
+      <FormTextField
+        multiline
+        control={control}
+        name="note"
+        label={t('jobs.failure.note')}
+        hint={t('jobs.failure.noteHint')}
+      />
+      {devices.length > 0 && (
+        <Checkbox
+          label={t('jobs.failure.keepsDevices', { count: devices.length })}
+          isChecked={keepsDevices.value}
+          onChange={keepsDevices.onChange}
+        />
+      )}
+      <Field label={t('jobs.failure.photo')}>
+        <PhotoGrid detail={detail} />
+      </Field>
+      {!order.signOff && (
+        <ListCard>
+          <LocationRow location={location} />
+        </ListCard>
+      )}
+      <Text variant="caption" color="muted">
+        {t('jobs.failure.consequence')}
+      </Text>
+      <DiscardGuard hasChanges={formState.dirtyFields.note === true} />
+    </Screen>
+  );
+}

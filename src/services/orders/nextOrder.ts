@@ -1,0 +1,24 @@
+import { listUnvisitedOrders, type OrderSummary } from '@/database/queries/orderSummaries';
+import type { WorkOrder } from '@/database/schema/workOrders';
+
+import type { ServiceContext } from '../context';
+
+type Site = Pick<WorkOrder, 'companyId' | 'siteAddress'>;
+
+/** Ignores case and punctuation. Orders without an address share the site of their company. */
+function getSiteKey({ companyId, siteAddress }: Site): string {
+  return (
+    siteAddress
+      ?.toLowerCase()
+      .match(/[\p{L}\p{N}]+/gu)
+      ?.join(' ') ?? companyId
+  );
+}
+
+export async function findNextOrderAtSite(
+  { database }: ServiceContext,
+  site: Site,
+): Promise<OrderSummary | null> {
+  const orders = await listUnvisitedOrders(database.reader);
+  return orders.find((order) => getSiteKey(order) === getSiteKey(site)) ?? null;
+}
