@@ -41,7 +41,7 @@ async def test_invalid_file_exits_with_its_errors(run_import):
     assert result.exit_code == 1
     assert result.stderr.splitlines() == [
         "Error: Nothing was imported from list.csv.",
-        "Row 2, column B (serial): This cell is empty. Fill it in.",
+        "Row 2, column B (serial): This cell needs a value.",
     ]
 
 

@@ -68,7 +68,7 @@ def test_rows_that_disagree_do_not_determine_the_order():
         ("24 March", "is not a date"),
         ("24 jui 2027", "is not a date"),
         ("2027-03-24 14:00 CST", "is not a date"),
-        (46470, "is not a date"),
+        (46470, "Format the column as Date"),
         ("0227-03-24", "The year 227"),
     ],
 )

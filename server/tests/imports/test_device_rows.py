@@ -52,7 +52,7 @@ def test_cell_is_normalized(column_name, cell, expected_value):
         ("imei", f"{IMEI[:-1]}2", "last digit does not match"),
         ("imei", "unknown", "no letters"),
         ("serial", "1.10294E+11", "digits are lost"),
-        ("model", " ", "is empty"),
+        ("model", " ", "needs a value"),
         ("model", "T\ufffdl", "unreadable character"),
         ("model", "x" * 256, "at most 255"),
         ("firmware", 3.1, "into the number 3.1"),

@@ -28,6 +28,8 @@ _TIME_PATTERN = re.compile(
     r" ?(?:(?P<period>[ap])\.?m\.?)? ?(?P<utc>z|utc|gmt)?(?P<offset>[+-]\d\d(?::?\d\d)?)?"
 )
 _YEAR_LAST_PATTERN = re.compile(r"(?<!\d)(\d\d?)([./-]) ?(\d\d?)\2 ?(\d{4}|\d\d)(?!\d)")
+# Its epoch is 1900 or 1904, depending on the workbook that it came from.
+_SERIAL_DATE_PATTERN = re.compile(r"\d{5}([.,]\d+)?")
 _UNAMBIGUOUS_PATTERNS = (
     re.compile(r"(?P<year>\d{4})[./-](?P<month>\d\d?)[./-](?P<day>\d\d?)"),
     re.compile(r"(?P<year>\d{4})(?P<month>\d\d)(?P<day>\d\d)"),
@@ -56,6 +58,10 @@ def parse_date_time(cell: Cell, date_order: DateOrder | None = None) -> datetime
         value = datetime.combine(cell, time())
     else:
         text = parse_literal(cell) if isinstance(cell, str) else str(cell)
+        if _SERIAL_DATE_PATTERN.fullmatch(text):
+            raise InvalidCellError(
+                f"{quote_value(text)} is not a date, but a number. Format the column as Date."
+            )
         try:
             value = _parse_date_time_text(text.lower(), date_order)
         except ValueError as error:

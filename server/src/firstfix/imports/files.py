@@ -9,7 +9,7 @@ from firstfix.imports.csv_files import read_csv_rows
 from firstfix.imports.errors import InvalidFileError, Message, quote_value
 from firstfix.imports.headers import Header, check_header, find_header
 from firstfix.imports.limits import MAX_FILE_BYTES, MAX_HEADER_ROW_NUMBER, MEGABYTE
-from firstfix.imports.tables import Table
+from firstfix.imports.tables import NumberedRow, Table
 from firstfix.imports.xlsx_files import WORKBOOK_SIGNATURES, read_workbook
 
 
@@ -58,8 +58,9 @@ def _read_xlsx_table(content: bytes, columns: Sequence[Column], max_row_count: i
 
 def _list_data_rows(
     rows: Iterable[Sequence[Cell]], header: Header, max_row_count: int
-) -> list[tuple[int, Sequence[Cell]]]:
-    numbered_rows = islice(enumerate(rows, start=1), header.row_number - 1, None)
+) -> list[NumberedRow]:
+    # The garbage collector stops scanning a tuple of strings, but never a list.
+    numbered_rows = islice(enumerate(map(tuple, rows), start=1), header.row_number - 1, None)
     _, header_cells = next(numbered_rows)
     # Concatenated lists repeat their header.
     filled_rows = (row for row in numbered_rows if has_value(row[1]) and row[1] != header_cells)

@@ -86,7 +86,7 @@ ORDER_COLUMNS = (
         "scheduled_at",
         "Scheduled for",
         dates.parse_date_time,
-        description="In the time zone under Settings. The time can have its own column, Time.",
+        description="In your company's time zone. A separate Time column works too.",
         example="2027-03-24 09:30",
         synonyms=(
             "scheduled",
@@ -117,7 +117,7 @@ ORDER_COLUMNS = (
         "contact_phone",
         "Contact phone",
         identifier_cells.parse_phone_text,
-        description="Stays with the contact name.",
+        description="The contact's phone number.",
         example="+44 7700 900456",
         synonyms=("phone", "phone number", "contact number", "telephone", "tel"),
     ),

@@ -22,7 +22,7 @@ _COLUMN_NAMES_BY_FIELD = {
 
 
 class OrderPlanner:
-    """Expects rows whose `kit` is a current slug and whose `technician_email` is a user's."""
+    """Expects rows that have a `template_slug`, and a user's `technician_email`."""
 
     def __init__(self, table: Table, lookups: OrderLookups) -> None:
         self.plan = OrderPlan()
@@ -60,7 +60,7 @@ class OrderPlanner:
     def _plan_update(self, row: OrderRow, company: CompanyRecord, order: WorkOrder) -> None:
         filled_column_names = self._fleet.list_new_details(row, company)
         values = self._build_values(row, company, order)
-        if row.kit == order.template.slug:
+        if row.template_slug == order.template.slug:
             values["template_id"] = order.template_id
         changes = {name: value for name, value in values.items() if value != getattr(order, name)}
         column_names = [_COLUMN_NAMES_BY_FIELD.get(name, name) for name in changes]
@@ -79,7 +79,7 @@ class OrderPlanner:
     def _find_equivalent_order(self, row: OrderRow, company: CompanyRecord) -> WorkOrder | None:
         vehicle = self._lookups.vehicles_by_plate[row.normalized_plate].get(company.id)
         for order in self._lookups.orders_by_vehicle_id[vehicle.id] if vehicle else []:
-            if order.template.slug == row.kit and not _is_later_job(row, order):
+            if order.template.slug == row.template_slug and not _is_later_job(row, order):
                 return order
         return None
 
@@ -91,7 +91,7 @@ class OrderPlanner:
             "company_id": company.id,
             "vehicle_id": self._fleet.resolve_vehicle(row, company, order).id,
             "carrier_id": self._fleet.resolve_carrier_id(row, order),
-            "template_id": self._lookups.templates_by_slug[row.kit].id,
+            "template_id": self._lookups.templates_by_slug[row.template_slug].id,
             "assignee_id": self._get_assignee(row).id,
             "scheduled_at": _get_utc_time(row),
             "site_address": row.site_address,
@@ -105,7 +105,7 @@ class OrderPlanner:
 
     def _check_assignee(self, row: OrderRow) -> None:
         assignee = self._get_assignee(row)
-        template = self._lookups.templates_by_slug[row.kit]
+        template = self._lookups.templates_by_slug[row.template_slug]
         if not assignee.is_active:
             text = f"The account {assignee.email} is deactivated. Choose someone else."
             self._table.add_error(row.row_number, "technician_email", text)

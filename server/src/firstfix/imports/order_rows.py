@@ -29,6 +29,7 @@ class OrderRow(ImportRow):
     make: str = ""
     model: str = ""
     notes: str | None = None
+    template_slug: str = ""
 
     @property
     def normalized_plate(self) -> str:

@@ -46,10 +46,10 @@ def _plan_rows(
 
 
 def _resolve_kit(table: Table, row: OrderRow, lookups: OrderLookups) -> bool:
-    """Replace `row.kit` with a slug, or add an error and return False."""
+    """Set `row.template_slug`, or add an error and return False."""
     templates = lookups.find_templates(row.kit)
     if len(templates) == 1:
-        row.kit = templates[0].slug
+        row.kit, row.template_slug = templates[0].name, templates[0].slug
         return True
     if templates:
         cause, choices = "Several guides are", [template.slug for template in templates]
@@ -74,7 +74,7 @@ def _remove_duplicate_orders(table: Table, rows: list[OrderRow]) -> list[OrderRo
     unreferenced_rows = remove_duplicate_rows(
         table,
         (row for row in rows if not row.external_ref),
-        get_key=lambda row: (normalize_name(row.company), row.normalized_plate, row.kit),
+        get_key=lambda row: (normalize_name(row.company), row.normalized_plate, row.template_slug),
         conflict_template=(
             "Row {row_number} has the same vehicle and kit, but {value} in this column."
             " Keep one row, or give each its own reference."

@@ -10,6 +10,7 @@ from firstfix.imports.errors import InvalidCellError, InvalidFileError, Message
 from firstfix.imports.headers import Header
 from firstfix.imports.limits import MAX_ERROR_COUNT
 
+NumberedRow = tuple[int, tuple[Cell, ...]]
 RowValues = dict[str, Any]
 
 
@@ -19,7 +20,7 @@ class Table:
 
     columns: Sequence[Column]
     header: Header
-    rows: list[tuple[int, Sequence[Cell]]]
+    rows: list[NumberedRow]
     errors: list[Message] = field(default_factory=list)
     warnings: list[Message] = field(default_factory=list)
 
@@ -43,7 +44,7 @@ class Table:
                     if index < len(cells) and (value := parse(cells[index])):
                         values[column.name] = value
                     elif column.is_required:
-                        self.add_error(row_number, column.name, "This cell is empty. Fill it in.")
+                        self.add_error(row_number, column.name, "This cell needs a value.")
                 except InvalidCellError as error:
                     self.add_error(row_number, column.name, str(error))
             if len(self.errors) == previous_error_count:

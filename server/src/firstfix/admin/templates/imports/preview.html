@@ -65,7 +65,10 @@
       {% for row in rows %}
         <tr>
           <td class="muted w-1 text-nowrap">{{ row.row_number }}</td>
-          <td>{{ ui.pill(*badges[row.status]) }}</td>
+          <td>
+            {{ ui.pill(*badges[row.status]) }}
+            <div class="muted small">{{ columns | selectattr("name", "in", row.changed_column_names) | join(", ", "title") }}</div>
+          </td>
           {% for column in columns %}
             {% set text = row[column.name] | format_time if column.name == "scheduled_at" else row.format_value(column.name) %}
             <td class="text-truncate" title="{{ text }}">
