@@ -9,6 +9,7 @@ from starlette.middleware.gzip import DEFAULT_EXCLUDED_CONTENT_TYPES, GZipMiddle
 from firstfix.admin.app import create_admin_app
 from firstfix.admin.paths import ADMIN_PATH
 from firstfix.auth.router import router as auth_router
+from firstfix.body_limits import MAX_JSON_BODY_BYTES, BodyLimitMiddleware, ServerBusyError
 from firstfix.commands.notifications import Channel, open_listener
 from firstfix.commands.router import router as commands_router
 from firstfix.database import create_database_engine, create_session_factory
@@ -22,6 +23,7 @@ from firstfix.handovers.router import router as handovers_router
 from firstfix.health import router as health_router
 from firstfix.input_tests.router import router as input_tests_router
 from firstfix.integrations.router import router as integrations_router
+from firstfix.media.errors import MediaStoreUnavailableError
 from firstfix.media.router import router as media_router
 from firstfix.media.storage import create_media_store
 from firstfix.reports.router import router as reports_router
@@ -30,7 +32,6 @@ from firstfix.sync.router import router as sync_router
 from firstfix.tasks import run_in_background
 from firstfix.templates.router import router as templates_router
 
-MAX_JSON_BODY_BYTES = 4 * 1024 * 1024
 GZIP_LEVEL = 4
 ROUTERS = (
     auth_router,
@@ -55,6 +56,7 @@ def create_app(settings: ApiSettings) -> FastAPI:
     app.state.gateway_public_address = settings.gateway_public_address
     app.state.media_store = create_media_store(settings.media_storage_url)
     app.mount(ADMIN_PATH, create_admin_app(app.state.engine, app.state.media_store))
+    app.add_middleware(BodyLimitMiddleware, spooled_paths=(media_router.prefix, ADMIN_PATH))
     app.add_middleware(
         GZipMiddleware,
         compresslevel=GZIP_LEVEL,
@@ -75,7 +77,12 @@ def create_unconfigured_app() -> FastAPI:
         title="FirstFix API",
         version=version("firstfix"),
         lifespan=_open_connections,
-        responses=describe_errors(InvalidRequestError, DatabaseUnavailableError),
+        responses=describe_errors(
+            InvalidRequestError,
+            DatabaseUnavailableError,
+            MediaStoreUnavailableError,
+            ServerBusyError,
+        ),
         generate_unique_id_function=lambda route: route.name,
         # These pages load their scripts from a CDN.
         docs_url=None,

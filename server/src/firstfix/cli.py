@@ -1,24 +1,23 @@
-import gc
+# The API and Alembic take a second to import, so only the commands that need them do.
+# ruff: noqa: PLC0415
+
 import json
 
 import typer
-import uvicorn
 
-from firstfix.app import create_app, create_unconfigured_app
 from firstfix.auth import cli as auth_cli
-from firstfix.cli_support import configure_logging, load_settings, report_errors, run_in_transaction
+from firstfix.cli_support import load_settings, report_errors, run_in_transaction
 from firstfix.documents import cli as documents_cli
 from firstfix.gateway import cli as gateway_cli
 from firstfix.imports import cli as imports_cli
 from firstfix.integrations import cli as integrations_cli
-from firstfix.migrations.runner import upgrade_database
+from firstfix.monitoring.logs import configure_logging
+from firstfix.monitoring.metrics import MetricsPortOption, start_metrics_server
 from firstfix.reports import cli as reports_cli
 from firstfix.settings import ApiSettings, DatabaseSettings
 from firstfix.sync.changes import reset_epoch
 from firstfix.templates import cli as templates_cli
 from firstfix.templates.service import publish_shipped_guides
-
-SHUTDOWN_TIMEOUT_SECONDS = 10
 
 app = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
 app.command()(gateway_cli.run_gateway)
@@ -39,28 +38,31 @@ app.command()(imports_cli.import_orders)
 @app.callback()
 def prepare_command(context: typer.Context) -> None:
     """FirstFix server. Settings come from environment variables."""
-    configure_logging()
     context.with_resource(report_errors())
 
 
 @app.command()
-def run_api(host: str = "127.0.0.1", port: int = 8000) -> None:
+def run_api(
+    host: str = "127.0.0.1",
+    port: int = 8000,
+    metrics_host: str = "127.0.0.1",
+    metrics_port: MetricsPortOption = None,
+) -> None:
     """Serve the HTTP API."""
-    api = create_app(load_settings(ApiSettings))
-    # Otherwise, half the time of a large pull goes to collections that rescan the loaded modules.
-    gc.freeze()
-    uvicorn.run(
-        api,
-        host=host,
-        port=port,
-        access_log=False,
-        timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
-    )
+    from firstfix.api_server import ApiServer
+    from firstfix.app import create_app
+
+    settings = load_settings(ApiSettings)
+    configure_logging(settings.log_level)
+    start_metrics_server(metrics_host, metrics_port)
+    ApiServer(create_app(settings), host, port).run()
 
 
 @app.command()
 def migrate_database() -> None:
     """Upgrade the database schema and publish the shipped guides."""
+    from firstfix.migrations.runner import upgrade_database
+
     database_url = load_settings(DatabaseSettings).database_url
     upgrade_database(database_url)
     run_in_transaction(database_url, publish_shipped_guides)
@@ -76,4 +78,6 @@ def reset_sync_epoch() -> None:
 @app.command()
 def export_openapi() -> None:
     """Print the API's OpenAPI document."""
+    from firstfix.app import create_unconfigured_app
+
     typer.echo(json.dumps(create_unconfigured_app().openapi(), indent=2))

@@ -1,13 +1,11 @@
 """Set-up and error reporting that every command shares."""
 
 import asyncio
-import sys
 from collections.abc import Awaitable, Callable, Iterator
 from contextlib import contextmanager
 from pathlib import Path
 from typing import Annotated, NoReturn, TypeVar
 
-import structlog
 import typer
 from psycopg.errors import UndefinedTable
 from pydantic import ValidationError
@@ -18,7 +16,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from firstfix.audit.actors import Actor, set_audit_actor
 from firstfix.audit.models import ActorType
 from firstfix.database import open_database
-from firstfix.errors import ApiError, format_validation_errors
+from firstfix.errors import NOT_MIGRATED_MESSAGE, ApiError, format_validation_errors
 from firstfix.templates.loader import InvalidGuideError
 
 SettingsT = TypeVar("SettingsT", bound=BaseSettings)
@@ -69,19 +67,6 @@ def report_errors() -> Iterator[None]:
     except ProgrammingError as error:
         if not isinstance(error.orig, UndefinedTable):
             raise
-        exit_with_error("the database is not migrated; run `firstfix migrate-database`")
+        exit_with_error(NOT_MIGRATED_MESSAGE)
     except OperationalError as error:
         exit_with_error(f"DATABASE_URL: {str(error.orig).splitlines()[0]}")
-
-
-def configure_logging() -> None:
-    """Log readable lines to a terminal, and JSON lines to anything else."""
-    if not sys.stdout.isatty():
-        structlog.configure(
-            processors=[
-                structlog.processors.add_log_level,
-                structlog.processors.TimeStamper(fmt="iso"),
-                structlog.processors.format_exc_info,
-                structlog.processors.JSONRenderer(),
-            ]
-        )

@@ -11,6 +11,7 @@ from starlette.exceptions import HTTPException
 from firstfix.errors import (
     ApiError,
     DatabaseUnavailableError,
+    InternalError,
     InvalidRequestError,
     format_validation_errors,
 )
@@ -34,9 +35,20 @@ async def _handle_database_error(request: Request, error: Exception) -> JSONResp
     return await _handle_api_error(request, DatabaseUnavailableError(message))
 
 
-async def _handle_framework_error(_request: Request, error: HTTPException) -> JSONResponse:
+async def _handle_framework_error(request: Request, error: HTTPException) -> JSONResponse:
+    # FastAPI turns whatever is raised while it reads a body into a 400 without a reason.
+    if isinstance(error.__cause__, ApiError):
+        return await _handle_api_error(request, error.__cause__)
+    if isinstance(error.__cause__, RecursionError):
+        return await _handle_api_error(request, InvalidRequestError("body: JSON nesting too deep"))
     body = {"code": "http_error", "message": error.detail}
     return JSONResponse(body, error.status_code, error.headers)
+
+
+async def _handle_unexpected_error(request: Request, _error: Exception) -> JSONResponse:
+    """Starlette raises the error again afterwards, and uvicorn logs it."""
+    message = "unhandled exception; the server's log has it under this response's X-Request-ID"
+    return await _handle_api_error(request, InternalError(message))
 
 
 def register_error_handlers(app: FastAPI) -> None:
@@ -45,3 +57,4 @@ def register_error_handlers(app: FastAPI) -> None:
     app.exception_handler(OperationalError)(_handle_database_error)
     app.exception_handler(PoolTimeoutError)(_handle_database_error)
     app.exception_handler(HTTPException)(_handle_framework_error)
+    app.exception_handler(Exception)(_handle_unexpected_error)

@@ -9,6 +9,8 @@ from pydantic_core import ErrorDetails
 
 from firstfix.schemas import Schema
 
+NOT_MIGRATED_MESSAGE = "the database is not migrated; run `firstfix migrate-database`"
+
 
 class ErrorSchema(Schema):
     code: str
@@ -57,6 +59,11 @@ class InvalidRequestError(ApiError):
 class DatabaseUnavailableError(ApiError):
     status_code = HTTPStatus.SERVICE_UNAVAILABLE
     code = "database_unavailable"
+
+
+class InternalError(ApiError):
+    status_code = HTTPStatus.INTERNAL_SERVER_ERROR
+    code = "internal_error"
 
 
 def describe_errors(

@@ -16,6 +16,8 @@ class Schema(BaseModel):
         validate_by_name=True,
         from_attributes=True,
         allow_inf_nan=False,
+        # An unhandled validation error is logged, and its input can be a password.
+        hide_input_in_errors=True,
         json_schema_serialization_defaults_required=True,
     )
 

@@ -1,5 +1,7 @@
 """Settings from environment variables. Each command loads only the class that it needs."""
 
+from typing import Literal
+
 from pydantic import Field
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
@@ -13,7 +15,11 @@ class DatabaseSettings(BaseSettings):
     database_url: str = Field(pattern=r"^postgres(ql)?://")
 
 
-class ApiSettings(DatabaseSettings):
+class ServerSettings(DatabaseSettings):
+    log_level: Literal["info", "warning", "error"] = "info"
+
+
+class ApiSettings(ServerSettings):
     media_storage_url: str = Field(pattern=r"^(file:///|s3://)")
     cors_origins: list[str] = []
     gateway_public_address: ServerAddress | None = None

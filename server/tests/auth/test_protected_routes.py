@@ -9,7 +9,7 @@ from firstfix.app import create_unconfigured_app
 from tests.factories import create_self_installer
 from tests.sync.protocol import get_error
 
-PUBLIC_PATHS = {"/auth/login", "/auth/refresh", "/auth/logout", "/health"}
+PUBLIC_PATHS = {"/auth/login", "/auth/refresh", "/auth/logout", "/health", "/ready"}
 PROTECTED_ROUTES = [
     (method, path)
     for path, operations in create_unconfigured_app().openapi()["paths"].items()

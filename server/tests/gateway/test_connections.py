@@ -110,3 +110,15 @@ async def test_connection_to_another_gateway_replaces_the_previous_one(
 
     assert await tracker.read_until_closed() == b""
     assert (await session.get(DeviceState, device.id)).connection == "online"
+
+
+async def test_closes_a_connection_past_the_limit(
+    start_gateway, connect_tracker, open_socket, device
+):
+    port = await start_gateway(max_connection_count=1)
+    first_tracker = await connect_tracker(port, device)
+
+    second_tracker = await open_socket(port)
+
+    assert await second_tracker.read_until_closed() == b""
+    assert await first_tracker.send_records(build_record()) == 1

@@ -1,6 +1,10 @@
 export const apiErrors = {
   unreachable: 'The server cannot be reached. Check your connection and try again.',
   database_unavailable: 'The server is busy or being updated. Try again in a few minutes.',
+  server_busy: 'The server is busy. Try again in a moment.',
+  media_store_unavailable: 'The server cannot reach its files. Try again in a few minutes.',
+  request_timeout: 'The connection stalled. Check your signal and try again.',
+  internal_error: 'The server ran into an error. Try again, and tell your office if it persists.',
   http_error: 'The server did not understand the request. Update FirstFix, or ask your office.',
   stale_epoch: 'The server was restored from a backup. This phone is sending your work again.',
 

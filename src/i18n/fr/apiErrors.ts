@@ -4,6 +4,10 @@ import type { Translation } from '../translation';
 export const apiErrors: Translation<typeof source> = {
   unreachable: 'Le serveur est injoignable. Vérifiez votre connexion et réessayez.',
   database_unavailable: 'Le serveur est occupé ou en maintenance. Réessayez dans quelques minutes.',
+  server_busy: 'Le serveur est occupé. Réessayez dans un instant.',
+  media_store_unavailable: 'Les fichiers du serveur sont inaccessibles. Réessayez plus tard.',
+  request_timeout: 'La connexion s’est interrompue. Vérifiez votre réseau et réessayez.',
+  internal_error: 'Le serveur a rencontré une erreur. Réessayez, ou prévenez votre bureau.',
   http_error:
     'Le serveur n’a pas compris la demande. Mettez FirstFix à jour ou contactez le bureau.',
   stale_epoch:

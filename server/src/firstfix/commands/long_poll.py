@@ -36,7 +36,7 @@ async def reload_until(
         while True:
             await session.refresh(record)
             remaining_seconds = (wait_deadline - get_current_time()).total_seconds()
-            if is_ready() or remaining_seconds <= 0:
+            if is_ready() or remaining_seconds <= 0 or listener.is_shutting_down:
                 return
             await session.commit()
             await subscription.wait_for_notification(remaining_seconds)

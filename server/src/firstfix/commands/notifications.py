@@ -53,6 +53,13 @@ class DeviceListener:
     def __init__(self, get_pending_device_ids: DeviceIdQuery | None) -> None:
         self._get_pending_device_ids = get_pending_device_ids
         self._subscriptions: dict[str, set[Subscription]] = {}
+        self.is_shutting_down = False
+
+    def end_long_polls(self) -> None:
+        """Make each long poll respond now, so that its client repeats it on another process."""
+        self.is_shutting_down = True
+        for device_id in self._subscriptions:
+            self._notify_subscribers(device_id)
 
     @contextmanager
     def subscribe_to_device(self, device_id: UUID | Literal["*"]) -> Iterator[Subscription]:

@@ -10,12 +10,17 @@ import structlog
 import typer
 
 from firstfix.cli_support import exit_with_error, load_settings
+from firstfix.descriptors import raise_descriptor_limit
 from firstfix.gateway.errors import ProtocolError
-from firstfix.gateway.options import GatewayOptions
-from firstfix.gateway.server import open_gateway
+from firstfix.gateway.options import MAX_CONNECTION_COUNT, GatewayOptions
 from firstfix.gateway.teltonika import frames
 from firstfix.gateway.teltonika.status import convert_record
-from firstfix.settings import DatabaseSettings
+from firstfix.monitoring.logs import configure_logging
+from firstfix.monitoring.metrics import MetricsPortOption, start_metrics_server
+from firstfix.settings import ServerSettings
+
+# For the database connections and the metrics server, which trackers must not displace.
+RESERVED_DESCRIPTOR_COUNT = 100
 
 logger = structlog.get_logger()
 
@@ -30,15 +35,24 @@ def run_gateway(
             help="Accept trackers only from this network, such as 10.64.0.0/16. Repeatable.",
         ),
     ] = None,
+    max_connection_count: Annotated[
+        int, typer.Option("--max-connections", min=1, help="Close further connections at once.")
+    ] = MAX_CONNECTION_COUNT,
+    metrics_host: str = "127.0.0.1",
+    metrics_port: MetricsPortOption = None,
 ) -> None:
     """Accept TCP connections from Teltonika trackers."""
     try:
         networks = [ip_network(network) for network in allowed_networks or []]
     except ValueError as error:
         raise typer.BadParameter(str(error), param_hint="--allowed-network") from error
-    database_url = load_settings(DatabaseSettings).database_url
+    settings = load_settings(ServerSettings)
+    configure_logging(settings.log_level)
+    start_metrics_server(metrics_host, metrics_port)
+    descriptor_count = raise_descriptor_limit(max_connection_count + RESERVED_DESCRIPTOR_COUNT)
+    options = GatewayOptions(host, port, networks, descriptor_count - RESERVED_DESCRIPTOR_COUNT)
     try:
-        asyncio.run(_serve_until_signal(database_url, GatewayOptions(host, port, networks)))
+        asyncio.run(_serve_until_signal(settings.database_url, options))
     except OSError as error:
         exit_with_error(f"cannot listen on {host}:{port}: {error.strerror}")
 
@@ -63,6 +77,9 @@ def _serialize_frame(frame: frames.DataFrame | frames.MessageFrame) -> dict[str,
 
 
 async def _serve_until_signal(database_url: str, options: GatewayOptions) -> None:
+    # The import registers the gateway's metrics, which an API process must not export.
+    from firstfix.gateway.server import open_gateway  # noqa: PLC0415
+
     stop_requested = asyncio.Event()
     for signal_number in (signal.SIGINT, signal.SIGTERM):
         asyncio.get_running_loop().add_signal_handler(signal_number, stop_requested.set)

@@ -4,12 +4,15 @@ from ipaddress import IPv4Network, IPv6Network, ip_address
 
 from firstfix.commands.models import CONNECTION_IDLE_TIMEOUT
 
+MAX_CONNECTION_COUNT = 20_000
+
 
 @dataclass(frozen=True)
 class GatewayOptions:
     host: str
     port: int
     allowed_networks: Sequence[IPv4Network | IPv6Network] = ()
+    max_connection_count: int = MAX_CONNECTION_COUNT
     handshake_timeout_seconds: float = 30
     idle_timeout_seconds: float = CONNECTION_IDLE_TIMEOUT.total_seconds()
     response_timeout_seconds: float = 30

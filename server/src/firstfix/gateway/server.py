@@ -14,6 +14,7 @@ from firstfix.commands.queue import get_pending_device_ids
 from firstfix.database import open_database
 from firstfix.diagnostics.schemas import DeviceStatusSchema
 from firstfix.diagnostics.statuses import record_device_statuses
+from firstfix.gateway import metrics
 from firstfix.gateway.connection import TrackerConnection
 from firstfix.gateway.dispatcher import dispatch_requests
 from firstfix.gateway.errors import ProtocolError
@@ -39,14 +40,19 @@ class Gateway:
         # There is no peer name if the peer has already reset the connection.
         peer_name = writer.get_extra_info("peername")
         if peer_name is None or not self._options.is_address_allowed(peer_name[0]):
-            logger.info("connection_refused", peer_name=peer_name)
-            writer.close()
+            _refuse_connection(writer, "address_not_allowed")
+            return
+        if self.get_connection_count() >= self._options.max_connection_count:
+            _refuse_connection(writer, "max_connections")
             return
         connection = TrackerConnection(reader, writer, self._options)
         task = asyncio.create_task(self._handle_connection(connection, peer_name[0]))
         self._tasks.add(task)
         task.add_done_callback(self._tasks.discard)
         task.add_done_callback(lambda _task: writer.transport.abort())
+
+    def get_connection_count(self) -> int:
+        return len(self._tasks)
 
     async def close_connections(self) -> None:
         for task in self._tasks:
@@ -64,6 +70,7 @@ class Gateway:
         except* (EOFError, OSError) as errors:
             log.info("connection_closed", reason=repr(errors.exceptions[0]))
         except* ProtocolError as errors:
+            metrics.REFUSED_CONNECTIONS.labels("protocol_error").inc()
             log.warning("protocol_error", reason=str(errors.exceptions[0]))
         except* Exception:
             log.exception("connection_failed")
@@ -76,12 +83,14 @@ class Gateway:
         )
         connection.send_handshake_response(is_accepted=device_id is not None)
         if device_id is None:
+            metrics.REFUSED_CONNECTIONS.labels("unknown_imei").inc()
             raise ConnectionRefusedError(f"no device has IMEI {imei}")
         return device_id
 
     async def _serve_tracker(self, connection: TrackerConnection, device_id: UUID) -> None:
         async def store_statuses(statuses: list[DeviceStatusSchema]) -> None:
-            await self._runner.run_transaction(record_device_statuses, device_id, statuses)
+            with metrics.STORE_DURATION.time():
+                await self._runner.run_transaction(record_device_statuses, device_id, statuses)
 
         try:
             async with asyncio.TaskGroup() as task_group:
@@ -93,6 +102,12 @@ class Gateway:
             await self._runner.run_transaction(record_disconnection, device_id, connection.id)
 
 
+def _refuse_connection(writer: asyncio.StreamWriter, reason: str) -> None:
+    logger.info("connection_refused", peer_name=writer.get_extra_info("peername"), reason=reason)
+    metrics.REFUSED_CONNECTIONS.labels(reason).inc()
+    writer.close()
+
+
 @asynccontextmanager
 async def open_gateway(database_url: str, options: GatewayOptions) -> AsyncIterator[int]:
     """Serve trackers for the duration of the context, and yield the bound port."""
@@ -101,6 +116,7 @@ async def open_gateway(database_url: str, options: GatewayOptions) -> AsyncItera
         get_device_ids = partial(runner.run_transaction, get_pending_device_ids)
         async with open_listener(database_url, Channel.DEVICE_REQUESTS, get_device_ids) as listener:
             gateway = Gateway(runner, listener, options)
+            metrics.CONNECTIONS.set_function(gateway.get_connection_count)
             server = await asyncio.start_server(
                 gateway.accept_connection, options.host, options.port, backlog=LISTEN_BACKLOG
             )

@@ -35,7 +35,7 @@ async def wait_for_commands(
         while True:
             commands = await _claim_commands(session, key)
             remaining_seconds = (wait_deadline - get_current_time()).total_seconds()
-            if commands or remaining_seconds <= 0:
+            if commands or remaining_seconds <= 0 or listener.is_shutting_down:
                 return commands
             await session.commit()
             await subscription.wait_for_notification(remaining_seconds)

@@ -15,3 +15,8 @@ class UnsupportedFileTypeError(ApiError):
 
 class ChecksumMismatchError(InvalidRequestError):
     code = "checksum_mismatch"
+
+
+class MediaStoreUnavailableError(ApiError):
+    status_code = HTTPStatus.SERVICE_UNAVAILABLE
+    code = "media_store_unavailable"
