@@ -179,7 +179,7 @@ async def test_contact_other_than_the_companys_is_appended_to_the_instructions_o
         ({"technician_email": "nobody@x.test"}, "(technician_email): No app user"),
         ({"technician_email": "former@x.test"}, "is deactivated"),
         ({"technician_email": "customer@x.test"}, "Customers cannot fit"),
-        ({"job_type": "swap"}, '(job_type): "swap" cannot be imported'),
+        ({"job_type": "survey"}, '(job_type): "survey" is not a job type'),
     ],
 )
 async def test_invalid_reference_is_refused(session, list_errors, cells, expected_text):

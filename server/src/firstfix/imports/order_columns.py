@@ -7,19 +7,26 @@ from firstfix.imports.columns import Column
 from firstfix.imports.errors import InvalidCellError, quote_value
 from firstfix.imports.names import normalize_name
 from firstfix.schemas import MAX_LONG_TEXT_LENGTH
+from firstfix.templates.schemas import WorkOrderType
 
-INSTALL_JOB_TYPE = "install"
+_JOB_TYPE_NAMES: dict[WorkOrderType, tuple[str, ...]] = {
+    "install": ("install", "installation", "new install", "fit", "pose"),
+    "swap": ("swap", "replace", "replacement", "exchange", "remplacement", "échange"),
+    "removal": ("removal", "remove", "de-install", "uninstall", "dépose", "désinstallation"),
+    "repair": ("repair", "service call", "réparation", "dépannage"),
+}
 # Leaves room in the order's instructions for the site contact.
 MAX_NOTES_LENGTH = MAX_LONG_TEXT_LENGTH - 1_000
 
 
-def _parse_job_type(cell: cells.Cell) -> str:
+def _parse_job_type(cell: cells.Cell) -> WorkOrderType:
     text = cells.parse_text(cell)
-    if normalize_name(text) not in (INSTALL_JOB_TYPE, "installation"):
-        raise InvalidCellError(
-            f'{quote_value(text)} cannot be imported. Write "install", or leave the cell empty.'
-        )
-    return INSTALL_JOB_TYPE
+    for job_type, names in _JOB_TYPE_NAMES.items():
+        if normalize_name(text) in map(normalize_name, names):
+            return job_type
+    raise InvalidCellError(
+        f"{quote_value(text)} is not a job type. Use one of: {', '.join(_JOB_TYPE_NAMES)}."
+    )
 
 
 def _parse_email(cell: cells.Cell) -> str:
@@ -39,8 +46,8 @@ ORDER_COLUMNS = (
         "job_type",
         "Job type",
         _parse_job_type,
-        description="Empty means install.",
-        example=INSTALL_JOB_TYPE,
+        description="Install, swap, removal or repair. Empty means the type of the guide.",
+        example="install",
         synonyms=("order type", "type d'intervention"),
     ),
     Column(

@@ -15,6 +15,7 @@ from firstfix.imports.names import normalize_name
 from firstfix.imports.order_rows import OrderRow
 from firstfix.orders.models import WorkOrder
 from firstfix.templates.models import GuideTemplate
+from firstfix.templates.schemas import WorkOrderType
 from firstfix.templates.service import select_current_templates
 from firstfix.vehicles.models import Vehicle
 from firstfix.vehicles.schemas import VehicleSchema
@@ -39,6 +40,24 @@ class OrderLookups:
             for template in self.templates_by_slug.values()
             if normalize_name(kit) in (normalize_name(template.slug), normalize_name(template.name))
         ]
+
+    def list_templates(self, job_type: WorkOrderType) -> list[GuideTemplate]:
+        templates = self.templates_by_slug.values()
+        return [template for template in templates if template.work_order_type == job_type]
+
+    def find_job_template(
+        self, kit_template: GuideTemplate, job_type: WorkOrderType
+    ) -> GuideTemplate | None:
+        """For an install guide, the guide `<slug>-<job_type>`, or the only one of `job_type`."""
+        if kit_template.work_order_type == job_type:
+            return kit_template
+        if kit_template.work_order_type != "install":
+            return None
+        templates = self.list_templates(job_type)
+        if len(templates) == 1:
+            return templates[0]
+        slug = f"{kit_template.slug}-{job_type}"
+        return next((template for template in templates if template.slug == slug), None)
 
 
 async def load_order_lookups(session: AsyncSession, rows: Sequence[OrderRow]) -> OrderLookups:

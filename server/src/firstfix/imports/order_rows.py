@@ -6,9 +6,9 @@ from zoneinfo import ZoneInfo
 from firstfix.identifiers import normalize_identifier
 from firstfix.imports.dates import infer_date_order, localize_time, parse_date_time
 from firstfix.imports.errors import InvalidCellError
-from firstfix.imports.order_columns import INSTALL_JOB_TYPE
 from firstfix.imports.results import ImportRow
 from firstfix.imports.tables import Table
+from firstfix.templates.schemas import WorkOrderType
 
 
 @dataclass(slots=True, kw_only=True)
@@ -18,7 +18,7 @@ class OrderRow(ImportRow):
     kit: str
     technician_email: str
     external_ref: str | None = None
-    job_type: str = INSTALL_JOB_TYPE
+    job_type: WorkOrderType | None = None
     scheduled_at: datetime | None = None
     scheduled_time: time | None = None
     site_address: str | None = None

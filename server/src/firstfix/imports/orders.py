@@ -12,6 +12,7 @@ from firstfix.imports.order_rows import OrderRow, parse_order_rows
 from firstfix.imports.results import ImportResult
 from firstfix.imports.tables import Table
 from firstfix.reports.installer_profile import get_time_zone
+from firstfix.templates.models import GuideTemplate
 
 
 async def import_orders(session: AsyncSession, table: Table, is_dry_run: bool) -> ImportResult:
@@ -47,18 +48,32 @@ def _plan_rows(
 
 def _resolve_kit(table: Table, row: OrderRow, lookups: OrderLookups) -> bool:
     """Set `row.template_slug`, or add an error and return False."""
+    kit_template = _find_kit_template(table, row, lookups)
+    if kit_template is None:
+        return False
+    row.job_type = row.job_type or kit_template.work_order_type
+    template = lookups.find_job_template(kit_template, row.job_type)
+    if template is None:
+        choices = "; ".join(template.name for template in lookups.list_templates(row.job_type))
+        text = f"{quote_value(row.kit)} has no {row.job_type} guide. Use one of: {choices}."
+        table.add_error(row.row_number, "kit", text)
+        return False
+    row.kit, row.template_slug = template.name, template.slug
+    return True
+
+
+def _find_kit_template(table: Table, row: OrderRow, lookups: OrderLookups) -> GuideTemplate | None:
     templates = lookups.find_templates(row.kit)
     if len(templates) == 1:
-        row.kit, row.template_slug = templates[0].name, templates[0].slug
-        return True
+        return templates[0]
     if templates:
         cause, choices = "Several guides are", [template.slug for template in templates]
     else:
         cause = "No guide is"
-        choices = [template.name for template in lookups.templates_by_slug.values()]
-    text = f"{cause} called {quote_value(row.kit)}. Use one of: {', '.join(choices)}."
+        choices = [template.name for template in lookups.list_templates(row.job_type or "install")]
+    text = f"{cause} called {quote_value(row.kit)}. Use one of: {'; '.join(choices)}."
     table.add_error(row.row_number, "kit", text)
-    return False
+    return None
 
 
 def _remove_duplicate_orders(table: Table, rows: list[OrderRow]) -> list[OrderRow]:
