@@ -7,3 +7,7 @@ export async function pressButton(name: string | RegExp) {
 export async function fillField(label: string, text: string) {
   await fireEventAsync.changeText(await screen.findByLabelText(label), text);
 }
+
+export async function selectChip(name: string) {
+  await fireEventAsync.press(await screen.findByRole('radio', { name }));
+}

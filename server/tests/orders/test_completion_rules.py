@@ -40,6 +40,8 @@ def build_evidence(overrides):
     case = base | overrides
     values = base["values"] | overrides.get("values", {})
     return CompletionEvidence(
+        work_order_type=case["workOrderType"],
+        has_removal=case["hasRemoval"],
         completed_at=datetime.fromisoformat(case["completedAt"]),
         min_firmware=case["minFirmware"],
         steps=get_visible_steps([parse_step(step) for step in case["steps"]], case["role"]),

@@ -6,6 +6,7 @@ from uuid import UUID
 from argon2 import PasswordHasher, profiles
 from fastapi import FastAPI
 from sqlalchemy import delete, select, text, update
+from sqlalchemy.exc import DBAPIError
 
 from firstfix.auth.models import AuthSession, TokenPair, User, UserRole
 from firstfix.clock import get_current_time
@@ -53,7 +54,11 @@ async def reset_data(
     stock_imeis: list[str], session: DatabaseSession, session_factory: SessionFactoryDependency
 ):
     """Leave two technicians with one order each, and return their logins."""
-    await delete_all_rows(session_factory)
+    try:
+        await delete_all_rows(session_factory)
+    except DBAPIError:
+        # A request that the previous run abandoned inserted a row between two deletions.
+        await delete_all_rows(session_factory)
     template = await factories.create_template(session, steps=GUIDE_STEPS)
     company = await factories.create_company(session)
     for imei in stock_imeis:

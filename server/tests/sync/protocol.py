@@ -88,6 +88,33 @@ def build_link_item(order, device_id, **overrides):
     return build_item("deviceLink", payload | {"linkedAt": get_current_time()} | overrides)
 
 
+def build_removal_item(order, device_id, entity_id=None, **overrides):
+    payload = {
+        "workOrderId": order.id,
+        "deviceId": device_id,
+        "disposition": "van_stock",
+        "removedAt": get_current_time(),
+        "previousVehicleId": order.vehicle_id,
+    }
+    return build_item("deviceRemoval", payload | overrides, entity_id)
+
+
+def build_sign_off_item(order, **overrides):
+    payload = {
+        "signedAt": get_current_time(),
+        "latitude": 53.46,
+        "longitude": -2.3,
+        "accuracyMeters": 8,
+        "customerContactName": "Dana Reyes",
+        "customerContactPhone": None,
+        "signatureMediaId": None,
+        "unsignedReason": "Depot closed",
+        "ignitionReading": {"keyOffVolts": 0.1, "keyOnVolts": 12.6},
+        "deviceLinkIds": [],
+    }
+    return build_item("signOff", payload | overrides, order.id)
+
+
 def build_step_item(order, values=None, **overrides):
     payload = {"workOrderId": order.id, "stepId": "mount", "values": values or {}}
     return build_item("stepResult", payload | overrides)

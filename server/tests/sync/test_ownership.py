@@ -21,6 +21,8 @@ from tests.sync.protocol import (
     build_intervention_item,
     build_link_item,
     build_note_item,
+    build_removal_item,
+    build_sign_off_item,
     build_step_item,
     build_vehicle_item,
     get_error,
@@ -37,6 +39,8 @@ ITEM_BUILDERS = {
     "step": build_step_item,
     "note": build_note_item,
     "attachment": build_attachment_item,
+    "removal": lambda order: build_removal_item(order, uuid4()),
+    "sign_off": build_sign_off_item,
     "completion": build_completion_item,
     "vehicle_owner": lambda order: build_vehicle_item(uuid4(), order.vehicle_id),
 }

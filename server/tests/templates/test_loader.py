@@ -143,3 +143,29 @@ def test_credential_is_also_internal(tmp_path):
     guide = load_guide(write_guide(tmp_path, steps=[step]))
 
     assert guide.content.steps[0].requirements[0].internal
+
+
+def test_guide_takes_missing_fields_from_its_base(tmp_path):
+    guide_path = write_file(tmp_path / "own.yaml", "based_on: obd-plug-in\nname: Own kit")
+
+    content = load_guide(guide_path).content
+
+    assert (content.name, content.applies_to_models) == ("Own kit", ["Teltonika FMB003"])
+
+
+def test_guide_cannot_be_based_on_itself(tmp_path):
+    guide_path = write_guide(tmp_path, based_on="test-guide")
+
+    assert "test-guide.yaml is not a complete guide" in get_error_message(guide_path)
+
+
+def test_swap_needs_a_removal_step(tmp_path):
+    guide_path = write_guide(tmp_path, work_order_type="swap")
+
+    assert "needs a step with action remove_device" in get_error_message(guide_path)
+
+
+def test_repair_cannot_allow_self_install(tmp_path):
+    guide_path = write_guide(tmp_path, work_order_type="repair", self_install_allowed=True)
+
+    assert "self_install_allowed is only for an install" in get_error_message(guide_path)

@@ -1,3 +1,4 @@
+from itertools import groupby
 from typing import get_args
 from xml.etree import ElementTree
 
@@ -9,6 +10,12 @@ from firstfix.templates.service import load_shipped_guides, publish_shipped_guid
 
 GUIDES = {guide.slug: guide.content for guide in load_shipped_guides()}
 IMAGE_PATHS = sorted((SHIPPED_GUIDES_DIRECTORY / "images").iterdir())
+ACTIONS_BY_TYPE = {
+    "install": ["link_device", "test_device"],
+    "swap": ["locate_device", "remove_device", "link_device", "test_device"],
+    "removal": ["locate_device", "remove_device"],
+    "repair": ["locate_device", "test_device"],
+}
 
 # The subset of SVG that the app's renderer, react-native-svg, draws alike on both platforms.
 SUPPORTED_TAGS = {"svg", "g", "path", "rect", "circle", "text"}
@@ -43,12 +50,12 @@ async def test_second_publishing_adds_no_revision(session_factory):
 
 
 @pytest.mark.parametrize("slug", GUIDES)
-def test_every_role_links_and_then_tests_the_tracker(slug):
+def test_every_role_has_the_actions_of_the_job_type_in_order(slug):
     steps = [step for step in GUIDES[slug].steps if step.self_install_visible]
 
-    first_action, *later_actions = [step.action for step in steps if step.action]
+    actions = [action for action, _ in groupby(step.action for step in steps if step.action)]
 
-    assert (first_action, set(later_actions)) == ("link_device", {"test_device"})
+    assert actions == ACTIONS_BY_TYPE[GUIDES[slug].work_order_type]
 
 
 @pytest.mark.parametrize("slug", GUIDES)

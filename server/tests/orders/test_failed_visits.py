@@ -1,0 +1,123 @@
+import pytest
+
+from firstfix.companies.models import Company
+from firstfix.orders.models import AttachmentKind
+from tests.admin.pages import list_order_numbers, parse_page
+from tests.factories import create_attachment, create_order, create_self_installer, save_record
+from tests.reports.builders import download_text
+from tests.sync.protocol import (
+    build_completion_item,
+    build_removal_item,
+    get_error,
+    pull,
+    pull_flag_kinds,
+    pull_order,
+    push,
+    push_successfully,
+)
+
+
+def build_failure_item(order, **overrides):
+    return build_completion_item(
+        order, failureReason="no_keys", failureNote="Driver took them home", **overrides
+    )
+
+
+@pytest.fixture
+async def failed_order(client, order):
+    await push_successfully(client, build_failure_item(order))
+    return order
+
+
+async def create_follow_up(admin_client, order, assignee):
+    page = parse_page(await admin_client.get(f"/admin/orders/{order.id}"))
+    flag_ids = [element["value"] for element in page.select("[action$=follow-up] [name=flag_ids]")]
+    data = {"assignee_id": str(assignee.id), "scheduled_at": "", "flag_ids": flag_ids}
+    return await admin_client.post(f"/admin/orders/{order.id}/follow-up", data=data)
+
+
+async def test_failed_visit_has_only_its_own_flag(client, failed_order):
+    assert await pull_flag_kinds(client) == {"not_completed"}
+
+
+async def test_visit_report_has_the_reason_and_note(client, failed_order):
+    assert "Not completed: no keys Driver took them home" in await download_text(
+        client, failed_order
+    )
+
+
+async def test_visit_report_is_no_certificate(client, failed_order):
+    assert "certificate" not in await download_text(client, failed_order)
+
+
+async def test_tracker_that_was_taken_away_is_not_reported_as_fitted(client, order, link):
+    await push_successfully(
+        client, build_removal_item(order, link.device_id), build_failure_item(order)
+    )
+
+    assert "Equipment fitted" not in await download_text(client, order)
+
+
+async def test_untested_tracker_is_not_handed_over(session, client, order, link):
+    company = await session.get(Company, order.company_id)
+    await save_record(session, company, {"fleet_platform_address": "fleet.example:5027"})
+
+    await push_successfully(client, build_failure_item(order, deviceLinkIds=[link.id]))
+
+    assert (await pull_order(client))["handovers"] == []
+
+
+async def test_self_installer_cannot_end_an_order_as_failed(session, create_client):
+    user = await create_self_installer(session)
+    order = await create_order(session, user)
+
+    response = await push(await create_client(user), build_failure_item(order))
+
+    assert get_error(response) == (403, "forbidden")
+
+
+async def test_follow_up_tells_its_assignee_what_happened(
+    admin_client, failed_order, other_technician, other_client
+):
+    await create_follow_up(admin_client, failed_order, other_technician)
+
+    follow_up = await pull_order(other_client)
+    assert (follow_up["vehicleId"], follow_up["instructions"]) == (
+        str(failed_order.vehicle_id),
+        f"Follow-up to {failed_order.number}: no keys.\nDriver took them home",
+    )
+
+
+async def test_follow_up_has_the_documents(
+    session, admin_client, failed_order, other_technician, other_client
+):
+    await create_attachment(
+        session, failed_order, kind=AttachmentKind.DOCUMENT, remote_key="plan.pdf"
+    )
+
+    await create_follow_up(admin_client, failed_order, other_technician)
+
+    assert [item["remoteKey"] for item in (await pull_order(other_client))["attachments"]] == [
+        "plan.pdf"
+    ]
+
+
+async def test_repeated_request_creates_one_follow_up(
+    admin_client, failed_order, other_technician, other_client
+):
+    for _ in range(2):
+        await create_follow_up(admin_client, failed_order, other_technician)
+
+    assert len((await pull(other_client))["workOrders"]) == 1
+
+
+async def test_follow_up_ends_the_review(admin_client, failed_order, technician):
+    await create_follow_up(admin_client, failed_order, technician)
+
+    assert (
+        list_order_numbers(await admin_client.get("/admin/work-order/list?needs_review=true")) == []
+    )
+
+
+async def test_open_order_has_no_follow_up(admin_client, order, technician):
+    assert (await create_follow_up(admin_client, order, technician)).status_code == 422
