@@ -6,11 +6,13 @@ from PIL import Image
 from sqlalchemy import select
 
 from firstfix.media.limits import MAX_DOCUMENT_BYTES, MAX_PHOTO_BYTES
+from firstfix.media.storage import create_media_store, get_media_store
 from firstfix.orders.models import AttachmentKind
 from firstfix.orders.service import update_order_header
 from firstfix.sync.models import SyncChange
 from tests.factories import create_order, create_user
 from tests.media.files import PDF, build_image, create_pending_attachment
+from tests.sync.protocol import get_error
 
 JPEG = build_image()
 
@@ -144,3 +146,28 @@ async def test_former_assignee_can_still_upload(session, client, order):
     response = await post_file(client, attachment.id, JPEG)
 
     assert response.status_code == 200
+
+
+@pytest.mark.parametrize("image_format", ["JPEG", "PNG"])
+async def test_photo_with_too_many_pixels_returns_413(session, client, order, image_format):
+    photo = build_image(image_format, size=(4097, 4096))
+    attachment = await create_pending_attachment(session, order, photo)
+
+    response = await post_file(client, attachment.id, photo)
+
+    assert response.status_code == 413
+    assert "pixels" in response.json()["message"]
+
+
+async def test_unwritable_media_store_returns_503(
+    monkeypatch, tmp_path, app, session, client, order
+):
+    media_store = create_media_store(tmp_path.as_uri())
+    monkeypatch.setitem(app.dependency_overrides, get_media_store, lambda: media_store)
+    tmp_path.rmdir()
+    tmp_path.touch()
+    attachment = await create_pending_attachment(session, order, JPEG)
+
+    response = await post_file(client, attachment.id, JPEG)
+
+    assert get_error(response) == (503, "media_store_unavailable")

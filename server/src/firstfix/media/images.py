@@ -2,6 +2,7 @@
 
 import math
 from io import BytesIO
+from typing import BinaryIO
 
 from PIL import Image, ImageOps
 
@@ -25,13 +26,30 @@ def crop_white_margins(image: Image.Image) -> Image.Image:
     return image.crop(ImageOps.invert(image).getbbox())
 
 
+def exceeds_pixel_limit(file: BinaryIO) -> bool:
+    """Reads only the header. False for a file that is not a readable JPEG or PNG."""
+    try:
+        _open_image(file)
+    except Exception as error:  # noqa: BLE001
+        return isinstance(error, Image.DecompressionBombError)
+    return False
+
+
+def _open_image(file: BinaryIO) -> Image.Image:
+    image = Image.open(file, formats=("JPEG", "PNG"))
+    # A progressive JPEG takes memory for its full size, even when it is decoded at a smaller one.
+    if image.width * image.height > MAX_DECODED_PIXELS:
+        raise Image.DecompressionBombError(
+            f"size {image.size} exceeds MAX_DECODED_PIXELS {MAX_DECODED_PIXELS}"
+        )
+    return image
+
+
 def _decode_thumbnail(content: bytes, max_edge_pixels: int) -> Image.Image:
-    image = Image.open(BytesIO(content), formats=("JPEG", "PNG"))
+    image = _open_image(BytesIO(content))
     # The JPEG decoder divides the size by a power of two, three times faster than a resize.
     divisor = 2 ** max(0, math.ceil(math.log2(max(image.size) / max_edge_pixels)))
     image.draft("RGB", (max(1, image.width // divisor), max(1, image.height // divisor)))
-    if image.width * image.height > MAX_DECODED_PIXELS:
-        raise ValueError(f"size {image.size} exceeds MAX_DECODED_PIXELS {MAX_DECODED_PIXELS}")
     image.thumbnail((max_edge_pixels, max_edge_pixels))
     ImageOps.exif_transpose(image, in_place=True)
     return image

@@ -26,7 +26,7 @@ UPLOAD_FORM_OPENAPI = {
 async def open_upload_form(request: Request) -> AsyncIterator[UploadFormSchema]:
     """Yield the form. Starlette spools a large file to disk, and deletes it on exit."""
     try:
-        form = await _limit_body_size(request).form(max_files=1)
+        form = await _limit_body_size(request).form(max_files=1, max_fields=1)
     except ClientDisconnect as error:
         raise InvalidRequestError("the client disconnected during the upload") from error
     try:
