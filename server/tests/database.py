@@ -8,6 +8,7 @@ from sqlalchemy import NullPool, create_engine, make_url, text
 
 from firstfix.audit.models import AuditEvent
 from firstfix.database import Base, build_engine_url
+from firstfix.restores.models import RestoreMarker
 from firstfix.sync.models import SyncCounter
 
 SERVER_URL = os.environ.get("DATABASE_URL", "postgresql:///postgres")
@@ -35,7 +36,7 @@ async def delete_all_rows(session_factory):
     statements = [
         str(table.delete())
         for table in reversed(Base.metadata.sorted_tables)
-        if table not in (SyncCounter.__table__, AuditEvent.__table__)
+        if table not in (SyncCounter.__table__, AuditEvent.__table__, RestoreMarker.__table__)
     ]
     statements += [
         "UPDATE sync_counter SET epoch_reset_at = NULL",

@@ -10,6 +10,8 @@ from fastapi import FastAPI
 
 from firstfix.descriptors import raise_descriptor_limit
 from firstfix.monitoring.requests import RequestMonitoringMiddleware
+from firstfix.periodic_jobs import run_periodic_jobs
+from firstfix.tasks import run_in_background
 
 MAX_CONNECTION_COUNT = 2000
 # An upload also has a temporary file, and a download a file or socket in the media store.
@@ -44,6 +46,11 @@ class ApiServer(uvicorn.Server):
         # Otherwise, half the time of a large pull goes to collections that rescan the modules.
         gc.freeze()
         await super().startup(sockets)
+
+    async def main_loop(self) -> None:
+        state = self._app.state
+        async with run_in_background(run_periodic_jobs(state.session_factory, state.media_store)):
+            await super().main_loop()
 
     async def shutdown(self, sockets: list[socket.socket] | None = None) -> None:
         # The lifespan ends only after the last request, which is too late for this.

@@ -18,7 +18,6 @@ from firstfix.diagnostics.router import router as diagnostics_router
 from firstfix.error_handlers import register_error_handlers
 from firstfix.errors import DatabaseUnavailableError, InvalidRequestError, describe_errors
 from firstfix.exports.workbook import XLSX_MIME
-from firstfix.handovers.expiry import run_handover_expiry
 from firstfix.handovers.router import router as handovers_router
 from firstfix.health import router as health_router
 from firstfix.input_tests.router import router as input_tests_router
@@ -29,7 +28,6 @@ from firstfix.media.storage import create_media_store
 from firstfix.reports.router import router as reports_router
 from firstfix.settings import ApiSettings
 from firstfix.sync.router import router as sync_router
-from firstfix.tasks import run_in_background
 from firstfix.templates.router import router as templates_router
 
 GZIP_LEVEL = 4
@@ -101,7 +99,6 @@ async def _open_connections(app: FastAPI) -> AsyncIterator[None]:
     async with (
         open_listener(app.state.database_url, Channel.DEVICE_UPDATES) as device_listener,
         open_listener(app.state.database_url, Channel.DEVICE_REQUESTS) as request_listener,
-        run_in_background(run_handover_expiry(app.state.session_factory)),
     ):
         app.state.device_listener = device_listener
         app.state.request_listener = request_listener

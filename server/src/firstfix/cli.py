@@ -70,7 +70,7 @@ def migrate_database() -> None:
 
 @app.command()
 def reset_sync_epoch() -> None:
-    """Run after restoring a backup. Phones then resend their work and pull from the start."""
+    """Make phones resend their work and pull from the start, as a detected restore does."""
     epoch = run_in_transaction(load_settings(DatabaseSettings).database_url, reset_epoch)
     typer.echo(f"The sync epoch is now {epoch}")
 

@@ -2,8 +2,9 @@ from datetime import timedelta
 
 import pytest
 
-from firstfix.handovers import expiry, service
+from firstfix.handovers import service
 from firstfix.orders.service import cancel_order
+from firstfix.periodic_jobs import run_periodic_jobs
 from firstfix.tasks import run_in_background
 from tests.commands.kits import PLATFORM_ADDRESS, set_fleet_platform, sync_order
 from tests.factories import create_device, create_link, create_order
@@ -83,13 +84,12 @@ async def test_fails_at_once_if_the_tracker_has_moved(
 
 
 async def test_background_task_fails_a_handover_at_its_deadline(
-    monkeypatch, session_factory, session, client, order, link
+    monkeypatch, session_factory, media_store, session, client, order, link
 ):
     monkeypatch.setattr(service, "HANDOVER_TIMEOUT", timedelta())
-    monkeypatch.setattr(expiry, "EXPIRY_INTERVAL_SECONDS", 0.2)
     await sync_order(session, client, order, link)
 
-    async with run_in_background(expiry.run_handover_expiry(session_factory)):
+    async with run_in_background(run_periodic_jobs(session_factory, media_store)):
         assert (await poll_handover(client, order))["errorCode"] == "no_response"
 
 

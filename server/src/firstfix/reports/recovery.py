@@ -1,0 +1,33 @@
+"""Renders the reports that a killed process or an outage of the media store left missing."""
+
+from datetime import timedelta
+
+import structlog
+from sqlalchemy import exists, select
+
+from firstfix.clock import get_current_time
+from firstfix.database import SessionFactory
+from firstfix.media.storage import MediaStore
+from firstfix.orders.models import Attachment, AttachmentKind, WorkOrder
+from firstfix.reports.service import render_report
+
+# An older order's report is rendered when somebody opens it.
+RETRY_PERIOD = timedelta(hours=24)
+
+logger = structlog.get_logger()
+
+
+async def render_missing_reports(session_factory: SessionFactory, media_store: MediaStore) -> None:
+    has_report = exists().where(
+        Attachment.work_order_id == WorkOrder.id, Attachment.kind == AttachmentKind.REPORT
+    )
+    is_recent = WorkOrder.synced_at > get_current_time() - RETRY_PERIOD
+    async with session_factory() as session:
+        order_ids = (
+            await session.scalars(select(WorkOrder.id).where(is_recent, ~has_report))
+        ).all()
+    for order_id in order_ids:
+        try:
+            await render_report(session_factory, media_store, order_id)
+        except Exception:
+            logger.exception("report_failed", order_id=str(order_id))
