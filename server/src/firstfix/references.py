@@ -4,7 +4,7 @@ from collections.abc import Iterable
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, literal, select
+from sqlalchemy import ARRAY, ColumnElement, SQLColumnExpression, Uuid, any_, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from firstfix.database import Base
@@ -36,6 +36,11 @@ async def check_reference(session: AsyncSession, model: type[Base], record_id: U
         await get_referenced_record(session, model, record_id)
 
 
+def match_ids(column: SQLColumnExpression[UUID], ids: Iterable[UUID]) -> ColumnElement[bool]:
+    """Unlike `in_`, this has one parameter, so that every length of `ids` shares a statement."""
+    return column == any_(literal(list(ids), ARRAY(Uuid)))
+
+
 async def load_rows(
     session: AsyncSession, model: type[Base], record_ids: Iterable[UUID | None]
 ) -> list[dict[str, object]]:
@@ -45,7 +50,7 @@ async def load_rows(
         return []
     table = model.__table__
     result = await session.execute(
-        select(table).where(table.c.id == any_(literal(ids, ARRAY(Uuid)))).order_by(table.c.id)
+        select(table).where(match_ids(table.c.id, ids)).order_by(table.c.id)
     )
     column_names = list(result.keys())
     return [dict(zip(column_names, row, strict=True)) for row in result]

@@ -18,7 +18,9 @@ MAX_CLOCK_SKEW = timedelta(seconds=30)
 # A tracker whose clock is not set dates its records in 1970 or 2004.
 MIN_TIMESTAMP = datetime(2010, 1, 1, tzinfo=UTC)
 
-# One statement, because round trips are most of the gateway's cost for each frame.
+StatusBatch = tuple[UUID, Sequence[DeviceStatusSchema]]
+
+# Rows are locked in the order of device_id, which prevents a deadlock between two calls.
 # The DELETE cannot see the inserted rows, so a buffered record is deleted with a later frame.
 _RECORD_STATUSES = text("""
     WITH received AS (
@@ -27,30 +29,45 @@ _RECORD_STATUSES = text("""
         INSERT INTO device_statuses SELECT * FROM received ON CONFLICT DO NOTHING
     ), deleted AS (
         DELETE FROM device_statuses
-        WHERE device_id = :device_id
-            AND timestamp < (SELECT max(timestamp) FROM received) - :max_age
+        USING (SELECT device_id AS id, max(timestamp) AS newest FROM received GROUP BY 1) AS device
+        WHERE device_id = ANY(:device_ids) AND device_id = id AND timestamp < newest - :max_age
     )
-    UPDATE device_states SET last_seen_at = :now WHERE device_id = :device_id
-    RETURNING input_test_deadline_at > :now
+    UPDATE device_states SET last_seen_at = :now
+    WHERE device_id = ANY(ARRAY(
+        SELECT device_id FROM device_states WHERE device_id = ANY(:device_ids)
+        ORDER BY device_id FOR NO KEY UPDATE
+    ))
+    RETURNING device_id, input_test_deadline_at > :now
 """)
 
 
 async def record_device_statuses(
     session: AsyncSession, device_id: UUID, statuses: Sequence[DeviceStatusSchema]
 ) -> None:
+    await record_status_batches(session, [(device_id, statuses)])
+
+
+async def record_status_batches(session: AsyncSession, batches: Sequence[StatusBatch]) -> None:
     """Ignore duplicates, undated records and records that are dated in the future."""
     now = get_current_time()
     rows = [
         {"device_id": device_id, **status.model_dump()}
+        for device_id, statuses in batches
         for status in statuses
         if status.timestamp and MIN_TIMESTAMP <= status.timestamp <= now + MAX_CLOCK_SKEW
     ]
-    parameters = {"device_id": device_id, "now": now, "max_age": MAX_REPORT_AGE}
-    has_input_test = await session.scalar(
-        _RECORD_STATUSES, {**parameters, "rows": to_json(rows).decode()}
+    result = await session.execute(
+        _RECORD_STATUSES,
+        {
+            "rows": to_json(rows).decode(),
+            "device_ids": [device_id for device_id, _ in batches],
+            "now": now,
+            "max_age": MAX_REPORT_AGE,
+        },
     )
-    if has_input_test:
-        await update_running_tests(session, device_id)
+    for device_id, has_input_test in result.all():
+        if has_input_test:
+            await update_running_tests(session, device_id)
 
 
 def is_status_current(status: DeviceStatusSchema, tolerance: timedelta = MAX_CLOCK_SKEW) -> bool:
