@@ -9,22 +9,37 @@ import type { ServerState } from './office';
 import type { Phone } from './Phone';
 import type { WriteLog } from './WriteLog';
 
-const { deviceLinks, stepResults, orderNotes: notes, attachments, reviewFlags } = evidenceTables;
-const CHILD_TABLES = { deviceLinks, stepResults, notes, attachments, reviewFlags, diagnosticRuns };
+const {
+  deviceLinks,
+  deviceRemovals,
+  stepResults,
+  orderNotes: notes,
+  attachments,
+  reviewFlags,
+} = evidenceTables;
+const CHILD_TABLES = {
+  deviceLinks,
+  deviceRemovals,
+  stepResults,
+  notes,
+  attachments,
+  reviewFlags,
+  diagnosticRuns,
+};
 
 /** Names records by their content where it is unique, so a copy under a new id is a duplicate. */
 function listRecordKeys(server: ServerState) {
   const getImei = (deviceId) => server.devices.find(({ id }) => id === deviceId).imei;
-  const completions = server.appliedItems.filter(({ entity }) => entity === 'completion');
   return [
     ...server.companies.map(({ name }) => `company ${name}`),
     ...server.vehicles.map(({ companyId, plate }) => `vehicle ${companyId} ${plate}`),
     ...server.devices.map(({ imei }) => `device ${imei}`),
-    ...completions.map(({ payload }) => `completion ${payload.customerContactName}`),
+    ...server.appliedItems.map(({ entity, id }) => `${entity} ${id}`),
     ...server.workOrders.flatMap((order) => [
       `order ${order.siteAddress}`,
       ...order.notes.filter(({ kind }) => kind === 'free').map(({ text }) => `note ${text}`),
       ...order.deviceLinks.map(({ deviceId }) => `link ${order.id} ${getImei(deviceId)}`),
+      ...order.deviceRemovals.map(({ deviceId }) => `removal ${order.id} ${getImei(deviceId)}`),
       ...order.attachments.filter(({ remoteKey }) => remoteKey).map(({ id }) => `file ${id}`),
       ...order.attachments
         .filter(({ kind }) => kind === 'document' || kind === 'report')

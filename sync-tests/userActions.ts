@@ -6,9 +6,12 @@ import { enqueueCommands } from '@/services/commands/enqueueCommands';
 import { completeOrder } from '@/services/completion/completeOrder';
 import { saveCustomerContact, saveSignature } from '@/services/completion/draft';
 import { getDeviceDiagnosticsState } from '@/services/completion/evidence';
+import { recordFailedVisit } from '@/services/completion/failedVisit';
+import { signOffOrder } from '@/services/completion/signOff';
 import type { ServiceContext } from '@/services/context';
 import { createDevice } from '@/services/devices/createDevice';
 import { linkDevice, unlinkDevice } from '@/services/devices/deviceLinks';
+import { removeDevice, undoRemoval } from '@/services/devices/deviceRemovals';
 import { runDiagnostics } from '@/services/diagnostics/runDiagnostics';
 import { correctOrderVehicle } from '@/services/orders/correctVehicle';
 import { createOrder } from '@/services/orders/createOrder';
@@ -17,6 +20,7 @@ import { type OrderDetail, readWorkOrder } from '@/services/orders/orderDetail';
 import { saveStepResult } from '@/services/orders/steps';
 import { requireRecord } from '@/services/recordError';
 import { buildVehicleInput } from '@/testing/createSyncFixture';
+import { listOutboxItems } from '@/testing/insertRecords';
 
 import { IMEIS } from './office';
 import type { Simulation } from './Simulation';
@@ -34,6 +38,13 @@ export interface UserActionInput extends Pick<Simulation, 'random' | 'writes' | 
 
 function recordInsertion({ writes, phoneName, workOrderId }: UserActionInput, key: string) {
   writes.recordInsertion({ key, phoneName, workOrderId });
+}
+
+/** For an item whose content is not unique, because it can repeat the contact of a sign-off. */
+async function recordQueuedItem(input: UserActionInput, entity: string) {
+  const items = await listOutboxItems(input.context);
+  const item = items.findLast((row) => row.entity === entity && row.entityId === input.workOrderId);
+  recordInsertion(input, `${entity} ${item?.id}`);
 }
 
 /** A pull can remove a reassigned order in the middle of an action. */
@@ -120,13 +131,45 @@ async function addTracker(input: UserActionInput) {
   recordInsertion(input, `link ${workOrderId} ${imei}`);
 }
 
-async function removeTracker({ context, writes, workOrderId, detail }: UserActionInput) {
+async function unlinkTracker({ context, writes, workOrderId, detail }: UserActionInput) {
   const [device] = detail.devices;
   if (!device) return;
   // The tracker can be linked again, so its absence is never asserted.
   const key = `link ${workOrderId} ${device.imei}`;
   writes.deletions.push({ workOrderId, key, isConfirmed: false });
   await unlinkDevice(context, { workOrderId, deviceId: device.id });
+}
+
+async function removeTracker(input: UserActionInput) {
+  const { context, random, workOrderId } = input;
+  const imei = random.drawItem(IMEIS);
+  const device = await createDevice(context, { imei, serial: imei, model: 'Teltonika FMB130' });
+  await removeDevice(context, { workOrderId, deviceId: device.id, disposition: 'van_stock' });
+  recordInsertion(input, `removal ${workOrderId} ${imei}`);
+}
+
+async function undoTrackerRemoval({ context, writes, workOrderId, detail }: UserActionInput) {
+  const device = detail.removedDevices[0]?.device;
+  if (!device) return;
+  writes.deletions.push({
+    workOrderId,
+    key: `removal ${workOrderId} ${device.imei}`,
+    isConfirmed: false,
+  });
+  await undoRemoval(context, { workOrderId, deviceId: device.id });
+}
+
+async function failVisit(input: UserActionInput) {
+  const { context, random, workOrderId, tag } = input;
+  const keepsDevices = random.drawBoolean(0.5);
+  await recordFailedVisit(context, {
+    workOrderId,
+    reason: 'other',
+    note: tag,
+    keepsDevices,
+    position: null,
+  });
+  await recordQueuedItem(input, 'completion');
 }
 
 async function sendCommand({ context, workOrderId, detail }: UserActionInput) {
@@ -146,12 +189,8 @@ async function testTrackers(input: UserActionInput) {
   }
 }
 
-async function finishOrder(input: UserActionInput) {
+async function fillAndSign(input: UserActionInput) {
   const { context, writes, workOrderId, tag } = input;
-  // The user taps Retry once.
-  await testTrackers(input).catch((error) =>
-    error instanceof ApiError ? testTrackers(input) : Promise.reject(error),
-  );
   await enterValue(input, 'position');
   await saveStepResult(context, { workOrderId, stepId: STEP_ID, values: {}, isConfirmed: true });
   const detail = await readOrder(input);
@@ -163,8 +202,25 @@ async function finishOrder(input: UserActionInput) {
   recordInsertion(input, `file ${(await readOrder(input)).signature.id}`);
   const contact = { customerContactName: tag, customerContactPhone: '' };
   await saveCustomerContact(context, { workOrderId, ...contact });
+}
+
+async function signOff(input: UserActionInput) {
+  const { context, workOrderId, detail } = input;
+  if (detail.devices.length === 0) await addTracker(input);
+  await fillAndSign(input);
+  await signOffOrder(context, { workOrderId, position: null, ignitionReading: null });
+  await recordQueuedItem(input, 'signOff');
+}
+
+async function finishOrder(input: UserActionInput) {
+  const { context, workOrderId } = input;
+  // The user taps Retry once.
+  await testTrackers(input).catch((error) =>
+    error instanceof ApiError ? testTrackers(input) : Promise.reject(error),
+  );
+  await fillAndSign(input);
   await completeOrder(context, { workOrderId, position: context.platform.fake.position });
-  recordInsertion(input, `completion ${tag}`);
+  await recordQueuedItem(input, 'completion');
 }
 
 export const USER_ACTIONS = [
@@ -177,7 +233,11 @@ export const USER_ACTIONS = [
   [2, attachDocument],
   [2, removeAttachment],
   [2, addTracker],
+  [2, unlinkTracker],
   [2, removeTracker],
+  [1, undoTrackerRemoval],
+  [1, failVisit],
+  [1, signOff],
   [1, sendCommand],
   [1, testTrackers],
   [6, finishOrder],
