@@ -36,6 +36,18 @@ async def test_pull_without_changes_is_empty_and_under_1_kb(client, order):
     assert len(response.content) < 1000
 
 
+async def test_cursor_advances_past_the_orders_of_other_users(session, client, other_technician):
+    other_order = await create_order(session, other_technician)
+    page = await pull(client)
+    await cancel_order(session, other_order.id)
+    await session.commit()
+
+    next_page = await pull(client, page)
+
+    assert next_page["workOrders"] == []
+    assert next_page["cursor"] == (await pull(client))["cursor"] != page["cursor"]
+
+
 async def test_pull_returns_only_changes_after_the_cursor(session, client):
     await create_device(session)
     page = await pull(client)

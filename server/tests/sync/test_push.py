@@ -11,6 +11,7 @@ from tests.sync.protocol import (
     build_device_item,
     build_header_item,
     build_item,
+    build_link_item,
     build_note_item,
     build_step_item,
     build_vehicle_item,
@@ -91,6 +92,33 @@ async def test_push_commits_items_up_to_the_first_failure(client, failing_item, 
     assert response.json()["failedItemId"] == failing_item["id"]
     assert get_ids(response.json()["results"]) == {earlier_item["id"]}
     assert get_ids((await pull(client))["companies"]) == {earlier_item["entityId"]}
+
+
+async def test_dependent_items_before_a_failure_are_all_stored(client, order):
+    device = build_device_item()
+    vehicle = build_vehicle_item(order.company_id)
+    header = build_header_item(order, vehicleId=vehicle["entityId"])
+    link = build_link_item(order, device["entityId"])
+
+    await push(client, device, vehicle, header, link, build_link_item(order, uuid4()))
+
+    [pulled_device] = (await pull(client))["devices"]
+    assert pulled_device["vehicleId"] == vehicle["entityId"]
+
+
+async def test_item_before_a_failure_has_a_receipt(client, order):
+    item = build_header_item(order, siteAddress="Dock 4")
+    response = await push(client, item, build_link_item(order, uuid4()))
+
+    assert await push_successfully(client, item) == response.json()["results"]
+
+
+async def test_duplicate_within_one_push_applies_once(client, order):
+    item = build_header_item(order, siteAddress="Dock 4")
+
+    results = await push_successfully(client, item, item)
+
+    assert [result["version"] for result in results] == [2, 2]
 
 
 async def test_failed_item_succeeds_on_retry_once_its_reference_exists(client):

@@ -4,7 +4,7 @@ import hashlib
 import secrets
 from datetime import timedelta
 
-from sqlalchemy import delete, select
+from sqlalchemy import bindparam, delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from firstfix.auth.models import AuthSession, TokenPair, User
@@ -14,6 +14,18 @@ from firstfix.errors import UnauthorizedError
 
 ACCESS_TOKEN_LIFETIME = timedelta(hours=1)
 SESSION_IDLE_TIMEOUT = timedelta(days=60)
+
+# Every request runs it, and building it takes about as long as executing it.
+_SELECT_TOKEN_USER = (
+    select(User)
+    .join(AuthSession)
+    .join(TokenPair)
+    .where(
+        TokenPair.access_token_hash == bindparam("token_hash"),
+        TokenPair.access_expires_at > bindparam("now"),
+        User.is_active,
+    )
+)
 
 
 async def start_auth_session(session: AsyncSession, user: User) -> TokensSchema:
@@ -58,15 +70,8 @@ async def rotate_refresh_token(session: AsyncSession, refresh_token: str) -> Tok
 
 
 async def get_user_by_access_token(session: AsyncSession, access_token: str) -> User:
-    user = await session.scalar(
-        select(User)
-        .join(AuthSession)
-        .join(TokenPair)
-        .where(
-            TokenPair.access_token_hash == hash_token(access_token),
-            TokenPair.access_expires_at > get_current_time(),
-            User.is_active,
-        )
+    user: User | None = await session.scalar(
+        _SELECT_TOKEN_USER, {"token_hash": hash_token(access_token), "now": get_current_time()}
     )
     if user is None:
         raise UnauthorizedError("the access token is unknown, expired or revoked")

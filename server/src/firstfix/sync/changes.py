@@ -23,8 +23,9 @@ _NUMBER_CHANGES = text("""
     )
     INSERT INTO sync_changes (entity, entity_id, number)
     SELECT entity, entity_id, previous_number + ordinality
-    FROM counter, unnest(CAST(:entities AS text[]), CAST(:entity_ids AS uuid[]))
-        WITH ORDINALITY AS change (entity, entity_id, ordinality)
+    FROM counter, unnest(
+        string_to_array(:entities, ','), CAST(string_to_array(:entity_ids, ',') AS uuid[])
+    ) WITH ORDINALITY AS change (entity, entity_id, ordinality)
     ON CONFLICT (entity_id, entity) DO UPDATE SET number = excluded.number
 """)
 
@@ -32,7 +33,8 @@ _NUMBER_CHANGES = text("""
 def record_change(session: AsyncSession, entity: SyncEntity, entity_id: UUID) -> None:
     """Include the record in the next pull. Takes effect when `session` commits."""
     pending_changes = session.info.setdefault(_PENDING_CHANGES_KEY, set())
-    pending_changes.add((entity.value, entity_id))
+    # Text is much faster to sort and to send than UUID objects.
+    pending_changes.add((entity.value, entity_id.hex))
 
 
 async def reset_epoch(session: AsyncSession) -> UUID:
@@ -55,7 +57,11 @@ def _number_pending_changes(session: Session) -> None:
     entities, entity_ids = zip(*sorted(pending_changes), strict=True)
     session.execute(
         _NUMBER_CHANGES,
-        {"change_count": len(entities), "entities": list(entities), "entity_ids": list(entity_ids)},
+        {
+            "change_count": len(entities),
+            "entities": ",".join(entities),
+            "entity_ids": ",".join(entity_ids),
+        },
     )
 
 

@@ -3,7 +3,6 @@ from dataclasses import dataclass
 from uuid import UUID
 
 from firstfix.errors import InvalidRequestError
-from firstfix.sync.models import SyncCounter
 
 _CURSOR_PATTERN = re.compile(r"([0-9a-f]{32})\.([0-9]{1,18})\.([0-9]{1,18})\.([0-9]{1,18})")
 
@@ -25,13 +24,14 @@ def encode_cursor(cursor: Cursor) -> str:
     )
 
 
-def decode_cursor(text: str | None, counter: SyncCounter) -> Cursor:
-    """A cursor that this database cannot have issued, as after a restore, starts over."""
-    if not text:
-        return Cursor(counter.epoch)
+def decode_cursor(text: str) -> Cursor:
     match = _CURSOR_PATTERN.fullmatch(text)
     if match is None:
         raise InvalidRequestError(f"since {text!r} is not a cursor")
-    cursor = Cursor(UUID(match[1]), int(match[2]), int(match[3]), int(match[4]))
-    is_ahead = max(cursor.order_position, cursor.reference_position) > counter.last_number
-    return Cursor(counter.epoch) if cursor.epoch != counter.epoch or is_ahead else cursor
+    return Cursor(UUID(match[1]), int(match[2]), int(match[3]), int(match[4]))
+
+
+def is_cursor_valid(cursor: Cursor, epoch: UUID, last_number: int) -> bool:
+    """Tell whether this database can have issued `cursor`. After a restore, it may not have."""
+    position = max(cursor.order_position, cursor.reference_position)
+    return cursor.epoch == epoch and position <= last_number

@@ -1,9 +1,7 @@
-from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from firstfix.auth.models import User
-from firstfix.sync.cursor import Cursor, decode_cursor, encode_cursor
-from firstfix.sync.models import SyncCounter
+from firstfix.sync.cursor import Cursor, decode_cursor, encode_cursor, is_cursor_valid
 from firstfix.sync.pull_records import load_page_records
 from firstfix.sync.pull_schemas import PullPageSchema
 from firstfix.sync.streams import (
@@ -11,6 +9,7 @@ from firstfix.sync.streams import (
     build_reference_filter,
     count_changes,
     read_changes,
+    read_stream_head,
 )
 
 ORDER_PAGE_SIZE = 100
@@ -20,12 +19,16 @@ REFERENCE_PAGE_SIZE_WITH_ORDERS = 500
 
 
 async def read_pull_page(session: AsyncSession, user: User, since: str | None) -> PullPageSchema:
+    cursor = decode_cursor(since) if since else None
+    position = min(cursor.order_position, cursor.reference_position) if cursor else 0
     # Read first: every change up to `last_number` has committed, and so the queries below see it.
-    counter = (await session.scalars(select(SyncCounter))).one()
-    last_number = counter.last_number
-    cursor = decode_cursor(since, counter)
-    if cursor.order_position == cursor.reference_position == last_number:
-        return PullPageSchema(cursor=encode_cursor(cursor), epoch=cursor.epoch)
+    epoch, last_number, may_have_changes = await read_stream_head(session, user, position)
+    if cursor is None or not is_cursor_valid(cursor, epoch, last_number):
+        cursor = Cursor(epoch)
+    elif not may_have_changes:
+        return PullPageSchema(
+            cursor=encode_cursor(Cursor(epoch, last_number, last_number)), epoch=epoch
+        )
 
     order_filter = build_order_filter(user)
     reference_filter = build_reference_filter(user)

@@ -11,6 +11,7 @@ from firstfix.auth.models import User
 from firstfix.errors import ApiError, InvalidRequestError
 from firstfix.orders.errors import CompletionRefusedError, VersionConflictError
 from firstfix.orders.payloads import OrderChildPayload
+from firstfix.references import match_ids
 from firstfix.sync.aliases import resolve_aliases
 from firstfix.sync.changes import record_change
 from firstfix.sync.dispatch import dispatch_item
@@ -43,40 +44,75 @@ async def apply_push(
     await session.execute(select(User.id).filter_by(id=user.id).with_for_update(key_share=True))
     if epoch is not None and epoch != await session.scalar(select(SyncCounter.epoch)):
         return PushOutcome(error=StaleEpochError(f"epoch {epoch} is not current; pull first"))
+    return await _apply_items(session, user, items)
 
+
+async def _apply_items(
+    session: AsyncSession, user: User, items: Sequence[PushItem | InvalidItem]
+) -> PushOutcome:
+    """The items share one savepoint, so after a failure those before it are applied again."""
+    results_by_item_id = await _load_stored_results(session, user, items)
     results: list[PushResultSchema] = []
-    for item in items:
-        if isinstance(item, InvalidItem):
-            return PushOutcome(results, InvalidRequestError(item.message), item.id)
-        try:
-            async with session.begin_nested():
-                result = await _apply_item_once(session, user, item)
-        except ApiError as error:
-            if isinstance(error, VersionConflictError | CompletionRefusedError):
-                record_change(session, SyncEntity.WORK_ORDER, item.entity_id)
-            return PushOutcome(results, error, item.id)
-        _record_item_change(session, item, result)
-        results.append(result)
+    receipts: list[PushReceipt] = []
+    try:
+        async with session.begin_nested():
+            for item in items:
+                if isinstance(item, InvalidItem):
+                    raise InvalidRequestError(item.message)
+                if item.id not in results_by_item_id:
+                    results_by_item_id[item.id] = await _apply_item(session, user, item)
+                    receipts.append(_build_receipt(user, item, results_by_item_id[item.id]))
+                results.append(results_by_item_id[item.id])
+                _record_item_change(session, item, results[-1])
+            session.add_all(receipts)
+    except ApiError as error:
+        # The identity map keeps a rolled-back row that a statement, not a flush, had written.
+        session.expunge_all()
+        session.add(user)
+        failed_item = items[len(results)]
+        outcome = await _apply_items(session, user, items[: len(results)])
+        if outcome.error is None:
+            outcome.error, outcome.failed_item_id = error, failed_item.id
+            _record_refusal_change(session, failed_item, error)
+        return outcome
     return PushOutcome(results)
 
 
-async def _apply_item_once(session: AsyncSession, user: User, item: PushItem) -> PushResultSchema:
-    receipt = await session.get(PushReceipt, (user.id, item.id))
-    if receipt is not None:
-        return PushResultSchema.model_validate(receipt.result)
+async def _load_stored_results(
+    session: AsyncSession, user: User, items: Sequence[PushItem | InvalidItem]
+) -> dict[UUID, PushResultSchema]:
+    rows = await session.execute(
+        select(PushReceipt.item_id, PushReceipt.result)
+        .filter_by(user_id=user.id)
+        .where(match_ids(PushReceipt.item_id, (item.id for item in items)))
+    )
+    return {item_id: PushResultSchema.model_validate(result) for item_id, result in rows}
 
+
+async def _apply_item(session: AsyncSession, user: User, item: PushItem) -> PushResultSchema:
     await resolve_aliases(session, user, item)
     result = await dispatch_item(session, user, item)
-    session.add(
-        PushReceipt(
-            user_id=user.id,
-            item_id=item.id,
-            work_order_id=_get_order_id(item),
-            item=item.model_dump(mode="json", by_alias=True),
-            result=result.model_dump(mode="json", by_alias=True),
-        )
-    )
+    # A flush does not order its inserts by foreign key, and the next item can refer to this one.
+    await session.flush()
     return result
+
+
+def _build_receipt(user: User, item: PushItem, result: PushResultSchema) -> PushReceipt:
+    return PushReceipt(
+        user_id=user.id,
+        item_id=item.id,
+        work_order_id=_get_order_id(item),
+        item=item.model_dump(mode="json", by_alias=True),
+        result=result.model_dump(mode="json", by_alias=True),
+    )
+
+
+def _record_refusal_change(
+    session: AsyncSession, item: PushItem | InvalidItem, error: ApiError
+) -> None:
+    is_refusal = isinstance(error, VersionConflictError | CompletionRefusedError)
+    if is_refusal and not isinstance(item, InvalidItem):
+        record_change(session, SyncEntity.WORK_ORDER, item.entity_id)
 
 
 def _record_item_change(session: AsyncSession, item: PushItem, result: PushResultSchema) -> None:

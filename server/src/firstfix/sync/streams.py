@@ -7,7 +7,7 @@ from collections import defaultdict
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, CompoundSelect, func, select, union_all
+from sqlalchemy import ColumnElement, CompoundSelect, func, select, text, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from firstfix.auth.models import User
@@ -22,12 +22,37 @@ from firstfix.sync.models import SyncChange, SyncEntity
 
 IdsByEntity = defaultdict[SyncEntity, set[UUID]]
 
+# With EXISTS instead of ORDER BY, the planner expects an early match and scans the whole table.
+_SELECT_STREAM_HEAD = text("""
+    SELECT epoch, last_number, (
+        SELECT number FROM sync_changes
+        WHERE number > :position AND (entity <> 'workOrder' OR (
+            SELECT true FROM order_assignments
+            WHERE user_id = :user_id AND work_order_id = entity_id
+        ))
+        ORDER BY number LIMIT 1
+    ) IS NOT NULL
+    FROM sync_counter
+""")
+
 
 @dataclass(frozen=True)
 class ChangeBatch:
     ids_by_entity: IdsByEntity
     change_count: int
     position: int
+
+
+async def read_stream_head(
+    session: AsyncSession, user: User, position: int
+) -> tuple[UUID, int, bool]:
+    """Return the epoch, the last change number, and whether `user` may have a later change.
+
+    The flag is false if every change after `position` is to an order that `user` never had.
+    """
+    result = await session.execute(_SELECT_STREAM_HEAD, {"user_id": user.id, "position": position})
+    epoch, last_number, may_have_changes = result.one()
+    return epoch, last_number, may_have_changes
 
 
 def build_order_filter(user: User) -> ColumnElement[bool]:
