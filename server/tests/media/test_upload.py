@@ -33,6 +33,22 @@ async def test_uploaded_file_downloads_unchanged(session, client, order):
     assert (await client.get(f"/media/{response.json()['remoteKey']}")).content == JPEG
 
 
+async def test_upload_holds_no_connection_while_it_writes_to_the_store(
+    app, monkeypatch, session, media_store, client, order
+):
+    attachment = await create_pending_attachment(session, order, JPEG)
+    connection_counts = []
+
+    async def record_connection_count(_key, _file):
+        connection_counts.append(app.state.engine.pool.checkedout())
+
+    monkeypatch.setattr(media_store, "save_file", record_connection_count)
+
+    await post_file(client, attachment.id, JPEG)
+
+    assert connection_counts == [0]
+
+
 async def test_upload_caches_the_print_image(session, media_store, client, order):
     photo = build_image(size=(2048, 1536))
     attachment = await create_pending_attachment(session, order, photo)

@@ -7,7 +7,11 @@ from firstfix.errors import InvalidRequestError, NotFoundError, describe_errors
 from firstfix.media.errors import ChecksumMismatchError, FileTooLargeError, UnsupportedFileTypeError
 from firstfix.media.responses import build_download_response
 from firstfix.media.schemas import ContentKey, UploadResultSchema
-from firstfix.media.service import get_visible_file_record, upload_attachment_file
+from firstfix.media.service import (
+    get_visible_file_record,
+    get_writable_attachment,
+    store_attachment_file,
+)
 from firstfix.media.storage import MediaStoreDependency
 from firstfix.media.upload_form import UPLOAD_FORM_OPENAPI, open_upload_form
 
@@ -32,9 +36,10 @@ async def upload_media(
     # Returns the connection to the pool, because a body can take minutes to arrive.
     await session.commit()
     async with open_upload_form(request) as form:
-        remote_key = await upload_attachment_file(
-            session, media_store, user, form.attachment_id, form.file.file
-        )
+        attachment = await get_writable_attachment(session, user, form.attachment_id)
+        # Returns it again, because the media store can stall.
+        await session.commit()
+        remote_key = await store_attachment_file(session, media_store, attachment, form.file.file)
     return UploadResultSchema(remote_key=remote_key)
 
 

@@ -22,7 +22,13 @@ from firstfix.sync.models import SyncEntity
 async def upload_attachment_file(
     session: AsyncSession, media_store: MediaStore, user: User, attachment_id: UUID, file: BinaryIO
 ) -> str:
-    """Store the file of a pushed attachment and return its key. A repeat returns the same key."""
+    attachment = await get_writable_attachment(session, user, attachment_id)
+    return await store_attachment_file(session, media_store, attachment, file)
+
+
+async def get_writable_attachment(
+    session: AsyncSession, user: User, attachment_id: UUID
+) -> Attachment:
     attachment = await session.scalar(
         select(Attachment).where(
             Attachment.id == attachment_id,
@@ -31,7 +37,13 @@ async def upload_attachment_file(
     )
     if attachment is None:
         raise NotFoundError(f"attachment {attachment_id} not found")
+    return attachment
 
+
+async def store_attachment_file(
+    session: AsyncSession, media_store: MediaStore, attachment: Attachment, file: BinaryIO
+) -> str:
+    """Return the file's key, which is the same for a repeat. `session` is used only at the end."""
     metadata = await asyncio.to_thread(read_file_metadata, file)
     check_file_limits(metadata, attachment.kind)
     if metadata.sha256 != attachment.sha256:

@@ -16,12 +16,15 @@ from firstfix.reports.data import ReportData
 from firstfix.reports.errors import OrderNotSyncedError
 from firstfix.reports.images import load_report_images
 from firstfix.reports.models import Report
-from firstfix.reports.pdf.document import render_pdf
 from firstfix.reports.queries import load_report_data
 from firstfix.reports.redaction import build_archive_data, build_customer_data
 from firstfix.reports.verification import generate_verification_code
+from firstfix.reports.worker import render_pdf_in_worker
 from firstfix.sync.changes import record_change
 from firstfix.sync.models import SyncEntity
+
+# One report loads its records while another is laid out. The others wait without a connection.
+_render_semaphore = asyncio.Semaphore(2)
 
 
 async def render_report(
@@ -29,15 +32,20 @@ async def render_report(
 ) -> Attachment:
     """Return the customer's copy. The first call renders both copies, and other calls wait."""
     async with session_factory.begin() as session:
+        if report := await _find_customer_copy(session, order_id):
+            return report
+    async with _render_semaphore, session_factory.begin() as session:
         order = await lock_order(session, order_id)
         if order.synced_at is None:
             raise OrderNotSyncedError(f"work order {order_id} has no accepted completion")
-        report = await session.scalar(
-            select(Attachment).where(
-                Attachment.work_order_id == order_id, Attachment.kind == AttachmentKind.REPORT
-            )
-        )
+        report = await _find_customer_copy(session, order_id)
         return report or await _create_report(session, media_store, order)
+
+
+async def _find_customer_copy(session: AsyncSession, order_id: UUID) -> Attachment | None:
+    return await session.scalar(
+        select(Attachment).filter_by(work_order_id=order_id, kind=AttachmentKind.REPORT)
+    )
 
 
 async def _create_report(
@@ -47,8 +55,8 @@ async def _create_report(
     archive_data = build_archive_data(data)
     with TemporaryDirectory() as image_directory:
         images = await load_report_images(media_store, archive_data, Path(image_directory))
-        customer_pdf = await asyncio.to_thread(render_pdf, build_customer_data(data), images)
-        archive_pdf = await asyncio.to_thread(render_pdf, archive_data, images)
+        customer_pdf = await render_pdf_in_worker(build_customer_data(data), images)
+        archive_pdf = await render_pdf_in_worker(archive_data, images)
 
     customer_copy = await _save_customer_copy(session, media_store, data, BytesIO(customer_pdf))
     report = Report(

@@ -1,4 +1,3 @@
-import threading
 from io import BytesIO
 
 from reportlab import rl_config
@@ -21,9 +20,6 @@ from firstfix.reports.pdf.summary import build_summary
 # ASCII85 encoding of the photos would take seconds and add a quarter to their size.
 rl_config.useA85 = 0
 
-# Documents share each font's parser, whose read position moves while a subset is embedded.
-_FONT_LOCK = threading.Lock()
-
 
 def render_pdf(data: ReportData, images: ReportImages) -> bytes:
     output = BytesIO()
@@ -38,8 +34,7 @@ def render_pdf(data: ReportData, images: ReportImages) -> bytes:
         creator="FirstFix",
         lang="en",
     )
-    with _FONT_LOCK:
-        document.build(_build_sections(data, images), canvasmaker=page.NumberedCanvas)
+    document.build(_build_sections(data, images), canvasmaker=page.NumberedCanvas)
     return output.getvalue()
 
 
