@@ -2,7 +2,7 @@ import asyncio
 from datetime import timedelta
 from uuid import uuid4
 
-from firstfix.commands.device_state import record_connection
+from firstfix.gateway.connection_records import Handshake, record_connections
 from firstfix.integrations import commands
 from tests.commands.kits import PLATFORM_ADDRESS, set_fleet_platform, sync_order
 from tests.commands.requests import (
@@ -53,7 +53,7 @@ async def test_repeats_a_command_after_the_claim_timeout(monkeypatch, client, pl
 async def test_omits_a_tracker_that_is_connected_to_the_gateway(
     session, client, platform, link, device
 ):
-    await record_connection(session, device.imei, uuid4(), "127.0.0.1")
+    await record_connections(session, [Handshake(device.imei, uuid4(), "127.0.0.1")])
     await session.commit()
 
     await post_command(client, build_firmware_check(link))

@@ -3,7 +3,6 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -12,7 +11,6 @@ from firstfix.commands.kit_settings import ReadingSettingsSchema
 from firstfix.commands.models import DeviceState
 from firstfix.commands.notifications import Channel, DeviceListener, send_notification
 from firstfix.commands.schemas import DeviceStateSchema
-from firstfix.devices.models import Device
 
 REFRESH_TIMEOUT = timedelta(seconds=15)
 # An offline tracker may be just reconnecting, so a refresh waits briefly for that too.
@@ -52,39 +50,6 @@ async def refresh_device_state(
                 return DeviceStateSchema.model_validate(state)
             await session.commit()
             await subscription.wait_for_notification(remaining_seconds)
-
-
-async def record_connection(
-    session: AsyncSession, imei: str, connection_id: UUID, peer_address: str
-) -> UUID | None:
-    """Return the id of the device with `imei`, or None if there is none."""
-    query = select(Device.id, DeviceState.connection_id).outerjoin(DeviceState)
-    row = (await session.execute(query.where(Device.imei == imei))).first()
-    if row is None:
-        return None
-    device_id, previous_connection_id = row
-    await upsert_state(
-        session,
-        device_id,
-        connection_id=connection_id,
-        peer_address=peer_address,
-        last_seen_at=get_current_time(),
-    )
-    if previous_connection_id:
-        # The gateway that holds the previous connection closes it on this notification.
-        await send_notification(session, Channel.DEVICE_REQUESTS, device_id)
-    return device_id
-
-
-async def record_disconnection(session: AsyncSession, device_id: UUID, connection_id: UUID) -> None:
-    refresh_requested_at = await session.scalar(
-        update(DeviceState)
-        .where(DeviceState.device_id == device_id, DeviceState.connection_id == connection_id)
-        .values(connection_id=None)
-        .returning(DeviceState.refresh_requested_at)
-    )
-    if refresh_requested_at:
-        await send_notification(session, Channel.DEVICE_UPDATES, device_id)
 
 
 async def upsert_state(session: AsyncSession, device_id: UUID, **values: object) -> None:

@@ -1,6 +1,7 @@
 """The `run-gateway` and `decode-frame` commands."""
 
 import asyncio
+import gc
 import json
 import signal
 from ipaddress import ip_network
@@ -8,6 +9,7 @@ from typing import Annotated, Literal
 
 import structlog
 import typer
+import uvloop
 
 from firstfix.cli_support import exit_with_error, load_settings
 from firstfix.descriptors import raise_descriptor_limit
@@ -21,6 +23,7 @@ from firstfix.settings import ServerSettings
 
 # For the database connections and the metrics server, which trackers must not displace.
 RESERVED_DESCRIPTOR_COUNT = 100
+GC_ALLOCATION_THRESHOLD = 20_000
 
 logger = structlog.get_logger()
 
@@ -51,8 +54,10 @@ def run_gateway(
     start_metrics_server(metrics_host, metrics_port)
     descriptor_count = raise_descriptor_limit(max_connection_count + RESERVED_DESCRIPTOR_COUNT)
     options = GatewayOptions(host, port, networks, descriptor_count - RESERVED_DESCRIPTOR_COUNT)
+    # With the default threshold, a connecting fleet triggers collections that rescan every socket.
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     try:
-        asyncio.run(_serve_until_signal(settings.database_url, options))
+        uvloop.run(_serve_until_signal(settings.database_url, options))
     except OSError as error:
         exit_with_error(f"cannot listen on {host}:{port}: {error.strerror}")
 

@@ -14,18 +14,22 @@ from firstfix.commands.queue import get_next_delivery
 from firstfix.commands.results import record_delivery_result
 from firstfix.gateway.connection import TrackerConnection
 from firstfix.gateway.exchanges import Exchange
+from firstfix.gateway.store import TrackerStore
 from firstfix.gateway.transactions import TransactionRunner
 
 
 async def dispatch_requests(
-    runner: TransactionRunner,
+    store: TrackerStore,
     listener: DeviceListener,
     connection: TrackerConnection,
     device_id: UUID,
 ) -> None:
     """Run until cancelled, or raise ConnectionAbortedError once the tracker has reconnected."""
     await connection.wait_for_first_records()
+    runner = store.runner
     with listener.subscribe_to_device(device_id) as subscription:
+        if connection.id in await store.idle_checks.submit_item(device_id):
+            await subscription.wait_for_notification()
         while True:
             if delivery := await runner.run_transaction(_load_delivery, device_id, connection.id):
                 await _dispatch_delivery(runner, connection, delivery)

@@ -8,17 +8,17 @@ from uuid import UUID
 
 import structlog
 
-from firstfix.commands.device_state import record_connection, record_disconnection
 from firstfix.commands.notifications import Channel, DeviceListener, open_listener
 from firstfix.commands.queue import get_pending_device_ids
 from firstfix.database import open_database
 from firstfix.diagnostics.schemas import DeviceStatusSchema
-from firstfix.diagnostics.statuses import record_device_statuses
 from firstfix.gateway import metrics
 from firstfix.gateway.connection import TrackerConnection
+from firstfix.gateway.connection_records import Disconnection, Handshake
 from firstfix.gateway.dispatcher import dispatch_requests
 from firstfix.gateway.errors import ProtocolError
 from firstfix.gateway.options import GatewayOptions
+from firstfix.gateway.store import TrackerStore
 from firstfix.gateway.transactions import TransactionRunner
 
 # A whole fleet reconnects at once after a restart.
@@ -31,7 +31,7 @@ class Gateway:
     def __init__(
         self, runner: TransactionRunner, listener: DeviceListener, options: GatewayOptions
     ) -> None:
-        self._runner = runner
+        self._store = TrackerStore(runner)
         self._listener = listener
         self._options = options
         self._tasks: set[asyncio.Task[None]] = set()
@@ -78,9 +78,8 @@ class Gateway:
     async def _register_tracker(
         self, connection: TrackerConnection, imei: str, peer_address: str
     ) -> UUID:
-        device_id = await self._runner.run_transaction(
-            record_connection, imei, connection.id, peer_address
-        )
+        handshake = Handshake(imei, connection.id, peer_address)
+        device_id = (await self._store.handshakes.submit_item(handshake)).get(imei)
         connection.send_handshake_response(is_accepted=device_id is not None)
         if device_id is None:
             metrics.REFUSED_CONNECTIONS.labels("unknown_imei").inc()
@@ -90,16 +89,16 @@ class Gateway:
     async def _serve_tracker(self, connection: TrackerConnection, device_id: UUID) -> None:
         async def store_statuses(statuses: list[DeviceStatusSchema]) -> None:
             with metrics.STORE_DURATION.time():
-                await self._runner.run_transaction(record_device_statuses, device_id, statuses)
+                await self._store.statuses.submit_item((device_id, statuses))
 
         try:
             async with asyncio.TaskGroup() as task_group:
                 task_group.create_task(connection.receive_frames(store_statuses))
                 task_group.create_task(
-                    dispatch_requests(self._runner, self._listener, connection, device_id)
+                    dispatch_requests(self._store, self._listener, connection, device_id)
                 )
         finally:
-            await self._runner.run_transaction(record_disconnection, device_id, connection.id)
+            await self._store.disconnections.submit_item(Disconnection(device_id, connection.id))
 
 
 def _refuse_connection(writer: asyncio.StreamWriter, reason: str) -> None:
