@@ -11,6 +11,7 @@ from fastapi import FastAPI
 from firstfix.descriptors import raise_descriptor_limit
 from firstfix.monitoring.requests import RequestMonitoringMiddleware
 from firstfix.periodic_jobs import run_periodic_jobs
+from firstfix.reports.worker import start_report_worker
 from firstfix.tasks import run_in_background
 
 MAX_CONNECTION_COUNT = 2000
@@ -18,6 +19,8 @@ MAX_CONNECTION_COUNT = 2000
 REQUIRED_DESCRIPTOR_COUNT = 4096
 # A password hash or a decoded image takes 64 MiB or more, and asyncio would run up to 32 at once.
 WORKER_THREAD_COUNT = 4
+# Longer than a load balancer's usual 60 s, so that none reuses a connection as it closes.
+KEEP_ALIVE_SECONDS = 75
 # Longer than the 15 s for which a diagnostic run can wait for its tracker.
 SHUTDOWN_TIMEOUT_SECONDS = 20
 
@@ -35,6 +38,7 @@ class ApiServer(uvicorn.Server):
             access_log=False,
             server_header=False,
             limit_concurrency=MAX_CONNECTION_COUNT,
+            timeout_keep_alive=KEEP_ALIVE_SECONDS,
             timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
         )
         super().__init__(config)
@@ -49,7 +53,10 @@ class ApiServer(uvicorn.Server):
 
     async def main_loop(self) -> None:
         state = self._app.state
-        async with run_in_background(run_periodic_jobs(state.session_factory, state.media_store)):
+        async with (
+            run_in_background(start_report_worker()),
+            run_in_background(run_periodic_jobs(state.session_factory, state.media_store)),
+        ):
             await super().main_loop()
 
     async def shutdown(self, sockets: list[socket.socket] | None = None) -> None:
