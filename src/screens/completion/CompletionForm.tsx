@@ -33,6 +33,7 @@ import { FailedVisitButton } from './FailedVisitButton';
 import { PendingCommands } from './PendingCommands';
 import { SignatureField } from './SignatureField';
 import { SignOffButton } from './SignOffButton';
+import { useConfirmationRedirect } from './useConfirmationRedirect';
 import { CompletionSummary } from '../orders/detail/CompletionSummary';
 
 const VALIDITY_REFRESH_INTERVAL_MS = 5_000;
@@ -52,6 +53,7 @@ export function CompletionForm({ detail }: { detail: OrderDetail }): ReactElemen
   const scrollView = useRef<KeyboardAwareScrollViewRef>(null);
   const [contact, setContact] = useState(getCustomerContact(detail));
   const [highlightScope, setHighlightScope] = useState<BlockerScope | null>(null);
+  useConfirmationRedirect(detail.order);
 
   const { id: workOrderId, signOff } = detail.order;
   const contactSave = useAutosave(saveCustomerContact);

@@ -22,13 +22,12 @@ import { useServiceMutation } from '@/hooks/useServiceMutation';
 import { useWorkOrder } from '@/hooks/useWorkOrder';
 import { joinDetails } from '@/i18n/format';
 import type { RootScreenProps } from '@/navigation/routes';
-import { useRootNavigation } from '@/navigation/useRootNavigation';
 import { recordFailedVisit } from '@/services/completion/failedVisit';
 import type { OrderDetail } from '@/services/orders/orderDetail';
 
 import { FAILURE_REASONS, failedVisitSchema, type FailedVisitValues } from './failedVisitSchema';
 import { LocationRow } from './LocationRow';
-import { openConfirmation } from './resetStack';
+import { useConfirmationRedirect } from './useConfirmationRedirect';
 
 export function FailedVisitScreen({ route }: RootScreenProps<'FailedVisit'>): ReactElement {
   const { t } = useTranslation();
@@ -39,7 +38,6 @@ export function FailedVisitScreen({ route }: RootScreenProps<'FailedVisit'>): Re
 
 function FailedVisitForm({ detail }: { detail: OrderDetail }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useRootNavigation();
   const location = useCompletionLocation();
   const { order, vehicle, template, devices } = detail;
   const { control, formState, handleSubmit } = useForm<FailedVisitValues>({
@@ -54,8 +52,8 @@ function FailedVisitForm({ detail }: { detail: OrderDetail }): ReactElement {
   const recording = useServiceMutation(async (context, values: FailedVisitValues) => {
     const position = await location.resolvePosition();
     await recordFailedVisit(context, { ...values, workOrderId: order.id, position });
-    openConfirmation(navigation, order.id);
   });
+  useConfirmationRedirect(order);
 
   const footer = (
     <>

@@ -19,13 +19,10 @@ import type { CompletionLocation } from '@/hooks/useCompletionLocation';
 import { useIsTechnician } from '@/hooks/useIsTechnician';
 import { useServiceMutation } from '@/hooks/useServiceMutation';
 import { i18n } from '@/i18n';
-import { useRootNavigation } from '@/navigation/useRootNavigation';
 import { saveCustomerContact } from '@/services/completion/draft';
 import type { CustomerContact } from '@/services/completion/evidence';
 import { needsIgnitionReading, signOffOrder } from '@/services/completion/signOff';
 import type { OrderDetail } from '@/services/orders/orderDetail';
-
-import { openConfirmation } from './resetStack';
 
 const READING_NAMES = ['keyOffVolts', 'keyOnVolts'] as const;
 
@@ -57,7 +54,6 @@ export function SignOffButton({
   ...buttonProps
 }: SignOffButtonProps): ReactElement | null {
   const { t } = useTranslation();
-  const navigation = useRootNavigation();
   const isTechnician = useIsTechnician();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const workOrderId = detail.order.id;
@@ -77,7 +73,6 @@ export function SignOffButton({
         keyOffVolts === null || keyOnVolts === null ? null : { keyOffVolts, keyOnVolts },
     });
     setIsSheetVisible(false);
-    openConfirmation(navigation, workOrderId);
   });
   if (!isTechnician) return null;
 
