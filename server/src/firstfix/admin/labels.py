@@ -4,6 +4,7 @@ from firstfix.admin.flash import get_flash_message
 from firstfix.audit.models import ActorType
 from firstfix.auth.models import UserRole
 from firstfix.handovers.models import HandoverErrorCode
+from firstfix.media.limits import MAX_DOCUMENT_BYTES
 from firstfix.orders.models import NoteKind, OrderStatus, ReviewFlagKind
 from firstfix.reports.labels import (
     CHECK_LABELS,
@@ -133,6 +134,7 @@ TEMPLATE_GLOBALS = {
     "FAILURE_LABELS": FAILURE_LABELS,
     "HANDOVER_ERROR_LABELS": HANDOVER_ERROR_LABELS,
     "JOB_LABELS": JOB_LABELS,
+    "MAX_DOCUMENT_BYTES": MAX_DOCUMENT_BYTES,
     "NOTE_LABELS": NOTE_LABELS,
     "REVIEW_FLAG_TEXTS": REVIEW_FLAG_TEXTS,
     "ROLE_LABELS": ROLE_LABELS,

@@ -5,7 +5,7 @@
   <meta name="viewport" content="width=device-width, initial-scale=1">
   <title>{% block title %}{% endblock %} · FirstFix</title>
   <link rel="icon" href="/admin/assets/logo.svg">
-  <script src="/admin/assets/admin.js"></script>
+  <script src="/admin/assets/admin.js" data-max-file-bytes="{{ MAX_DOCUMENT_BYTES }}"></script>
 {% endblock %}
 
 {% block head %}
