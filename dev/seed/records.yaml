@@ -160,6 +160,25 @@ orders:
     time: '13:00'
     guide: temperature-probe
     site_address: *quay
+  - plate: BR-052-HV
+    day: 2
+    time: '08:00'
+    guide: hardwired-tracker-swap
+    carrier: ridgeway
+    site_address: *depot
+    instructions: The tracker restarts several times a day.
+  - plate: FT-907-RS
+    day: 2
+    time: '10:00'
+    guide: hardwired-tracker-repair
+    site_address: *dock
+    instructions: It has not reported since the van's service.
+  - plate: CL-389-EZ
+    day: 2
+    time: '11:00'
+    guide: tracker-removal
+    site_address: *dock
+    instructions: The van goes back to the leasing company.
   - plate: HA-204-LX
     guide: driver-id-and-door
     site_address: *depot

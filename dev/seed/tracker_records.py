@@ -8,7 +8,7 @@ from intervention import Intervention
 from sqlalchemy import update
 
 from firstfix.commands.kit_settings import build_kit_settings
-from firstfix.commands.models import CommandKind, ConfigCommand
+from firstfix.commands.models import CommandKind, ConfigCommand, DeviceState
 from firstfix.commands.parameters import DeviceParametersSchema
 from firstfix.commands.schemas import DeviceStateSchema
 from firstfix.diagnostics.checks import evaluate_checks
@@ -34,6 +34,10 @@ def add_kit_settings_command(intervention: Intervention) -> None:
             deadline_at=sent_at + timedelta(minutes=2),
             responded_at=sent_at + timedelta(seconds=3),
         )
+    )
+    parameters = intervention.template.recommended_parameters.model_dump(by_alias=True)
+    intervention.session.add(
+        DeviceState(device_id=intervention.device.id, last_seen_at=sent_at, parameters=parameters)
     )
 
 

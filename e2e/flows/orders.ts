@@ -28,6 +28,10 @@ export async function createOrder(
   await getTextField(page, 'Model').fill('Transit');
   await getButton(page, /Choose a kit|\d steps/).click();
   await page.getByRole('dialog').getByRole('button', { name: templateName }).click();
+  await submitNewOrder(page);
+}
+
+export async function submitNewOrder(page: Page) {
   await getButton(page, 'Create order').click();
   await expect(getButton(page, 'Start intervention')).toBeVisible();
 }

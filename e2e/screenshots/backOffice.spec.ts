@@ -3,6 +3,7 @@ import { join } from 'node:path';
 
 import type { Page } from '@playwright/test';
 
+import { capturePage } from './captureOffice';
 import { ROOT_DIRECTORY } from '../../dev/stack/settings';
 import {
   followLinks,
@@ -15,11 +16,6 @@ import {
 import { createImei, createOfficeAccount } from '../support';
 import { test } from '../support/emptyServer';
 
-const VARIANTS = {
-  'office-390': { colorScheme: 'light', width: 390 },
-  'office-dark': { colorScheme: 'dark', width: 1366 },
-  'office-light': { colorScheme: 'light', width: 1366 },
-};
 const LISTS_WITH_FORMS = [
   'Orders',
   'Companies',
@@ -31,17 +27,6 @@ const LISTS_WITH_FORMS = [
   'API keys',
 ];
 const GUIDE_PATH = 'server/src/firstfix/templates/guides/obd-plug-in.yaml';
-
-async function capturePage(office: Page, name: string) {
-  await office.waitForLoadState();
-  const fileName = `${name.toLowerCase().replaceAll(' ', '-')}.png`;
-  for (const [variantName, { colorScheme, width }] of Object.entries(VARIANTS)) {
-    await office.setViewportSize({ width, height: 800 });
-    await office.emulateMedia({ colorScheme });
-    const path = join(ROOT_DIRECTORY, 'screenshots', variantName, fileName);
-    await office.screenshot({ path, fullPage: true, animations: 'disabled' });
-  }
-}
 
 async function openFirstOrder(office: Page, query: string) {
   await office.goto(`/admin/work-order/list?${query}`);
