@@ -18,6 +18,8 @@ from sqlalchemy.ext.asyncio import (
 )
 from sqlalchemy.orm import DeclarativeBase, Mapped, Relationship, registry, relationship
 
+from firstfix.connection_pool import FifoPool
+
 POOL_SIZE = 15
 
 SessionFactory = async_sessionmaker[AsyncSession]
@@ -73,6 +75,7 @@ def create_database_engine(database_url: str) -> AsyncEngine:
     import_models()
     return create_async_engine(
         build_engine_url(database_url),
+        poolclass=FifoPool,
         pool_size=POOL_SIZE,
         max_overflow=0,
         # Keeps password hashes and customers' data out of logged exceptions.
