@@ -3,6 +3,7 @@
 import asyncio
 from contextlib import suppress
 from io import BytesIO
+from tempfile import TemporaryFile
 
 import structlog
 from PIL import Image
@@ -19,6 +20,9 @@ MAX_PRINT_BYTES = 200_000
 _PHOTO_QUALITY = 60
 _SIGNATURE_QUALITY = 95
 
+# Bounds the originals in memory, and leaves a thread for the hash of an upload.
+_conversion_semaphore = asyncio.Semaphore(3)
+
 logger = structlog.get_logger()
 
 
@@ -29,18 +33,28 @@ async def load_print_image(
     cache_key = f"print/{kind}/{remote_key}"
     with suppress(FileNotFoundError):
         return await media_store.read_file(cache_key)
+    async with _conversion_semaphore:
+        # An earlier caller can have converted it during the wait.
+        with suppress(FileNotFoundError):
+            return await media_store.read_file(cache_key)
+        if content := await _convert_file(media_store, remote_key, kind):
+            await media_store.save_file(cache_key, BytesIO(content))
+        return content
+
+
+async def _convert_file(
+    media_store: MediaStore, remote_key: str, kind: AttachmentKind
+) -> bytes | None:
     try:
         original = await media_store.read_file(remote_key)
     except FileNotFoundError:
         logger.warning("image_missing", remote_key=remote_key)
         return None
     try:
-        content = await asyncio.to_thread(_convert_image, original, kind)
+        return await asyncio.to_thread(_convert_image, original, kind)
     except InvalidImageError as error:
         logger.warning("image_damaged", remote_key=remote_key, error=str(error))
         return None
-    await media_store.save_file(cache_key, BytesIO(content))
-    return content
 
 
 def _convert_image(content: bytes, kind: AttachmentKind) -> bytes:
@@ -53,8 +67,11 @@ def _convert_image(content: bytes, kind: AttachmentKind) -> bytes:
 
 def _encode_jpeg(image: Image.Image, quality: int) -> bytes:
     """Lower `quality` until the result fits MAX_PRINT_BYTES."""
-    output = BytesIO()
-    image.save(output, "JPEG", quality=quality)
-    if output.tell() > MAX_PRINT_BYTES and quality > 1:
+    # Pillow releases the GIL only when it encodes to a file descriptor.
+    with TemporaryFile() as output:
+        image.save(output, "JPEG", quality=quality)
+        output.seek(0)
+        content = output.read()
+    if len(content) > MAX_PRINT_BYTES and quality > 1:
         return _encode_jpeg(image, quality * 2 // 3)
-    return output.getvalue()
+    return content

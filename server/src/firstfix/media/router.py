@@ -1,10 +1,12 @@
-from fastapi import APIRouter, Request
+from fastapi import APIRouter, BackgroundTasks, Request
 from fastapi.responses import StreamingResponse
 
 from firstfix.auth.dependencies import AUTH_ERRORS, CurrentUser
 from firstfix.database import DatabaseSession
 from firstfix.errors import InvalidRequestError, NotFoundError, describe_errors
 from firstfix.media.errors import ChecksumMismatchError, FileTooLargeError, UnsupportedFileTypeError
+from firstfix.media.files import IMAGE_KINDS
+from firstfix.media.print_images import load_print_image
 from firstfix.media.responses import build_download_response
 from firstfix.media.schemas import ContentKey, UploadResultSchema
 from firstfix.media.service import (
@@ -31,7 +33,11 @@ router = APIRouter(prefix="/media", tags=["media"])
     ),
 )
 async def upload_media(
-    request: Request, session: DatabaseSession, media_store: MediaStoreDependency, user: CurrentUser
+    request: Request,
+    session: DatabaseSession,
+    media_store: MediaStoreDependency,
+    user: CurrentUser,
+    background_tasks: BackgroundTasks,
 ) -> UploadResultSchema:
     # Returns the connection to the pool, because a body can take minutes to arrive.
     await session.commit()
@@ -40,6 +46,9 @@ async def upload_media(
         # Returns it again, because the media store can stall.
         await session.commit()
         remote_key = await store_attachment_file(session, media_store, attachment, form.file.file)
+    if attachment.kind in IMAGE_KINDS:
+        # Fills the cache, since decoding would otherwise be most of the report's rendering time.
+        background_tasks.add_task(load_print_image, media_store, remote_key, attachment.kind)
     return UploadResultSchema(remote_key=remote_key)
 
 

@@ -9,8 +9,7 @@ from firstfix.auth.models import User
 from firstfix.documents.models import LibraryDocument
 from firstfix.errors import NotFoundError
 from firstfix.media.errors import ChecksumMismatchError
-from firstfix.media.files import IMAGE_KINDS, FileMetadata, check_file_limits, read_file_metadata
-from firstfix.media.print_images import load_print_image
+from firstfix.media.files import FileMetadata, check_file_limits, read_file_metadata
 from firstfix.media.storage import MediaStore
 from firstfix.mountings.service import select_visible_photo_keys
 from firstfix.orders.access import lock_order, select_visible_order_ids, select_writable_order_ids
@@ -52,9 +51,6 @@ async def store_attachment_file(
         )
 
     await media_store.save_file(metadata.remote_key, file)
-    if attachment.kind in IMAGE_KINDS:
-        # Fills the cache, since decoding would otherwise be most of the report's rendering time.
-        await load_print_image(media_store, metadata.remote_key, attachment.kind)
     await _record_upload(session, attachment, metadata)
     return metadata.remote_key
 
