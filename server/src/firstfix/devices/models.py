@@ -12,6 +12,7 @@ from firstfix.vehicles.models import Vehicle
 class Device(Base):
     __tablename__ = "devices"
     __table_args__ = (
+        UniqueConstraint("imei", postgresql_include=["serial", "id"]),
         Index(
             "ix_devices_search",
             "imei",
@@ -22,7 +23,7 @@ class Device(Base):
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
-    imei: Mapped[str] = mapped_column(unique=True)
+    imei: Mapped[str]
     serial: Mapped[str] = mapped_column(index=True)
     model: Mapped[str]
     firmware: Mapped[str | None]

@@ -45,8 +45,7 @@ def select_filtered_orders(order_filter: OrderFilter, time_zone: ZoneInfo) -> Se
     query = select(WorkOrder).filter_by(
         **order_filter.model_dump(include=column_names, exclude_none=True)
     )
-    if search_text := order_filter.search.strip():
-        query = query.where(WorkOrder.id.in_(_select_matching_ids(search_text)))
+    query = filter_orders_by_text(query, order_filter.search)
     if order_filter.first_date:
         query = query.where(
             WorkOrder.listed_at >= _get_midnight(order_filter.first_date, time_zone)
@@ -62,6 +61,12 @@ def select_filtered_orders(order_filter: OrderFilter, time_zone: ZoneInfo) -> Se
             WorkOrder.scheduled_at < _get_midnight(today, time_zone)
         )
     return query
+
+
+def filter_orders_by_text(query: Select[WorkOrder], search_text: str) -> Select[WorkOrder]:
+    if not search_text.strip():
+        return query
+    return query.where(WorkOrder.id.in_(_select_matching_ids(search_text.strip())))
 
 
 def _get_midnight(day: date, time_zone: ZoneInfo) -> datetime:

@@ -57,6 +57,9 @@ _STATUS_EXPRESSION = (
 
 class WorkOrder(Base):
     __tablename__ = "work_orders"
+    __table_args__ = (
+        Index("ix_work_orders_list", "listed_at", "number", postgresql_include=["id"]),
+    )
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
@@ -103,8 +106,7 @@ class WorkOrder(Base):
     status: Mapped[OrderStatus] = mapped_column(Computed(_STATUS_EXPRESSION, persisted=True))
     # The time by which the office's lists sort and filter.
     listed_at: Mapped[datetime] = mapped_column(
-        Computed("coalesce(completed_at, scheduled_at, started_at, created_at)", persisted=True),
-        index=True,
+        Computed("coalesce(completed_at, scheduled_at, started_at, created_at)", persisted=True)
     )
 
     vehicle: Mapped[Vehicle] = declare_reference()

@@ -17,7 +17,7 @@ class Vehicle(Base):
             postgresql_using="gin",
             postgresql_ops={"normalized_plate": "gin_trgm_ops"},
         ),
-        Index(None, "normalized_plate"),
+        Index("ix_vehicles_list", "normalized_plate", "company_id", postgresql_include=["id"]),
         Index(
             "ix_vehicles_vin_search",
             "vin",

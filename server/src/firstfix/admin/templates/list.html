@@ -28,7 +28,7 @@
         {% set first_index = (pagination.page - 1) * pagination.page_size %}
         <span class="muted">
           {{ (first_index + 1) | format_count }} to {{ (first_index + pagination.rows | length) | format_count }}
-          of {{ pagination.count | format_count }}
+          of {{ "more than " if not pagination.is_count_exact }}{{ pagination.count | format_count }}
         </span>
         <nav class="inline" aria-label="Pages">
           {% if pagination.has_previous %}<a class="btn btn-sm" href="{{ pagination.previous_page.url }}">Previous</a>{% endif %}

@@ -11,7 +11,7 @@ from pydantic import TypeAdapter, ValidationError
 from sqladmin import ModelView
 from sqladmin.exceptions import ModelValidationError
 from sqladmin.secret import Secret
-from sqlalchemy import Select, func, select
+from sqlalchemy import Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from wtforms import Field, Form, HiddenField
 
@@ -19,6 +19,7 @@ from firstfix.admin.context import get_admin_context
 from firstfix.admin.error_messages import describe_error, describe_field_errors
 from firstfix.admin.error_pages import DATABASE_ERROR_MESSAGE, DATABASE_ERRORS
 from firstfix.admin.flash import set_flash_message
+from firstfix.admin.pagination import ListPage, load_list_page
 from firstfix.database import Base
 from firstfix.errors import ApiError
 from firstfix.references import get_referenced_record
@@ -39,14 +40,20 @@ class ListView(ModelView):
     can_export = False
     can_view_details = False
     page_size = 50
+    shows_exact_total = True
 
-    async def count(self, request: Request, stmt: Select[Any] | None = None) -> int:
-        """sqladmin's own statement would sort every row before counting it."""
-        matches = self.list_query(request)
-        if search_text := request.query_params.get("search"):
-            matches = self.search_query(matches, search_text)
-        stmt = select(func.count()).select_from(matches.subquery())
-        return await super().count(request, stmt)
+    async def list(self, request: Request) -> ListPage:
+        query = self.sort_query(self.list_query(request), request)
+        search_text = request.query_params.get("search")
+        async with self.session_maker() as session:
+            return await load_list_page(
+                session,
+                query,
+                self.search_query(query, search_text) if search_text else query,
+                self.validate_page_number(request.query_params.get("page"), 1),
+                self.page_size,
+                needs_exact_count=self.shows_exact_total and not search_text,
+            )
 
 
 class FormView(ListView, Generic[RecordT]):

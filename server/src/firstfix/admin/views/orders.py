@@ -17,7 +17,7 @@ from firstfix.admin.views.order_form import (
     select_assignee_names,
 )
 from firstfix.orders.errors import OrderCompletedError
-from firstfix.orders.filters import OrderFilter
+from firstfix.orders.filters import OrderFilter, filter_orders_by_text
 from firstfix.orders.models import WorkOrder
 
 
@@ -31,13 +31,11 @@ class OrderView(FormView[WorkOrder], model=WorkOrder):
     )
 
     def list_query(self, request: Request) -> Select[Any]:
-        return select_listed_orders(
-            parse_query(request, OrderFilter), get_admin_context(request).time_zone
-        )
+        order_filter = parse_query(request, OrderFilter).model_copy(update={"search": ""})
+        return select_listed_orders(order_filter, get_admin_context(request).time_zone)
 
-    def search_query(self, stmt: Select[Any], term: str) -> Select[Any]:  # noqa: ARG002
-        """The filter of `list_query` includes the search text."""
-        return stmt
+    def search_query(self, stmt: Select[Any], term: str) -> Select[Any]:
+        return filter_orders_by_text(stmt, term)
 
     def sort_query(self, stmt: Select[Any], _request: Request) -> Select[Any]:
         return stmt.order_by(*NEWEST_FIRST)
