@@ -14,6 +14,7 @@ export interface SyncContext {
   api: ApiClient;
   platform: PlatformServices;
   clock: Clock;
+  userRole: User['role'];
 }
 
 /** What a service needs to act for the signed-in user. */

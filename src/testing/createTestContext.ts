@@ -50,10 +50,12 @@ export async function createTestContext(options: TestContextOptions = {}): Promi
     saveTokens: async (successor) => void (tokens = successor),
   });
   const database = await openDatabase(platform.openSqlite, 'test.db');
-  const resources = { database, mediaDirectory: 'media/test', api, platform, clock };
+  const user = buildUser(options.user);
+  const mediaDirectory = 'media/test';
+  const resources = { database, mediaDirectory, api, platform, clock, userRole: user.role };
   const sync = createSyncEngine(resources, {
     updateStatus: options.updateStatus ?? (() => {}),
     refreshUser: async () => {},
   });
-  return { ...resources, sync, user: buildUser(options.user) };
+  return { ...resources, sync, user };
 }

@@ -12,7 +12,7 @@ import {
   validateSimPhoneNumber,
 } from '@/domain/sim';
 
-import type { ServiceContext } from '../context';
+import type { ServiceContext, SyncContext } from '../context';
 import { RecordError, requireRecord, requireTechnician } from '../recordError';
 
 type Sim = Pick<Device, 'simPhoneNumber' | 'iccid'>;
@@ -40,7 +40,7 @@ export function parseSim(input: SimInput, storedSim: Sim | null): Sim {
 }
 
 export function enqueueDeviceItem(
-  { platform }: ServiceContext,
+  { platform }: SyncContext,
   transaction: Transaction,
   { id, imei, serial, model, simPhoneNumber, iccid }: Device,
 ): Promise<void> {

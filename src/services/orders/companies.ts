@@ -6,7 +6,7 @@ import { enqueueOutboxItem } from '@/database/outbox';
 import { companies } from '@/database/schema/fleet';
 import { getCompanySearchKey } from '@/domain/searchKeys';
 
-import type { ServiceContext } from '../context';
+import type { ServiceContext, SyncContext } from '../context';
 import { requireText } from '../recordError';
 
 /** An existing company, or the fields of a new one. */
@@ -15,7 +15,7 @@ export type CompanyInput =
 
 /** Typing the name of an existing company selects it, so that the office gets no duplicate. */
 export async function resolveCompanyId(
-  { platform, clock }: ServiceContext,
+  context: ServiceContext,
   transaction: Transaction,
   input: CompanyInput,
   type: Company['type'],
@@ -34,18 +34,31 @@ export async function resolveCompanyId(
   // A typed contact must not be lost, and can mean another branch with the same name.
   if (existing && contactName === '' && contactPhone === '') return existing.id;
 
-  const id = platform.createUuid();
-  const payload = { name, type, contactName, contactPhone };
+  const company = { id: context.platform.createUuid(), name, type, contactName, contactPhone };
   await transaction
     .insert(companies)
-    .values({ ...payload, id, searchKey, updatedAt: clock.now().toISOString() });
-  await enqueueOutboxItem(transaction, {
+    .values({ ...company, searchKey, updatedAt: context.clock.now().toISOString() });
+  await enqueueCompanyItem(context, transaction, company);
+  return company.id;
+}
+
+export function enqueueCompanyItem(
+  { platform }: SyncContext,
+  transaction: Transaction,
+  {
+    id,
+    name,
+    type,
+    contactName,
+    contactPhone,
+  }: Omit<Company, 'fleetPlatformAddress' | 'updatedAt'>,
+): Promise<void> {
+  return enqueueOutboxItem(transaction, {
     id: platform.createUuid(),
     workOrderId: null,
     entity: 'company',
     entityId: id,
     op: 'upsert',
-    payload,
+    payload: { name, type, contactName, contactPhone },
   });
-  return id;
 }

@@ -6,12 +6,12 @@ import { enqueueOutboxItem } from '@/database/outbox';
 import { type WorkOrder, workOrders } from '@/database/schema/workOrders';
 import { isOrderReadOnly } from '@/domain/orderStatus';
 
-import type { ServiceContext } from '../context';
+import type { ServiceContext, SyncContext } from '../context';
 import { RecordError, requireRecord } from '../recordError';
 
 /** An open transaction on one order. */
-export interface OrderChange {
-  context: ServiceContext;
+export interface OrderChange<Context = ServiceContext> {
+  context: Context;
   transaction: Transaction;
   order: WorkOrder;
 }
@@ -64,7 +64,7 @@ export async function updateOrderRow(
 }
 
 export function enqueueOrderItem(
-  { context, transaction, order }: OrderChange,
+  { context, transaction, order }: OrderChange<SyncContext>,
   item: WithoutId<PushItem>,
 ): Promise<void> {
   const id = context.platform.createUuid();
@@ -80,7 +80,7 @@ export function enqueueChildDeletion(
   return enqueueOrderItem(change, { entity, entityId, op: 'delete', payload });
 }
 
-export function enqueueOrderHeader(change: OrderChange): Promise<void> {
+export function enqueueOrderHeader(change: OrderChange<SyncContext>): Promise<void> {
   const { order } = change;
   return enqueueOrderItem(change, {
     entity: 'workOrder',

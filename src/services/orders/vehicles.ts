@@ -1,3 +1,4 @@
+import type { Vehicle } from '@/api/types';
 import type { Transaction } from '@/database/connection';
 import { enqueueOutboxItem } from '@/database/outbox';
 import { findVehicleByPlate } from '@/database/queries/referenceData';
@@ -5,7 +6,7 @@ import { vehicles } from '@/database/schema/fleet';
 import { formatPlate, normalizeIdentifier, validatePlate } from '@/domain/identifiers';
 import { getVehicleSearchKey } from '@/domain/searchKeys';
 
-import type { ServiceContext } from '../context';
+import type { ServiceContext, SyncContext } from '../context';
 import { RecordError } from '../recordError';
 
 export interface VehicleInput {
@@ -19,7 +20,7 @@ const VEHICLE_FIELDS = ['plate', 'vin', 'make', 'model'] as const;
 
 /** Updates the company's vehicle with this plate, or creates it. Resolves to its id. */
 export async function upsertVehicle(
-  { platform }: ServiceContext,
+  context: ServiceContext,
   transaction: Transaction,
   companyId: string,
   input: VehicleInput,
@@ -39,18 +40,26 @@ export async function upsertVehicle(
     return existing.id;
   }
 
-  const id = existing?.id ?? platform.createUuid();
+  const id = existing?.id ?? context.platform.createUuid();
   await transaction
     .insert(vehicles)
     .values({ ...payload, id, searchKey: getVehicleSearchKey(payload) })
     .onConflictDoUpdate({ target: vehicles.id, set: payload });
-  await enqueueOutboxItem(transaction, {
+  await enqueueVehicleItem(context, transaction, { ...payload, id });
+  return id;
+}
+
+export function enqueueVehicleItem(
+  { platform }: SyncContext,
+  transaction: Transaction,
+  { id, companyId, plate, vin, make, model }: Vehicle,
+): Promise<void> {
+  return enqueueOutboxItem(transaction, {
     id: platform.createUuid(),
     workOrderId: null,
     entity: 'vehicle',
     entityId: id,
     op: 'upsert',
-    payload,
+    payload: { companyId, plate, vin, make, model },
   });
-  return id;
 }

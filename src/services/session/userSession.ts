@@ -57,7 +57,8 @@ export async function openUserSession(
     getTokens,
     saveTokens: (tokens) => saveChanges({ tokens }),
   });
-  const resources = { database, mediaDirectory: `media/${storageName}`, api, platform, clock };
+  const mediaDirectory = `media/${storageName}`;
+  const resources = { database, mediaDirectory, api, platform, clock, userRole: session.user.role };
   const sync = createSyncEngine(resources, { updateStatus, refreshUser });
   let context: ServiceContext = { ...resources, sync, user: session.user };
 

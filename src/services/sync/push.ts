@@ -14,12 +14,14 @@ import { acknowledgeItems } from '@/database/sync/queues';
 import { requeueFiles } from '@/database/sync/requeue';
 
 import type { SyncContext } from '../context';
+import { resendLostOrder } from './lostOrders';
 import { postponeItems } from './retry';
 
 /** After these, the server holds something new: a header, a review flag or `syncedAt`. */
 const PULL_TRIGGERING_ENTITIES = ['workOrder', 'intervention', 'deviceLink', 'completion'];
 
-function applyFailure(
+async function applyFailure(
+  context: SyncContext,
   transaction: Transaction,
   item: OutboxItem,
   failure: PushErrorBody,
@@ -28,14 +30,16 @@ function applyFailure(
   if (failure.code === 'completion_refused') return reopenOrder(transaction, item);
   if (failure.code === 'files_missing')
     return requeueFiles(transaction, failure.missingAttachmentIds);
+  if (await resendLostOrder(context, transaction, item, failure.code)) return;
   return rejectItem(transaction, item, failure.code);
 }
 
 async function sendBatch(
-  { api, database, clock }: SyncContext,
+  context: SyncContext,
   items: OutboxItem[],
   request: PushRequest,
 ): Promise<void> {
+  const { api, database, clock } = context;
   const { results, failure } = await pushItems(api, request);
   const appliedItems = items.filter((item) => results.some((result) => result.id === item.id));
   const failedItem = items.find((item) => item.id === failure?.failedItemId);
@@ -49,7 +53,7 @@ async function sendBatch(
       const item = items.find(({ id }) => id === result.id);
       if (item) await applyPushResult(transaction, item, result);
     }
-    if (failure && failedItem) await applyFailure(transaction, failedItem, failure);
+    if (failure && failedItem) await applyFailure(context, transaction, failedItem, failure);
   });
   // The completion needs a backoff, because a missing file may have no outbox item left.
   if (failure?.code === 'files_missing') throw new ApiError(failure.code, failure.message);

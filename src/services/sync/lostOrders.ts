@@ -1,0 +1,37 @@
+import type { Transaction } from '@/database/connection';
+import type { OutboxItem } from '@/database/schema/sync';
+import { findOrderRecords, isMovedItem, moveLastItemToFront } from '@/database/sync/lostOrders';
+import { updatePendingItems } from '@/database/sync/queues';
+
+import type { SyncContext } from '../context';
+import { enqueueDeviceItem } from '../devices/sim';
+import { enqueueCompanyItem } from '../orders/companies';
+import { enqueueOrderHeader } from '../orders/orderChange';
+import { enqueueVehicleItem } from '../orders/vehicles';
+
+const MISSING_RECORD_CODES = ['not_found', 'unknown_reference'];
+
+/**
+ * A restore loses what the office created after the backup, and no replayed item brings that back.
+ * Queues the order and its fleet records ahead of `failedItem`, once, and resolves to whether it did.
+ */
+export async function resendLostOrder(
+  context: SyncContext,
+  transaction: Transaction,
+  failedItem: OutboxItem,
+  errorCode: string,
+): Promise<boolean> {
+  const { workOrderId, lastError } = failedItem;
+  if (!MISSING_RECORD_CODES.includes(errorCode) || context.userRole !== 'technician') return false;
+  if (workOrderId === null || isMovedItem(failedItem) || lastError === errorCode) return false;
+  const records = await findOrderRecords(transaction, workOrderId);
+  if (!records) return false;
+
+  await updatePendingItems(transaction, [failedItem], { lastError: errorCode });
+  for (const company of records.companies) await enqueueCompanyItem(context, transaction, company);
+  for (const vehicle of records.vehicles) await enqueueVehicleItem(context, transaction, vehicle);
+  for (const device of records.devices) await enqueueDeviceItem(context, transaction, device);
+  await enqueueOrderHeader({ context, transaction, order: records.order });
+  await moveLastItemToFront(transaction, workOrderId);
+  return true;
+}
