@@ -22,13 +22,15 @@ export async function upsertRows<Table extends SQLiteTable>(
   if (!firstRow) return;
   const keys = Object.keys(getTableColumns(table)).filter((key) => key in firstRow);
   const names = keys.map((key) => `"${toSnakeCase(key)}"`);
-  const values = names.map((_name, index) => `value ->> ${index}`);
+  const values = names.map((_name, index) => `tuple ->> ${index}`);
   const assignments = names.map((name) => `${name} = excluded.${name}`);
   const tuples = rows.map((row: Record<string, unknown>) => keys.map((key) => row[key]));
 
+  // OFFSET prevents subquery flattening, which would parse each tuple again for each column.
+  const source = sql`select jsonb(value) as tuple from json_each(${JSON.stringify(tuples)}) limit -1 offset 0`;
   // Without a WHERE clause, SQLite parses ON CONFLICT as the condition of a join.
   await transaction.run(sql`
     insert into ${table} (${sql.raw(names.join(', '))})
-    select ${sql.raw(values.join(', '))} from json_each(${JSON.stringify(tuples)}) where true
+    select ${sql.raw(values.join(', '))} from (${source}) where true
     on conflict do update set ${sql.raw(assignments.join(', '))}`);
 }

@@ -25,6 +25,15 @@ export interface Database {
   close: () => Promise<void>;
 }
 
+// A page of a first sync changes most pages of the device indexes. With the default 2 MB cache and
+// 4 MB checkpoint interval, SQLite would write each of them several times.
+const CONNECTION_PRAGMAS = `
+  PRAGMA busy_timeout = 5000;
+  PRAGMA journal_mode = WAL;
+  PRAGMA cache_size = -32000;
+  PRAGMA wal_autocheckpoint = 8000;
+  PRAGMA journal_size_limit = 32000000`;
+
 function createExecutor(executeStatement: SqliteConnection['executeStatement']): Executor {
   return drizzle(
     async (sql, parameters, method) => {
@@ -41,7 +50,7 @@ function createExecutor(executeStatement: SqliteConnection['executeStatement']):
 export async function openDatabase(openSqlite: OpenSqlite, name: string): Promise<Database> {
   const connection = await openSqlite(name);
   try {
-    await connection.executeScript('PRAGMA busy_timeout = 5000; PRAGMA journal_mode = WAL');
+    await connection.executeScript(CONNECTION_PRAGMAS);
     await migrateDatabase(connection, migrationScripts);
     // Migrations rebuild tables, which would cascade deletes if foreign keys were already on.
     await connection.executeScript('PRAGMA foreign_keys = ON');

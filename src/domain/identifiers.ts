@@ -5,6 +5,7 @@ export const VIN_LENGTH = 17;
 
 // Phone keyboards and text recognition produce typographic dashes as well as the ASCII hyphen.
 const SEPARATOR_PATTERN = /[\s./\-\u2010-\u2015\u2212]/g;
+const ASCII_PATTERN = /^[ -~]*$/;
 const ALPHANUMERIC_PATTERN = /^[A-Z0-9]*$/;
 const VIN_CHARACTER_PATTERN = /^[A-HJ-NPR-Z0-9]*$/;
 
@@ -13,7 +14,9 @@ export type PlateError = 'plate_required' | 'plate_length';
 
 /** Returns the form in which IMEIs, serials, plates and VINs are compared. */
 export function normalizeIdentifier(text: string): string {
-  return text.normalize('NFKC').toUpperCase().replace(SEPARATOR_PATTERN, '');
+  // On Hermes, `normalize` calls into the platform, which is slow for every record of a first sync.
+  const normalizedText = ASCII_PATTERN.test(text) ? text : text.normalize('NFKC');
+  return normalizedText.toUpperCase().replace(SEPARATOR_PATTERN, '');
 }
 
 export function validateSerial(text: string): SerialError | null {

@@ -3,18 +3,23 @@ import { and, eq, type SQL, sql } from 'drizzle-orm';
 import type { ServerCommand } from '@/api/types';
 
 import type { Executor, Transaction } from '../connection';
+import { definePreparedQuery } from '../preparedQuery';
 import { commands, type ConfigCommand } from '../schema/tracker';
+
+const prepareStatusQuery = definePreparedQuery((executor) =>
+  executor
+    .select()
+    .from(commands)
+    .where(eq(commands.status, sql.placeholder('status')))
+    .orderBy(sql`rowid`),
+);
 
 /** In order of insertion, which does not depend on the phone's clock. */
 export function listCommandsByStatus(
   executor: Executor,
   status: ConfigCommand['status'],
 ): Promise<ConfigCommand[]> {
-  return executor
-    .select()
-    .from(commands)
-    .where(eq(commands.status, status))
-    .orderBy(sql`rowid`);
+  return prepareStatusQuery(executor).all({ status });
 }
 
 export function getQueuedCommand(

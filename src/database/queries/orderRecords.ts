@@ -1,12 +1,11 @@
-import { eq, getTableColumns, sql } from 'drizzle-orm';
-import { alias } from 'drizzle-orm/sqlite-core';
+import { eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
+import { alias, type SQLiteColumn, type SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { Company, Device, GuideTemplate, Handover, Vehicle } from '@/api/types';
 
 import { listRemovedDevices, type RemovedDevice } from './vehicleDevices';
 import type { Executor } from '../connection';
-import { listSensorCalibrations } from './calibrations';
-import { listHandovers } from './handovers';
+import { definePreparedQuery } from '../preparedQuery';
 import { type OrderSyncState, selectOrderSyncState } from './syncState';
 import {
   type Attachment,
@@ -27,7 +26,9 @@ import {
   type ConfigCommand,
   type DiagnosticRun,
   diagnosticRuns,
+  handovers,
   type SensorCalibration,
+  sensorCalibrations,
 } from '../schema/tracker';
 import {
   type CompletionDraft,
@@ -70,12 +71,10 @@ export interface OrderChildren {
 
 const carriers = alias(companies, 'carriers');
 const insertionOrder = sql`rowid`;
+const orderId = sql.placeholder('workOrderId');
 
-export async function findOrderWithReferences(
-  executor: Executor,
-  workOrderId: string,
-): Promise<OrderWithReferences | undefined> {
-  return executor
+const prepareOrderQuery = definePreparedQuery((executor) =>
+  executor
     .select({
       order: workOrders,
       vehicle: vehicles,
@@ -95,15 +94,11 @@ export async function findOrderWithReferences(
       eq(templates.id, sql`coalesce(${workOrders.pinnedTemplateId}, ${workOrders.templateId})`),
     )
     .leftJoin(completionDrafts, eq(completionDrafts.workOrderId, workOrders.id))
-    .where(eq(workOrders.id, workOrderId))
-    .get();
-}
+    .where(eq(workOrders.id, orderId)),
+);
 
-export async function listOrderDevices(
-  executor: Executor,
-  workOrderId: string,
-): Promise<DeviceWithLink[]> {
-  return executor
+const prepareDeviceQuery = definePreparedQuery((executor) =>
+  executor
     .select({
       ...getTableColumns(devices),
       deviceLinkId: deviceLinks.id,
@@ -111,8 +106,45 @@ export async function listOrderDevices(
     })
     .from(deviceLinks)
     .innerJoin(devices, eq(devices.id, deviceLinks.deviceId))
-    .where(eq(deviceLinks.workOrderId, workOrderId))
-    .orderBy(deviceLinks.linkedAt);
+    .where(eq(deviceLinks.workOrderId, orderId))
+    .orderBy(deviceLinks.linkedAt),
+);
+
+function defineChildQuery<Table extends SQLiteTable & { workOrderId: SQLiteColumn }>(
+  table: Table,
+  ...ordering: (SQLiteColumn | SQL)[]
+): (executor: Executor, workOrderId: string) => Promise<Table['$inferSelect'][]> {
+  const prepareQuery = definePreparedQuery((executor) =>
+    executor
+      .select()
+      .from<SQLiteTable>(table)
+      .where(eq(table.workOrderId, orderId))
+      .orderBy(...ordering),
+  );
+  return (executor, workOrderId) => prepareQuery(executor).all({ workOrderId });
+}
+
+const listStepResults = defineChildQuery(stepResults);
+const listNotes = defineChildQuery(orderNotes, orderNotes.createdAt, insertionOrder);
+const listAttachments = defineChildQuery(attachments, attachments.createdAt, insertionOrder);
+const listCommands = defineChildQuery(commands, commands.createdAt, insertionOrder);
+const listDiagnosticRuns = defineChildQuery(diagnosticRuns, diagnosticRuns.ranAt);
+const listReviewFlags = defineChildQuery(reviewFlags, reviewFlags.createdAt);
+const listHandovers = defineChildQuery(handovers);
+export const listSensorCalibrations = defineChildQuery(sensorCalibrations);
+
+export function findOrderWithReferences(
+  executor: Executor,
+  workOrderId: string,
+): Promise<OrderWithReferences | undefined> {
+  return prepareOrderQuery(executor).get({ workOrderId });
+}
+
+export function listOrderDevices(
+  executor: Executor,
+  workOrderId: string,
+): Promise<DeviceWithLink[]> {
+  return prepareDeviceQuery(executor).all({ workOrderId });
 }
 
 export async function listOrderChildren(
@@ -128,37 +160,17 @@ export async function listOrderChildren(
     commandRows,
     runRows,
     flagRows,
-    sensorCalibrations,
-    handovers,
+    calibrationRows,
+    handoverRows,
   ] = await Promise.all([
     listOrderDevices(executor, workOrderId),
     listRemovedDevices(executor, workOrderId),
-    executor.select().from(stepResults).where(eq(stepResults.workOrderId, workOrderId)),
-    executor
-      .select()
-      .from(orderNotes)
-      .where(eq(orderNotes.workOrderId, workOrderId))
-      .orderBy(orderNotes.createdAt, insertionOrder),
-    executor
-      .select()
-      .from(attachments)
-      .where(eq(attachments.workOrderId, workOrderId))
-      .orderBy(attachments.createdAt, insertionOrder),
-    executor
-      .select()
-      .from(commands)
-      .where(eq(commands.workOrderId, workOrderId))
-      .orderBy(commands.createdAt, insertionOrder),
-    executor
-      .select()
-      .from(diagnosticRuns)
-      .where(eq(diagnosticRuns.workOrderId, workOrderId))
-      .orderBy(diagnosticRuns.ranAt),
-    executor
-      .select()
-      .from(reviewFlags)
-      .where(eq(reviewFlags.workOrderId, workOrderId))
-      .orderBy(reviewFlags.createdAt),
+    listStepResults(executor, workOrderId),
+    listNotes(executor, workOrderId),
+    listAttachments(executor, workOrderId),
+    listCommands(executor, workOrderId),
+    listDiagnosticRuns(executor, workOrderId),
+    listReviewFlags(executor, workOrderId),
     listSensorCalibrations(executor, workOrderId),
     listHandovers(executor, workOrderId),
   ]);
@@ -171,7 +183,7 @@ export async function listOrderChildren(
     commands: commandRows,
     diagnosticRuns: runRows,
     reviewFlags: flagRows,
-    sensorCalibrations,
-    handovers,
+    sensorCalibrations: calibrationRows,
+    handovers: handoverRows,
   };
 }

@@ -5,7 +5,8 @@ import { getOrderStatus, type OrderProgress, type OrderStatus } from '@/domain/o
 import { getCompanySearchKey } from '@/domain/searchKeys';
 
 import type { Executor } from '../connection';
-import { selectOrderSyncState } from './syncState';
+import { definePreparedQuery } from '../preparedQuery';
+import { buildIsCleanCondition, selectOrderSyncState } from './syncState';
 import { companies, vehicles } from '../schema/fleet';
 import { templates } from '../schema/library';
 import { type WorkOrder, workOrders } from '../schema/workOrders';
@@ -25,7 +26,6 @@ const orderColumns = {
   id: workOrders.id,
   number: workOrders.number,
   progress: workOrders.progress,
-  companyId: workOrders.companyId,
   siteAddress: workOrders.siteAddress,
   scheduledAt: workOrders.scheduledAt,
   startedAt: workOrders.startedAt,
@@ -45,103 +45,116 @@ export interface OrderSummary extends Pick<WorkOrder, keyof typeof orderColumns>
   templateName: string;
 }
 
-const syncState = selectOrderSyncState(workOrders.id);
 const category = sql<OrderCategory>`case
-  when ${workOrders.syncedAt} is not null and ${syncState} = 'clean' then 'synced'
+  when ${workOrders.syncedAt} is not null and ${buildIsCleanCondition(workOrders.id)} then 'synced'
   else ${workOrders.progress} end`;
+const isInFilter = sql`${sql.placeholder('filter')} in ('all', ${category})`;
 
-/** A cancelled order stays listed only if work on it had started. */
-export function buildListCondition(searchText: string): SQL | undefined {
-  const isListed = or(isNull(workOrders.cancelledAt), ne(workOrders.progress, 'open'));
-  const identifier = normalizeIdentifier(searchText);
-  if (identifier === '') return isListed;
+const identifier = sql.placeholder('identifier');
+const companyKey = sql.placeholder('companyKey');
 
-  const companyKey = getCompanySearchKey({ name: searchText });
-  return and(
-    isListed,
-    or(
-      sql`instr(replace(${workOrders.number}, '-', ''), ${identifier})`,
-      sql`(select instr(search_key, ${identifier}) from ${vehicles} where id = ${workOrders.vehicleId})`,
-      sql`(select instr(search_key, ${companyKey}) from ${companies} where id = ${workOrders.companyId})`,
-    ),
-  );
+/** Takes `getSearchParameters`. A cancelled order stays listed only if work on it had started. */
+export const isListed = and(
+  or(isNull(workOrders.cancelledAt), ne(workOrders.progress, 'open')),
+  or(
+    sql`${identifier} = ''`,
+    sql`instr(replace(${workOrders.number}, '-', ''), ${identifier})`,
+    sql`${workOrders.companyId} in (select id from ${companies} where instr(search_key, ${companyKey}))`,
+    sql`${workOrders.vehicleId} in (select id from ${vehicles} where instr(search_key, ${identifier}))`,
+  ),
+);
+
+export function getSearchParameters(searchText: string): Record<string, string> {
+  return {
+    identifier: normalizeIdentifier(searchText),
+    companyKey: getCompanySearchKey({ name: searchText }),
+  };
 }
 
-async function selectSummaries(
-  executor: Executor,
+function defineSummaryQuery(
   condition: SQL | undefined,
-  ordering: SQL,
-  limit: number,
-): Promise<OrderSummary[]> {
-  const rows = await executor
-    .select({
-      ...orderColumns,
-      plate: vehicles.plate,
-      make: vehicles.make,
-      model: vehicles.model,
-      companyName: companies.name,
-      templateName: templates.name,
-      state: syncState,
-    })
-    .from(workOrders)
-    .innerJoin(vehicles, eq(vehicles.id, workOrders.vehicleId))
-    .innerJoin(companies, eq(companies.id, workOrders.companyId))
-    .innerJoin(
-      templates,
-      eq(templates.id, sql`coalesce(${workOrders.pinnedTemplateId}, ${workOrders.templateId})`),
-    )
-    .where(condition)
-    .orderBy(ordering)
-    .limit(limit);
-
-  return rows.map(({ state, ...order }) => ({
-    ...order,
-    status: getOrderStatus(order, state),
-  }));
+  ...ordering: SQL[]
+): (executor: Executor, limit: number, parameters?: object) => Promise<OrderSummary[]> {
+  const prepareQuery = definePreparedQuery((executor) =>
+    executor
+      .select({
+        ...orderColumns,
+        plate: vehicles.plate,
+        make: vehicles.make,
+        model: vehicles.model,
+        companyName: companies.name,
+        templateName: templates.name,
+        syncState: selectOrderSyncState(workOrders.id),
+      })
+      .from(workOrders)
+      .innerJoin(vehicles, eq(vehicles.id, workOrders.vehicleId))
+      .innerJoin(companies, eq(companies.id, workOrders.companyId))
+      .innerJoin(
+        templates,
+        eq(templates.id, sql`coalesce(${workOrders.pinnedTemplateId}, ${workOrders.templateId})`),
+      )
+      .where(condition)
+      .orderBy(...ordering)
+      .limit(sql.placeholder('limit')),
+  );
+  return async (executor, limit, parameters) => {
+    const rows = await prepareQuery(executor).all({ ...parameters, limit });
+    return rows.map((row) => Object.assign(row, { status: getOrderStatus(row, row.syncState) }));
+  };
 }
+
+// Each part is a range of one index, so the long history is never sorted.
+const listCurrentOrders = defineSummaryQuery(
+  and(isNull(workOrders.syncedAt), isInFilter, isListed),
+  sql`${workOrders.scheduledAt} nulls last, ${workOrders.createdAt} desc`,
+);
+const listSyncedOrders = defineSummaryQuery(
+  and(isNotNull(workOrders.syncedAt), isInFilter, isListed),
+  desc(workOrders.syncedAt),
+);
 
 /** Lists current orders by schedule, unscheduled ones last, then synced orders from the newest. */
 export async function listOrderSummaries(
   executor: Executor,
   { filter, searchText, limit }: OrderListOptions,
 ): Promise<OrderSummary[]> {
-  const condition = and(
-    buildListCondition(searchText),
-    filter === 'all' ? undefined : eq(category, filter),
-  );
-  // Each part is a range of one index, so the long history is never sorted.
-  const currentOrders = await selectSummaries(
-    executor,
-    and(condition, isNull(workOrders.syncedAt)),
-    sql`${workOrders.scheduledAt} nulls last, ${workOrders.createdAt} desc`,
-    limit,
-  );
-  const syncedOrders = await selectSummaries(
-    executor,
-    and(condition, isNotNull(workOrders.syncedAt)),
-    desc(workOrders.syncedAt),
-    limit - currentOrders.length,
-  );
+  const parameters = { ...getSearchParameters(searchText), filter };
+  const currentOrders =
+    filter === 'synced' ? [] : await listCurrentOrders(executor, limit, parameters);
+  if (currentOrders.length === limit) return currentOrders;
+  const syncedOrders = await listSyncedOrders(executor, limit - currentOrders.length, parameters);
   return [...currentOrders, ...syncedOrders];
 }
 
 /** The orders whose vehicle still needs a visit, in the order of their schedule. */
-export function listUnvisitedOrders(executor: Executor): Promise<OrderSummary[]> {
-  const { syncedAt, completedAt, cancelledAt, signOff, scheduledAt, createdAt } = workOrders;
-  return selectSummaries(
-    executor,
-    and(...[syncedAt, completedAt, cancelledAt, signOff].map(isNull)),
-    sql`${scheduledAt} nulls last, ${createdAt}`,
-    Number.MAX_SAFE_INTEGER,
-  );
+export function listUnvisitedSites(
+  executor: Executor,
+): Promise<Pick<WorkOrder, 'id' | 'companyId' | 'siteAddress'>[]> {
+  const { id, companyId, siteAddress, syncedAt, completedAt, cancelledAt, signOff } = workOrders;
+  return executor
+    .select({ id, companyId, siteAddress })
+    .from(workOrders)
+    .where(and(...[syncedAt, completedAt, cancelledAt, signOff].map(isNull)))
+    .orderBy(sql`${workOrders.scheduledAt} nulls last`, workOrders.createdAt);
+}
+
+const listOrdersById = defineSummaryQuery(eq(workOrders.id, sql.placeholder('id')));
+
+export async function findOrderSummary(
+  executor: Executor,
+  id: string,
+): Promise<OrderSummary | null> {
+  const [order] = await listOrdersById(executor, 1, { id });
+  return order ?? null;
 }
 
 export async function countOrders(executor: Executor, searchText: string): Promise<OrderCounts> {
   const rows = await executor
     .select({ category: category.as('category'), orderCount: count() })
     .from(workOrders)
-    .where(buildListCondition(searchText))
-    .groupBy(sql`category`);
+    .where(isListed)
+    .groupBy(sql`category`)
+    .all(getSearchParameters(searchText));
 
   const counts = { all: 0, open: 0, in_progress: 0, completed: 0, synced: 0 };
   for (const row of rows) {

@@ -4,7 +4,7 @@ import type { FailureReason } from '@/api/types';
 import { getOrderStatus, type OrderStatus } from '@/domain/orderStatus';
 
 import type { Executor } from '../connection';
-import { buildListCondition } from './orderSummaries';
+import { getSearchParameters, isListed } from './orderSummaries';
 import { selectOrderSyncState } from './syncState';
 import { attachments } from '../schema/evidence';
 import { companies, vehicles } from '../schema/fleet';
@@ -49,7 +49,7 @@ export async function listReports(
   const pageOrderIds = executor
     .select({ id: workOrders.id })
     .from(workOrders)
-    .where(and(eq(workOrders.progress, 'completed'), buildListCondition(searchText)))
+    .where(and(sql`progress = 'completed'`, isListed))
     .orderBy(desc(workOrders.completedAt))
     .limit(limit);
   const rows = await executor
@@ -74,7 +74,8 @@ export async function listReports(
     .innerJoin(vehicles, eq(vehicles.id, workOrders.vehicleId))
     .innerJoin(companies, eq(companies.id, workOrders.companyId))
     .where(inArray(workOrders.id, pageOrderIds))
-    .orderBy(desc(workOrders.completedAt));
+    .orderBy(desc(workOrders.completedAt))
+    .all(getSearchParameters(searchText));
 
   return rows.map(({ syncedAt, syncState, localReportCount, ...report }) => ({
     ...report,

@@ -2,7 +2,7 @@ import { and, eq, inArray, isNotNull, type SQL, sql } from 'drizzle-orm';
 
 import { inJsonArray } from '../bulk';
 import type { Executor, Transaction } from '../connection';
-import { selectOrderSyncState } from './syncState';
+import { buildIsCleanCondition } from './syncState';
 import { attachments } from '../schema/evidence';
 import { workOrders } from '../schema/workOrders';
 
@@ -19,7 +19,7 @@ const isPhoto = inArray(attachments.kind, ['photo', 'signature']);
 const isRemovable = and(
   isNotNull(attachments.remoteKey),
   isNotNull(workOrders.syncedAt),
-  eq(selectOrderSyncState(workOrders.id), 'clean'),
+  buildIsCleanCondition(workOrders.id),
 );
 
 function sumSizeBytes(condition: SQL | undefined): SQL<number> {

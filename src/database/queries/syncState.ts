@@ -50,6 +50,12 @@ export function selectOrderSyncState(workOrderId: SQLiteColumn): SQL<OrderSyncSt
   return sql<OrderSyncState>`(${subquery})`;
 }
 
+/** Equals the state `clean`, and reads the outbox once for any number of orders. */
+export function buildIsCleanCondition(workOrderId: SQLiteColumn): SQL {
+  return sql`${workOrderId} not in (
+    select work_order_id from ${outboxItems} where ${isUnacknowledged} and work_order_id is not null)`;
+}
+
 export function getSyncState(executor: Executor): Promise<SyncState | undefined> {
   return executor.select().from(syncState).get();
 }

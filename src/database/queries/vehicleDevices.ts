@@ -1,8 +1,9 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
 import type { Device, Mounting } from '@/api/types';
 
 import type { Executor } from '../connection';
+import { definePreparedQuery } from '../preparedQuery';
 import { type DeviceRemoval, deviceRemovals } from '../schema/evidence';
 import { devices } from '../schema/fleet';
 import { mountings } from '../schema/tracker';
@@ -20,16 +21,20 @@ export function listMountings(executor: Executor, vehicleId: string): Promise<Mo
   return executor.select().from(mountings).where(eq(mountings.vehicleId, vehicleId));
 }
 
+const prepareRemovalQuery = definePreparedQuery((executor) =>
+  executor
+    .select({ device: devices, removal: deviceRemovals })
+    .from(deviceRemovals)
+    .innerJoin(devices, eq(devices.id, deviceRemovals.deviceId))
+    .where(eq(deviceRemovals.workOrderId, sql.placeholder('workOrderId')))
+    .orderBy(deviceRemovals.removedAt),
+);
+
 export function listRemovedDevices(
   executor: Executor,
   workOrderId: string,
 ): Promise<RemovedDevice[]> {
-  return executor
-    .select({ device: devices, removal: deviceRemovals })
-    .from(deviceRemovals)
-    .innerJoin(devices, eq(devices.id, deviceRemovals.deviceId))
-    .where(eq(deviceRemovals.workOrderId, workOrderId))
-    .orderBy(deviceRemovals.removedAt);
+  return prepareRemovalQuery(executor).all({ workOrderId });
 }
 
 export function findRemoval(

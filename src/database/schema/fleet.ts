@@ -1,4 +1,4 @@
-import { index, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { Company } from '@/api/types';
 
@@ -14,38 +14,27 @@ export const companies = sqliteTable('companies', {
 });
 
 // Plates and IMEIs are not unique here: a record created offline coexists with the server's
-// duplicate until the push remaps its id.
-export const vehicles = sqliteTable(
-  'vehicles',
-  {
-    id: text().primaryKey(),
-    companyId: text().notNull(),
-    plate: text().notNull(),
-    vin: text(),
-    make: text().notNull(),
-    model: text().notNull(),
-    searchKey: text().notNull(),
-  },
-  (table) => [index('vehicles_search_key_index').on(table.searchKey)],
-);
+// duplicate until the push remaps its id. The indexes of both tables are in fleetIndexes.ts.
+export const vehicles = sqliteTable('vehicles', {
+  id: text().primaryKey(),
+  companyId: text().notNull(),
+  plate: text().notNull(),
+  vin: text(),
+  make: text().notNull(),
+  model: text().notNull(),
+  searchKey: text().notNull(),
+});
 
-export const devices = sqliteTable(
-  'devices',
-  {
-    id: text().primaryKey(),
-    imei: text().notNull(),
-    serial: text().notNull(),
-    model: text().notNull(),
-    firmware: text(),
-    simPhoneNumber: text(),
-    iccid: text(),
-    vehicleId: text(),
-    companyId: text(),
-    carrierId: text(),
-    searchKey: text().notNull(),
-  },
-  (table) => [
-    index('devices_search_key_index').on(table.searchKey),
-    index('devices_vehicle_id_index').on(table.vehicleId),
-  ],
-);
+export const devices = sqliteTable('devices', {
+  id: text().primaryKey(),
+  imei: text().notNull(),
+  serial: text().notNull(),
+  model: text().notNull(),
+  firmware: text(),
+  simPhoneNumber: text(),
+  iccid: text(),
+  vehicleId: text(),
+  companyId: text(),
+  carrierId: text(),
+  searchKey: text().notNull(),
+});

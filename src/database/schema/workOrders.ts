@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { FailureReason, SignOff } from '@/api/types';
@@ -41,7 +42,24 @@ export const workOrders = sqliteTable(
     /** Only on the phone: the step at which the guide reopens. */
     currentStepId: text(),
   },
-  (table) => [index('work_orders_list_index').on(table.syncedAt, table.scheduledAt)],
+  (table) => [
+    // The first three columns give the list's order. The others let its filters, search and counts
+    // run on the index alone.
+    index('work_orders_list_index').on(
+      table.syncedAt,
+      table.scheduledAt,
+      sql`created_at desc`,
+      table.progress,
+      table.cancelledAt,
+      table.id,
+      table.number,
+      table.vehicleId,
+      table.companyId,
+    ),
+    index('work_orders_completed_at_index')
+      .on(table.completedAt)
+      .where(sql`progress = 'completed'`),
+  ],
 );
 
 /** Only on the phone: the Complete form as typed, kept apart so that a pull cannot overwrite it. */

@@ -6,6 +6,7 @@ import { getCompanySearchKey, getDeviceSearchKey, getVehicleSearchKey } from '@/
 
 import { upsertRows } from '../bulk';
 import type { Executor, Transaction } from '../connection';
+import { createMissingFleetIndexes } from '../fleetIndexes';
 import {
   applyChildTombstones,
   applyOrderTombstones,
@@ -34,6 +35,7 @@ import { workOrders } from '../schema/workOrders';
 
 const ACKNOWLEDGED_RETENTION_MS = 30 * 24 * 60 * 60 * 1000;
 
+/** Adds `searchKey` to the records in place, because a page has thousands to copy. */
 async function saveFleetRecords(
   transaction: Transaction,
   records: Pick<PullPage, 'companies' | 'vehicles' | 'devices'>,
@@ -41,13 +43,13 @@ async function saveFleetRecords(
 ): Promise<void> {
   const companyRows = records.companies
     .filter((row) => !hasUnsentChange('company', row.id))
-    .map((row) => ({ ...row, searchKey: getCompanySearchKey(row) }));
+    .map((row) => Object.assign(row, { searchKey: getCompanySearchKey(row) }));
   const vehicleRows = records.vehicles
     .filter((row) => !hasUnsentChange('vehicle', row.id))
-    .map((row) => ({ ...row, searchKey: getVehicleSearchKey(row) }));
+    .map((row) => Object.assign(row, { searchKey: getVehicleSearchKey(row) }));
   const deviceRows = records.devices
     .filter((row) => !hasUnsentChange('device', row.id))
-    .map((row) => ({ ...row, searchKey: getDeviceSearchKey(row) }));
+    .map((row) => Object.assign(row, { searchKey: getDeviceSearchKey(row) }));
   await upsertRows(transaction, companies, companyRows);
   await upsertRows(transaction, vehicles, vehicleRows);
   await upsertRows(transaction, devices, deviceRows);
@@ -93,6 +95,7 @@ export async function applyPullPage(
 
   const hasUnsentChange = createUnsentChangeLookup(unsentItems);
   await saveFleetRecords(transaction, page, hasUnsentChange);
+  if (!hasMore) await createMissingFleetIndexes(transaction);
   await upsertRows(transaction, templates, page.templates);
   await upsertRows(transaction, libraryDocuments, page.libraryDocuments);
   await deleteWithdrawnManuals(transaction, page);

@@ -67,7 +67,7 @@ export function listUnsentItems(
 
 export function createUnsentChangeLookup(items: OutboxItem[]): HasUnsentChange {
   const keys = new Set(items.flatMap(getChangeKeys));
-  return (entity, key) => keys.has(`${entity}:${key}`);
+  return (entity, key) => keys.size > 0 && keys.has(`${entity}:${key}`);
 }
 
 /**

@@ -1,4 +1,8 @@
-import { listUnvisitedOrders, type OrderSummary } from '@/database/queries/orderSummaries';
+import {
+  findOrderSummary,
+  listUnvisitedSites,
+  type OrderSummary,
+} from '@/database/queries/orderSummaries';
 import type { WorkOrder } from '@/database/schema/workOrders';
 
 import type { ServiceContext } from '../context';
@@ -19,6 +23,8 @@ export async function findNextOrderAtSite(
   { database }: ServiceContext,
   site: Site,
 ): Promise<OrderSummary | null> {
-  const orders = await listUnvisitedOrders(database.reader);
-  return orders.find((order) => getSiteKey(order) === getSiteKey(site)) ?? null;
+  const orders = await listUnvisitedSites(database.reader);
+  const siteKey = getSiteKey(site);
+  const nextOrder = orders.find((order) => getSiteKey(order) === siteKey);
+  return nextOrder ? findOrderSummary(database.reader, nextOrder.id) : null;
 }

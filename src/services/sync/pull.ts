@@ -40,7 +40,8 @@ async function pullNextPage(
 
 function countRecords(page: PullPage): number {
   const { companies, vehicles, devices, templates, libraryDocuments, workOrders } = page;
-  return [companies, vehicles, devices, templates, libraryDocuments, workOrders].flat().length;
+  const lists = [companies, vehicles, devices, templates, libraryDocuments, workOrders];
+  return lists.reduce((total, records) => total + records.length, 0);
 }
 
 /** The server renders a report moments after the completion, so the first pulls follow quickly. */
