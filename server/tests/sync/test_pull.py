@@ -1,3 +1,5 @@
+from uuid import UUID
+
 import pytest
 
 from firstfix.orders.service import cancel_order, update_order_header
@@ -20,8 +22,8 @@ def small_pages(monkeypatch):
         monkeypatch.setattr(f"firstfix.sync.pull.{name}", 2)
 
 
-async def pull_all_pages(client):
-    pages = [await pull(client)]
+async def pull_all_pages(client, previous_page=None):
+    pages = [await pull(client, previous_page)]
     while pages[-1]["hasMore"]:
         pages.append(await pull(client, pages[-1]))
     return pages
@@ -64,6 +66,36 @@ async def test_pages_return_each_record_once(session, client, small_pages):
     pulled_ids = [device["id"] for page in pages for device in page["devices"]]
     assert sorted(pulled_ids) == sorted(str(device.id) for device in devices)
     assert [page["remainingCount"] for page in pages] == [3, 1, 0]
+
+
+async def test_first_sync_returns_devices_in_id_order(session, client, small_pages):
+    device_ids = sorted([str((await create_device(session)).id) for _ in range(6)])
+
+    pages = await pull_all_pages(client)
+
+    assert [item for page in pages for item in sorted(get_ids(page["devices"]))] == device_ids
+
+
+async def test_first_sync_includes_a_lower_id_that_is_created_meanwhile(
+    session, client, small_pages
+):
+    for _ in range(3):
+        await create_device(session)
+    first_page = await pull(client)
+    device = await create_device(session, id=UUID(int=1))
+
+    pages = await pull_all_pages(client, first_page)
+
+    assert get_ids(pages[-1]["devices"]) == {str(device.id)}
+
+
+async def test_pages_after_the_first_sync_return_every_change(session, client, small_pages):
+    *_, last_page = await pull_all_pages(client)
+    device_ids = {str((await create_device(session)).id) for _ in range(5)}
+
+    pages = await pull_all_pages(client, last_page)
+
+    assert {device["id"] for page in pages for device in page["devices"]} == device_ids
 
 
 async def test_pages_return_every_order(session, client, technician, small_pages):

@@ -4,7 +4,9 @@ from uuid import UUID
 
 from firstfix.errors import InvalidRequestError
 
-_CURSOR_PATTERN = re.compile(r"([0-9a-f]{32})\.([0-9]{1,18})\.([0-9]{1,18})\.([0-9]{1,18})")
+_CURSOR_PATTERN = re.compile(
+    r"([0-9a-f]{32})\.([0-9]{1,18})\.([0-9]{1,18})\.([0-9]{1,18})(?:\.([0-9a-f]{32}))?"
+)
 
 
 @dataclass(frozen=True)
@@ -15,20 +17,24 @@ class Cursor:
     reference_position: int = 0
     # Carried from page to page, so that a long pull counts its rows only once.
     remaining_count: int = 0
+    # During a first sync, the references up to `reference_position` are still due from this id on.
+    next_snapshot_id: UUID | None = None
 
 
 def encode_cursor(cursor: Cursor) -> str:
-    return (
+    text = (
         f"{cursor.epoch.hex}.{cursor.order_position}.{cursor.reference_position}"
         f".{cursor.remaining_count}"
     )
+    return f"{text}.{cursor.next_snapshot_id.hex}" if cursor.next_snapshot_id else text
 
 
 def decode_cursor(text: str) -> Cursor:
     match = _CURSOR_PATTERN.fullmatch(text)
     if match is None:
         raise InvalidRequestError(f"since {text!r} is not a cursor")
-    return Cursor(UUID(match[1]), int(match[2]), int(match[3]), int(match[4]))
+    next_snapshot_id = UUID(match[5]) if match[5] else None
+    return Cursor(UUID(match[1]), int(match[2]), int(match[3]), int(match[4]), next_snapshot_id)
 
 
 def is_cursor_valid(cursor: Cursor, epoch: UUID, last_number: int) -> bool:

@@ -1,3 +1,5 @@
+from uuid import UUID
+
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from firstfix.auth.models import User
@@ -7,8 +9,9 @@ from firstfix.sync.pull_schemas import PullPageSchema
 from firstfix.sync.streams import (
     build_order_filter,
     build_reference_filter,
-    count_changes,
+    count_remaining_changes,
     read_changes,
+    read_snapshot,
     read_stream_head,
 )
 
@@ -24,8 +27,8 @@ async def read_pull_page(session: AsyncSession, user: User, since: str | None) -
     # Read first: every change up to `last_number` has committed, and so the queries below see it.
     epoch, last_number, may_have_changes = await read_stream_head(session, user, position)
     if cursor is None or not is_cursor_valid(cursor, epoch, last_number):
-        cursor = Cursor(epoch)
-    elif not may_have_changes:
+        cursor = Cursor(epoch, reference_position=last_number, next_snapshot_id=UUID(int=0))
+    elif not may_have_changes and cursor.next_snapshot_id is None:
         return PullPageSchema(
             cursor=encode_cursor(Cursor(epoch, last_number, last_number)), epoch=epoch
         )
@@ -38,19 +41,37 @@ async def read_pull_page(session: AsyncSession, user: User, since: str | None) -
     reference_limit = (
         REFERENCE_PAGE_SIZE_WITH_ORDERS if orders.change_count else REFERENCE_PAGE_SIZE
     )
-    references = await read_changes(
-        session, reference_filter, cursor.reference_position, last_number, reference_limit
-    )
+    if cursor.next_snapshot_id:
+        references = await read_snapshot(
+            session,
+            reference_filter,
+            cursor.reference_position,
+            cursor.next_snapshot_id,
+            reference_limit,
+        )
+    else:
+        references = await read_changes(
+            session, reference_filter, cursor.reference_position, last_number, reference_limit
+        )
 
-    has_more = min(orders.position, references.position) < last_number
+    has_more = (
+        references.next_snapshot_id is not None
+        or min(orders.position, references.position) < last_number
+    )
     remaining_count = cursor.remaining_count - orders.change_count - references.change_count
     if not has_more:
         remaining_count = 0
     elif remaining_count <= 0:
-        remaining_count = await count_changes(session, order_filter, orders.position)
-        remaining_count += await count_changes(session, reference_filter, references.position)
+        remaining_count = await count_remaining_changes(session, order_filter, orders)
+        remaining_count += await count_remaining_changes(session, reference_filter, references)
 
-    next_cursor = Cursor(cursor.epoch, orders.position, references.position, remaining_count)
+    next_cursor = Cursor(
+        cursor.epoch,
+        orders.position,
+        references.position,
+        remaining_count,
+        references.next_snapshot_id,
+    )
     records = await load_page_records(
         session, user, orders.ids_by_entity | references.ids_by_entity
     )

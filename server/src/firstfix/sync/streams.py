@@ -4,10 +4,11 @@ Orders have their own stream, so that they are usable before a large device list
 """
 
 from collections import defaultdict
+from collections.abc import Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, CompoundSelect, func, select, text, union_all
+from sqlalchemy import ColumnElement, CompoundSelect, Row, func, select, text, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from firstfix.auth.models import User
@@ -21,6 +22,8 @@ from firstfix.orders.models import WorkOrder
 from firstfix.sync.models import SyncChange, SyncEntity
 
 IdsByEntity = defaultdict[SyncEntity, set[UUID]]
+
+_SELECT_CHANGES = select(SyncChange.entity, SyncChange.entity_id, SyncChange.number)
 
 # With EXISTS instead of ORDER BY, the planner expects an early match and scans the whole table.
 _SELECT_STREAM_HEAD = text("""
@@ -41,6 +44,7 @@ class ChangeBatch:
     ids_by_entity: IdsByEntity
     change_count: int
     position: int
+    next_snapshot_id: UUID | None = None
 
 
 async def read_stream_head(
@@ -92,24 +96,55 @@ async def read_changes(
 ) -> ChangeBatch:
     """Read changes after `position`. The batch's position is `last_number` if none is left."""
     result = await session.execute(
-        select(SyncChange.entity, SyncChange.entity_id, SyncChange.number)
-        .where(stream_filter, SyncChange.number > position, SyncChange.number <= last_number)
+        _SELECT_CHANGES.where(
+            stream_filter, SyncChange.number > position, SyncChange.number <= last_number
+        )
         .order_by(SyncChange.number)
         .limit(limit)
     )
     rows = result.all()
+    return ChangeBatch(
+        _group_ids(rows), len(rows), rows[-1].number if len(rows) == limit else last_number
+    )
+
+
+async def read_snapshot(
+    session: AsyncSession,
+    stream_filter: ColumnElement[bool],
+    position: int,
+    first_id: UUID,
+    limit: int,
+) -> ChangeBatch:
+    """Read the changes up to `position` in the order of their ids, from `first_id` on.
+
+    The phone then appends to its primary key indexes. In any other order, each page would rewrite
+    most of them, and a first sync would take quadratic time.
+    """
+    result = await session.execute(
+        _SELECT_CHANGES.where(
+            stream_filter, SyncChange.number <= position, SyncChange.entity_id >= first_id
+        )
+        .order_by(SyncChange.entity_id)
+        .limit(limit + 1)
+    )
+    rows, next_row = result.fetchmany(limit), result.first()
+    return ChangeBatch(
+        _group_ids(rows), len(rows), position, next_row.entity_id if next_row else None
+    )
+
+
+async def count_remaining_changes(
+    session: AsyncSession, stream_filter: ColumnElement[bool], batch: ChangeBatch
+) -> int:
+    is_remaining = SyncChange.number > batch.position
+    if batch.next_snapshot_id:
+        is_remaining |= SyncChange.entity_id >= batch.next_snapshot_id
+    result = await session.execute(select(func.count()).where(stream_filter, is_remaining))
+    return result.scalar_one()
+
+
+def _group_ids(rows: Sequence[Row[SyncEntity, UUID, int]]) -> IdsByEntity:
     ids_by_entity: IdsByEntity = defaultdict(set)
     for entity, entity_id, _ in rows:
         ids_by_entity[entity].add(entity_id)
-    return ChangeBatch(
-        ids_by_entity, len(rows), rows[-1].number if len(rows) == limit else last_number
-    )
-
-
-async def count_changes(
-    session: AsyncSession, stream_filter: ColumnElement[bool], position: int
-) -> int:
-    result = await session.execute(
-        select(func.count()).where(stream_filter, SyncChange.number > position)
-    )
-    return result.scalar_one()
+    return ids_by_entity
