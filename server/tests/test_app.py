@@ -5,7 +5,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from firstfix.app import create_app
 from firstfix.body_limits import MAX_JSON_BODY_BYTES
-from tests.sync.protocol import build_company_item, get_error, push
+from firstfix.json_limits import MAX_JSON_DEPTH, MAX_JSON_VALUE_COUNT
+from tests.sync.protocol import build_company_item, build_step_item, get_error, push
 
 JSON_HEADERS = {"Content-Type": "application/json"}
 ORIGIN = "http://localhost:8081"
@@ -38,11 +39,22 @@ async def test_malformed_json_is_a_client_error(client, content):
     assert response.status_code in {400, 422}
 
 
-async def test_deep_nesting_is_named_as_the_reason(client):
-    response = await client.post("/sync/push", content=b"[" * 1_000_000, headers=JSON_HEADERS)
+@pytest.mark.parametrize("depth", [MAX_JSON_DEPTH + 1, 1_000_000])
+async def test_deep_nesting_is_named_as_the_reason(client, depth):
+    content = b"[" * depth + b"0" + b"]" * depth
+
+    response = await client.post("/sync/push", content=content, headers=JSON_HEADERS)
 
     assert get_error(response) == (422, "invalid_request")
     assert "nesting" in response.json()["message"]
+
+
+async def test_too_many_json_values_are_refused_before_validation(client, order):
+    values = dict.fromkeys(map(str, range(MAX_JSON_VALUE_COUNT)), 1)
+
+    response = await push(client, build_step_item(order, values))
+
+    assert response.json()["message"] == f"body: JSON has more than {MAX_JSON_VALUE_COUNT} values"
 
 
 async def test_oversized_body_gets_413(client):

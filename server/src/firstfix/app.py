@@ -2,7 +2,7 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
 
-from fastapi import FastAPI
+from fastapi import Depends, FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 from starlette.middleware.gzip import DEFAULT_EXCLUDED_CONTENT_TYPES, GZipMiddleware
 
@@ -22,6 +22,7 @@ from firstfix.handovers.router import router as handovers_router
 from firstfix.health import router as health_router
 from firstfix.input_tests.router import router as input_tests_router
 from firstfix.integrations.router import router as integrations_router
+from firstfix.json_limits import check_json_limits
 from firstfix.media.errors import MediaStoreUnavailableError
 from firstfix.media.router import router as media_router
 from firstfix.media.storage import create_media_store
@@ -88,7 +89,9 @@ def create_unconfigured_app() -> FastAPI:
     )
     register_error_handlers(app)
     for router in ROUTERS:
-        app.include_router(router, max_body_size=MAX_JSON_BODY_BYTES)
+        app.include_router(
+            router, dependencies=[Depends(check_json_limits)], max_body_size=MAX_JSON_BODY_BYTES
+        )
     # It streams uploads, and enforces its own limit.
     app.include_router(media_router)
     return app

@@ -15,6 +15,7 @@ from firstfix.errors import (
     InvalidRequestError,
     format_validation_errors,
 )
+from firstfix.json_limits import NESTING_MESSAGE
 
 logger = structlog.get_logger()
 
@@ -40,7 +41,7 @@ async def _handle_framework_error(request: Request, error: HTTPException) -> JSO
     if isinstance(error.__cause__, ApiError):
         return await _handle_api_error(request, error.__cause__)
     if isinstance(error.__cause__, RecursionError):
-        return await _handle_api_error(request, InvalidRequestError("body: JSON nesting too deep"))
+        return await _handle_api_error(request, InvalidRequestError(NESTING_MESSAGE))
     body = {"code": "http_error", "message": error.detail}
     return JSONResponse(body, error.status_code, error.headers)
 

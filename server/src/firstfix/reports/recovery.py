@@ -1,6 +1,7 @@
 """Renders the reports that a killed process or an outage of the media store left missing."""
 
 from datetime import timedelta
+from uuid import UUID
 
 import structlog
 from sqlalchemy import exists, select
@@ -27,7 +28,14 @@ async def render_missing_reports(session_factory: SessionFactory, media_store: M
             await session.scalars(select(WorkOrder.id).where(is_recent, ~has_report))
         ).all()
     for order_id in order_ids:
-        try:
-            await render_report(session_factory, media_store, order_id)
-        except Exception:
-            logger.exception("report_failed", order_id=str(order_id))
+        await try_render_report(session_factory, media_store, order_id)
+
+
+async def try_render_report(
+    session_factory: SessionFactory, media_store: MediaStore, order_id: UUID
+) -> None:
+    """A failure is logged, and `render_missing_reports` retries it."""
+    try:
+        await render_report(session_factory, media_store, order_id)
+    except Exception:
+        logger.exception("report_failed", order_id=str(order_id))
