@@ -16,7 +16,7 @@ from firstfix.tasks import run_in_background
 
 MAX_CONNECTION_COUNT = 2000
 # An upload also has a temporary file, and a download a file or socket in the media store.
-REQUIRED_DESCRIPTOR_COUNT = 4096
+REQUIRED_DESCRIPTOR_COUNT = 5000
 # A password hash or a decoded image takes 64 MiB or more, and asyncio would run up to 32 at once.
 WORKER_THREAD_COUNT = 4
 # Longer than a load balancer's usual 60 s, so that none reuses a connection as it closes.

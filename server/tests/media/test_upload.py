@@ -1,3 +1,4 @@
+import asyncio
 from io import BytesIO
 from uuid import uuid4
 
@@ -187,3 +188,23 @@ async def test_unwritable_media_store_returns_503(
     response = await post_file(client, attachment.id, JPEG)
 
     assert get_error(response) == (503, "media_store_unavailable")
+
+
+async def test_only_some_of_many_uploads_are_stored_at_once(
+    monkeypatch, media_store, session, client, order
+):
+    attachment = await create_pending_attachment(session, order, JPEG)
+    started_keys = []
+
+    async def stall_save(key, _file):
+        started_keys.append(key)
+        await asyncio.Event().wait()
+
+    monkeypatch.setattr(media_store, "save_file", stall_save)
+
+    with pytest.raises(TimeoutError):
+        await asyncio.wait_for(
+            asyncio.gather(*(post_file(client, attachment.id, JPEG) for _ in range(12))), 1.5
+        )
+
+    assert 0 < len(started_keys) <= 8

@@ -1,3 +1,5 @@
+import asyncio
+
 from fastapi import APIRouter, BackgroundTasks, Request
 from fastapi.responses import StreamingResponse
 
@@ -16,6 +18,9 @@ from firstfix.media.service import (
 )
 from firstfix.media.storage import MediaStoreDependency
 from firstfix.media.upload_form import UPLOAD_FORM_OPENAPI, open_upload_form
+
+# A file is in memory while it is stored and converted. The others wait on disk.
+_store_semaphore = asyncio.Semaphore(8)
 
 router = APIRouter(prefix="/media", tags=["media"])
 
@@ -45,7 +50,10 @@ async def upload_media(
         attachment = await get_writable_attachment(session, user, form.attachment_id)
         # Returns it again, because the media store can stall.
         await session.commit()
-        remote_key = await store_attachment_file(session, media_store, attachment, form.file.file)
+        async with _store_semaphore:
+            remote_key = await store_attachment_file(
+                session, media_store, attachment, form.file.file
+            )
     if attachment.kind in IMAGE_KINDS:
         # Fills the cache, since decoding would otherwise be most of the report's rendering time.
         background_tasks.add_task(load_print_image, media_store, remote_key, attachment.kind)

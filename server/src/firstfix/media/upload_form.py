@@ -6,6 +6,7 @@ from contextlib import asynccontextmanager
 from fastapi import Request
 from fastapi.exceptions import RequestValidationError
 from pydantic import ValidationError
+from starlette.formparsers import MultiPartParser
 from starlette.requests import ClientDisconnect
 from starlette.types import Message
 
@@ -13,6 +14,9 @@ from firstfix.errors import InvalidRequestError
 from firstfix.media.errors import FileTooLargeError
 from firstfix.media.limits import MAX_UPLOAD_BODY_BYTES
 from firstfix.media.schemas import UploadFormSchema
+
+# At the default of 1 MiB, 200 phones with three uploads each would hold 600 MiB.
+MultiPartParser.spool_max_size = 128 * 1024
 
 UPLOAD_FORM_OPENAPI = {
     "requestBody": {
