@@ -63,7 +63,8 @@ def parse_iccid(text: str) -> str:
 
 
 def parse_phone_number(text: str) -> str:
-    phone_number = re.sub(r"[()]", "", normalize_identifier(text))
+    # "(0)" after a country code is a national prefix that must not be dialled.
+    phone_number = re.sub(r"^(\+\d+)\(0\)|[()]", r"\1", normalize_identifier(text))
     if not re.fullmatch(r"\+?[0-9]{5,15}", phone_number):
         raise ValueError("phone number must have 5 to 15 digits after an optional +")
     return phone_number

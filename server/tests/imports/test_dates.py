@@ -25,7 +25,7 @@ def parse_dates(*date_cells, time_cell=None):
         datetime.fromisoformat("2027-03-24 14:00"),
         "2027-03-24 14:00",
         "2027-03-24T13:00:00.000Z",
-        "2027-03-24 08:00-05:00",
+        "2027-03-24T08:00-05:00",
         "2027-03-24 08:00:00 -0500",
         "2027-03-24 15:00 GMT+02",
         "2027/3/24 14:00:00",
@@ -88,3 +88,17 @@ def test_time_column_completes_the_date(time_cell):
 def test_time_column_needs_a_date_without_another_time(date_cell, expected_cause):
     with pytest.raises(InvalidFileError, match=expected_cause):
         parse_dates(date_cell, time_cell="09:30")
+
+
+@pytest.mark.parametrize(
+    ("date_cell", "time_cell"),
+    [("24/03/2027 08:00-12:00", None), ("2027-03-24", "09:00-11:00"), ("2027-03-24", "9am-11")],
+)
+def test_time_window_is_not_read_as_an_offset(date_cell, time_cell):
+    with pytest.raises(InvalidFileError, match="looks like a time window"):
+        parse_dates(date_cell, time_cell=time_cell)
+
+
+def test_partly_converted_column_is_refused():
+    with pytest.raises(InvalidFileError, match=r"^Row 2, .*swapped its day and month"):
+        parse_dates(date(2027, 3, 4), "14/04/2027")

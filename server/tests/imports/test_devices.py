@@ -123,3 +123,17 @@ async def test_name_of_two_companies_is_refused(session, session_factory):
     )
 
     assert '2 companies are called "Twin"' in errors[0]
+
+
+async def test_installed_device_keeps_its_sim(session, import_devices, order):
+    await create_link(session, order, await create_device(session, imei=IMEI, iccid=ICCID))
+
+    await import_devices(ROW | {"iccid": "8944500102198304834"})
+
+    assert (await load_device(session)).iccid == ICCID
+
+
+async def test_national_prefix_is_dropped_from_a_sim_number(session, import_devices):
+    await import_devices(ROW | {"sim_phone": "+44 (0)7700 900123"})
+
+    assert (await load_device(session)).sim_phone_number == "+447700900123"

@@ -41,6 +41,9 @@ INVALID_FILES = {
     r"Columns A \(imei\) and D \(IMEI\)": b"imei,serial,model,IMEI\n",
     "Row 3: A quotation mark": f'{CLEAN_TEXT}{IMEI},"1,2\n{IMEI},3,4\n'.encode(),
     "Row 2: This row has too many values": CLEAN_TEXT.replace(" 130", ", 130").encode(),
+    "Row 3: This row has too many values": (
+        f"imei,serial,model,fw\n{IMEI},SN01,FMB,\n{OTHER_IMEI},SN02,FMB, 130,\n".encode()
+    ),
     "more than 200 rows": (CLEAN_TEXT + "1,2,3\n" * MAX_ROW_COUNT).encode(),
     "more than 16,384 columns": b"imei,serial,model" + b"," * 20_000,
     "is damaged": build_xlsx(List=[HEADER, ROW])[:-100],
@@ -135,3 +138,9 @@ def test_workbook_above_the_unpacked_limit_is_refused(monkeypatch):
 
     with pytest.raises(InvalidFileError, match="1 MB when unpacked"):
         read_rows(file.getvalue())
+
+
+def test_short_utf8_file_is_not_read_as_windows_1252():
+    [[_, _, model]] = read_rows(CLEAN_TEXT.replace("Télé", "€").encode())
+
+    assert model == "€ 130"

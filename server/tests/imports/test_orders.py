@@ -215,3 +215,22 @@ async def test_conflicting_duplicate_rows_are_refused(list_errors, row):
     [error] = await list_errors(row | {"notes": "Gate 2"}, row | {"notes": "Gate 3"})
 
     assert "(notes): Row 2 has the same" in error
+
+
+async def test_started_order_keeps_its_vehicle(session, import_orders):
+    await import_orders(REFERENCED_ROW)
+    await update_order(session, started_at=FINISHED_AT)
+
+    await import_orders(REFERENCED_ROW | {"plate": "CD 34"})
+
+    [order] = await list_orders(session)
+    assert order.vehicle.plate == "AB 12"
+
+
+async def test_self_installer_of_another_company_is_refused(session, list_errors):
+    await factories.create_self_installer(session, email="customer@x.test")
+    await factories.create_template(session, slug="easy")
+
+    [error] = await list_errors(ROW | {"kit": "easy", "technician_email": "customer@x.test"})
+
+    assert "belongs to another company" in error

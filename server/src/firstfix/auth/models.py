@@ -37,6 +37,9 @@ class User(Account):
     def is_self_installer(self) -> bool:
         return self.role == UserRole.SELF_INSTALLER
 
+    def can_work_for(self, *company_ids: object) -> bool:
+        return not self.is_self_installer or self.company_id in filter(None, company_ids)
+
 
 class AdminUser(Account):
     """A back-office account. It has its own table, so it can never sign in to the app's API."""

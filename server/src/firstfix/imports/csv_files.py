@@ -3,15 +3,15 @@ import re
 from collections.abc import Iterator, Sequence
 from io import StringIO
 
-from charset_normalizer import from_bytes
+from bs4 import UnicodeDammit
 
 from firstfix.imports.columns import Column
 from firstfix.imports.errors import InvalidFileError, Message
 from firstfix.imports.headers import find_header
 from firstfix.imports.limits import MAX_COLUMN_COUNT
 
-# A few names are too little text to tell one single-byte encoding from another.
-_ENCODINGS = ["utf_8", "utf_16", "utf_16_le", "utf_16_be", "cp1252"]
+# Tried in this order, unless there is a BOM. A few names are too little text for statistics.
+_ENCODINGS = ["utf-8", "windows-1252", "latin-1"]
 _DELIMITERS = ",;\t|"
 _DELIMITER_LINE_PATTERN = re.compile(rf'"?sep=([{_DELIMITERS}])"?[,;]*(\r\n?|\n)', re.IGNORECASE)
 _SAMPLE_LENGTH = 64 * 1024
@@ -19,11 +19,7 @@ _SAMPLE_LENGTH = 64 * 1024
 
 def read_csv_rows(content: bytes, columns: Sequence[Column]) -> Iterator[list[str]]:
     """Yield the rows as Excel shows them: with the empty ones, and without a `sep=` line."""
-    # The default threshold takes text that consists of identifiers for binary data.
-    decoded = from_bytes(content, cp_isolation=_ENCODINGS, threshold=1).best()
-    if decoded is None:
-        raise InvalidFileError(Message("The file cannot be read. Save it as XLSX or CSV UTF-8."))
-    text = str(decoded)
+    text = UnicodeDammit(content, user_encodings=_ENCODINGS).unicode_markup or ""
     if match := _DELIMITER_LINE_PATTERN.match(text):
         return _split_rows(text[match.end() :], match[1])
     return _split_rows(text, _choose_delimiter(text[:_SAMPLE_LENGTH], columns))

@@ -1,7 +1,7 @@
 """Parses dates strictly. General parsers complete a partial date and guess the field order."""
 
 import re
-from collections.abc import Iterable
+from collections.abc import Iterable, Sequence
 from datetime import date, datetime, time
 from enum import Enum, auto
 from zoneinfo import ZoneInfo
@@ -27,6 +27,10 @@ _TIME_PATTERN = re.compile(
     r"(?P<hour>\d\d?)(?=[:h]| ?[ap])[:h]?(?P<minute>\d\d)?(?::(?P<second>\d\d)(?:\.\d+)?)?"
     r" ?(?:(?P<period>[ap])\.?m\.?)? ?(?P<utc>z|utc|gmt)?(?P<offset>[+-]\d\d(?::?\d\d)?)?"
 )
+# After seconds, or in ISO 8601's form with a T, the same characters are a UTC offset.
+_TIME_RANGE_PATTERN = re.compile(
+    r"(?<!\S)\d\d?(?:[:h](?:\d\d)? ?(?:[ap]\.?m\.?)?| ?[ap]\.?m\.?) ?[-\u2013] ?\d.*"
+)
 _YEAR_LAST_PATTERN = re.compile(r"(?<!\d)(\d\d?)([./-]) ?(\d\d?)\2 ?(\d{4}|\d\d)(?!\d)")
 # Its epoch is 1900 or 1904, depending on the workbook that it came from.
 _SERIAL_DATE_PATTERN = re.compile(r"\d{5}([.,]\d+)?")
@@ -48,6 +52,12 @@ def infer_date_order(cells: Iterable[Cell]) -> DateOrder | None:
     matches = (_YEAR_LAST_PATTERN.search(cell) for cell in cells if isinstance(cell, str))
     date_orders = {_get_evident_order(match) for match in matches if match} - {None}
     return date_orders.pop() if len(date_orders) == 1 else None
+
+
+def has_partly_converted_dates(cells: Sequence[Cell]) -> bool:
+    """A spreadsheet that expects the other field order converts only the days up to 12."""
+    days = [cell.day for cell in cells if isinstance(cell, date) and cell.day != cell.month]
+    return bool(days) and max(days) <= len(_MONTH_NAMES) and infer_date_order(cells) is not None
 
 
 def parse_date_time(cell: Cell, date_order: DateOrder | None = None) -> datetime:
@@ -75,7 +85,9 @@ def parse_date_time(cell: Cell, date_order: DateOrder | None = None) -> datetime
 
 def parse_time(cell: Cell) -> time:
     try:
-        return _parse_time_text(parse_literal(str(cell)).lower())
+        text = parse_literal(str(cell)).lower()
+        _check_time_range(text)
+        return _parse_time_text(text)
     except ValueError as error:
         message = f"{quote_value(cell)} is not a time of day. Write it like 09:30."
         raise InvalidCellError(message) from error
@@ -94,12 +106,21 @@ def localize_time(value: datetime, time_zone: ZoneInfo) -> datetime:
     if first.timestamp() < second.timestamp():
         raise InvalidCellError(
             f"{description} happens twice in {time_zone}, because the clocks go back."
-            f" Choose another time, or write {first.isoformat(' ', 'minutes')} for the first."
+            f" Choose another time, or write {first.isoformat(timespec='minutes')} for the first."
         )
     return first
 
 
+def _check_time_range(text: str) -> None:
+    if match := _TIME_RANGE_PATTERN.search(text):
+        raise InvalidCellError(
+            f"{quote_value(match[0])} looks like a time window. Keep only its start,"
+            " and put the window in the instructions."
+        )
+
+
 def _parse_date_time_text(text: str, date_order: DateOrder | None) -> datetime:
+    _check_time_range(text)
     text = _ORDINAL_PATTERN.sub("", _WEEKDAY_PATTERN.sub("", text))
     date_text, *time_texts = _TIME_SEPARATOR_PATTERN.split(text, maxsplit=1)
     time_of_day = _parse_time_text(time_texts[0]) if time_texts else time()

@@ -67,6 +67,14 @@ def _list_changes(table: Table, row: DeviceRow, device: StoredDevice) -> tuple[s
         names.remove("company")
         text = "The tracker is fitted, so it keeps the company of its vehicle."
         table.add_warning(row.row_number, "company", text)
+    has_other_sim = ("iccid" in names and device.iccid) or (
+        "sim_phone" in names and device.sim_phone_number
+    )
+    if has_other_sim and device.is_installed:
+        names = [name for name in names if name not in ("iccid", "sim_phone")]
+        row.iccid = row.sim_phone = None
+        text = "The tracker is fitted, so it keeps its SIM details. Change them under Devices."
+        table.add_warning(row.row_number, None, text)
     return tuple(names)
 
 

@@ -85,7 +85,7 @@ async def load_order_lookups(session: AsyncSession, rows: Sequence[OrderRow]) ->
             WorkOrder.external_ref.in_(external_refs)
             | WorkOrder.vehicle_id.in_(select(Vehicle.id).where(has_listed_plate))
         )
-        .options(selectinload(WorkOrder.template), selectinload(WorkOrder.company))
+        .options(*map(selectinload, (WorkOrder.template, WorkOrder.company, WorkOrder.vehicle)))
         .order_by(WorkOrder.created_at.desc())
     )
     for order in orders:

@@ -42,7 +42,11 @@ class OrderPlanner:
             )
             self._table.add_error(row.row_number, "external_ref", text)
         elif _is_finished(order):
-            self._skip_row(row, f"{order.number} is {order.status}, so it stays as it is.")
+            status = order.status.replace("_", " ")
+            self._skip_row(row, f"{order.number} is {status}, so it stays as it is.")
+        elif order.started_at and order.vehicle.normalized_plate != row.normalized_plate:
+            cause = f"Work on {order.number} has started on {order.vehicle.plate}"
+            self._skip_row(row, f"{cause}, so it stays as it is.")
         else:
             self._plan_update(row, company, order)
 
@@ -54,8 +58,9 @@ class OrderPlanner:
                 self._skip_row(row, f"{cause}, and stays as it is. {advice}")
                 return
             self._table.add_warning(row.row_number, None, f"{cause}. This row adds another order.")
-        self._check_assignee(row)
-        self.plan.new_orders.append((self._build_values(row, company, None), row.external_ref))
+        values = self._build_values(row, company, None)
+        self._check_assignee(row, company.id, values.get("carrier_id"))
+        self.plan.new_orders.append((values, row.external_ref))
 
     def _plan_update(self, row: OrderRow, company: CompanyRecord, order: WorkOrder) -> None:
         filled_column_names = self._fleet.list_new_details(row, company)
@@ -66,7 +71,7 @@ class OrderPlanner:
         column_names = [_COLUMN_NAMES_BY_FIELD.get(name, name) for name in changes]
         row.set_changes(column_names + filled_column_names)
         if changes:
-            self._check_assignee(row)
+            self._check_assignee(row, company.id, values.get("carrier_id", order.carrier_id))
             self.plan.changes_by_order_id[order.id] = changes
             if order.started_at:
                 text = f"Work on {order.number} has started, and this row changes the order."
@@ -103,7 +108,7 @@ class OrderPlanner:
     def _get_assignee(self, row: OrderRow) -> User:
         return self._lookups.users_by_email[row.technician_email]
 
-    def _check_assignee(self, row: OrderRow) -> None:
+    def _check_assignee(self, row: OrderRow, *company_ids: object) -> None:
         assignee = self._get_assignee(row)
         template = self._lookups.templates_by_slug[row.template_slug]
         if not assignee.is_active:
@@ -111,6 +116,9 @@ class OrderPlanner:
             self._table.add_error(row.row_number, "technician_email", text)
         elif assignee.is_self_installer and not template.self_install_allowed:
             text = f"Customers cannot fit the kit {template.name}. Choose a technician."
+            self._table.add_error(row.row_number, "technician_email", text)
+        elif not assignee.can_work_for(*company_ids):
+            text = f"The self-installer {assignee.email} belongs to another company."
             self._table.add_error(row.row_number, "technician_email", text)
 
 

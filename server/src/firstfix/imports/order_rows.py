@@ -1,10 +1,16 @@
+from collections.abc import Callable
 from dataclasses import dataclass
-from datetime import datetime, time
-from functools import partial
+from datetime import date, datetime, time
 from zoneinfo import ZoneInfo
 
 from firstfix.identifiers import normalize_identifier
-from firstfix.imports.dates import infer_date_order, localize_time, parse_date_time
+from firstfix.imports.cells import Cell
+from firstfix.imports.dates import (
+    has_partly_converted_dates,
+    infer_date_order,
+    localize_time,
+    parse_date_time,
+)
 from firstfix.imports.errors import InvalidCellError
 from firstfix.imports.results import ImportRow
 from firstfix.imports.tables import Table
@@ -37,9 +43,8 @@ class OrderRow(ImportRow):
 
 
 def parse_order_rows(table: Table, time_zone: ZoneInfo) -> list[OrderRow]:
-    date_order = infer_date_order(table.list_cells("scheduled_at"))
-    parsed_rows = table.parse_rows(scheduled_at=partial(parse_date_time, date_order=date_order))
-    rows = [OrderRow(**values) for values in parsed_rows]
+    parse_date = _build_date_parser(table.list_cells("scheduled_at"))
+    rows = [OrderRow(**values) for values in table.parse_rows(scheduled_at=parse_date)]
     for row in rows:
         if row.scheduled_time:
             with table.collect_error(row.row_number, "scheduled_time"):
@@ -49,6 +54,22 @@ def parse_order_rows(table: Table, time_zone: ZoneInfo) -> list[OrderRow]:
             with table.collect_error(row.row_number, "scheduled_at"):
                 row.scheduled_at = localize_time(parsed_time, time_zone)
     return rows
+
+
+def _build_date_parser(cells: list[Cell]) -> Callable[[Cell], datetime]:
+    date_order = infer_date_order(cells)
+    is_partly_converted = has_partly_converted_dates(cells)
+
+    def parse_date(cell: Cell) -> datetime:
+        if is_partly_converted and isinstance(cell, date):
+            raise InvalidCellError(
+                f"This is stored as {cell.day} {cell:%B %Y}, but other dates in the column are"
+                " text, so the spreadsheet may have swapped its day and month."
+                " Write every date like 2027-03-24."
+            )
+        return parse_date_time(cell, date_order)
+
+    return parse_date
 
 
 def _combine_date_and_time(scheduled_at: datetime | None, time_of_day: time) -> datetime:

@@ -30,7 +30,9 @@ class ImportRow:
     def format_value(self, column_name: str) -> str:
         value = getattr(self, column_name)
         if isinstance(value, datetime):
-            return value.isoformat(" ", "seconds" if value.second else "minutes")
+            # Without seconds, a negative UTC offset would be read back as a time window.
+            has_seconds = value.second or f"{value:%z}".startswith("-")
+            return value.isoformat(" ", "seconds" if has_seconds else "minutes")
         return str(value or "")
 
 

@@ -32,8 +32,12 @@ class Table:
             for index in self.header.indexes_by_name.get(column.name, [])
         ]
         header_width = len(self.header.titles)
+        # Some programs end every row with a delimiter. In a single row it is a split value.
+        max_width = max(header_width, min(len(cells) for _, cells in self.rows))
         for row_number, cells in self.rows:
-            if len(cells) > header_width and has_value(cells[header_width:]):
+            if len(cells) > max_width or (
+                max_width > header_width and has_value(cells[header_width:])
+            ):
                 text = "This row has too many values. Put quotation marks around text with a comma."
                 self.add_error(row_number, None, text)
                 continue
