@@ -7,7 +7,7 @@ import { completeOrder } from '@/services/completion/completeOrder';
 import { saveCustomerContact, saveSignature } from '@/services/completion/draft';
 import { getDeviceDiagnosticsState } from '@/services/completion/evidence';
 import { recordFailedVisit } from '@/services/completion/failedVisit';
-import { signOffOrder } from '@/services/completion/signOff';
+import { signOffOrder, withdrawSignOff } from '@/services/completion/signOff';
 import type { ServiceContext } from '@/services/context';
 import { createDevice } from '@/services/devices/createDevice';
 import { linkDevice, unlinkDevice } from '@/services/devices/deviceLinks';
@@ -212,13 +212,18 @@ async function signOff(input: UserActionInput) {
   await recordQueuedItem(input, 'signOff');
 }
 
+function reopenOrder({ context, writes, workOrderId, detail }: UserActionInput) {
+  const withdrawal = withdrawSignOff(context, workOrderId);
+  return writes.recordDeletion(workOrderId, `file ${detail.signature?.id}`, withdrawal);
+}
+
 async function finishOrder(input: UserActionInput) {
   const { context, workOrderId } = input;
   // The user taps Retry once.
   await testTrackers(input).catch((error) =>
     error instanceof ApiError ? testTrackers(input) : Promise.reject(error),
   );
-  await fillAndSign(input);
+  if (input.detail.order.signOff === null) await fillAndSign(input);
   await completeOrder(context, { workOrderId, position: context.platform.fake.position });
   await recordQueuedItem(input, 'completion');
 }
@@ -237,7 +242,8 @@ export const USER_ACTIONS = [
   [2, removeTracker],
   [1, undoTrackerRemoval],
   [1, failVisit],
-  [1, signOff],
+  [2, signOff],
+  [1, reopenOrder],
   [1, sendCommand],
   [1, testTrackers],
   [6, finishOrder],

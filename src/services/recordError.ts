@@ -20,12 +20,14 @@ export type RecordErrorCode =
   | 'device_linked'
   | 'device_removed'
   | 'order_read_only'
+  | 'order_signed'
   | 'photo_limit'
   | 'record_not_found'
   | 'relink_unconfirmed'
   | 'sms_unavailable'
   | 'technician_only'
-  | 'text_required';
+  | 'text_required'
+  | 'vehicle_in_use';
 
 /** A change that a rule refuses. Nothing has been written. */
 export class RecordError extends Error {

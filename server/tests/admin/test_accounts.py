@@ -1,5 +1,6 @@
 import pytest
 
+from firstfix.auth.throttle import MAX_ATTEMPTS_PER_ADDRESS
 from tests.admin.pages import get_field_error, submit_form
 from tests.factories import PASSWORD, create_admin_user, create_self_installer
 
@@ -104,3 +105,16 @@ async def test_deactivated_colleague_cannot_sign_in(session, admin_client):
     )
 
     assert response.status_code == 401
+
+
+async def test_password_reset_ends_a_lockout(admin_client, anonymous_client, technician):
+    for _ in range(MAX_ATTEMPTS_PER_ADDRESS):
+        await sign_in_to_app(anonymous_client, technician.email, "wrong")
+
+    await submit_form(admin_client, f"/admin/user/edit/{technician.id}", new_password=NEW_PASSWORD)
+
+    assert (await sign_in_to_app(anonymous_client, technician.email, NEW_PASSWORD)).is_success
+
+
+async def test_sign_out_address_can_be_opened_as_a_page(admin_client):
+    assert (await admin_client.get("/admin/logout")).is_success

@@ -118,3 +118,11 @@ async def test_device_page_lists_every_vehicle_with_the_current_one_first(
     response = await admin_client.get(f"/admin/devices/{device.id}")
 
     assert get_text(response, "td .plate") == "EF-456-GH AB-123-CD"
+
+
+async def test_company_cannot_be_created_twice(session, admin_client):
+    await create_company(session, name="Acme")
+
+    response = await submit_form(admin_client, "/admin/company/create", name="ACME")
+
+    assert "already has this name" in get_field_error(response, "name")

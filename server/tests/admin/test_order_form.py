@@ -133,3 +133,20 @@ async def test_completed_order_has_no_form(session, admin_client, technician):
     response = await admin_client.post(f"/admin/work-order/edit/{order.id}", data={"plate": "X1"})
 
     assert "can no longer be changed" in get_text(response)
+
+
+async def test_cancelled_order_has_no_form(admin_client, order):
+    await admin_client.post(f"/admin/orders/{order.id}/cancel")
+
+    response = await admin_client.post(f"/admin/work-order/edit/{order.id}", data={"plate": "X1"})
+
+    assert "can no longer be changed" in get_text(response)
+
+
+async def test_self_installer_cannot_get_another_companys_order(session, submit_new_order):
+    response = await submit_new_order(
+        assignee_id=(await create_self_installer(session)).id,
+        template_slug=(await create_template(session)).slug,
+    )
+
+    assert "another company" in get_field_error(response, "assignee_id")

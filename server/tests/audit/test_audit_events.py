@@ -146,6 +146,15 @@ async def test_events_hold_no_credential_input(session, client, technician):
     assert event.new_values["values"] == {"pin": "omitted", "operator": "Orange"}
 
 
+async def test_events_hold_no_credential_of_another_guide(session, client, order):
+    step = build_step("mount", build_requirement("pin", "note", credential=True))
+    await create_template(session, steps=[step])
+
+    await push_successfully(client, build_step_item(order, {"pin": "PIN4821"}))
+
+    assert "PIN4821" not in await dump_events(session)
+
+
 async def test_every_audited_table_has_a_label(session):
     query = "SELECT tgrelid::regclass::text FROM pg_trigger WHERE tgname = 'record_audit_event'"
 

@@ -1,9 +1,17 @@
 import pytest
+from sqlalchemy import select
 
 from firstfix.companies.models import Company
-from firstfix.orders.models import AttachmentKind
+from firstfix.orders.models import AttachmentKind, WorkOrder
+from firstfix.orders.service import update_order_header
 from tests.admin.pages import list_order_numbers, parse_page
-from tests.factories import create_attachment, create_order, create_self_installer, save_record
+from tests.factories import (
+    create_attachment,
+    create_device,
+    create_order,
+    create_self_installer,
+    save_record,
+)
 from tests.reports.builders import download_text
 from tests.sync.protocol import (
     build_completion_item,
@@ -121,3 +129,50 @@ async def test_follow_up_ends_the_review(admin_client, failed_order, technician)
 
 async def test_open_order_has_no_follow_up(admin_client, order, technician):
     assert (await create_follow_up(admin_client, order, technician)).status_code == 422
+
+
+async def test_former_assignees_failed_visit_becomes_a_note(
+    session, client, order, other_technician, other_client
+):
+    await update_order_header(session, order.id, assignee_id=other_technician.id)
+    await session.commit()
+
+    await push_successfully(client, build_failure_item(order))
+
+    pulled_order = await pull_order(other_client)
+    assert pulled_order["progress"] == "open"
+    assert pulled_order["notes"][0]["text"].endswith("no keys. Driver took them home")
+
+
+async def test_follow_up_is_credited_with_only_the_old_trackers_removal(
+    session, admin_client, client, order, link, other_technician, other_client
+):
+    old_device = await create_device(session)
+    await push_successfully(
+        client,
+        build_removal_item(order, old_device.id),
+        build_removal_item(order, link.device_id),
+        build_failure_item(order),
+    )
+
+    await create_follow_up(admin_client, order, other_technician)
+
+    [removal] = (await pull_order(other_client))["deviceRemovals"]
+    assert removal["deviceId"] == str(old_device.id)
+
+
+async def test_follow_up_takes_over_the_customers_reference(
+    session, admin_client, failed_order, technician
+):
+    await save_record(session, failed_order, {"external_ref": "PO-1"})
+
+    await create_follow_up(admin_client, failed_order, technician)
+
+    assert await session.scalar(select(WorkOrder.status).filter_by(external_ref="PO-1")) == "open"
+
+
+async def test_tracker_that_stays_fitted_gets_a_mounting(client, order, link):
+    await push_successfully(client, build_failure_item(order, deviceLinkIds=[link.id]))
+
+    [mounting] = (await pull(client))["mountings"]
+    assert mounting["deviceId"] == str(link.device_id)

@@ -2,6 +2,7 @@ from io import BytesIO
 
 import pytest
 
+from firstfix.clock import get_current_time
 from firstfix.commands.models import DeviceState
 from firstfix.vehicles.models import Vehicle
 from tests.factories import (
@@ -110,6 +111,7 @@ async def test_technician_without_an_order_for_the_vehicle_gets_none(
 async def test_self_installer_gets_none(session, complete_installation, create_client, vehicle):
     await complete_installation()
     user = await create_self_installer(session)
+    await save_record(session, user, {"company_id": vehicle.company_id})
     await create_order(session, user, vehicle)
 
     assert (await pull(await create_client(user)))["mountings"] == []
@@ -131,3 +133,13 @@ async def test_new_tracker_of_a_swap_inherits_the_position(
         item["deviceId"]: item["entries"] for item in (await pull(client))["mountings"]
     }
     assert entries_by_device_id[str(new_link.device_id)] == [POSITION_ENTRY]
+
+
+async def test_cancelled_order_reveals_no_later_position(
+    session, complete_installation, other_technician, other_client, vehicle
+):
+    await create_order(session, other_technician, vehicle, cancelled_at=get_current_time())
+
+    await complete_installation()
+
+    assert (await pull(other_client))["mountings"] == []

@@ -10,6 +10,7 @@ from tests.diagnostics.builders import build_status
 from tests.factories import create_link, create_order, create_template
 from tests.rule_cases import RULE_CASES
 from tests.sync.protocol import (
+    build_delete_item,
     build_sign_off_item,
     pull_flag_kinds,
     pull_order,
@@ -85,8 +86,10 @@ async def test_completion_keeps_the_location_of_the_signing(client, order, build
     assert (await pull_order(client))["completedLat"] == 53.46
 
 
-async def test_completion_after_a_sign_off_is_flagged(client, order, build_completion):
-    await push_successfully(client, build_sign_off_item(order), build_completion())
+async def test_completion_after_a_sign_off_is_flagged(client, order, link, build_completion):
+    await push_successfully(
+        client, build_sign_off_item(order, deviceLinkIds=[link.id]), build_completion()
+    )
 
     assert await pull_flag_kinds(client) == {"diagnostics_deferred"}
 
@@ -95,3 +98,21 @@ async def test_sign_off_does_not_replace_diagnostics(client, order, build_comple
     response = await push(client, build_sign_off_item(order), build_completion(diagnosticRunIds=[]))
 
     assert response.json()["code"] == "completion_refused"
+
+
+async def test_tracker_that_was_linked_after_the_signing_is_flagged(
+    client, order, build_completion
+):
+    await push_successfully(
+        client, build_sign_off_item(order, deviceLinkIds=[]), build_completion()
+    )
+
+    assert "evidence_changed" in await pull_flag_kinds(client)
+
+
+async def test_sign_off_can_be_withdrawn(client, order):
+    await push_successfully(
+        client, build_sign_off_item(order), build_delete_item(order, "signOff", order.id)
+    )
+
+    assert (await pull_order(client))["signOff"] is None

@@ -1,9 +1,11 @@
 import pytest
+from sqlalchemy import select
 
 from firstfix.devices.models import Device
+from firstfix.orders.models import ReviewFlag
 from firstfix.vehicles.models import Vehicle
 from tests.admin.pages import get_card_text
-from tests.factories import create_link, create_order, create_template, save_record
+from tests.factories import create_device, create_link, create_order, create_template, save_record
 from tests.reports.builders import download_text
 from tests.sync.protocol import (
     build_completion_item,
@@ -140,3 +142,44 @@ async def test_device_page_shows_the_removal(client, admin_client, order, link):
     response = await admin_client.get(f"/admin/devices/{link.device_id}")
 
     assert f"Van stock {order.number}" in get_card_text(response, "Removals")
+
+
+async def test_removal_of_an_unfitted_device_keeps_its_company(session, client, order):
+    device = await create_device(session, company_id=order.company_id)
+
+    await push_successfully(client, build_removal_item(order, device.id, previousVehicleId=None))
+
+    await session.refresh(device)
+    assert device.company_id == order.company_id
+
+
+async def test_undo_can_arrive_before_the_deletion_of_a_newer_link(
+    session, client, technician, order, link
+):
+    next_order = await create_order(session, technician)
+    removal_item = build_removal_item(order, link.device_id)
+    link_item = build_link_item(next_order, link.device_id)
+
+    await push_successfully(
+        client,
+        removal_item,
+        link_item,
+        build_delete_item(order, "deviceRemoval", removal_item["entityId"]),
+        build_delete_item(next_order, "deviceLink", link_item["entityId"]),
+    )
+
+    assert (await pull_device(client))["vehicleId"] == str(order.vehicle_id)
+
+
+async def test_link_that_is_older_than_a_removal_is_flagged(
+    session, client, other_client, other_technician, order, link
+):
+    vehicle = await session.get(Vehicle, order.vehicle_id)
+    earlier_order = await create_order(session, other_technician, vehicle)
+    link_item = build_link_item(earlier_order, link.device_id)
+    await push_successfully(client, build_removal_item(order, link.device_id))
+
+    await push_successfully(other_client, link_item)
+
+    query = select(ReviewFlag.kind).filter_by(work_order_id=earlier_order.id)
+    assert await session.scalar(query) == "link_conflict"

@@ -129,10 +129,10 @@ export async function listOrderSummaries(
 /** The orders whose vehicle still needs a visit, in the order of their schedule. */
 export function listUnvisitedSites(
   executor: Executor,
-): Promise<Pick<WorkOrder, 'id' | 'companyId' | 'siteAddress'>[]> {
+): Promise<Pick<WorkOrder, 'id' | 'companyId' | 'siteAddress' | 'scheduledAt'>[]> {
   const { id, companyId, siteAddress, syncedAt, completedAt, cancelledAt, signOff } = workOrders;
   return executor
-    .select({ id, companyId, siteAddress })
+    .select({ id, companyId, siteAddress, scheduledAt: workOrders.scheduledAt })
     .from(workOrders)
     .where(and(...[syncedAt, completedAt, cancelledAt, signOff].map(isNull)))
     .orderBy(sql`${workOrders.scheduledAt} nulls last`, workOrders.createdAt);

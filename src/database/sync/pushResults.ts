@@ -65,7 +65,13 @@ export async function reopenOrder(transaction: Transaction, completion: OutboxIt
   await transaction.delete(outboxItems).where(isQueuedForSameRecord(completion));
   const [order] = await transaction
     .update(workOrders)
-    .set({ progress: 'in_progress', completedAt: null, completedById: null, syncedAt: null })
+    .set({
+      progress: 'in_progress',
+      completedAt: null,
+      completedById: null,
+      failureReason: null,
+      syncedAt: null,
+    })
     .where(eq(workOrders.id, completion.entityId))
     .returning();
   if (!order) return;

@@ -89,7 +89,7 @@ export const devices = {
   setupMessage: {
     open: 'Send set-up SMS',
     title: 'Set-up SMS',
-    message: 'A new tracker knows no server. This text gives it the address.',
+    message: 'A new tracker, or one from a fleet platform, needs this text to find the server.',
     apnHint: 'From the SIM’s provider. Leave it empty if the SIM needs none.',
     confirm: 'Open SMS',
     recipient: 'To {{phoneNumber}} · APN\u00A0{{apn}}',
@@ -115,7 +115,7 @@ export const devices = {
       not_supported: 'This tracker cannot change its server remotely. Set the address over USB.',
       unconfirmed:
         'The tracker left before confirming. Ask the customer whether it shows on their platform.',
-      device_relinked: 'The tracker has since moved to another vehicle.',
+      device_relinked: 'Another order has since taken over this tracker.',
     },
   },
   noneLinked: {

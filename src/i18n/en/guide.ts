@@ -55,7 +55,7 @@ export const guide = {
     undetermined: {
       title: 'Photos prove the work',
       message:
-        'FirstFix uses the camera for the photos in the installation report. Your phone asks for permission next.',
+        'FirstFix uses the camera for the photos in the report. Your phone asks for permission next.',
     },
     denied: {
       title: 'Camera access is off',

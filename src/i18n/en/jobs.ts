@@ -32,6 +32,7 @@ export const jobs = {
       title: 'On another vehicle?',
       message:
         'This tracker is on record on {{vehicle}}. Removing it ends that link, and your office reviews the order.',
+      submit: 'Remove it',
     },
     missing: 'No tracker removed',
     missingHint: 'Record the old tracker and where it goes',
@@ -62,6 +63,7 @@ export const jobs = {
     noteMissing: 'Say what happened',
     keepsDevices_one: 'The tracker stays on the vehicle',
     keepsDevices_other: 'The trackers stay on the vehicle',
+    hasRefittedDevices: 'I put the old tracker back',
     photo: 'Photo (optional)',
     consequence: 'This closes the order. Your office books the next visit.',
     submit: 'Record the visit',
@@ -84,6 +86,12 @@ export const jobs = {
     resume: 'Run diagnostics',
     readingValue: '{{off}} V → {{on}} V',
     readingLimit: 'Meter reading, key off and on',
+  },
+  reopen: {
+    title: 'Reopen the work?',
+    message:
+      'You can then change the tracker, the plate and the steps. The signature and the meter reading are deleted, so the customer signs again.',
+    submit: 'Reopen',
   },
   next: {
     title: 'Next vehicle',

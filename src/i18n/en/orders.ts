@@ -71,7 +71,7 @@ export const orders = {
     kit: 'Job and kit',
     chooseKit: 'Choose a kit',
     noKits: 'Kits appear after the first sync.',
-    kitRequired: 'Choose the kit that you will install.',
+    kitRequired: 'Choose the kit for this job.',
     kitSummary_one: '{{count}} step · about {{minutes}} min',
     kitSummary_other: '{{count}} steps · about {{minutes}} min',
     scheduled: 'Scheduled (optional)',

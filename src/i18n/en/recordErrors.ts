@@ -26,6 +26,7 @@ export const recordErrors = {
   imei_check_digit: 'Invalid check digit. Check the label and try again.',
   imei_length: `An IMEI has exactly ${IMEI_LENGTH} digits.`,
   order_read_only: 'This order is closed and can no longer be changed.',
+  order_signed: 'The customer has signed for this work. To change it, tap Reopen on the order.',
   photo_limit: `An order holds ${MAX_PHOTO_COUNT} photos, including those the guide still needs. Delete one to add another.`,
   plate_length: `A plate has at most ${MAX_PLATE_LENGTH} characters.`,
   plate_required: 'Enter the plate.',
@@ -38,4 +39,6 @@ export const recordErrors = {
   sms_unavailable: 'This phone has no SMS app. Use another phone, or set the tracker up over USB.',
   technician_only: 'Only a technician can do this.',
   text_required: 'Fill in this field.',
+  vehicle_in_use:
+    'This vehicle’s tracker is on the order. Remove it from the order, or undo its removal, first.',
 } as const satisfies Record<RecordErrorCode, string>;

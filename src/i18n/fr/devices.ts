@@ -95,7 +95,8 @@ export const devices: Translation<typeof source> = {
   setupMessage: {
     open: 'Configurer par SMS',
     title: 'SMS de configuration',
-    message: 'Un traceur neuf ne connaît aucun serveur. Ce SMS lui en donne l’adresse.',
+    message:
+      'Un traceur neuf, ou venu d’une plateforme de flotte, a besoin de ce SMS pour trouver le serveur.',
     apnHint: 'Fourni par l’opérateur. Laissez vide si la SIM n’en demande pas.',
     confirm: 'Ouvrir le SMS',
     recipient: 'Au {{phoneNumber}} · APN {{apn}}',
@@ -123,7 +124,7 @@ export const devices: Translation<typeof source> = {
         'Ce traceur ne peut pas changer de serveur à distance. Saisissez l’adresse par USB.',
       unconfirmed:
         'Le traceur s’est déconnecté sans confirmer. Demandez au client s’il le voit sur sa plateforme.',
-      device_relinked: 'Le traceur a été transféré depuis sur un autre véhicule.',
+      device_relinked: 'Une autre intervention a repris ce traceur depuis.',
     },
   },
   noneLinked: {

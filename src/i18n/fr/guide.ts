@@ -58,7 +58,7 @@ export const guide: Translation<typeof source> = {
     undetermined: {
       title: 'Vos photos font foi',
       message:
-        'FirstFix utilise l’appareil photo pour illustrer le rapport d’installation. Votre téléphone va demander l’autorisation.',
+        'FirstFix utilise l’appareil photo pour illustrer le rapport. Votre téléphone va demander l’autorisation.',
     },
     denied: {
       title: 'Appareil photo non autorisé',

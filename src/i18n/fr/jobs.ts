@@ -35,6 +35,7 @@ export const jobs: Translation<typeof source> = {
       title: 'Sur un autre véhicule ?',
       message:
         'Ce traceur est enregistré sur {{vehicle}}. Sa dépose met fin à cette association, et le bureau vérifiera l’intervention.',
+      submit: 'Déposer',
     },
     missing: 'Aucun traceur déposé',
     missingHint: 'Indiquez l’ancien traceur et ce qu’il devient',
@@ -65,6 +66,7 @@ export const jobs: Translation<typeof source> = {
     noteMissing: 'Précisez ce qui s’est passé',
     keepsDevices_one: 'Le traceur reste sur le véhicule',
     keepsDevices_other: 'Les traceurs restent sur le véhicule',
+    hasRefittedDevices: 'J’ai remis l’ancien traceur',
     photo: 'Photo (facultative)',
     consequence: 'L’intervention sera fermée. Le bureau planifiera la prochaine visite.',
     submit: 'Enregistrer la visite',
@@ -86,6 +88,12 @@ export const jobs: Translation<typeof source> = {
     resume: 'Lancer le diagnostic',
     readingValue: '{{off}} V → {{on}} V',
     readingLimit: 'Mesure, contact coupé puis mis',
+  },
+  reopen: {
+    title: 'Rouvrir le travail ?',
+    message:
+      'Vous pourrez modifier le traceur, la plaque et les étapes. La signature et la mesure sont supprimées. Le client devra signer à nouveau.',
+    submit: 'Rouvrir',
   },
   next: {
     title: 'Véhicule suivant',

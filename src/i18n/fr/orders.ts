@@ -77,7 +77,7 @@ export const orders: Translation<typeof source> = {
     kit: 'Type et kit',
     chooseKit: 'Choisir un kit',
     noKits: 'Les kits arrivent à la première synchronisation.',
-    kitRequired: 'Choisissez le kit à installer.',
+    kitRequired: 'Choisissez le kit de l’intervention.',
     kitSummary_one: '{{count}} étape · environ {{minutes}} min',
     kitSummary_other: '{{count}} étapes · environ {{minutes}} min',
     scheduled: 'Date prévue (facultatif)',

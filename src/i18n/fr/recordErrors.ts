@@ -29,6 +29,7 @@ export const recordErrors: Translation<typeof source> = {
   imei_check_digit: 'Chiffre de contrôle incorrect. Vérifiez l’étiquette et réessayez.',
   imei_length: `Un IMEI compte exactement ${IMEI_LENGTH} chiffres.`,
   order_read_only: 'Cette intervention est fermée et n’est plus modifiable.',
+  order_signed: 'Le client a signé. Pour modifier le travail, touchez Rouvrir dans l’intervention.',
   photo_limit: `La limite est de ${MAX_PHOTO_COUNT} photos, y compris celles que le guide attend encore. Supprimez-en une pour en ajouter une autre.`,
   plate_length: `Une immatriculation compte au plus ${MAX_PLATE_LENGTH} caractères.`,
   plate_required: 'Saisissez l’immatriculation.',
@@ -43,4 +44,6 @@ export const recordErrors: Translation<typeof source> = {
     'Ce téléphone n’a pas d’application SMS. Utilisez-en un autre ou configurez le traceur par USB.',
   technician_only: 'Cette action est réservée aux techniciens.',
   text_required: 'Remplissez ce champ.',
+  vehicle_in_use:
+    'Le traceur de ce véhicule figure dans l’intervention. Retirez-le ou annulez d’abord sa dépose.',
 };

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Card } from '@/components/Card';
 import { Column, Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
+import { requiresDevice } from '@/domain/workOrderTypes';
 import type { OrderDetail } from '@/services/orders/orderDetail';
 import { spacing } from '@/theme';
 
@@ -25,7 +26,7 @@ function TotalCard({ value, label }: { value: string; label: string }): ReactEle
 
 export function CompletionTotals({ detail }: { detail: OrderDetail }): ReactElement {
   const { t } = useTranslation();
-  const { steps, doneStepIds, devices, photos } = detail;
+  const { template, steps, doneStepIds, devices, photos } = detail;
   const checks = devices.flatMap((device) => device.latestRun?.checks ?? []);
   const passedCount = checks.filter((check) => check.pass).length;
   return (
@@ -34,10 +35,12 @@ export function CompletionTotals({ detail }: { detail: OrderDetail }): ReactElem
         value={`${doneStepIds.length}/${steps.length}`}
         label={t('completion.totals.steps')}
       />
-      <TotalCard
-        value={checks.length > 0 ? `${passedCount}/${checks.length}` : '–'}
-        label={t('completion.totals.checks')}
-      />
+      {requiresDevice(template.workOrderType) && (
+        <TotalCard
+          value={checks.length > 0 ? `${passedCount}/${checks.length}` : '–'}
+          label={t('completion.totals.checks')}
+        />
+      )}
       <TotalCard
         value={String(photos.length)}
         label={t('completion.totals.photos', { count: photos.length })}

@@ -39,16 +39,18 @@ export function FailedVisitScreen({ route }: RootScreenProps<'FailedVisit'>): Re
 function FailedVisitForm({ detail }: { detail: OrderDetail }): ReactElement {
   const { t } = useTranslation();
   const location = useCompletionLocation();
-  const { order, vehicle, template, devices } = detail;
+  const { order, vehicle, template, devices, removedDevices } = detail;
   const { control, formState, handleSubmit } = useForm<FailedVisitValues>({
     defaultValues: {
       note: '',
       keepsDevices: template.workOrderType === 'repair' || order.signOff !== null,
+      hasRefittedDevices: false,
     },
     resolver: zodResolver(failedVisitSchema),
   });
   const { field: reason, fieldState: reasonState } = useController({ control, name: 'reason' });
   const { field: keepsDevices } = useController({ control, name: 'keepsDevices' });
+  const { field: hasRefittedDevices } = useController({ control, name: 'hasRefittedDevices' });
   const recording = useServiceMutation(async (context, values: FailedVisitValues) => {
     const position = await location.resolvePosition();
     await recordFailedVisit(context, { ...values, workOrderId: order.id, position });
@@ -99,6 +101,13 @@ function FailedVisitForm({ detail }: { detail: OrderDetail }): ReactElement {
           label={t('jobs.failure.keepsDevices', { count: devices.length })}
           isChecked={keepsDevices.value}
           onChange={keepsDevices.onChange}
+        />
+      )}
+      {removedDevices.length > 0 && (
+        <Checkbox
+          label={t('jobs.failure.hasRefittedDevices')}
+          isChecked={hasRefittedDevices.value}
+          onChange={hasRefittedDevices.onChange}
         />
       )}
       <Field label={t('jobs.failure.photo')}>

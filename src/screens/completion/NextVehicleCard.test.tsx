@@ -44,3 +44,14 @@ test('starts an order like the last one from only a plate', async () => {
     expect.objectContaining({ number: null, companyId, carrierId, siteAddress, templateId }),
   );
 });
+
+test('skips an order for a later day', async () => {
+  await insertOrder(context, {
+    siteAddress: order.siteAddress,
+    scheduledAt: '2099-01-05T09:00:00Z',
+  });
+
+  await pressNextVehicle();
+
+  expect(await screen.findByRole('heading', { name: 'New order' })).toBeOnTheScreen();
+});

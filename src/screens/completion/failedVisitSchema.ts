@@ -19,6 +19,7 @@ export const failedVisitSchema = z
     reason: z.enum(FAILURE_REASONS, { error: () => i18n.t('jobs.failure.reasonMissing') }),
     note: z.string(),
     keepsDevices: z.boolean(),
+    hasRefittedDevices: z.boolean(),
   })
   .refine(({ reason, note }) => reason !== 'other' || note.trim() !== '', {
     path: ['note'],

@@ -37,13 +37,13 @@ export function ConnectionBanner({
   }
   if (error) return <ErrorBanner error={error} />;
   if (isReading || !state || state.connection === 'online') return null;
-  if (state.lastSeenAt !== null) {
-    const time = formatRecentTime(state.lastSeenAt);
-    return <Banner tone="accent" message={t('configure.connection.lastSeen', { time })} />;
-  }
+  const message =
+    state.lastSeenAt === null
+      ? t('configure.connection.neverConnected')
+      : t('configure.connection.lastSeen', { time: formatRecentTime(state.lastSeenAt) });
   return (
     <>
-      <Banner tone="accent" message={t('configure.connection.neverConnected')} />
+      <Banner tone="accent" message={message} />
       <SetupMessageButton {...selection} />
     </>
   );

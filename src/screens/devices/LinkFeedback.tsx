@@ -47,7 +47,7 @@ export function LinkFeedback({ detail, linking }: LinkFeedbackProps): ReactEleme
         message={t('jobs.removal.elsewhere.message', {
           vehicle: joinDetails(device.plate, device.companyName),
         })}
-        confirmLabel={t('jobs.removal.submit')}
+        confirmLabel={t('jobs.removal.elsewhere.submit')}
       />
     );
   }

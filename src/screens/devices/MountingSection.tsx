@@ -51,7 +51,7 @@ export function MountingSection({ detail }: { detail: OrderDetail }): ReactEleme
 
   if (!fittedDevices) return null;
   if (fittedDevices.length === 0) {
-    if (removedDevices.length > 0) return null;
+    if (removedDevices.length > 0 || template.workOrderType === 'install') return null;
     return <Banner tone="info" icon="circle-info" message={t('jobs.mounting.noDevice')} />;
   }
   return (
@@ -69,7 +69,7 @@ export function MountingSection({ detail }: { detail: OrderDetail }): ReactEleme
           )}
           {isRepair &&
             !isReadOnly &&
-            fittedDevices.length > 1 &&
+            order.progress !== 'open' &&
             !linkedIds.includes(device.id) && (
               <Button
                 size="small"

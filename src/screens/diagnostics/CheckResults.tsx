@@ -31,12 +31,6 @@ function CheckSection({ title, checks }: ChecksProps & { title: string }): React
   );
 }
 
-/** A tracker under repair has connected before, but can report to a fleet platform by now. */
-function needsSetupMessage(check: DiagnosticCheck, { detail }: DeviceSelection): boolean {
-  const isRepair = detail.template.workOrderType === 'repair';
-  return check.remediationKey === 'never_connected' || (isRepair && check.name === 'last_report');
-}
-
 export function CheckResults({
   checks,
   selection,
@@ -52,7 +46,8 @@ export function CheckResults({
         <Card key={check.name} borderTone="danger">
           <CheckRow check={check} />
           <InsetNote title={t('diagnostics.tryThis')} text={getRemediationText(check, role)} />
-          {needsSetupMessage(check, selection) && <SetupMessageButton {...selection} />}
+          {/* A tracker that has connected before can report to a fleet platform by now. */}
+          {check.name === 'last_report' && <SetupMessageButton {...selection} />}
         </Card>
       ))}
       <CheckSection title={t('diagnostics.section.dependent')} checks={dependentChecks} />

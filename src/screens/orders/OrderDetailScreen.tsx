@@ -7,6 +7,7 @@ import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { SectionHeader } from '@/components/SectionHeader';
 import { StatusBadge } from '@/components/StatusBadge';
+import { useIsTechnician } from '@/hooks/useIsTechnician';
 import { useWorkOrder } from '@/hooks/useWorkOrder';
 import { joinDetails } from '@/i18n/format';
 import type { RootScreenProps } from '@/navigation/routes';
@@ -28,6 +29,7 @@ import { HandoverSection } from '../devices/HandoverSection';
 
 export function OrderDetailScreen({ route }: RootScreenProps<'OrderDetail'>): ReactElement {
   const { t } = useTranslation();
+  const isTechnician = useIsTechnician();
   const query = useWorkOrder(route.params.workOrderId);
   const detail = query.data;
   if (!detail) return <FallbackScreen title={t('orders.detail.title')} query={query} />;
@@ -56,7 +58,7 @@ export function OrderDetailScreen({ route }: RootScreenProps<'OrderDetail'>): Re
       <CompletionSummary order={order} />
       <HandoverSection detail={detail} />
       <OrderStages detail={detail} />
-      {!isReadOnly && template.workOrderType !== 'install' && <MountingSection detail={detail} />}
+      {!isReadOnly && isTechnician && <MountingSection detail={detail} />}
       <RemovedDevicesSection detail={detail} />
       <DevicesSection detail={detail} />
       <DocumentsSection detail={detail} />

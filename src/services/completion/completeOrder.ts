@@ -24,6 +24,13 @@ interface Completion extends Partial<Pick<WorkOrder, 'failureReason' | 'failureN
   position: Position | null;
 }
 
+const NO_ACCEPTANCE = {
+  customerContactName: '',
+  customerContactPhone: null,
+  signatureMediaId: null,
+  unsignedReason: null,
+};
+
 function assertCompletable(detail: OrderDetail, serverTimeMs: number): void {
   const { id } = detail.order;
   const blockers = getCompletionBlockers(buildCompletionEvidence(detail), serverTimeMs);
@@ -48,7 +55,7 @@ export async function saveCompletion(
     completedLat: location?.latitude ?? null,
     completedLng: location?.longitude ?? null,
     completedAccuracyMeters: location?.accuracyMeters ?? null,
-    ...getAcceptance(detail),
+    ...(failure.failureReason && !detail.order.signOff ? NO_ACCEPTANCE : getAcceptance(detail)),
     ...failure,
   };
   await updateOrderRow(change, {

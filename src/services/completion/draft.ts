@@ -55,15 +55,25 @@ export async function saveSignature(
   );
 }
 
-/** Replaces the signature, if there is one. */
-export async function saveUnsignedReason(
+/** Deletes the signature, if there is one, in the transaction of `applyChange`. */
+export async function deleteSignature(
   context: ServiceContext,
-  { workOrderId, reason }: { workOrderId: string; reason: string },
+  workOrderId: string,
+  applyChange: (change: OrderChange) => Promise<void>,
 ): Promise<void> {
   const signature = await editOrder(context, workOrderId, async (change) => {
-    await updateDraft(change, { unsignedReason: requireText(reason, 'unsignedReason') });
+    await applyChange(change);
     const signatureId = await findSignatureId(change.transaction, workOrderId);
     return signatureId === null ? null : deleteAttachmentRow(change, signatureId);
   });
   await deleteUnusedFile(context, signature?.localUri ?? null);
+}
+
+export function saveUnsignedReason(
+  context: ServiceContext,
+  { workOrderId, reason }: { workOrderId: string; reason: string },
+): Promise<void> {
+  return deleteSignature(context, workOrderId, (change) =>
+    updateDraft(change, { unsignedReason: requireText(reason, 'unsignedReason') }),
+  );
 }

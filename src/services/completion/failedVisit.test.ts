@@ -1,8 +1,15 @@
 import { syncState } from '@/database/schema/sync';
 import { createTestContext } from '@/testing/createTestContext';
-import { insertCommand, insertLinkedDevice, insertOrder, insertRow } from '@/testing/insertRecords';
+import {
+  insertCommand,
+  insertDevice,
+  insertLinkedDevice,
+  insertOrder,
+  insertRow,
+} from '@/testing/insertRecords';
 
 import { recordFailedVisit } from './failedVisit';
+import { removeDevice } from '../devices/deviceRemovals';
 import { readWorkOrder } from '../orders/orderDetail';
 
 let context, order, device;
@@ -48,4 +55,17 @@ test("corrects a wrong phone clock by the latest pull's offset", async () => {
   const { completedAt } = (await recordVisit()).order;
 
   expect(context.clock.now() - new Date(completedAt)).toBe(3_600_000);
+});
+
+test('undoes the removal of an old tracker that was put back', async () => {
+  const { id: deviceId } = await insertDevice(context, { vehicleId: order.vehicleId });
+  await removeDevice(context, { workOrderId: order.id, deviceId, disposition: 'van_stock' });
+
+  const detail = await recordVisit({ keepsDevices: true, hasRefittedDevices: true });
+
+  expect(detail.removedDevices).toEqual([]);
+});
+
+test('names no contact', async () => {
+  expect((await recordVisit()).order.customerContactName).toBe('');
 });

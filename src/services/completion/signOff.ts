@@ -4,9 +4,15 @@ import { isDeferrableBlocker } from '@/domain/signOff';
 import type { Position } from '@/platform';
 
 import type { ServiceContext } from '../context';
+import { deleteSignature } from './draft';
 import { buildCompletionEvidence, getAcceptance, getServerTimeMs } from './evidence';
 import { markOrderStarted } from '../orders/intervention';
-import { editOrder, enqueueOrderItem, updateOrderRow } from '../orders/orderChange';
+import {
+  editOrder,
+  enqueueChildDeletion,
+  enqueueOrderItem,
+  updateOrderRow,
+} from '../orders/orderChange';
 import { type LinkedDevice, type OrderDetail, readChangedOrder } from '../orders/orderDetail';
 import { RecordError, requireTechnician } from '../recordError';
 
@@ -72,5 +78,13 @@ export function signOffOrder(
       op: 'upsert',
       payload: signOff,
     });
+  });
+}
+
+/** Makes the work editable again. The signature no longer covers it, so it is deleted. */
+export function withdrawSignOff(context: ServiceContext, workOrderId: string): Promise<void> {
+  return deleteSignature(context, workOrderId, async (change) => {
+    await updateOrderRow(change, { signOff: null });
+    await enqueueChildDeletion(change, 'signOff', workOrderId);
   });
 }

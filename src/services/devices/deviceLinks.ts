@@ -7,11 +7,13 @@ import { listOrderDevices } from '@/database/queries/orderRecords';
 import { findRemoval } from '@/database/queries/vehicleDevices';
 import { deviceLinks } from '@/database/schema/evidence';
 import { devices } from '@/database/schema/fleet';
+import { outboxItems } from '@/database/schema/sync';
 import { commands } from '@/database/schema/tracker';
 
 import type { ServiceContext } from '../context';
 import { insertNote } from '../orders/notes';
 import {
+  assertNotSignedOff,
   editOrder,
   enqueueChildDeletion,
   enqueueOrderItem,
@@ -80,6 +82,7 @@ export function linkDevice(
 ): Promise<void> {
   return editOrder(context, workOrderId, async (change) => {
     if (await findActiveLinkId(change, deviceId)) return;
+    assertNotSignedOff(change.order);
     if (await findRemoval(change.transaction, workOrderId, deviceId)) {
       throw new RecordError(
         'device_removed',
@@ -111,20 +114,35 @@ export function linkDevice(
   });
 }
 
+/** Known only for a link that this phone made. The next pull corrects any other. */
+async function findPreviousVehicleId(
+  transaction: Transaction,
+  linkId: string,
+): Promise<string | null> {
+  const item = await transaction
+    .select({ payload: outboxItems.payload })
+    .from(outboxItems)
+    .where(and(eq(outboxItems.entity, 'deviceLink'), eq(outboxItems.entityId, linkId)))
+    .get();
+  return item && 'previousVehicleId' in item.payload ? item.payload.previousVehicleId : null;
+}
+
 /** Removes a device that was added by mistake, with the commands still queued for it. */
 export function unlinkDevice(
   context: ServiceContext,
   { workOrderId, deviceId }: DeviceReference,
 ): Promise<void> {
   return editOrder(context, workOrderId, async (change) => {
-    const { transaction } = change;
+    const { transaction, order } = change;
+    assertNotSignedOff(order);
     const linkId = requireRecord(
       await findActiveLinkId(change, deviceId),
       `Link of device ${deviceId}`,
     );
+    const vehicleId = await findPreviousVehicleId(transaction, linkId);
     await transaction.delete(deviceLinks).where(eq(deviceLinks.id, linkId));
     await enqueueChildDeletion(change, 'deviceLink', linkId);
-    await transaction.update(devices).set({ vehicleId: null }).where(eq(devices.id, deviceId));
+    await transaction.update(devices).set({ vehicleId }).where(eq(devices.id, deviceId));
     await transaction
       .delete(commands)
       .where(

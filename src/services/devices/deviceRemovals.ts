@@ -9,6 +9,7 @@ import { devices } from '@/database/schema/fleet';
 import type { ServiceContext } from '../context';
 import { type DeviceReference, endActiveLinks, findActiveLinkId } from './deviceLinks';
 import {
+  assertNotSignedOff,
   editOrder,
   enqueueChildDeletion,
   enqueueOrderItem,
@@ -50,6 +51,7 @@ export function removeDevice(
   { workOrderId, deviceId, disposition }: DeviceReference & { disposition: Disposition },
 ): Promise<void> {
   return editOrder(context, workOrderId, async (change) => {
+    assertNotSignedOff(change.order);
     if (await findActiveLinkId(change, deviceId)) {
       throw new RecordError(
         'device_linked',
@@ -61,21 +63,26 @@ export function removeDevice(
 }
 
 /** The device returns to its vehicle, unless another order has linked it since. */
+export async function deleteRemoval(change: OrderChange, deviceId: string): Promise<void> {
+  const { transaction, order } = change;
+  const removal = requireRecord(
+    await findRemoval(transaction, order.id, deviceId),
+    `Removal of device ${deviceId}`,
+  );
+  await transaction.delete(deviceRemovals).where(eq(deviceRemovals.id, removal.id));
+  await enqueueChildDeletion(change, 'deviceRemoval', removal.id);
+  await transaction
+    .update(devices)
+    .set({ vehicleId: removal.previousVehicleId })
+    .where(and(eq(devices.id, deviceId), isNull(devices.vehicleId)));
+}
+
 export function undoRemoval(
   context: ServiceContext,
   { workOrderId, deviceId }: DeviceReference,
 ): Promise<void> {
   return editOrder(context, workOrderId, async (change) => {
-    const { transaction } = change;
-    const removal = requireRecord(
-      await findRemoval(transaction, workOrderId, deviceId),
-      `Removal of device ${deviceId}`,
-    );
-    await transaction.delete(deviceRemovals).where(eq(deviceRemovals.id, removal.id));
-    await enqueueChildDeletion(change, 'deviceRemoval', removal.id);
-    await transaction
-      .update(devices)
-      .set({ vehicleId: removal.previousVehicleId })
-      .where(and(eq(devices.id, deviceId), isNull(devices.vehicleId)));
+    assertNotSignedOff(change.order);
+    await deleteRemoval(change, deviceId);
   });
 }

@@ -1,9 +1,23 @@
 import { moveLinkedDevices } from '@/database/queries/linkedDevices';
 
 import type { ServiceContext } from '../context';
-import { requireTechnician } from '../recordError';
-import { editOrder, enqueueOrderHeader, updateOrderRow } from './orderChange';
+import { RecordError, requireTechnician } from '../recordError';
+import { assertNotSignedOff, editOrder, enqueueOrderHeader, updateOrderRow } from './orderChange';
+import { type OrderDetail, readChangedOrder } from './orderDetail';
 import { upsertVehicle, type VehicleInput } from './vehicles';
+
+/** A repaired or removed tracker is on record on the first vehicle, so it cannot follow the order. */
+function assertNoVehicleDevice({ order, template, devices, removedDevices }: OrderDetail): void {
+  if (
+    (template.workOrderType === 'repair' && devices.length > 0) ||
+    removedDevices.some(({ removal }) => removal.previousVehicleId === order.vehicleId)
+  ) {
+    throw new RecordError(
+      'vehicle_in_use',
+      `Work order ${order.id} has a device of vehicle ${order.vehicleId}`,
+    );
+  }
+}
 
 /**
  * Another plate moves the order and its devices to another vehicle. The first one is not renamed,
@@ -18,6 +32,8 @@ export async function correctOrderVehicle(
     const vehicleId = await upsertVehicle(context, transaction, order.companyId, vehicle);
     if (vehicleId === order.vehicleId) return;
 
+    assertNotSignedOff(order);
+    assertNoVehicleDevice(await readChangedOrder({ context, transaction, order }));
     const change = { context, transaction, order: { ...order, vehicleId } };
     await updateOrderRow(change, { vehicleId });
     await enqueueOrderHeader(change);

@@ -1,3 +1,5 @@
+import dayjs from 'dayjs';
+
 import {
   findOrderSummary,
   listUnvisitedSites,
@@ -20,11 +22,15 @@ function getSiteKey({ companyId, siteAddress }: Site): string {
 }
 
 export async function findNextOrderAtSite(
-  { database }: ServiceContext,
+  { database, clock }: ServiceContext,
   site: Site,
 ): Promise<OrderSummary | null> {
   const orders = await listUnvisitedSites(database.reader);
   const siteKey = getSiteKey(site);
-  const nextOrder = orders.find((order) => getSiteKey(order) === siteKey);
+  const nextOrder = orders
+    .filter(
+      ({ scheduledAt }) => scheduledAt === null || !dayjs(scheduledAt).isAfter(clock.now(), 'day'),
+    )
+    .find((order) => getSiteKey(order) === siteKey);
   return nextOrder ? findOrderSummary(database.reader, nextOrder.id) : null;
 }

@@ -25,6 +25,13 @@ export function assertOrderEditable(order: WorkOrder): void {
   }
 }
 
+/** Guards what the customer's signature covers: the vehicle, the trackers and the step values. */
+export function assertNotSignedOff(order: WorkOrder): void {
+  if (order.signOff !== null) {
+    throw new RecordError('order_signed', `Work order ${order.id} has a sign-off`);
+  }
+}
+
 /** Accepts a read-only order too. Most changes use `editOrder`. */
 export function runOrderTransaction<Result>(
   context: ServiceContext,

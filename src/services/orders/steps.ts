@@ -5,7 +5,7 @@ import type { StepValues } from '@/domain/requirements';
 
 import type { ServiceContext } from '../context';
 import { markOrderStarted } from './intervention';
-import { editOrder, enqueueOrderItem, updateOrderRow } from './orderChange';
+import { assertNotSignedOff, editOrder, enqueueOrderItem, updateOrderRow } from './orderChange';
 
 interface StepReference {
   workOrderId: string;
@@ -24,6 +24,7 @@ export function saveStepResult(
   { workOrderId, stepId, values, isConfirmed = false }: StepResultInput,
 ): Promise<void> {
   return editOrder(context, workOrderId, async (change) => {
+    if (Object.keys(values).length > 0) assertNotSignedOff(change.order);
     await markOrderStarted(change);
     const stored = await change.transaction
       .select()

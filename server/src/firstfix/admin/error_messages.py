@@ -15,9 +15,11 @@ from firstfix.media.errors import FileTooLargeError, UnsupportedFileTypeError
 from firstfix.media.limits import MAX_DOCUMENT_BYTES
 from firstfix.orders.errors import (
     DuplicateExternalRefError,
+    ForeignAssigneeError,
     InactiveAssigneeError,
     OrderCompletedError,
     SelfInstallNotAllowedError,
+    VehicleFixedError,
 )
 from firstfix.vehicles.errors import DuplicatePlateError
 
@@ -32,14 +34,16 @@ _MESSAGES_BY_ERROR_CLASS: dict[type[ApiError], str] = {
     DuplicatePlateError: "This company already has a vehicle with this plate.",
     FileTooLargeError: TOO_LARGE_MESSAGE,
     FleetPlatformMissingError: "Enter the company's fleet platform address first.",
+    ForeignAssigneeError: "This self-installer belongs to another company.",
     InactiveAssigneeError: "This account is deactivated. Choose someone else.",
     InvalidCredentialsError: "Wrong e-mail or password. App accounts cannot sign in here.",
     NotFoundError: NOT_FOUND_MESSAGE,
-    OrderCompletedError: "This order is finished, so it can no longer be changed.",
+    OrderCompletedError: "This order is finished or cancelled, so it can no longer be changed.",
     SelfInstallNotAllowedError: "Customers cannot fit this kit. Choose a technician.",
     TooManyAttemptsError: "Too many attempts. Try again in 15 minutes.",
     UnsupportedFileTypeError: "Choose a PDF or an image.",
     UploadExpiredError: "This preview has expired. Upload the file again.",
+    VehicleFixedError: "Work on this vehicle's tracker has started. Create another order.",
 }
 _FIELD_NAMES_BY_ERROR_CLASS: dict[type[ApiError], str] = {
     DeviceInstalledError: "company_id",
@@ -47,9 +51,11 @@ _FIELD_NAMES_BY_ERROR_CLASS: dict[type[ApiError], str] = {
     DuplicateExternalRefError: "external_ref",
     DuplicatePlateError: "plate",
     FileTooLargeError: "file",
+    ForeignAssigneeError: "assignee_id",
     InactiveAssigneeError: "assignee_id",
     SelfInstallNotAllowedError: "assignee_id",
     UnsupportedFileTypeError: "file",
+    VehicleFixedError: "plate",
 }
 _MESSAGES_BY_VALIDATION_TYPE = {
     "imei_characters": "An IMEI has only digits.",

@@ -14,7 +14,11 @@ from firstfix.auth.schemas import (
     UserPayload,
     UserUpdatePayload,
 )
-from firstfix.auth.throttle import clear_password_attempts, count_password_attempt
+from firstfix.auth.throttle import (
+    clear_account_attempts,
+    clear_password_attempts,
+    count_password_attempt,
+)
 from firstfix.companies.models import Company
 from firstfix.database import set_columns
 from firstfix.errors import ForbiddenError
@@ -101,6 +105,7 @@ async def _update_account(
     set_columns(account, payload.model_dump(exclude={"new_password"}))
     if payload.new_password:
         account.password_hash = await hash_password(payload.new_password)
+        await clear_account_attempts(session, _get_account_key(type(account), account.email))
 
 
 async def _check_email_is_free(session: AsyncSession, model: type[Account], email: str) -> None:

@@ -49,6 +49,12 @@ async def clear_password_attempts(
     await session.execute(delete(LoginThrottle).where(LoginThrottle.key.in_(keys)))
 
 
+async def clear_account_attempts(session: AsyncSession, account_key: str) -> None:
+    """From every client address."""
+    has_account_key = LoginThrottle.key.endswith(f" {account_key}", autoescape=True)
+    await session.execute(delete(LoginThrottle).where(has_account_key))
+
+
 def _get_limits_by_key(account_key: str, client_address: str) -> dict[str, int]:
     return {
         f"address {client_address} {account_key}": MAX_ATTEMPTS_PER_ADDRESS,

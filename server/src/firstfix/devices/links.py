@@ -16,6 +16,7 @@ from firstfix.orders.intervention import lock_order_for_work
 from firstfix.orders.models import ReviewFlagKind, WorkOrder
 from firstfix.orders.review_flags import add_review_flag
 from firstfix.references import get_referenced_record
+from firstfix.removals.models import DeviceRemoval
 from firstfix.sync.changes import record_change
 from firstfix.sync.models import SyncEntity, TombstoneEntity
 
@@ -44,6 +45,7 @@ async def link_device(
         await add_tombstone(session, order, TombstoneEntity.DEVICE_LINK, duplicate_link.id)
     if device.vehicle_id is not None and device.company_id != order.company_id:
         await add_review_flag(session, order.id, ReviewFlagKind.DEVICE_FROM_OTHER_COMPANY)
+    await _flag_later_removal(session, order, payload)
 
     link = DeviceLink(
         id=link_id,
@@ -94,6 +96,15 @@ async def update_active_links(session: AsyncSession, order: WorkOrder) -> None:
         copy_order_references(session, order, link, device)
 
 
+async def record_replaced_link_changes(session: AsyncSession, order: WorkOrder) -> None:
+    """The installation feed shows the end of a link that a repair took over only once it syncs."""
+    previous_link_ids = select(DeviceLink.previous_link_id).filter_by(work_order_id=order.id)
+    for order_id in await session.scalars(
+        select(DeviceLink.work_order_id).where(DeviceLink.id.in_(previous_link_ids))
+    ):
+        record_change(session, SyncEntity.WORK_ORDER, order_id)
+
+
 def copy_order_references(
     session: AsyncSession, order: WorkOrder, link: DeviceLink, device: Device
 ) -> None:
@@ -102,6 +113,22 @@ def copy_order_references(
     device.company_id = order.company_id
     device.carrier_id = order.carrier_id
     record_change(session, SyncEntity.DEVICE, device.id)
+
+
+async def _flag_later_removal(
+    session: AsyncSession, order: WorkOrder, payload: DeviceLinkPayload
+) -> None:
+    """This link arrived so late that another phone has taken the device off the vehicle again."""
+    if await session.scalar(
+        select(DeviceRemoval.id)
+        .join(WorkOrder)
+        .where(
+            WorkOrder.vehicle_id == order.vehicle_id,
+            DeviceRemoval.device_id == payload.device_id,
+            DeviceRemoval.removed_at > payload.linked_at,
+        )
+    ):
+        await add_review_flag(session, order.id, ReviewFlagKind.LINK_CONFLICT)
 
 
 async def _end_active_link(
@@ -117,7 +144,7 @@ async def _end_active_link(
 
     previous_order = await session.get_one(WorkOrder, link.work_order_id)
     is_confirmed_relink = link.vehicle_id == payload.previous_vehicle_id
-    if not (is_confirmed_relink and previous_order.is_completed):
+    if not (is_confirmed_relink and (previous_order.is_completed or previous_order.cancelled_at)):
         await add_review_flag(session, previous_order.id, ReviewFlagKind.LINK_CONFLICT)
         await add_review_flag(session, order.id, ReviewFlagKind.LINK_CONFLICT)
     return link.id

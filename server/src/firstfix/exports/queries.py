@@ -13,6 +13,7 @@ from firstfix.devices.models import Device, DeviceLink
 from firstfix.orders.models import Attachment, WorkOrder
 from firstfix.removals.models import DeviceRemoval
 from firstfix.reports.models import Report
+from firstfix.templates.models import GuideTemplate
 
 BATCH_SIZE = 500
 
@@ -23,6 +24,10 @@ class ExportedOrder:
     devices: list[Device] = field(default_factory=list)
     removed_devices: list[Device] = field(default_factory=list)
     report: Report | None = None
+
+    @property
+    def template(self) -> GuideTemplate:
+        return self.order.pinned_template or self.order.template
 
 
 async def list_order_ids(session: AsyncSession, query: Select[WorkOrder]) -> Sequence[UUID]:
@@ -43,6 +48,7 @@ async def load_orders(session: AsyncSession, order_ids: Sequence[UUID]) -> list[
     references = (
         *(WorkOrder.vehicle, WorkOrder.company, WorkOrder.carrier, WorkOrder.template),
         *(WorkOrder.assignee, WorkOrder.completed_by, WorkOrder.review_flags),
+        WorkOrder.pinned_template,
     )
     orders = await session.scalars(
         select(WorkOrder).where(WorkOrder.id.in_(order_ids)).options(*map(selectinload, references))
@@ -60,7 +66,9 @@ async def load_orders(session: AsyncSession, order_ids: Sequence[UUID]) -> list[
         .join(Device)
         .where(DeviceRemoval.work_order_id.in_(order_ids))
     ):
-        items_by_id[order_id].removed_devices.append(device)
+        item = items_by_id[order_id]
+        item.devices = [linked for linked in item.devices if linked.id != device.id]
+        item.removed_devices.append(device)
     for order_id, report in await session.execute(
         select(Attachment.work_order_id, Report)
         .join(Report)

@@ -2,6 +2,8 @@
 
 from uuid import UUID
 
+from sqlalchemy import cast, func, select
+from sqlalchemy.dialects.postgresql import JSONPATH
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from firstfix.commands.kit_settings import get_order_template
@@ -11,6 +13,7 @@ from firstfix.exports.queries import ExportedOrder
 from firstfix.orders.aggregates import load_aggregates
 from firstfix.orders.schemas import WorkOrderAggregateSchema
 from firstfix.schemas import Schema
+from firstfix.templates.models import GuideTemplate
 from firstfix.templates.schemas import GuideTemplateSchema
 from firstfix.vehicles.schemas import VehicleSchema
 
@@ -40,7 +43,7 @@ async def build_order_record(session: AsyncSession, item: ExportedOrder) -> Orde
     order = item.order
     [aggregate] = await load_aggregates(session, [order])
     guide = await get_order_template(session, order)
-    _remove_credentials(aggregate, guide)
+    await _remove_credentials(session, aggregate, guide)
     return OrderRecordSchema(
         order=aggregate,
         external_ref=order.external_ref,
@@ -56,12 +59,21 @@ async def build_order_record(session: AsyncSession, item: ExportedOrder) -> Orde
     )
 
 
-def _remove_credentials(order: WorkOrderAggregateSchema, guide: GuideTemplateSchema) -> None:
-    """An input that `guide` lacks belongs to another guide, where it could be a credential."""
-    permitted_ids: set[str | None] = {None}
-    permitted_ids.update(
-        item.id for step in guide.steps for item in step.requirements if not item.credential
+async def _remove_credentials(
+    session: AsyncSession, order: WorkOrderAggregateSchema, guide: GuideTemplateSchema
+) -> None:
+    """An input that `guide` lacks comes from a phone that followed another guide."""
+    path = cast("$[*].requirements[*] ? (@.credential == true).id", JSONPATH)
+    credential_ids = set(
+        await session.scalars(select(func.jsonb_path_query(GuideTemplate.steps, path)))
     )
-    order.attachments = [item for item in order.attachments if item.requirement_id in permitted_ids]
+    credential_ids -= {
+        item.id for step in guide.steps for item in step.requirements if not item.credential
+    }
+    order.attachments = [
+        item for item in order.attachments if item.requirement_id not in credential_ids
+    ]
     for result in order.step_results:
-        result.values = {key: value for key, value in result.values.items() if key in permitted_ids}
+        result.values = {
+            key: value for key, value in result.values.items() if key not in credential_ids
+        }

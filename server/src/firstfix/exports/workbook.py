@@ -11,8 +11,10 @@ from openpyxl.cell import Cell, WriteOnlyCell
 from openpyxl.styles import Font
 from openpyxl.utils import get_column_letter
 
+from firstfix.admin.labels import REVIEW_FLAG_TEXTS, STATUS_BADGES
 from firstfix.exports.queries import ExportedOrder
 from firstfix.orders.models import WorkOrder
+from firstfix.reports.labels import FAILURE_LABELS, JOB_LABELS
 
 XLSX_MIME = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet"
 
@@ -28,27 +30,29 @@ class Column(NamedTuple):
     get_value: Callable[[ExportedOrder], CellValue]
 
 
-def _format_name(name: str) -> str:
-    return name.replace("_", " ").capitalize()
+def _get_failure_label(order: WorkOrder) -> str | None:
+    return FAILURE_LABELS[order.failure_reason] if order.failure_reason else None
 
 
 def _list_open_flags(order: WorkOrder) -> str:
-    return ", ".join(_format_name(flag.kind) for flag in order.review_flags if not flag.resolved_at)
+    return ", ".join(
+        REVIEW_FLAG_TEXTS[flag.kind][0] for flag in order.review_flags if not flag.resolved_at
+    )
 
 
 COLUMNS = (
     Column("Order", 11, lambda item: item.order.number),
     Column("Reference", 16, lambda item: item.order.external_ref),
-    Column("Status", 14, lambda item: _format_name(item.order.status)),
-    Column("Not completed", 18, lambda item: _format_name(item.order.failure_reason or "")),
-    Column("Job type", 11, lambda item: _format_name(item.order.template.work_order_type)),
+    Column("Status", 14, lambda item: STATUS_BADGES[item.order.status][0]),
+    Column("Not completed", 18, lambda item: _get_failure_label(item.order)),
+    Column("Job type", 11, lambda item: JOB_LABELS[item.template.work_order_type]),
     Column("Company", 26, lambda item: item.order.company.name),
     Column("Carrier", 22, lambda item: item.order.carrier.name if item.order.carrier else None),
     Column("Plate", 13, lambda item: item.order.vehicle.plate),
     Column("VIN", 21, lambda item: item.order.vehicle.vin),
     Column("Make", 14, lambda item: item.order.vehicle.make),
     Column("Model", 14, lambda item: item.order.vehicle.model),
-    Column("Kit", 26, lambda item: item.order.template.name),
+    Column("Kit", 26, lambda item: item.template.name),
     Column(
         "Installer", 20, lambda item: (item.order.completed_by or item.order.assignee).display_name
     ),

@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from firstfix.clock import get_current_time
 from firstfix.commands.errors import DeviceNotLinkedError
+from firstfix.commands.kit_settings import get_order_template
 from firstfix.commands.models import DeviceState
 from firstfix.commands.notifications import Channel, send_notification
 from firstfix.companies.models import Company
@@ -30,6 +31,27 @@ async def request_handovers(session: AsyncSession, order: WorkOrder, device_ids:
     links = await session.scalars(
         select(DeviceLink).where(
             DeviceLink.work_order_id == order.id, DeviceLink.device_id.in_(device_ids)
+        )
+    )
+    for link in links.all():
+        await _create_handover(session, link, company.fleet_platform_address)
+
+
+async def return_repaired_trackers(session: AsyncSession, order: WorkOrder) -> None:
+    """A repair that ends early hands back the trackers that it has redirected to the gateway."""
+    company = await session.get_one(Company, order.company_id)
+    template = await get_order_template(session, order)
+    if company.fleet_platform_address is None or template.work_order_type != "repair":
+        return
+    links = await session.scalars(
+        select(DeviceLink)
+        .filter_by(work_order_id=order.id, unlinked_at=None)
+        .join(DeviceState, DeviceState.device_id == DeviceLink.device_id)
+        .where(
+            DeviceState.last_seen_at >= DeviceLink.linked_at,
+            DeviceLink.device_id.not_in(
+                select(Handover.device_id).filter_by(work_order_id=order.id)
+            ),
         )
     )
     for link in links.all():

@@ -1,7 +1,8 @@
 """Lists which tracker went on which vehicle, in the order of the sync changes."""
 
-from sqlalchemy import exists, select
+from sqlalchemy import case, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import aliased
 
 from firstfix.devices.models import Device, DeviceLink
 from firstfix.integrations.models import IntegrationKey
@@ -14,14 +15,25 @@ from firstfix.vehicles.models import Vehicle
 CURSOR_PATTERN = r"^[0-9a-f]{32}\.[0-9]{1,18}$"
 PAGE_ORDER_COUNT = 200
 
+_Successor, _SuccessorOrder = aliased(DeviceLink), aliased(WorkOrder)
+# A repair takes the link over when it starts, although the tracker stays on the vehicle.
+_IS_UNDER_REPAIR = exists().where(
+    _Successor.device_id == DeviceLink.device_id,
+    _Successor.previous_link_id == DeviceLink.id,
+    _Successor.vehicle_id == DeviceLink.vehicle_id,
+    _Successor.unlinked_at.is_(None),
+    _SuccessorOrder.id == _Successor.work_order_id,
+    _SuccessorOrder.synced_at.is_(None),
+)
 _INSTALLATIONS = (
     select(
         DeviceLink.id,
         DeviceLink.vehicle_id,
-        DeviceLink.unlinked_at,
+        case((~_IS_UNDER_REPAIR, DeviceLink.unlinked_at)).label("unlinked_at"),
         WorkOrder.number.label("order_number"),
         WorkOrder.company_id,
         WorkOrder.completed_at,
+        WorkOrder.failure_reason,
         Device.imei,
         Device.serial,
         Device.model,

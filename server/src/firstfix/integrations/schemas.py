@@ -9,6 +9,7 @@ from firstfix.commands.models import CommandErrorCode
 from firstfix.commands.parameters import DeviceParametersSchema
 from firstfix.diagnostics.reception_checks import MAX_SIGNAL
 from firstfix.identifiers import Vin
+from firstfix.orders.models import FailureReason
 from firstfix.schemas import RequiredText, Schema, ShortText, Timestamp
 from firstfix.templates.schemas import InputName, SensorName
 
@@ -82,7 +83,12 @@ class InstallationSchema(Schema):
     plate: str
     vin: str | None
     completed_at: datetime
-    unlinked_at: datetime | None = Field(description="When the tracker moved to another order.")
+    failure_reason: FailureReason | None = Field(
+        description="Set if the visit stopped early and left the tracker fitted."
+    )
+    unlinked_at: datetime | None = Field(
+        description="When the tracker was removed, or a later order took it over."
+    )
 
 
 class InstallationPageSchema(Schema):

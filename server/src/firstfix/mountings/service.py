@@ -22,14 +22,22 @@ async def list_mountings(
     """`vehicle_ids` are those of the user's own orders. A customer never learns a position."""
     if user.is_self_installer or not vehicle_ids:
         return []
-    return (
-        await session.scalars(select(Mounting).where(Mounting.vehicle_id.in_(vehicle_ids)))
-    ).all()
+    query = _select_visible_mountings(user).where(Mounting.vehicle_id.in_(vehicle_ids))
+    return (await session.scalars(query)).all()
 
 
 def select_visible_photo_keys(technician: User) -> Select[str | None]:
-    vehicle_ids = select_visible_orders(technician).with_only_columns(WorkOrder.vehicle_id)
-    return select(Mounting.photo_key).where(Mounting.vehicle_id.in_(vehicle_ids))
+    return _select_visible_mountings(technician).with_only_columns(Mounting.photo_key)
+
+
+def _select_visible_mountings(technician: User) -> Select[Mounting]:
+    """Those of the technician's own jobs, and of the vehicles that they are about to work on."""
+    is_unfinished = WorkOrder.synced_at.is_(None) & WorkOrder.cancelled_at.is_(None)
+    orders = select_visible_orders(technician).where(
+        WorkOrder.vehicle_id == Mounting.vehicle_id,
+        is_unfinished | (WorkOrder.number == Mounting.order_number),
+    )
+    return select(Mounting).where(orders.exists())
 
 
 async def record_mountings(
@@ -49,6 +57,8 @@ async def record_mountings(
     photo_key = _find_photo_key(aggregate, inputs)
     removed_ids = [removal.device_id for removal in aggregate.device_removals]
     for link in aggregate.device_links:
+        if link.device_id in removed_ids:
+            continue
         previous = await _find_latest_mounting(session, order, [link.device_id, *removed_ids])
         state = await session.get(DeviceState, link.device_id)
         await session.merge(

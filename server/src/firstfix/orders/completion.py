@@ -8,7 +8,8 @@ from firstfix.auth.models import User
 from firstfix.auth.service import require_technician
 from firstfix.clock import get_current_time
 from firstfix.database import set_columns
-from firstfix.handovers.service import release_trackers, request_handovers
+from firstfix.devices.links import record_replaced_link_changes
+from firstfix.handovers.service import release_trackers, request_handovers, return_repaired_trackers
 from firstfix.media.limits import MAX_PHOTO_COUNT
 from firstfix.mountings.service import record_mountings
 from firstfix.orders.aggregates import load_aggregates
@@ -21,6 +22,8 @@ from firstfix.orders.intervention import get_permitted_template, lock_order_for_
 from firstfix.orders.models import (
     Attachment,
     AttachmentKind,
+    NoteKind,
+    OrderNote,
     OrderProgress,
     ReviewFlagKind,
     WorkOrder,
@@ -29,6 +32,7 @@ from firstfix.orders.payloads import CompletionPayload
 from firstfix.orders.review_flags import add_review_flag, flag_template_change
 from firstfix.orders.schemas import WorkOrderAggregateSchema
 from firstfix.orders.sign_off import get_sign_off
+from firstfix.reports.labels import FAILURE_LABELS
 from firstfix.templates.schemas import GuideTemplateSchema
 
 # A phone's clock drifts between the pull that measures its offset and the completion.
@@ -50,7 +54,12 @@ async def complete_order(
     What the phone could not have known adds a review flag and refuses nothing.
     """
     order = await lock_order_for_work(session, user, order_id)
+    if payload.failure_reason:
+        require_technician(user, "end an order as not completed")
     if order.is_completed:
+        return
+    if payload.failure_reason and order.assignee_id != user.id:
+        _save_visit_note(session, user, order, payload, FAILURE_LABELS[payload.failure_reason])
         return
     template = GuideTemplateSchema.model_validate(
         await get_permitted_template(session, user, payload.pinned_template_id)
@@ -59,23 +68,39 @@ async def complete_order(
     await _check_photo_count(session, user, payload)
     await _check_files(session, order, aggregate, payload)
     evidence = await collect_evidence(session, aggregate, payload, template, user.role)
-    if payload.failure_reason:
-        require_technician(user, "end an order as not completed")
-    else:
+    if payload.failure_reason is None:
         await check_blockers(session, user, aggregate, payload, evidence)
 
     _set_completion(order, user, payload, evidence)
     flag_kinds = _get_visit_flag_kinds(order, evidence)
     if payload.failure_reason:
         flag_kinds.append(ReviewFlagKind.NOT_COMPLETED)
+        await return_repaired_trackers(session, order)
     else:
         flag_kinds += _get_evidence_flag_kinds(aggregate, payload, evidence, template)
         await request_handovers(session, order, {device.device_id for device in evidence.devices})
-        await record_mountings(session, order, aggregate, template)
+    await record_mountings(session, order, aggregate, template)
+    await record_replaced_link_changes(session, order)
     await release_trackers(session, order)
     await flag_template_change(session, order)
     for kind in flag_kinds:
         await add_review_flag(session, order.id, kind)
+
+
+def _save_visit_note(
+    session: AsyncSession, user: User, order: WorkOrder, payload: CompletionPayload, reason: str
+) -> None:
+    """A former assignee's failed visit must not close the order of the current one."""
+    text = f"{user.display_name} could not complete: {reason.lower()}. {payload.failure_note or ''}"
+    session.add(
+        OrderNote(
+            work_order_id=order.id,
+            kind=NoteKind.FREE,
+            text=text.strip(),
+            created_at=payload.completed_at,
+            created_by_id=user.id,
+        )
+    )
 
 
 def _set_completion(
@@ -174,6 +199,7 @@ def _has_evidence_changed(aggregate: WorkOrderAggregateSchema, payload: Completi
     photo_count = sum(item.kind == AttachmentKind.PHOTO for item in aggregate.attachments)
     return (
         link_ids != set(payload.device_link_ids)
+        or link_ids != set((aggregate.sign_off or payload).device_link_ids)
         or photo_count > MAX_PHOTO_COUNT
         or not get_uploaded_ids(aggregate).issuperset(payload.attachment_ids)
         or any(not run.passed for run in latest_runs if run.device_link_id in link_ids)

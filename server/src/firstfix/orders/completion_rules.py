@@ -9,7 +9,7 @@ from firstfix.auth.models import UserRole
 from firstfix.commands.models import CommandKind
 from firstfix.devices.firmware import is_firmware_sufficient
 from firstfix.orders.requirements import StepValue, is_requirement_met
-from firstfix.templates.schemas import StepSchema, WorkOrderType
+from firstfix.templates.schemas import REMOVING_TYPES, StepSchema, WorkOrderType
 
 DIAGNOSTICS_VALIDITY = timedelta(minutes=30)
 
@@ -90,7 +90,7 @@ def find_completion_blockers(evidence: CompletionEvidence) -> Iterator[Completio
 
 
 def _find_device_blockers(evidence: CompletionEvidence) -> Iterator[CompletionBlocker]:
-    if evidence.work_order_type in ("swap", "removal") and not evidence.has_removal:
+    if evidence.work_order_type in REMOVING_TYPES and not evidence.has_removal:
         yield CompletionBlocker("removal_missing")
     if evidence.work_order_type != "removal" and not evidence.devices:
         yield CompletionBlocker("device_missing")

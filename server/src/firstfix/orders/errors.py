@@ -42,3 +42,11 @@ class SelfInstallNotAllowedError(InvalidRequestError):
 
 class DuplicateExternalRefError(InvalidRequestError):
     code = "duplicate_external_ref"
+
+
+class ForeignAssigneeError(InvalidRequestError):
+    pass
+
+
+class VehicleFixedError(InvalidRequestError):
+    pass

@@ -41,11 +41,15 @@ class OrderFilter(BaseModel):
 
 def select_filtered_orders(order_filter: OrderFilter, time_zone: ZoneInfo) -> Select[WorkOrder]:
     """The filter's dates are days in `time_zone`, and are compared with `listed_at`."""
-    column_names = {"id", "status", "assignee_id", "company_id", "vehicle_id"}
+    column_names = {"id", "status", "assignee_id", "vehicle_id"}
     query = select(WorkOrder).filter_by(
         **order_filter.model_dump(include=column_names, exclude_none=True)
     )
     query = filter_orders_by_text(query, order_filter.search)
+    if company_id := order_filter.company_id:
+        query = query.where(
+            (WorkOrder.company_id == company_id) | (WorkOrder.carrier_id == company_id)
+        )
     if order_filter.first_date:
         query = query.where(
             WorkOrder.listed_at >= _get_midnight(order_filter.first_date, time_zone)

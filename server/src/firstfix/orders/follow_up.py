@@ -8,6 +8,7 @@ from firstfix.orders.models import WorkOrder
 from firstfix.orders.office_records import copy_documents
 from firstfix.orders.payloads import FollowUpPayload, WorkOrderPayload
 from firstfix.orders.service import create_order
+from firstfix.removals.service import copy_removals
 from firstfix.reports.labels import FAILURE_LABELS
 from firstfix.schemas import MAX_LONG_TEXT_LENGTH
 from firstfix.templates.models import GuideTemplate
@@ -35,5 +36,10 @@ async def create_follow_up(
         session, WorkOrderPayload.model_validate(order).model_copy(update=changes)
     )
     await copy_documents(session, order.id, follow_up.id)
+    await copy_removals(session, order.id, follow_up.id)
     order.follow_up_id = follow_up.id
+    # The reference is unique, and an import must find the order that is still to be done.
+    external_ref, order.external_ref = order.external_ref, None
+    await session.flush()
+    follow_up.external_ref = external_ref
     return follow_up

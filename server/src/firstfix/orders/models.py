@@ -113,6 +113,7 @@ class WorkOrder(Base):
     company: Mapped[Company] = declare_reference(company_id)
     carrier: Mapped[Company | None] = declare_reference(carrier_id)
     template: Mapped[GuideTemplate] = declare_reference(template_id)
+    pinned_template: Mapped[GuideTemplate | None] = declare_reference(pinned_template_id)
     assignee: Mapped[User] = declare_reference(assignee_id)
     completed_by: Mapped[User | None] = declare_reference(completed_by_id)
     reviewed_by: Mapped[AdminUser | None] = declare_reference()

@@ -1,4 +1,4 @@
-"""Documents and firmware overrides that the office adds to an unfinished order."""
+"""What the office adds to an unfinished order, or takes off it."""
 
 import asyncio
 from pathlib import PurePath
@@ -8,7 +8,8 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from firstfix.devices.models import Device
+from firstfix.devices.links import revert_link
+from firstfix.devices.models import Device, DeviceLink
 from firstfix.documents.models import LibraryDocument
 from firstfix.documents.schemas import MAX_TITLE_LENGTH
 from firstfix.errors import ForbiddenError
@@ -70,6 +71,17 @@ async def remove_document(session: AsyncSession, order_id: UUID, attachment_id: 
     await session.delete(attachment)
     await add_tombstone(session, order, TombstoneEntity.ATTACHMENT, attachment.id)
     record_change(session, SyncEntity.WORK_ORDER, order.id)
+
+
+async def unlink_device(session: AsyncSession, order_id: UUID, link_id: UUID) -> None:
+    """For a cancelled order, which is read-only on the phone."""
+    order = await lock_unfinished_order(session, order_id)
+    if order.cancelled_at is None:
+        raise ForbiddenError(f"work order {order.number} is not cancelled")
+    if link := await get_child(session, order, DeviceLink, link_id):
+        await revert_link(session, link)
+        await add_tombstone(session, order, TombstoneEntity.DEVICE_LINK, link_id)
+        record_change(session, SyncEntity.WORK_ORDER, order.id)
 
 
 async def add_firmware_override(

@@ -9,17 +9,20 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from firstfix.auth.models import User
 from firstfix.auth.service import require_technician
 from firstfix.clock import get_current_time
+from firstfix.commands.kit_settings import get_order_template
 from firstfix.companies.models import Company, CompanyType
 from firstfix.database import set_columns
 from firstfix.devices.links import update_active_links
 from firstfix.errors import ForbiddenError, InvalidRequestError
-from firstfix.handovers.service import release_trackers
+from firstfix.handovers.service import release_trackers, return_repaired_trackers
 from firstfix.orders.access import lock_order, lock_writable_order
 from firstfix.orders.errors import (
     DuplicateExternalRefError,
+    ForeignAssigneeError,
     InactiveAssigneeError,
     OrderCompletedError,
     SelfInstallNotAllowedError,
+    VehicleFixedError,
     VersionConflictError,
 )
 from firstfix.orders.models import ORDER_NUMBER_SEQUENCE, OrderAssignment, ReviewFlagKind, WorkOrder
@@ -52,9 +55,12 @@ async def update_order_header(
     order = await lock_unfinished_order(session, order_id)
     previous_header = WorkOrderPayload.model_validate(order)
     header = WorkOrderPayload.model_validate(previous_header.model_dump() | changes, extra="forbid")
-    await _set_header(session, order, header)
     if order.started_at and header.vehicle_id != previous_header.vehicle_id:
+        # The other job types work on the first vehicle's own tracker, which must not move.
+        if (await get_order_template(session, order)).work_order_type != "install":
+            raise VehicleFixedError(f"work order {order.id} has started on its vehicle's device")
         await add_review_flag(session, order.id, ReviewFlagKind.VEHICLE_CHANGED)
+    await _set_header(session, order, header)
     return order
 
 
@@ -72,6 +78,7 @@ async def update_external_ref(
 async def cancel_order(session: AsyncSession, order_id: UUID) -> WorkOrder:
     order = await lock_unfinished_order(session, order_id)
     order.cancelled_at = order.cancelled_at or get_current_time()
+    await return_repaired_trackers(session, order)
     await release_trackers(session, order)
     record_change(session, SyncEntity.WORK_ORDER, order.id)
     return order
@@ -136,6 +143,8 @@ async def _check_header(session: AsyncSession, header: WorkOrderPayload) -> None
         raise SelfInstallNotAllowedError(
             f"template {template.slug} does not allow a self-installer"
         )
+    if not assignee.can_work_for(header.company_id, header.carrier_id):
+        raise ForeignAssigneeError(f"assignee {assignee.email} belongs to another company")
 
 
 async def _record_assignment(session: AsyncSession, order: WorkOrder) -> None:

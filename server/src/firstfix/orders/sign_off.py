@@ -20,5 +20,11 @@ async def save_sign_off(
         order.sign_off = payload.model_dump(mode="json")
 
 
+async def withdraw_sign_off(session: AsyncSession, user: User, order_id: UUID) -> None:
+    order = await lock_order_for_work(session, user, order_id)
+    if not order.is_completed:
+        order.sign_off = None
+
+
 def get_sign_off(order: WorkOrder) -> SignOffPayload | None:
     return SignOffPayload.model_validate(order.sign_off) if order.sign_off else None

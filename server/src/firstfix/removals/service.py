@@ -1,8 +1,8 @@
 """A removal takes effect at once, so that the next order can link the device without a conflict."""
 
-from uuid import UUID
+from uuid import UUID, uuid4
 
-from sqlalchemy import select
+from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from firstfix.auth.models import User
@@ -45,7 +45,7 @@ async def save_removal(
         await add_tombstone(session, order, TombstoneEntity.DEVICE_REMOVAL, removal_id)
     if not order.is_completed:
         removal.disposition = payload.disposition
-    if device.vehicle_id is None:
+    if removal.ended_link_id and device.vehicle_id is None:
         is_with_customer = removal.disposition in _CUSTOMER_DISPOSITIONS
         device.company_id = order.company_id if is_with_customer else None
         device.carrier_id = None
@@ -58,12 +58,47 @@ async def revert_removal(session: AsyncSession, removal: DeviceRemoval) -> None:
     await session.delete(removal)
     record_change(session, SyncEntity.DEVICE, device.id)
     link = await session.scalar(select(DeviceLink).filter_by(id=removal.ended_link_id))
-    if link is None or device.vehicle_id is not None:
+    if link is None:
         return
-    link.unlinked_at = None
     linking_order = await session.get_one(WorkOrder, link.work_order_id)
-    copy_order_references(session, linking_order, link, device)
-    record_change(session, SyncEntity.WORK_ORDER, linking_order.id)
+    if device.vehicle_id is None:
+        link.unlinked_at = None
+        copy_order_references(session, linking_order, link, device)
+        record_change(session, SyncEntity.WORK_ORDER, linking_order.id)
+        return
+    # The deletion of the newer link can still be in the phone's outbox.
+    await session.execute(
+        update(DeviceLink)
+        .filter_by(device_id=device.id, unlinked_at=None, previous_vehicle_id=None)
+        .where(DeviceLink.id != link.id)
+        .values(
+            previous_link_id=link.id,
+            previous_vehicle_id=link.vehicle_id,
+            previous_company_id=linking_order.company_id,
+            previous_carrier_id=linking_order.carrier_id,
+        )
+    )
+
+
+async def copy_removals(session: AsyncSession, source_order_id: UUID, order_id: UUID) -> None:
+    """Credit a follow-up with the old trackers that are already out. The copies end no link."""
+    linked_ids = select(DeviceLink.device_id).filter_by(work_order_id=source_order_id)
+    removals = await session.scalars(
+        select(DeviceRemoval)
+        .filter_by(work_order_id=source_order_id)
+        .where(DeviceRemoval.device_id.not_in(linked_ids))
+    )
+    session.add_all(
+        DeviceRemoval(
+            id=uuid4(),
+            work_order_id=order_id,
+            device_id=source.device_id,
+            disposition=source.disposition,
+            removed_at=source.removed_at,
+            created_by_id=source.created_by_id,
+        )
+        for source in removals
+    )
 
 
 async def _end_active_link(

@@ -13,7 +13,7 @@ from firstfix.orders.deletion import delete_child
 from firstfix.orders.evidence import add_attachment, merge_step_result, save_note
 from firstfix.orders.intervention import start_intervention
 from firstfix.orders.service import save_pushed_header
-from firstfix.orders.sign_off import save_sign_off
+from firstfix.orders.sign_off import save_sign_off, withdraw_sign_off
 from firstfix.removals.service import save_removal
 from firstfix.sync import push_schemas as schemas
 from firstfix.sync.aliases import save_alias
@@ -65,6 +65,8 @@ async def dispatch_item(  # noqa: C901 - one flat case for each entity
             await save_sign_off(session, user, item.entity_id, item.payload)
         case schemas.CompletionItem():
             await complete_order(session, user, item.entity_id, item.payload)
+        case schemas.DeleteItem(entity="signOff"):
+            await withdraw_sign_off(session, user, item.payload.work_order_id)
         case schemas.DeleteItem():
             entity = TombstoneEntity(item.entity)
             await delete_child(session, user, item.payload.work_order_id, entity, item.entity_id)

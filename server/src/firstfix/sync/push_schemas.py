@@ -117,7 +117,7 @@ class CompletionItem(UpsertItem):
 
 class DeleteItem(Item):
     op: Literal["delete"]
-    entity: Literal["deviceLink", "deviceRemoval", "orderNote", "attachment"]
+    entity: Literal["deviceLink", "deviceRemoval", "orderNote", "attachment", "signOff"]
     payload: OrderChildPayload
 
 

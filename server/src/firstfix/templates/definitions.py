@@ -10,6 +10,7 @@ from firstfix.commands.parameters import OverspeedThresholdKmh, ReportingInterva
 from firstfix.media.limits import MAX_PHOTO_COUNT
 from firstfix.schemas import LongText, RequiredText
 from firstfix.templates.schemas import (
+    REMOVING_TYPES,
     GuideIcon,
     InputName,
     RequirementPrefill,
@@ -138,7 +139,7 @@ class GuideDefinition(Definition):
     @model_validator(mode="after")
     def check_work_order_type(self) -> Self:
         has_removal_step = any(step.action == "remove_device" for step in self.steps)
-        if self.work_order_type in ("swap", "removal") and not has_removal_step:
+        if self.work_order_type in REMOVING_TYPES and not has_removal_step:
             raise ValueError(f"a {self.work_order_type} needs a step with action remove_device")
         if self.self_install_allowed and (self.work_order_type != "install" or has_removal_step):
             raise ValueError("self_install_allowed is only for an install that removes no device")

@@ -73,7 +73,8 @@ def load_guide(guide_path: Path) -> LoadedGuide:
 def _read_yaml(path: Path) -> object:
     try:
         return UniqueKeyLoader(path.read_bytes()).get_single_data()
-    except yaml.YAMLError as error:
+    # An impossible date raises ValueError.
+    except (yaml.YAMLError, ValueError) as error:
         raise InvalidGuideError(f"{path.name}: {error}") from error
 
 

@@ -7,6 +7,7 @@ RequirementType = Literal["photo", "serial", "check", "number", "note", "choice"
 RequirementPrefill = Literal["device_serial"]
 StepAction = Literal["link_device", "test_device", "locate_device", "remove_device"]
 WorkOrderType = Literal["install", "swap", "removal", "repair"]
+REMOVING_TYPES: tuple[WorkOrderType, ...] = ("swap", "removal")
 TemperatureSensorName = Literal["temperature_1", "temperature_2"]
 FuelSensorName = Literal["fuel_level_1", "fuel_level_2"]
 CalibratedSensorName = Literal[TemperatureSensorName, FuelSensorName]

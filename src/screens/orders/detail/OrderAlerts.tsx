@@ -10,6 +10,7 @@ import { useDismissConflicts, useRetrySync, useSyncConflicts } from '@/hooks/use
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 import type { OrderDetail } from '@/services/orders/orderDetail';
 
+import { SignOffBanner } from './SignOffBanner';
 import { formatSchedule } from '../formatSchedule';
 
 function ConflictLine({ field, oldValue, newValue }: ConflictView): ReactElement {
@@ -65,15 +66,7 @@ export function OrderAlerts({
       {order.cancelledAt !== null && (
         <Banner tone="info" icon="ban" message={t('orders.detail.cancelled')} />
       )}
-      {order.signOff && !isReadOnly && (
-        <Banner
-          tone="accent"
-          icon="satellite-dish"
-          message={t('common.status.awaiting_diagnostics')}
-        >
-          <Text variant="caption">{t('jobs.signOff.waitingHint')}</Text>
-        </Banner>
-      )}
+      {order.signOff && !isReadOnly && <SignOffBanner workOrderId={order.id} />}
       {conflicts.length > 0 && (
         <Banner
           tone="info"

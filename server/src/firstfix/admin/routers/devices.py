@@ -35,12 +35,18 @@ async def show_device(request: Request, session: AdminDatabaseSession, device_id
         .where(DeviceRemoval.device_id == device.id)
         .order_by(DeviceRemoval.removed_at.desc())
     )
+    link_rows, removal_rows = links.all(), removals.all()
+    # `unlinked_at` is the time of the sync, which can be days after the work.
+    end_times_by_link_id = {link.previous_link_id: link.linked_at for link, _, _ in link_rows} | {
+        removal.ended_link_id: removal.removed_at for removal, _ in removal_rows
+    }
     return await render_page(
         request,
         "device.html",
         device=device,
         state=await session.get(DeviceState, device.id),
-        links=links.all(),
-        removals=removals.all(),
+        links=link_rows,
+        removals=removal_rows,
+        end_times_by_link_id=end_times_by_link_id,
         history=await load_recent_history(session, AuditEvent.record_id == str(device.id)),
     )

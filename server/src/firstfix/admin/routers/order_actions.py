@@ -87,6 +87,14 @@ async def remove_document(
     return _confirm_action(request, order_id, "Document removed.")
 
 
+@router.post("/orders/{order_id}/links/{link_id}/remove")
+async def unlink_device(
+    request: Request, session: AdminDatabaseSession, order_id: UUID, link_id: UUID
+) -> Response:
+    await office_records.unlink_device(session, order_id, link_id)
+    return _confirm_action(request, order_id, "Tracker unlinked.")
+
+
 @router.post("/orders/{order_id}/firmware-overrides/{device_id}")
 async def override_firmware(
     request: Request,

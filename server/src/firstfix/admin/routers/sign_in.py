@@ -20,7 +20,9 @@ from firstfix.database import DatabaseSession
 router = APIRouter()
 
 
-@router.get("/login")
+# These also shadow sqladmin's own routes, which have no authentication backend here.
+@router.api_route("/login", methods=["GET", "HEAD"])
+@router.api_route("/logout", methods=["GET", "HEAD"])
 async def show_sign_in(request: Request, session: DatabaseSession) -> Response:
     is_first_start = await session.scalar(select(AdminUser.id).limit(1)) is None
     return await render_page(request, "sign_in.html", is_first_start=is_first_start)

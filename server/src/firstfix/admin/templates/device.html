@@ -38,7 +38,7 @@
             <td>{{ ui.plate(vehicle) }} <span class="muted ms-2">{{ vehicle.make }} {{ vehicle.model }}</span></td>
             <td>{{ vehicle.company.name }}</td>
             <td>{{ link.linked_at | format_time }}</td>
-            <td>{{ link.unlinked_at | format_time or ui.pill("Fitted now", "success", "link") }}</td>
+            <td>{{ end_times_by_link_id.get(link.id, link.unlinked_at) | format_time if link.unlinked_at else ui.pill("Fitted now", "success", "link") }}</td>
             <td><a href="/admin/orders/{{ order.id }}">{{ order.number }}</a></td>
           </tr>
         {% endfor %}

@@ -1,4 +1,6 @@
 from fastapi import Request
+from sqladmin.exceptions import ModelValidationError
+from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from wtforms import Field, SelectField
 
@@ -37,6 +39,7 @@ class CompanyView(FormView[Company], model=Company):
     async def create_record(
         self, request: Request, session: AsyncSession, values: FormValues
     ) -> Company:
+        await _check_name_is_free(session, values["name"], values["type"])
         company = await service.create_company(session, CompanyPayload(**values))
         await self.update_record(request, session, company, values)
         return company
@@ -44,4 +47,13 @@ class CompanyView(FormView[Company], model=Company):
     async def update_record(
         self, _request: Request, session: AsyncSession, record: Company, values: FormValues
     ) -> None:
+        if values["name"].lower() != record.name.lower():
+            await _check_name_is_free(session, values["name"], record.type)
         service.update_company(session, record, CompanyUpdatePayload(**values))
+
+
+async def _check_name_is_free(session: AsyncSession, name: str, company_type: CompanyType) -> None:
+    """Only the form can refuse a namesake: an offline phone's company must be accepted."""
+    namesakes = select(Company.id).filter_by(type=company_type)
+    if await session.scalar(namesakes.where(func.lower(Company.name) == func.lower(name))):
+        raise ModelValidationError(name=f"Another {company_type} already has this name.")

@@ -54,8 +54,8 @@ class OrderView(FormView[WorkOrder], model=WorkOrder):
         return await build_order_fields(session)
 
     async def read_values(self, session: AsyncSession, record: WorkOrder) -> FormValues:
-        if record.is_completed:
-            raise OrderCompletedError(f"work order {record.id} is completed and cannot be changed")
+        if record.is_completed or record.cancelled_at:
+            raise OrderCompletedError(f"work order {record.id} has status {record.status}")
         return await read_order_values(session, record)
 
     async def create_record(

@@ -102,11 +102,22 @@ DECLARE
     requirement_id text;
 BEGIN
     FOR requirement_id IN
-        SELECT jsonb_path_query(steps, '$[*].requirements[*] ? (@.credential == true)') ->> 'id'
+        -- An input that the order's guide lacks can be another guide's credential.
+        SELECT jsonb_object_keys(NEW.old_values -> 'values')
+        UNION SELECT jsonb_object_keys(NEW.new_values -> 'values')
+        EXCEPT
+        SELECT jsonb_path_query(steps, '$[*].requirements[*] ? (!(@.credential == true))') ->> 'id'
         FROM work_orders JOIN guide_templates
             ON guide_templates.id IN (template_id, pinned_template_id)
         WHERE work_orders.id = NEW.work_order_id
     LOOP
+        CONTINUE WHEN NOT EXISTS (
+            SELECT FROM guide_templates WHERE jsonb_path_exists(
+                steps,
+                '$[*].requirements[*] ? (@.credential == true && @.id == $id)',
+                jsonb_build_object('id', requirement_id)
+            )
+        );
         NEW.old_values := jsonb_set(
             NEW.old_values, ARRAY['values', requirement_id], '"omitted"', false
         );

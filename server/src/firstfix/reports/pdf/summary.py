@@ -36,11 +36,14 @@ _REMOVAL_COLUMNS = {"Model": 0.25, "IMEI": 0.22, "Serial number": 0.2, "Where it
 def build_summary(data: ReportData, images: ReportImages) -> list[Flowable]:
     device_rows = [_build_device_row(installed) for installed in data.devices]
     removal_rows = [_build_removal_row(removed) for removed in data.removed_devices]
+    device_title = (
+        "Equipment on the vehicle" if data.work_order_type == "repair" else "Equipment fitted"
+    )
     return [
         Spacer(0, 8),
         build_result_banner(data),
         *_build_field_section("Vehicle and customer", _list_vehicle_fields(data)),
-        *build_table_section("Equipment fitted", _DEVICE_COLUMNS, device_rows),
+        *build_table_section(device_title, _DEVICE_COLUMNS, device_rows),
         *build_table_section("Equipment removed", _REMOVAL_COLUMNS, removal_rows),
         *_build_field_section(data.job_label, _list_job_fields(data)),
         *_build_field_section("Customer's acceptance", _list_acceptance_fields(data, images)),

@@ -38,6 +38,7 @@
       {{ ui.link_button("Archive copy", order_url ~ "/archive-report", "file-shield") }}
       {{ ui.link_button("Everything as ZIP", "/admin/exports/orders.zip?id=" ~ order.id, "file-zipper") }}
       <span class="form-hint">The last two show where the tracker is hidden. Keep them in the office.</span>
+      <span class="form-hint">The report never changes. This page shows today's vehicle and tracker details.</span>
     </div>
   {% endcall %}
 {% elif sign_off %}

@@ -20,7 +20,7 @@
       <div class="field-grid">
         {% for name in ["company_id", "carrier_id", "plate", "vin", "make", "model"] %}{{ forms.form_field(form[name]) }}{% endfor %}
       </div>
-      <span class="muted">For a vehicle that is on record, the plate is enough.</span>
+      <span class="muted">For a vehicle that is on record, the plate is enough. Another plate means another vehicle, so correct a typing mistake under Vehicles.</span>
     </div>
   {% endcall %}
   {% call ui.card("Job") %}

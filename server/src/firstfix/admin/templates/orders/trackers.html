@@ -26,6 +26,13 @@
         <span class="muted">Firmware {{ device.firmware or "not reported" }}</span>
         {% if link.unlinked_at %}<span class="muted">Link ended {{ link.unlinked_at | format_time }}</span>{% endif %}
         {% for handover in evidence.handovers if handover.device_id == device.id %}{{ handover_status(handover) }}{% endfor %}
+        {% if order.status == "cancelled" and not link.unlinked_at %}
+          <div>
+            {% call ui.confirm_button("Unlink", order_url ~ "/links/" ~ link.id ~ "/remove", "Unlink this tracker?", "btn-sm") %}
+              Its record goes back to where it was before this order.
+            {% endcall %}
+          </div>
+        {% endif %}
         {% if is_editable and device.id not in overridden_ids and not is_firmware_sufficient(device.firmware, guide.min_firmware) %}
           <div>
             {% call ui.confirm_button("Accept firmware", order_url ~ "/firmware-overrides/" ~ device.id, "Accept this firmware?", "btn-sm") %}
