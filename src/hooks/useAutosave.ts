@@ -1,24 +1,48 @@
-import type { UseMutationResult } from '@tanstack/react-query';
 import { Mutex } from 'async-mutex';
-import { useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 
 import type { ServiceContext } from '@/services/context';
 
-import { useServiceMutation } from './useServiceMutation';
+import { useServiceContext } from './useServiceContext';
+
+interface Autosave<Input> {
+  /** `onSaved` is dropped by a later call, by another `recordId` and by unmounting. */
+  mutate: (input: Input, onSaved?: () => void) => void;
+  getIsPending: () => boolean;
+  error: Error | null;
+}
 
 /**
- * Runs one save at a time and skips those that a newer one has superseded, so that fast typing
- * builds no backlog. Each input must therefore contain everything that is not yet saved.
+ * Runs one save at a time and skips those that a newer one for `recordId` has superseded, so that
+ * fast typing builds no backlog. Each input must therefore contain everything that is not yet saved.
+ * Unlike `useMutation`, it does not render the component twice more for each keystroke.
  */
 export function useAutosave<Input>(
   save: (context: ServiceContext, input: Input) => Promise<void>,
-): UseMutationResult<void, Error, Input> {
+  recordId = '',
+): Autosave<Input> {
+  const context = useServiceContext();
   const [mutex] = useState(() => new Mutex());
-  const latestInput = useRef<Input>(null);
-  return useServiceMutation((context, input: Input) => {
-    latestInput.current = input;
-    return mutex.runExclusive(async () => {
-      if (latestInput.current === input) await save(context, input);
-    });
-  });
+  const [error, setError] = useState<Error | null>(null);
+  const latestInputs = useRef(new Map<string, Input>());
+  const latestCallback = useRef<() => void>(undefined);
+
+  useEffect(() => () => (latestCallback.current = undefined), [recordId]);
+
+  const mutate = useCallback(
+    (input: Input, onSaved?: () => void) => {
+      latestInputs.current.set(recordId, input);
+      latestCallback.current = onSaved;
+      mutex
+        .runExclusive(async () => {
+          if (latestInputs.current.get(recordId) !== input) return;
+          await save(context, input);
+          setError(null);
+          if (latestCallback.current === onSaved) onSaved?.();
+        })
+        .catch(setError);
+    },
+    [context, mutex, recordId, save],
+  );
+  return { mutate, getIsPending: () => mutex.isLocked(), error };
 }

@@ -36,12 +36,15 @@ export function useDatabaseQuery<Data>(
   options?: Pick<UseQueryOptions<Data>, 'enabled' | 'placeholderData'>,
 ): UseQueryResult<Data> {
   const context = useServiceContext();
+  const isFocused = useIsScreenFocused();
   return useQuery<Data>({
     ...options,
     queryKey: [DATABASE_QUERY_KEY, ...queryKey],
     queryFn: () => readData(context),
     staleTime: Infinity,
-    enabled: useIsScreenFocused() && (options?.enabled ?? true),
+    enabled: isFocused && (options?.enabled ?? true),
+    // The focused screen can share the query, and its reads must not render the screens below it.
+    notifyOnChangeProps: isFocused ? undefined : [],
     // A newly mounted form must not take its initial values from an outdated cache entry.
     gcTime: 0,
   });

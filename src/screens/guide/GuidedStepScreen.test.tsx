@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { readWorkOrder } from '@/services/orders/orderDetail';
 import { buildRequirement } from '@/testing/builders';
@@ -89,4 +89,33 @@ test('disables the inputs of a completed order', async () => {
   await renderGuide(context, await insertGuideOrder(context, firstStep, { progress: 'completed' }));
 
   expect(screen.getByRole('checkbox')).toBeDisabled();
+});
+
+test('does not carry an edit into the next step', async () => {
+  const order = await insertGuideOrder(context, { requirements: [buildRequirement()] });
+  await renderGuide(context, order);
+  await userEvent.press(screen.getByRole('checkbox'));
+
+  await pressButton('Next');
+  await pressButton('Finish');
+
+  await waitFor(async () =>
+    expect((await readWorkOrder(context, order.id)).stepResults).toContainEqual(
+      expect.objectContaining({ stepId: 'trim', values: {} }),
+    ),
+  );
+});
+
+test('returns to the unfinished step that Complete names', async () => {
+  await renderGuide(
+    context,
+    await insertGuideOrder(context, { requirements: [buildRequirement()] }),
+  );
+  await pressButton('All steps');
+  await pressButton(/Refit the trim/);
+  await pressButton('Finish');
+
+  await pressButton(/Connect the power/);
+
+  expect(await screen.findByText('Step 1 of 2')).toBeOnTheScreen();
 });

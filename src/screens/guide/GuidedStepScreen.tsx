@@ -2,8 +2,8 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FallbackScreen } from '@/components/FallbackScreen';
+import { useAutosave } from '@/hooks/useAutosave';
 import { usePlatform } from '@/hooks/usePlatform';
-import { useServiceMutation } from '@/hooks/useServiceMutation';
 import { useWorkOrder } from '@/hooks/useWorkOrder';
 import type { RootScreenProps } from '@/navigation/routes';
 import type { OrderDetail } from '@/services/orders/orderDetail';
@@ -28,12 +28,15 @@ function Guide({
   route,
 }: GuidedStepScreenProps & { detail: OrderDetail }): ReactElement {
   const { acquireWakeLock } = usePlatform();
-  const { mutate: rememberStep } = useServiceMutation(saveCurrentStep);
+  const { mutate: rememberStep } = useAutosave(saveCurrentStep);
   const [isOverviewVisible, setIsOverviewVisible] = useState(false);
   // Read once, because filling in a step can change which one is the first unfinished.
   const [initialIndex] = useState(detail.isReadOnly ? 0 : detail.currentStepIndex);
+  // `setParams` would render the whole navigator. A later navigation to this screen overrides it.
+  const [selection, setSelection] = useState({ params: route.params, stepId: route.params.stepId });
 
-  const { workOrderId, stepId } = route.params;
+  const { workOrderId } = route.params;
+  const { stepId } = selection.params === route.params ? selection : route.params;
   const { steps, isReadOnly } = detail;
   const step = steps.find(({ id }) => id === stepId) ?? steps[initialIndex] ?? steps[0];
   if (!step) throw new Error(`Template ${detail.template.id} has no step that this role sees`);
@@ -48,7 +51,7 @@ function Guide({
 
   function openStep(id: string): void {
     setIsOverviewVisible(false);
-    navigation.setParams({ stepId: id });
+    setSelection({ params: route.params, stepId: id });
   }
 
   function finishGuide(): void {
@@ -60,7 +63,6 @@ function Guide({
   return (
     <>
       <StepPage
-        key={step.id}
         detail={detail}
         step={step}
         header={

@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, StyleSheet, View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
@@ -35,7 +35,13 @@ function ImageContent({ image }: { image: GuideImage }): ReactElement {
   );
 }
 
-export function StepImage({ imageUrl, title }: { imageUrl: string; title: string }): ReactElement {
+export const StepImage = memo(function StepImage({
+  imageUrl,
+  title,
+}: {
+  imageUrl: string;
+  title: string;
+}): ReactElement {
   const { t } = useTranslation();
   const { data: image, isError, refetch } = useGuideImage(imageUrl);
   const [isZoomed, setIsZoomed] = useState(false);
@@ -95,7 +101,7 @@ export function StepImage({ imageUrl, title }: { imageUrl: string; title: string
       </Modal>
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { padding: spacing.sm },

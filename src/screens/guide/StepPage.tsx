@@ -1,4 +1,4 @@
-import { type ReactElement, useRef, useState } from 'react';
+import { Fragment, type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, type LayoutChangeEvent, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
@@ -30,6 +30,7 @@ interface StepPageProps {
   onNext: () => void;
 }
 
+/** Stays mounted from step to step, because mounting the scroll view and footer delays Next. */
 export function StepPage({
   detail,
   step,
@@ -41,7 +42,6 @@ export function StepPage({
   const { t } = useTranslation();
   const { playHaptic } = usePlatform();
   const form = useStepForm(detail, step);
-  const [isHighlighted, setIsHighlighted] = useState(false);
   const scrollView = useRef<KeyboardAwareScrollViewRef>(null);
   const inputOffsets = useRef(new Map<string | undefined, number>());
 
@@ -49,12 +49,16 @@ export function StepPage({
   const isDeviceMissing = isActionUnfinished(detail, step.action);
   const [firstInvalidKey] = isDeviceMissing ? [ACTION_KEY] : form.errors.keys();
 
+  useEffect(() => {
+    scrollView.current?.scrollTo({ y: 0, animated: false });
+  }, [step.id]);
+
   function recordOffset(key: string, event: LayoutChangeEvent): void {
     inputOffsets.current.set(key, event.nativeEvent.layout.y);
   }
 
   function highlightInvalidInputs(): void {
-    setIsHighlighted(true);
+    form.highlightErrors();
     playHaptic('error');
     Keyboard.dismiss();
     scrollView.current?.scrollTo({ y: inputOffsets.current.get(firstInvalidKey) });
@@ -81,36 +85,38 @@ export function StepPage({
   return (
     <Screen header={header} footer={footer} scrollRef={scrollView}>
       {isReadOnly && <Banner tone="neutral" icon="lock" message={t('errors.order_read_only')} />}
-      <Text role="heading" variant="heading">
-        {step.title}
-      </Text>
-      {step.imageUrls.map((imageUrl) => (
-        <StepImage key={imageUrl} imageUrl={imageUrl} title={step.title} />
-      ))}
-      <Text>{step.body}</Text>
-      {step.warning !== null && <Banner tone="accent" message={step.warning} />}
-      {step.action !== null && (
-        <View onLayout={(event) => recordOffset(ACTION_KEY, event)}>
-          <StepAction
-            detail={detail}
-            action={step.action}
-            isHighlighted={isHighlighted && isDeviceMissing}
-          />
-        </View>
-      )}
-      {step.requirements.map((requirement) => (
-        <View key={requirement.id} onLayout={(event) => recordOffset(requirement.id, event)}>
-          <RequirementInput
-            detail={detail}
-            stepId={step.id}
-            requirement={requirement}
-            value={form.values[requirement.id] ?? null}
-            errorCode={form.errors.get(requirement.id)}
-            isHighlighted={isHighlighted}
-            onChange={(value) => form.setValue(requirement.id, value)}
-          />
-        </View>
-      ))}
+      <Fragment key={step.id}>
+        <Text role="heading" variant="heading">
+          {step.title}
+        </Text>
+        {step.imageUrls.map((imageUrl) => (
+          <StepImage key={imageUrl} imageUrl={imageUrl} title={step.title} />
+        ))}
+        <Text>{step.body}</Text>
+        {step.warning !== null && <Banner tone="accent" message={step.warning} />}
+        {step.action !== null && (
+          <View onLayout={(event) => recordOffset(ACTION_KEY, event)}>
+            <StepAction
+              detail={detail}
+              action={step.action}
+              isHighlighted={form.isHighlighted && isDeviceMissing}
+            />
+          </View>
+        )}
+        {step.requirements.map((requirement) => (
+          <View key={requirement.id} onLayout={(event) => recordOffset(requirement.id, event)}>
+            <RequirementInput
+              detail={detail}
+              stepId={step.id}
+              requirement={requirement}
+              value={form.values[requirement.id] ?? null}
+              errorCode={form.errors.get(requirement.id)}
+              isHighlighted={form.isHighlighted}
+              onChange={(value) => form.setValue(requirement.id, value)}
+            />
+          </View>
+        ))}
+      </Fragment>
     </Screen>
   );
 }

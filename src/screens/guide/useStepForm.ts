@@ -11,6 +11,8 @@ interface StepForm {
   values: StepValues;
   errors: Map<string, RequirementError>;
   saveError: Error | null;
+  isHighlighted: boolean;
+  highlightErrors: () => void;
   setValue: (requirementId: string, value: StepValue) => void;
   /** Calls `onConfirmed` once every edit is stored. */
   confirmStep: (onConfirmed: () => void) => void;
@@ -18,12 +20,22 @@ interface StepForm {
 
 /** Saves each change at once. Edits are also kept in state, so that typing never waits for SQLite. */
 export function useStepForm(detail: OrderDetail, step: Step): StepForm {
-  const { mutate: saveResult, error: saveError, isPending } = useAutosave(saveStepResult);
+  const {
+    mutate: saveResult,
+    error: saveError,
+    getIsPending,
+  } = useAutosave(saveStepResult, step.id);
   const [edits, setEdits] = useState<StepValues>({});
+  const [isHighlighted, setIsHighlighted] = useState(false);
+  const [stepId, setStepId] = useState(step.id);
+  if (stepId !== step.id) {
+    setStepId(step.id);
+    setEdits({});
+    setIsHighlighted(false);
+  }
 
   const workOrderId = detail.order.id;
-  const stepId = step.id;
-  const storedValues = detail.stepResults.find((result) => result.stepId === stepId)?.values;
+  const storedValues = detail.stepResults.find((result) => result.stepId === step.id)?.values;
   const values = { ...storedValues, ...edits };
 
   // Every save carries all edits, so that it also covers a save that was skipped or failed.
@@ -43,14 +55,15 @@ export function useStepForm(detail: OrderDetail, step: Step): StepForm {
     setValue(emptySerialInput.id, device.serial);
 
   function confirmStep(onConfirmed: () => void): void {
-    const hasUnsavedEdits = isPending || saveError !== null;
+    const hasUnsavedEdits = getIsPending() || saveError !== null;
     saveResult(
       { workOrderId, stepId, values: edits, isConfirmed: true },
-      { onSuccess: hasUnsavedEdits ? onConfirmed : undefined },
+      hasUnsavedEdits ? onConfirmed : undefined,
     );
     if (!hasUnsavedEdits) onConfirmed();
   }
 
   const errors = getStepErrors(step, values, detail.photos);
-  return { values, errors, saveError, setValue, confirmStep };
+  const highlightErrors = (): void => setIsHighlighted(true);
+  return { values, errors, saveError, isHighlighted, highlightErrors, setValue, confirmStep };
 }

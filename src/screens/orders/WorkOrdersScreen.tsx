@@ -1,28 +1,21 @@
-import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, useState } from 'react';
+import dayjs from 'dayjs';
+import { type ReactElement, useCallback, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
-import { Column } from '@/components/Layout';
 import { QueryFallback } from '@/components/QueryFallback';
 import { Screen } from '@/components/Screen';
-import { SectionHeader } from '@/components/SectionHeader';
 import { SyncBadge } from '@/components/SyncBadge';
 import { SyncBanner } from '@/components/SyncBanner';
 import { TabHeader } from '@/components/TabHeader';
 import { useOrderCounts, useOrderSummaries } from '@/hooks/useOrderSummaries';
 import { useServiceContext } from '@/hooks/useServiceContext';
-import { useSyncNow } from '@/hooks/useSync';
 import { useSyncIndicator } from '@/hooks/useSyncIndicator';
-import { spacing } from '@/theme';
 
-import { ActiveOrderHero } from './list/ActiveOrderHero';
 import { EmptyOrderList } from './list/EmptyOrderList';
-import { OrderCard } from './list/OrderCard';
 import { type OrderCriteria, OrderFilters } from './list/OrderFilters';
-import { buildOrderListItems, findActiveOrder, type OrderListItem } from './list/orderGroups';
+import { OrderList } from './list/OrderList';
 import { OrderNotices } from './list/OrderNotices';
 
 const PAGE_SIZE = 50;
@@ -35,42 +28,19 @@ export function WorkOrdersScreen(): ReactElement {
   const [limit, setLimit] = useState(PAGE_SIZE);
   const query = useOrderSummaries({ ...criteria, limit });
   const hasNoOrders = useOrderCounts('').data?.all === 0;
-  const syncing = useSyncNow();
-  // `syncing.isPending` changes a tick late, by which time the native spinner has been stopped.
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const loadNextPage = useCallback(
+    (orderCount: number) => setLimit((oldLimit) => Math.max(oldLimit, orderCount + PAGE_SIZE)),
+    [],
+  );
 
   const indicator = useSyncIndicator();
   // The first sync shows its own error, which the banner would repeat.
   const isFirstSync = indicator?.lastPulledAt === null && indicator.state !== 'expired';
-  const orders = query.data ?? [];
-  const activeOrder = findActiveOrder(orders);
-  const items = buildOrderListItems(
-    orders.filter((order) => order !== activeOrder),
-    clock.now(),
-  );
-
-  function refreshOrders(): void {
-    setIsRefreshing(true);
-    syncing.mutate(undefined, { onSettled: () => setIsRefreshing(false) });
-  }
-
-  function renderItem({ item }: { item: OrderListItem }): ReactElement {
-    return (
-      <View style={styles.item}>
-        {item.type === 'order' ? (
-          <OrderCard order={item.order} group={item.group} />
-        ) : (
-          <SectionHeader
-            title={t(`orders.groups.${item.group}`)}
-            color={item.group === 'overdue' ? 'danger' : 'muted'}
-          />
-        )}
-      </View>
-    );
-  }
+  // Lets the next keystroke interrupt the rendering of the previous one's results.
+  const orders = useDeferredValue(query.data) ?? query.data;
 
   function renderEmptyState(): ReactElement {
-    if (!query.data) return <QueryFallback query={query} />;
+    if (!orders) return <QueryFallback query={query} />;
     if (hasNoOrders || criteria === ALL_ORDERS) return <EmptyOrderList />;
     return (
       <EmptyState
@@ -93,7 +63,7 @@ export function WorkOrdersScreen(): ReactElement {
       {!hasNoOrders && <OrderFilters criteria={criteria} onChange={setCriteria} />}
     </>
   );
-  if (orders.length === 0) {
+  if (!orders?.length) {
     return (
       <Screen header={header} hasIconPattern={hasNoOrders}>
         {!isFirstSync && <SyncBanner />}
@@ -104,33 +74,11 @@ export function WorkOrdersScreen(): ReactElement {
   }
   return (
     <Screen header={header} layout="fill">
-      <FlashList
-        data={items}
-        renderItem={renderItem}
-        keyExtractor={(item) => item.key}
-        getItemType={(item) => item.type}
-        ListHeaderComponent={
-          <Column>
-            <SyncBanner />
-            <OrderNotices />
-            {activeOrder && <ActiveOrderHero order={activeOrder} />}
-            {/* Produces a gap above the first item only when the header has content. */}
-            <View />
-          </Column>
-        }
-        onEndReached={() => setLimit(Math.max(limit, orders.length + PAGE_SIZE))}
-        onRefresh={refreshOrders}
-        refreshing={isRefreshing}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.list}
+      <OrderList
+        orders={orders}
+        startOfDayMs={dayjs(clock.now()).startOf('day').valueOf()}
+        onEndReached={loadNextPage}
       />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  list: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xl },
-  item: { paddingBottom: spacing.md },
-});

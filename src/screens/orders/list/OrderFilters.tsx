@@ -1,10 +1,17 @@
-import { type ReactElement, useEffect, useRef } from 'react';
+import {
+  type Dispatch,
+  memo,
+  type ReactElement,
+  type SetStateAction,
+  useEffect,
+  useRef,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/Chip';
 import { SearchField } from '@/components/SearchField';
-import type { OrderFilter } from '@/database/queries/orderSummaries';
+import type { OrderCounts, OrderFilter } from '@/database/queries/orderSummaries';
 import { useOrderCounts } from '@/hooks/useOrderSummaries';
 import { spacing } from '@/theme';
 
@@ -17,19 +24,52 @@ export interface OrderCriteria {
 
 interface OrderFiltersProps {
   criteria: OrderCriteria;
-  onChange: (criteria: OrderCriteria) => void;
+  onChange: Dispatch<SetStateAction<OrderCriteria>>;
 }
 
-export function OrderFilters({ criteria, onChange }: OrderFiltersProps): ReactElement {
+interface FilterChipsProps extends Pick<OrderFiltersProps, 'onChange'> {
+  selectedFilter: OrderFilter;
+  counts: OrderCounts | undefined;
+}
+
+const FilterChips = memo(function FilterChips({
+  selectedFilter,
+  counts,
+  onChange,
+}: FilterChipsProps): ReactElement {
   const { t } = useTranslation();
-  const counts = useOrderCounts(criteria.searchText).data;
   const chipList = useRef<ScrollView>(null);
 
   // "Show all orders" selects the first chip, which can be scrolled out of view.
   useEffect(() => {
-    if (criteria.filter === 'all') chipList.current?.scrollTo({ x: 0 });
-  }, [criteria.filter]);
+    if (selectedFilter === 'all') chipList.current?.scrollTo({ x: 0 });
+  }, [selectedFilter]);
 
+  return (
+    <ScrollView
+      ref={chipList}
+      horizontal
+      role="radiogroup"
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={styles.chips}
+    >
+      {FILTERS.map((filter) => (
+        <Chip
+          key={filter}
+          label={filter === 'all' ? t('orders.list.all') : t(`common.status.${filter}`)}
+          count={counts?.[filter]}
+          isSelected={filter === selectedFilter}
+          onPress={() => onChange((criteria) => ({ ...criteria, filter }))}
+        />
+      ))}
+    </ScrollView>
+  );
+});
+
+export function OrderFilters({ criteria, onChange }: OrderFiltersProps): ReactElement {
+  const { t } = useTranslation();
+  const counts = useOrderCounts(criteria.searchText).data;
   return (
     <View>
       <View style={styles.search}>
@@ -39,24 +79,7 @@ export function OrderFilters({ criteria, onChange }: OrderFiltersProps): ReactEl
           onChangeText={(searchText) => onChange({ ...criteria, searchText })}
         />
       </View>
-      <ScrollView
-        ref={chipList}
-        horizontal
-        role="radiogroup"
-        keyboardShouldPersistTaps="handled"
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.chips}
-      >
-        {FILTERS.map((filter) => (
-          <Chip
-            key={filter}
-            label={filter === 'all' ? t('orders.list.all') : t(`common.status.${filter}`)}
-            count={counts?.[filter]}
-            isSelected={filter === criteria.filter}
-            onPress={() => onChange({ ...criteria, filter })}
-          />
-        ))}
-      </ScrollView>
+      <FilterChips selectedFilter={criteria.filter} counts={counts} onChange={onChange} />
     </View>
   );
 }
