@@ -35,8 +35,15 @@ async def lock_order(session: AsyncSession, order_id: UUID) -> WorkOrder:
 
 
 async def lock_writable_order(session: AsyncSession, user: User, order_id: UUID) -> WorkOrder:
-    query = _select_for_update().where(WorkOrder.id.in_(select_writable_order_ids(user)))
-    return await _get_order(session, query, order_id)
+    """A repeat within one savepoint, as for each item of a push, runs no query."""
+    savepoint = session.sync_session.get_nested_transaction()
+    locked_orders: dict[tuple[UUID, UUID], WorkOrder] = (
+        session.info.setdefault(savepoint, {}) if savepoint else {}
+    )
+    if (user.id, order_id) not in locked_orders:
+        query = _select_for_update().where(WorkOrder.id.in_(select_writable_order_ids(user)))
+        locked_orders[user.id, order_id] = await _get_order(session, query, order_id)
+    return locked_orders[user.id, order_id]
 
 
 def _select_for_update() -> Select[WorkOrder]:

@@ -3,7 +3,7 @@
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import bindparam, exists, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -15,6 +15,13 @@ from firstfix.sync.models import Tombstone, TombstoneEntity
 
 OrderChild = DeviceLink | DeviceRemoval | OrderNote | Attachment
 ChildT = TypeVar("ChildT", bound=OrderChild)
+
+_SELECT_IS_DELETED = select(
+    exists().where(
+        Tombstone.work_order_id == bindparam("order_id"),
+        Tombstone.entity_id == bindparam("child_id"),
+    )
+)
 
 
 async def get_child(
@@ -28,9 +35,7 @@ async def get_child(
 
 
 async def is_child_deleted(session: AsyncSession, order: WorkOrder, child_id: UUID) -> bool:
-    result = await session.execute(
-        select(exists().where(Tombstone.work_order_id == order.id, Tombstone.entity_id == child_id))
-    )
+    result = await session.execute(_SELECT_IS_DELETED, {"order_id": order.id, "child_id": child_id})
     return result.scalar_one()
 
 

@@ -2,7 +2,7 @@
 
 from uuid import UUID, uuid4
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from firstfix.auth.models import User
@@ -29,6 +29,15 @@ from firstfix.orders.payloads import (
 )
 from firstfix.references import check_reference, get_referenced_record
 
+# A push runs these for each item, and building one takes about as long as executing it.
+_IS_SAME_STEP = (StepResult.work_order_id == bindparam("order_id")) & (
+    StepResult.step_id == bindparam("step_id")
+)
+_SELECT_STEP_RESULTS = select(StepResult, _IS_SAME_STEP).where(
+    _IS_SAME_STEP | (StepResult.id == bindparam("result_id"))
+)
+_COUNT_ATTACHMENTS = select(func.count()).where(Attachment.work_order_id == bindparam("order_id"))
+
 
 async def merge_step_result(
     session: AsyncSession, user: User, result_id: UUID, payload: StepResultPayload
@@ -37,11 +46,11 @@ async def merge_step_result(
     order = await lock_order_for_work(session, user, payload.work_order_id)
     await _check_step_access(session, user, order, payload.step_id)
 
-    result = await session.scalar(
-        select(StepResult).filter_by(work_order_id=order.id, step_id=payload.step_id)
-    )
+    parameters = {"order_id": order.id, "step_id": payload.step_id, "result_id": result_id}
+    matches = (await session.execute(_SELECT_STEP_RESULTS, parameters)).all()
+    result = next((match for match, is_same_step in matches if is_same_step), None)
     if result is None:
-        is_id_taken = await session.get(StepResult, result_id) is not None
+        is_id_taken = bool(matches)
         result = StepResult(id=uuid4() if is_id_taken else result_id, **payload.model_dump())
         session.add(result)
     elif order.is_completed:
@@ -102,7 +111,7 @@ async def _check_step_access(
 
 
 async def check_attachment_count(session: AsyncSession, order: WorkOrder) -> None:
-    result = await session.execute(select(func.count()).where(Attachment.work_order_id == order.id))
+    result = await session.execute(_COUNT_ATTACHMENTS, {"order_id": order.id})
     if result.scalar_one() >= MAX_ATTACHMENT_COUNT:
         raise InvalidRequestError(
             f"work order {order.id} has reached MAX_ATTACHMENT_COUNT {MAX_ATTACHMENT_COUNT}"
