@@ -22,7 +22,8 @@ from firstfix.reports.pdf.elements import (
 from firstfix.reports.pdf.result_banner import build_result_banner
 
 _SIGNATURE_WIDTH = 220
-_SIGNATURE_HEIGHT = 70
+# Leaves room on the page for both tables of a swap.
+_SIGNATURE_HEIGHT = 52
 _DEVICE_COLUMNS = {
     "Model": 0.25,
     "IMEI": 0.22,
@@ -90,7 +91,7 @@ def _build_device_row(installed: InstalledDevice) -> list[Cell]:
         device.imei,
         device.serial,
         firmware or "Not reported",
-        build_result(installed.passed),
+        build_result(installed.passed) if installed.run else "Not tested",
     ]
 
 
