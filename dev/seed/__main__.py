@@ -37,4 +37,5 @@ async def seed_database(settings: ApiSettings) -> None:
     typer.echo(f"Seeded {len(orders)} work orders.")
 
 
-asyncio.run(seed_database(ApiSettings()))
+if __name__ == "__main__":
+    asyncio.run(seed_database(ApiSettings()))

@@ -6,7 +6,7 @@ from intervention import Intervention
 
 from firstfix.documents.models import LibraryDocument
 from firstfix.media.files import read_file_metadata
-from firstfix.media.service import upload_attachment_file
+from firstfix.media.service import get_writable_attachment, store_attachment_file
 from firstfix.orders.evidence import add_attachment
 from firstfix.orders.payloads import AttachmentPayload
 
@@ -32,9 +32,10 @@ async def attach_image(
         created_at=intervention.current_time,
     )
     attachment_id = await _add_metadata(intervention, payload)
-    await upload_attachment_file(
-        intervention.session, intervention.media_store, intervention.user, attachment_id, file
+    attachment = await get_writable_attachment(
+        intervention.session, intervention.user, attachment_id
     )
+    await store_attachment_file(intervention.session, intervention.media_store, attachment, file)
     return attachment_id
 
 

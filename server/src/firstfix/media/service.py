@@ -18,13 +18,6 @@ from firstfix.sync.changes import record_change
 from firstfix.sync.models import SyncEntity
 
 
-async def upload_attachment_file(
-    session: AsyncSession, media_store: MediaStore, user: User, attachment_id: UUID, file: BinaryIO
-) -> str:
-    attachment = await get_writable_attachment(session, user, attachment_id)
-    return await store_attachment_file(session, media_store, attachment, file)
-
-
 async def get_writable_attachment(
     session: AsyncSession, user: User, attachment_id: UUID
 ) -> Attachment:
