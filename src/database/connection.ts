@@ -5,10 +5,14 @@ import type { OpenSqlite, SqliteConnection, Unsubscribe } from '@/platform';
 
 import { migrateDatabase } from './migrate';
 import migrationScripts from './migrations/scripts.json';
+import { relationalSchema } from './relations';
 import { runImmediateTransaction } from './transaction';
 
 /** Drizzle's own `transaction` and `batch` take no lock, so they are hidden. */
-export type Transaction = Omit<SqliteRemoteDatabase, 'transaction' | 'batch'>;
+export type Transaction = Omit<
+  SqliteRemoteDatabase<typeof relationalSchema>,
+  'transaction' | 'batch'
+>;
 
 /** What a query function takes: `Database.reader` or a `Transaction`. */
 export type Executor = Transaction;
@@ -41,8 +45,8 @@ function createExecutor(executeStatement: SqliteConnection['executeStatement']):
       // For `get`, sqlite-proxy expects the first row itself, or undefined when there is none.
       return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };
     },
-    // sqlite-proxy reads `casing` only from its third argument.
-    undefined,
+    { schema: relationalSchema },
+    // sqlite-proxy reads `casing` only from its third argument, and the rest from its second.
     { casing: 'snake_case' },
   );
 }

@@ -1,5 +1,5 @@
-import { eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
-import { alias, type SQLiteColumn, type SQLiteTable } from 'drizzle-orm/sqlite-core';
+import { eq, getTableColumns, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/sqlite-core';
 
 import type { Company, Device, GuideTemplate, Handover, Vehicle } from '@/api/types';
 
@@ -16,7 +16,6 @@ import {
   type ReviewFlag,
   reviewFlags,
   type StepResult,
-  stepResults,
 } from '../schema/evidence';
 import { companies, devices, vehicles } from '../schema/fleet';
 import { templates } from '../schema/library';
@@ -26,9 +25,7 @@ import {
   type ConfigCommand,
   type DiagnosticRun,
   diagnosticRuns,
-  handovers,
   type SensorCalibration,
-  sensorCalibrations,
 } from '../schema/tracker';
 import {
   type CompletionDraft,
@@ -110,28 +107,23 @@ const prepareDeviceQuery = definePreparedQuery((executor) =>
     .orderBy(deviceLinks.linkedAt),
 );
 
-function defineChildQuery<Table extends SQLiteTable & { workOrderId: SQLiteColumn }>(
-  table: Table,
-  ...ordering: (SQLiteColumn | SQL)[]
-): (executor: Executor, workOrderId: string) => Promise<Table['$inferSelect'][]> {
-  const prepareQuery = definePreparedQuery((executor) =>
-    executor
-      .select()
-      .from<SQLiteTable>(table)
-      .where(eq(table.workOrderId, orderId))
-      .orderBy(...ordering),
-  );
-  return (executor, workOrderId) => prepareQuery(executor).all({ workOrderId });
-}
-
-const listStepResults = defineChildQuery(stepResults);
-const listNotes = defineChildQuery(orderNotes, orderNotes.createdAt, insertionOrder);
-const listAttachments = defineChildQuery(attachments, attachments.createdAt, insertionOrder);
-const listCommands = defineChildQuery(commands, commands.createdAt, insertionOrder);
-const listDiagnosticRuns = defineChildQuery(diagnosticRuns, diagnosticRuns.ranAt);
-const listReviewFlags = defineChildQuery(reviewFlags, reviewFlags.createdAt);
-const listHandovers = defineChildQuery(handovers);
-export const listSensorCalibrations = defineChildQuery(sensorCalibrations);
+// One statement, because each commit repeats the read and each statement costs up to 3 native calls.
+const prepareChildQuery = definePreparedQuery((executor) =>
+  executor.query.workOrders.findFirst({
+    columns: {},
+    where: eq(workOrders.id, orderId),
+    with: {
+      stepResults: true,
+      notes: { orderBy: [orderNotes.createdAt, insertionOrder] },
+      attachments: { orderBy: [attachments.createdAt, insertionOrder] },
+      commands: { orderBy: [commands.createdAt, insertionOrder] },
+      diagnosticRuns: { orderBy: diagnosticRuns.ranAt },
+      reviewFlags: { orderBy: reviewFlags.createdAt },
+      sensorCalibrations: true,
+      handovers: true,
+    },
+  }),
+);
 
 export function findOrderWithReferences(
   executor: Executor,
@@ -147,43 +139,14 @@ export function listOrderDevices(
   return prepareDeviceQuery(executor).all({ workOrderId });
 }
 
-export async function listOrderChildren(
+export async function findOrderChildren(
   executor: Executor,
   workOrderId: string,
-): Promise<OrderChildren> {
-  const [
-    deviceRows,
-    removedDevices,
-    resultRows,
-    noteRows,
-    attachmentRows,
-    commandRows,
-    runRows,
-    flagRows,
-    calibrationRows,
-    handoverRows,
-  ] = await Promise.all([
+): Promise<OrderChildren | undefined> {
+  const [children, linkedDevices, removedDevices] = await Promise.all([
+    prepareChildQuery(executor).get({ workOrderId }),
     listOrderDevices(executor, workOrderId),
     listRemovedDevices(executor, workOrderId),
-    listStepResults(executor, workOrderId),
-    listNotes(executor, workOrderId),
-    listAttachments(executor, workOrderId),
-    listCommands(executor, workOrderId),
-    listDiagnosticRuns(executor, workOrderId),
-    listReviewFlags(executor, workOrderId),
-    listSensorCalibrations(executor, workOrderId),
-    listHandovers(executor, workOrderId),
   ]);
-  return {
-    devices: deviceRows,
-    removedDevices,
-    stepResults: resultRows,
-    notes: noteRows,
-    attachments: attachmentRows,
-    commands: commandRows,
-    diagnosticRuns: runRows,
-    reviewFlags: flagRows,
-    sensorCalibrations: calibrationRows,
-    handovers: handoverRows,
-  };
+  return children && { ...children, devices: linkedDevices, removedDevices };
 }

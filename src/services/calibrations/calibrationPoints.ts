@@ -1,5 +1,5 @@
 import { upsertRows } from '@/database/bulk';
-import { listSensorCalibrations } from '@/database/queries/orderRecords';
+import { listSensorCalibrations } from '@/database/queries/calibrations';
 import { type SensorCalibration, sensorCalibrations } from '@/database/schema/tracker';
 import {
   type CalibratedSensor,

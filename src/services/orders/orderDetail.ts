@@ -1,8 +1,8 @@
 import type { Executor } from '@/database/connection';
 import {
   type DeviceWithLink,
+  findOrderChildren,
   findOrderWithReferences,
-  listOrderChildren,
   type OrderChildren,
   type OrderWithReferences,
 } from '@/database/queries/orderRecords';
@@ -62,9 +62,9 @@ export async function readWorkOrder(
   // The statements are queued together, so that the read does not wait behind a write for each.
   const [references, children] = await Promise.all([
     findOrderWithReferences(executor, workOrderId),
-    listOrderChildren(executor, workOrderId),
+    findOrderChildren(executor, workOrderId),
   ]);
-  if (!references) return null;
+  if (!references || !children) return null;
 
   const { order, template, syncState } = references;
   const { attachments, stepResults, diagnosticRuns } = children;
