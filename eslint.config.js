@@ -5,6 +5,7 @@ const typescriptEslint = require('typescript-eslint');
 const TEST_FILES = [
   '**/*.test.{ts,tsx}',
   'src/testing/**',
+  'dev/benchmarks/**',
   'e2e/**',
   'sync-tests/**',
   'playwright.config.ts',
@@ -58,7 +59,7 @@ module.exports = defineConfig(
     'dist',
     'dev/.data',
     'playwright-report',
-    'server',
+    'server/.venv',
     'src/api/schema.d.ts',
     'src/database/migrations',
     'test-results',
