@@ -7,7 +7,7 @@ from firstfix.gateway.connection_records import (
 )
 from firstfix.gateway.transactions import TransactionRunner
 
-MAX_BATCH_SIZE = 1000
+MAX_BATCH_SIZE = 250
 # When a fleet connects at once, trackers are then accepted no faster than their records are stored.
 MAX_HANDSHAKE_BATCH_SIZE = 100
 
