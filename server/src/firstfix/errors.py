@@ -65,6 +65,10 @@ class InternalError(ApiError):
     status_code = HTTPStatus.INTERNAL_SERVER_ERROR
     code = "internal_error"
 
+    def get_headers(self) -> dict[str, str]:
+        # uvicorn closes the connection after an exception, so a client must not reuse it.
+        return {"Connection": "close"}
+
 
 def describe_errors(
     *error_classes: type[ApiError], model: object = ErrorSchema

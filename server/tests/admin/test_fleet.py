@@ -126,3 +126,11 @@ async def test_company_cannot_be_created_twice(session, admin_client):
     response = await submit_form(admin_client, "/admin/company/create", name="ACME")
 
     assert "already has this name" in get_field_error(response, "name")
+
+
+async def test_file_in_a_text_field_shows_the_form_again(admin_client):
+    response = await admin_client.post(
+        "/admin/company/create", data={"name": "Acme"}, files={"contact_name": b"Dana"}
+    )
+
+    assert get_field_error(response, "contact_name") == "Enter text in this field."

@@ -11,7 +11,11 @@ from firstfix.devices.errors import DeviceInstalledError
 from firstfix.errors import ApiError, NotFoundError
 from firstfix.handovers.errors import FleetPlatformMissingError
 from firstfix.identifiers import IMEI_LENGTH, MAX_SERIAL_LENGTH, MIN_SERIAL_LENGTH
-from firstfix.media.errors import FileTooLargeError, UnsupportedFileTypeError
+from firstfix.media.errors import (
+    FileTooLargeError,
+    MediaStoreUnavailableError,
+    UnsupportedFileTypeError,
+)
 from firstfix.media.limits import MAX_DOCUMENT_BYTES
 from firstfix.orders.errors import (
     DuplicateExternalRefError,
@@ -37,6 +41,7 @@ _MESSAGES_BY_ERROR_CLASS: dict[type[ApiError], str] = {
     ForeignAssigneeError: "This self-installer belongs to another company.",
     InactiveAssigneeError: "This account is deactivated. Choose someone else.",
     InvalidCredentialsError: "Wrong e-mail or password. App accounts cannot sign in here.",
+    MediaStoreUnavailableError: "The file storage did not answer. Wait a moment and try again.",
     NotFoundError: NOT_FOUND_MESSAGE,
     OrderCompletedError: "This order is finished or cancelled, so it can no longer be changed.",
     SelfInstallNotAllowedError: "Customers cannot fit this kit. Choose a technician.",

@@ -74,7 +74,7 @@ def _read_yaml(path: Path) -> object:
     try:
         return UniqueKeyLoader(path.read_bytes()).get_single_data()
     # An impossible date raises ValueError.
-    except (yaml.YAMLError, ValueError) as error:
+    except (yaml.YAMLError, ValueError, RecursionError) as error:
         raise InvalidGuideError(f"{path.name}: {error}") from error
 
 

@@ -4,6 +4,7 @@ from uuid import UUID
 
 from sqlalchemy import Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
+from starlette.datastructures import UploadFile
 from wtforms import SelectField, StringField, TextAreaField
 from wtforms.validators import DataRequired
 
@@ -52,7 +53,9 @@ async def load_choices(session: AsyncSession, query: Select[UUID, str]) -> Choic
     return [(str(record_id), label) for record_id, label in await session.execute(query)]
 
 
-def _strip_text(text: str | None) -> str:
+def _strip_text(text: str | UploadFile | None) -> str:
+    if isinstance(text, UploadFile):
+        raise ValueError("Enter text in this field.")
     # A browser submits each line break as CRLF.
     return (text or "").strip().replace("\r\n", "\n")
 
