@@ -1,4 +1,5 @@
 import asyncio
+from contextlib import suppress
 
 from fastapi import APIRouter, BackgroundTasks, Request
 from fastapi.responses import StreamingResponse
@@ -6,7 +7,12 @@ from fastapi.responses import StreamingResponse
 from firstfix.auth.dependencies import AUTH_ERRORS, CurrentUser
 from firstfix.database import DatabaseSession
 from firstfix.errors import InvalidRequestError, NotFoundError, describe_errors
-from firstfix.media.errors import ChecksumMismatchError, FileTooLargeError, UnsupportedFileTypeError
+from firstfix.media.errors import (
+    ChecksumMismatchError,
+    FileTooLargeError,
+    MediaStoreUnavailableError,
+    UnsupportedFileTypeError,
+)
 from firstfix.media.files import IMAGE_KINDS
 from firstfix.media.print_images import load_print_image
 from firstfix.media.responses import build_download_response
@@ -16,11 +22,13 @@ from firstfix.media.service import (
     get_writable_attachment,
     store_attachment_file,
 )
-from firstfix.media.storage import MediaStoreDependency
+from firstfix.media.storage import MediaStore, MediaStoreDependency
 from firstfix.media.upload_form import UPLOAD_FORM_OPENAPI, open_upload_form
+from firstfix.orders.models import AttachmentKind
 
-# A file is in memory while it is stored and converted. The others wait on disk.
+# A file is in memory while it is stored or converted, so the others wait before they are read.
 _store_semaphore = asyncio.Semaphore(8)
+_conversion_semaphore = asyncio.Semaphore(2)
 
 router = APIRouter(prefix="/media", tags=["media"])
 
@@ -56,7 +64,7 @@ async def upload_media(
             )
     if attachment.kind in IMAGE_KINDS:
         # Fills the cache, since decoding would otherwise be most of the report's rendering time.
-        background_tasks.add_task(load_print_image, media_store, remote_key, attachment.kind)
+        background_tasks.add_task(_cache_print_image, media_store, remote_key, attachment.kind)
     return UploadResultSchema(remote_key=remote_key)
 
 
@@ -73,3 +81,11 @@ async def download_media(
 ) -> StreamingResponse:
     record = await get_visible_file_record(session, user, key)
     return await build_download_response(media_store, record)
+
+
+async def _cache_print_image(
+    media_store: MediaStore, remote_key: str, kind: AttachmentKind
+) -> None:
+    async with _conversion_semaphore:
+        with suppress(MediaStoreUnavailableError):
+            await load_print_image(media_store, remote_key, kind)
