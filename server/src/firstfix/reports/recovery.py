@@ -10,6 +10,7 @@ from firstfix.clock import get_current_time
 from firstfix.database import SessionFactory
 from firstfix.media.storage import MediaStore
 from firstfix.orders.models import Attachment, AttachmentKind, WorkOrder
+from firstfix.reports.errors import OrderNotSyncedError
 from firstfix.reports.service import render_report
 
 # An older order's report is rendered when somebody opens it.
@@ -37,5 +38,8 @@ async def try_render_report(
     """A failure is logged, and `render_missing_reports` retries it."""
     try:
         await render_report(session_factory, media_store, order_id)
+    except OrderNotSyncedError:
+        # A former assignee's failed visit is acknowledged, but leaves the order unfinished.
+        return
     except Exception:
         logger.exception("report_failed", order_id=str(order_id))
