@@ -20,6 +20,7 @@ from firstfix.admin.error_messages import describe_error, describe_field_errors
 from firstfix.admin.error_pages import DATABASE_ERROR_MESSAGE, DATABASE_ERRORS
 from firstfix.admin.flash import set_flash_message
 from firstfix.admin.pagination import ListPage, load_list_page
+from firstfix.admin.views.fields import TextForm
 from firstfix.database import Base
 from firstfix.errors import ApiError
 from firstfix.references import get_referenced_record
@@ -92,7 +93,7 @@ class FormView(ListView, Generic[RecordT]):
         async with self.session_maker() as session:
             fields = await self.build_fields(session)
 
-        class RecordForm(Form):
+        class RecordForm(TextForm):
             fingerprint = HiddenField()
 
         for field_name in map(str, rules or ()):

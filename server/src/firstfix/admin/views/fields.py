@@ -1,11 +1,13 @@
 """Form fields only collect text. The payload classes validate it."""
 
+from http import HTTPStatus
 from uuid import UUID
 
 from sqlalchemy import Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from starlette.datastructures import UploadFile
-from wtforms import SelectField, StringField, TextAreaField
+from starlette.datastructures import FormData
+from starlette.exceptions import HTTPException
+from wtforms import FileField, Form, SelectField, StringField, TextAreaField
 from wtforms.validators import DataRequired
 
 from firstfix.companies.models import Company
@@ -13,6 +15,17 @@ from firstfix.companies.models import Company
 Choices = list[tuple[str, str]]
 
 REQUIRED = DataRequired("Fill in this field.")
+
+
+class TextForm(Form):
+    class Meta:
+        def wrap_formdata(self, form: Form, formdata: FormData | None) -> FormData | None:
+            """Refuse a file or U+0000 in a text field, before a filter or a query receives it."""
+            for name, value in formdata.multi_items() if formdata else ():
+                is_text = isinstance(value, str) and "\0" not in value
+                if not is_text and not isinstance(getattr(form, name, None), FileField):
+                    raise HTTPException(HTTPStatus.BAD_REQUEST)
+            return formdata
 
 
 def build_required_field(label: str, description: str = "") -> StringField:
@@ -53,9 +66,7 @@ async def load_choices(session: AsyncSession, query: Select[UUID, str]) -> Choic
     return [(str(record_id), label) for record_id, label in await session.execute(query)]
 
 
-def _strip_text(text: str | UploadFile | None) -> str:
-    if isinstance(text, UploadFile):
-        raise ValueError("Enter text in this field.")
+def _strip_text(text: str | None) -> str:
     # A browser submits each line break as CRLF.
     return (text or "").strip().replace("\r\n", "\n")
 
