@@ -1,5 +1,4 @@
 import asyncio
-from contextlib import suppress
 from io import BytesIO
 from pathlib import Path
 from tempfile import TemporaryDirectory
@@ -41,14 +40,6 @@ async def render_report(
             raise OrderNotSyncedError(f"work order {order_id} has no accepted completion")
         report = await _find_customer_copy(session, order_id)
         return report or await _create_report(session, media_store, order)
-
-
-async def render_accepted_report(
-    session_factory: SessionFactory, media_store: MediaStore, order_id: UUID
-) -> None:
-    """A former assignee's failed visit is acknowledged, but leaves the order unfinished."""
-    with suppress(OrderNotSyncedError):
-        await render_report(session_factory, media_store, order_id)
 
 
 async def _find_customer_copy(session: AsyncSession, order_id: UUID) -> Attachment | None:

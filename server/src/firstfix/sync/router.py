@@ -5,7 +5,7 @@ from firstfix.auth.dependencies import AUTH_ERRORS, CurrentUser
 from firstfix.database import DatabaseSession, SessionFactoryDependency
 from firstfix.errors import describe_errors
 from firstfix.media.storage import MediaStoreDependency
-from firstfix.reports.service import render_accepted_report
+from firstfix.reports.recovery import try_render_report
 from firstfix.schemas import ShortText
 from firstfix.sync.pull import read_pull_page
 from firstfix.sync.pull_schemas import PullPageSchema
@@ -38,7 +38,7 @@ async def push_items(
     for item in body.items[: len(outcome.results)]:
         if isinstance(item, CompletionItem):
             background_tasks.add_task(
-                render_accepted_report, session_factory, media_store, item.entity_id
+                try_render_report, session_factory, media_store, item.entity_id
             )
     if outcome.error is not None:
         return build_error_response(outcome.error, outcome.results, outcome.failed_item_id)
