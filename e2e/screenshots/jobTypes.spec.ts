@@ -139,6 +139,12 @@ test('signing before diagnostics', async ({ browser, page }) => {
   await captureOfficeOrder(browser, plate, 'order waiting for diagnostics');
   await getButton(page, new RegExp(`^${plate}`)).click();
   await captureState(page, 'sign-off-order', 'Run diagnostics');
+  await getButton(page, 'Reopen').click();
+  await captureState(page, 'sign-off-reopen', 'Reopen the work?');
+  await closeSheet(page);
+  await getButton(page, /^Guide/).click();
+  await captureState(page, 'sign-off-guide', /^The customer has signed/);
+  await goBack(page);
   await getButton(page, 'Run diagnostics').click();
   await getButton(page, 'Run').click();
   await captureState(page, 'sign-off-diagnostics', 'Meter reading, key off and on');

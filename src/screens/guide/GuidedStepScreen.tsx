@@ -19,7 +19,8 @@ export function GuidedStepScreen(props: GuidedStepScreenProps): ReactElement {
   const { t } = useTranslation();
   const query = useWorkOrder(props.route.params.workOrderId);
   if (!query.data) return <FallbackScreen title={t('guide.title')} query={query} />;
-  return <Guide {...props} detail={query.data} />;
+  const detail = query.data.order.signOff ? { ...query.data, isReadOnly: true } : query.data;
+  return <Guide {...props} detail={detail} />;
 }
 
 function Guide({

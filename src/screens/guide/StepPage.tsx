@@ -10,6 +10,7 @@ import { ErrorBanner } from '@/components/ErrorBanner';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import type { Step } from '@/database/schema/library';
+import { isOrderReadOnly } from '@/domain/orderStatus';
 import { usePlatform } from '@/hooks/usePlatform';
 import type { OrderDetail } from '@/services/orders/orderDetail';
 
@@ -84,7 +85,15 @@ export function StepPage({
 
   return (
     <Screen header={header} footer={footer} scrollRef={scrollView}>
-      {isReadOnly && <Banner tone="neutral" icon="lock" message={t('errors.order_read_only')} />}
+      {isReadOnly && (
+        <Banner
+          tone="neutral"
+          icon="lock"
+          message={t(
+            isOrderReadOnly(detail.order) ? 'errors.order_read_only' : 'errors.order_signed',
+          )}
+        />
+      )}
       <Fragment key={step.id}>
         <Text role="heading" variant="heading">
           {step.title}
