@@ -18,7 +18,12 @@ from tests.sync.protocol import (
 
 @pytest.fixture
 def small_pages(monkeypatch):
-    for name in ("ORDER_PAGE_SIZE", "REFERENCE_PAGE_SIZE", "REFERENCE_PAGE_SIZE_WITH_ORDERS"):
+    for name in (
+        "FIRST_ORDER_PAGE_SIZE",
+        "ORDER_PAGE_SIZE",
+        "REFERENCE_PAGE_SIZE",
+        "REFERENCE_PAGE_SIZE_WITH_ORDERS",
+    ):
         monkeypatch.setattr(f"firstfix.sync.pull.{name}", 2)
 
 

@@ -68,8 +68,10 @@ async function recordOrderTombstones(transaction: Transaction, page: PullPage): 
     .where(inJsonArray(orderTombstones.workOrderId, assignedIds));
   await deleteNotices(transaction, 'reassigned', assignedIds);
 
+  const withdrawnIds = getTombstoneIds(page, 'workOrder');
+  if (withdrawnIds.length === 0) return;
   const knownIds = transaction.select({ id: orderTombstones.workOrderId }).from(orderTombstones);
-  const isWithdrawn = inJsonArray(workOrders.id, getTombstoneIds(page, 'workOrder'));
+  const isWithdrawn = inJsonArray(workOrders.id, withdrawnIds);
   const orders = await transaction
     .select()
     .from(workOrders)

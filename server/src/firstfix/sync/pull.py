@@ -15,9 +15,10 @@ from firstfix.sync.streams import (
     read_stream_head,
 )
 
-ORDER_PAGE_SIZE = 100
+ORDER_PAGE_SIZE = 250
 REFERENCE_PAGE_SIZE = 5000
-# Keeps a page that has orders small, so that they appear quickly.
+# These keep a page small, so that its orders appear quickly.
+FIRST_ORDER_PAGE_SIZE = 100
 REFERENCE_PAGE_SIZE_WITH_ORDERS = 500
 
 
@@ -35,8 +36,9 @@ async def read_pull_page(session: AsyncSession, user: User, since: str | None) -
 
     order_filter = build_order_filter(user)
     reference_filter = build_reference_filter(user)
+    order_limit = ORDER_PAGE_SIZE if cursor.order_position else FIRST_ORDER_PAGE_SIZE
     orders = await read_changes(
-        session, order_filter, cursor.order_position, last_number, ORDER_PAGE_SIZE
+        session, order_filter, cursor.order_position, last_number, order_limit
     )
     reference_limit = (
         REFERENCE_PAGE_SIZE_WITH_ORDERS if orders.change_count else REFERENCE_PAGE_SIZE
