@@ -45,9 +45,9 @@ function createExecutor(executeStatement: SqliteConnection['executeStatement']):
       // For `get`, sqlite-proxy expects the first row itself, or undefined when there is none.
       return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };
     },
-    { schema: relationalSchema },
-    // sqlite-proxy reads `casing` only from its third argument, and the rest from its second.
-    { casing: 'snake_case' },
+    // sqlite-proxy reads both `casing` and `schema` only if they follow a batch callback.
+    () => Promise.reject(new Error('Executor does not support batch')),
+    { casing: 'snake_case', schema: relationalSchema },
   );
 }
 
