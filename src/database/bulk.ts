@@ -22,7 +22,7 @@ export async function upsertRows<Table extends SQLiteTable>(
   if (!firstRow) return;
   const keys = Object.keys(getTableColumns(table)).filter((key) => key in firstRow);
   const names = keys.map((key) => `"${toSnakeCase(key)}"`);
-  const values = names.map((_name, index) => `tuple ->> ${index}`);
+  const values = names.map((_name, index) => `tuple ->> '$[${index}]'`);
   const assignments = names.map((name) => `${name} = excluded.${name}`);
   const tuples = rows.map((row: Record<string, unknown>) => keys.map((key) => row[key]));
 

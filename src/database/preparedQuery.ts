@@ -1,3 +1,5 @@
+import { type Placeholder, sql } from 'drizzle-orm';
+
 import type { Executor } from './connection';
 
 /**
@@ -14,3 +16,9 @@ export function definePreparedQuery<Query>(
     return query;
   };
 }
+
+/**
+ * The placeholder `limit`. SQLite compiles a statement again each time that a bare LIMIT parameter
+ * is bound. Drizzle accepts an expression there, although its types do not.
+ */
+export const LIMIT_PLACEHOLDER = sql`${sql.placeholder('limit')} + 0` as unknown as Placeholder;

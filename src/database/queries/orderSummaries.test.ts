@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { createTestContext } from '@/testing/createTestContext';
 import { insertOrder, insertRow } from '@/testing/insertRecords';
 
-import { countOrders, listOrderSummaries } from './orderSummaries';
+import { countOrders, listOrderSummaries, listOrdersWithStarted } from './orderSummaries';
 import { outboxItems } from '../schema/sync';
 
 const SYNCED = { progress: 'completed', syncedAt: '2026-03-01T12:00:00Z' };
@@ -81,4 +81,14 @@ test('counts the orders that match the search for each filter', async () => {
   const counts = await countOrders(context.database.reader, 'ab123');
 
   expect(counts).toEqual({ all: 3, open: 1, in_progress: 0, completed: 1, synced: 1 });
+});
+
+test('includes an order in progress that is beyond the limit', async () => {
+  await insertOrder(context, { number: 'WO-1', scheduledAt: '2026-03-02T08:00:00Z' });
+  await insertOrder(context, { number: 'WO-2', progress: 'in_progress' });
+  const options = { filter: 'all', searchText: '', limit: 1 };
+
+  const orders = await listOrdersWithStarted(context.database.reader, options);
+
+  expect(orders.map(({ number }) => number)).toEqual(['WO-1', 'WO-2']);
 });

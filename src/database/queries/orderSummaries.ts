@@ -5,8 +5,8 @@ import { getOrderStatus, type OrderProgress, type OrderStatus } from '@/domain/o
 import { getCompanySearchKey } from '@/domain/searchKeys';
 
 import type { Executor } from '../connection';
-import { definePreparedQuery } from '../preparedQuery';
-import { buildIsCleanCondition, selectOrderSyncState } from './syncState';
+import { definePreparedQuery, LIMIT_PLACEHOLDER } from '../preparedQuery';
+import { buildIsCleanCondition, type OrderSyncState, selectOrderSyncState } from './syncState';
 import { companies, vehicles } from '../schema/fleet';
 import { templates } from '../schema/library';
 import { type WorkOrder, workOrders } from '../schema/workOrders';
@@ -71,21 +71,33 @@ export function getSearchParameters(searchText: string): Record<string, string> 
   };
 }
 
+const summaryColumns = {
+  ...orderColumns,
+  plate: vehicles.plate,
+  make: vehicles.make,
+  model: vehicles.model,
+  companyName: companies.name,
+  templateName: templates.name,
+  syncState: selectOrderSyncState(workOrders.id),
+};
+const summaryKeys = Object.keys(summaryColumns);
+
+/** Drizzle's own mapping of the rows takes longer than the query. */
+function parseSummary(values: unknown[]): OrderSummary {
+  const fields: Record<string, unknown> = {};
+  summaryKeys.forEach((key, index) => (fields[key] = values[index]));
+  fields.signOff &&= workOrders.signOff.mapFromDriverValue(fields.signOff);
+  const row = fields as Omit<OrderSummary, 'status'> & { syncState: OrderSyncState };
+  return Object.assign(row, { status: getOrderStatus(row, row.syncState) });
+}
+
 function defineSummaryQuery(
   condition: SQL | undefined,
   ...ordering: SQL[]
 ): (executor: Executor, limit: number, parameters?: object) => Promise<OrderSummary[]> {
   const prepareQuery = definePreparedQuery((executor) =>
     executor
-      .select({
-        ...orderColumns,
-        plate: vehicles.plate,
-        make: vehicles.make,
-        model: vehicles.model,
-        companyName: companies.name,
-        templateName: templates.name,
-        syncState: selectOrderSyncState(workOrders.id),
-      })
+      .select(summaryColumns)
       .from(workOrders)
       .innerJoin(vehicles, eq(vehicles.id, workOrders.vehicleId))
       .innerJoin(companies, eq(companies.id, workOrders.companyId))
@@ -95,11 +107,11 @@ function defineSummaryQuery(
       )
       .where(condition)
       .orderBy(...ordering)
-      .limit(sql.placeholder('limit')),
+      .limit(LIMIT_PLACEHOLDER),
   );
   return async (executor, limit, parameters) => {
-    const rows = await prepareQuery(executor).all({ ...parameters, limit });
-    return rows.map((row) => Object.assign(row, { status: getOrderStatus(row, row.syncState) }));
+    const rows = await prepareQuery(executor).values({ ...parameters, limit });
+    return rows.map(parseSummary);
   };
 }
 
@@ -124,6 +136,18 @@ export async function listOrderSummaries(
   if (currentOrders.length === limit) return currentOrders;
   const syncedOrders = await listSyncedOrders(executor, limit - currentOrders.length, parameters);
   return [...currentOrders, ...syncedOrders];
+}
+
+/** Appends the orders in progress that are beyond `limit`, because the list pins one on top. */
+export async function listOrdersWithStarted(
+  executor: Executor,
+  options: OrderListOptions,
+): Promise<OrderSummary[]> {
+  const orders = await listOrderSummaries(executor, options);
+  if (options.filter !== 'all' || orders.length < options.limit) return orders;
+  const listedIds = new Set(orders.map(({ id }) => id));
+  const startedOrders = await listOrderSummaries(executor, { ...options, filter: 'in_progress' });
+  return [...orders, ...startedOrders.filter(({ id }) => !listedIds.has(id))];
 }
 
 /** The orders whose vehicle still needs a visit, in the order of their schedule. */
