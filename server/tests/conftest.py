@@ -10,7 +10,14 @@ from firstfix.auth.tokens import start_auth_session
 from firstfix.migrations.runner import upgrade_database
 from firstfix.settings import ApiSettings
 from tests.database import delete_all_rows, open_temporary_database
-from tests.factories import PASSWORD, create_admin_user, create_order, create_user
+from tests.factories import (
+    PASSWORD,
+    create_admin_user,
+    create_device,
+    create_link,
+    create_order,
+    create_user,
+)
 
 
 @pytest.fixture(scope="session", autouse=True)
@@ -92,6 +99,16 @@ async def anonymous_client(create_client):
 @pytest.fixture
 async def order(session, technician):
     return await create_order(session, technician)
+
+
+@pytest.fixture
+async def device(session):
+    return await create_device(session)
+
+
+@pytest.fixture
+async def link(session, order, device):
+    return await create_link(session, order, device)
 
 
 @pytest.fixture

@@ -2,13 +2,10 @@ import pytest
 
 from firstfix.auth.throttle import MAX_ATTEMPTS_PER_ADDRESS
 from tests.admin.pages import get_field_error, submit_form
+from tests.auth.requests import post_login
 from tests.factories import PASSWORD, create_admin_user, create_self_installer
 
 NEW_PASSWORD = "another-password"
-
-
-async def sign_in_to_app(client, email, password):
-    return await client.post("/auth/login", json={"email": email, "password": password})
 
 
 async def submit_new_user(admin_client, **changes):
@@ -19,7 +16,7 @@ async def submit_new_user(admin_client, **changes):
 async def test_new_technician_can_sign_in_to_the_app(admin_client, anonymous_client):
     await submit_new_user(admin_client)
 
-    response = await sign_in_to_app(anonymous_client, "ada@example.com", PASSWORD)
+    response = await post_login(anonymous_client, "ada@example.com", PASSWORD)
 
     assert response.json()["user"]["role"] == "technician"
 
@@ -70,13 +67,13 @@ async def test_renaming_keeps_a_phone_signed_in(admin_client, client, technician
 async def test_deactivated_user_cannot_sign_in(admin_client, anonymous_client, technician):
     await submit_form(admin_client, f"/admin/user/edit/{technician.id}", is_active=False)
 
-    assert (await sign_in_to_app(anonymous_client, technician.email, PASSWORD)).status_code == 401
+    assert (await post_login(anonymous_client, technician.email, PASSWORD)).status_code == 401
 
 
 async def test_reset_password_signs_in(admin_client, anonymous_client, technician):
     await submit_form(admin_client, f"/admin/user/edit/{technician.id}", new_password=NEW_PASSWORD)
 
-    assert (await sign_in_to_app(anonymous_client, technician.email, NEW_PASSWORD)).is_success
+    assert (await post_login(anonymous_client, technician.email, NEW_PASSWORD)).is_success
 
 
 async def test_self_install_flag_takes_effect_at_once(session, admin_client, create_client):
@@ -109,11 +106,11 @@ async def test_deactivated_colleague_cannot_sign_in(session, admin_client):
 
 async def test_password_reset_ends_a_lockout(admin_client, anonymous_client, technician):
     for _ in range(MAX_ATTEMPTS_PER_ADDRESS):
-        await sign_in_to_app(anonymous_client, technician.email, "wrong")
+        await post_login(anonymous_client, technician.email, "wrong")
 
     await submit_form(admin_client, f"/admin/user/edit/{technician.id}", new_password=NEW_PASSWORD)
 
-    assert (await sign_in_to_app(anonymous_client, technician.email, NEW_PASSWORD)).is_success
+    assert (await post_login(anonymous_client, technician.email, NEW_PASSWORD)).is_success
 
 
 async def test_sign_out_address_can_be_opened_as_a_page(admin_client):

@@ -7,7 +7,7 @@ from firstfix.calibrations.schemas import CalibrationPointSchema
 from firstfix.clock import get_current_time
 from tests.calibrations.items import FUEL_POINTS, build_calibration_item
 from tests.commands.kits import sync_order
-from tests.factories import create_diagnostic_run, create_link
+from tests.factories import create_diagnostic_run
 from tests.sync.protocol import (
     build_completion_item,
     get_error,
@@ -19,11 +19,6 @@ from tests.sync.protocol import (
 TABLE = [
     CalibrationPointSchema(raw_value=raw, reference_value=litres) for raw, litres in FUEL_POINTS
 ]
-
-
-@pytest.fixture
-async def link(session, order):
-    return await create_link(session, order)
 
 
 async def pull_point_count(client):

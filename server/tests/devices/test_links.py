@@ -24,11 +24,6 @@ from tests.sync.protocol import (
 
 
 @pytest.fixture
-async def device(session):
-    return await create_device(session)
-
-
-@pytest.fixture
 async def other_order(session, other_technician, order):
     return await create_order(
         session, other_technician, await create_vehicle(session, order.company_id)

@@ -6,7 +6,6 @@ import pytest
 from firstfix.gateway.options import GatewayOptions
 from firstfix.gateway.server import open_gateway
 from firstfix.tasks import run_in_background
-from tests.factories import create_device, create_link
 from tests.gateway.fake_tracker import FakeTracker
 from tests.gateway.frame_builders import build_handshake, build_record
 from tests.gateway.responding_tracker import RespondingTracker
@@ -57,16 +56,6 @@ def connect_tracker(open_socket):
 @pytest.fixture
 async def port(start_gateway):
     return await start_gateway()
-
-
-@pytest.fixture
-async def device(session):
-    return await create_device(session)
-
-
-@pytest.fixture
-async def link(session, order, device):
-    return await create_link(session, order, device)
 
 
 @pytest.fixture

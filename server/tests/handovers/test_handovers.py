@@ -7,7 +7,7 @@ from firstfix.orders.service import cancel_order
 from firstfix.periodic_jobs import run_periodic_jobs
 from firstfix.tasks import run_in_background
 from tests.commands.kits import PLATFORM_ADDRESS, set_fleet_platform, sync_order
-from tests.factories import create_device, create_link, create_order
+from tests.factories import create_link, create_order
 from tests.handovers.requests import (
     expire_handovers,
     has_handover_flag,
@@ -22,16 +22,6 @@ from tests.sync.protocol import get_error
 async def order(session, order):
     await set_fleet_platform(session, order)
     return order
-
-
-@pytest.fixture
-async def device(session):
-    return await create_device(session)
-
-
-@pytest.fixture
-async def link(session, order, device):
-    return await create_link(session, order, device)
 
 
 @pytest.fixture

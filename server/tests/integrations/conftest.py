@@ -2,7 +2,7 @@ import pytest
 
 from firstfix.integrations.keys import create_key
 from firstfix.integrations.schemas import IntegrationKeyPayload
-from tests.factories import create_company, create_device, create_link
+from tests.factories import create_company
 from tests.integrations.fleet_platform import FleetPlatform
 
 
@@ -28,13 +28,3 @@ async def platform(create_platform, order):
 @pytest.fixture
 async def other_platform(session, create_platform):
     return await create_platform((await create_company(session)).id)
-
-
-@pytest.fixture
-async def device(session):
-    return await create_device(session)
-
-
-@pytest.fixture
-async def link(session, order, device):
-    return await create_link(session, order, device)

@@ -9,7 +9,6 @@ from tests.factories import (
     build_requirement,
     build_step,
     create_diagnostic_run,
-    create_link,
     create_order,
     create_template,
     create_uploaded_image,
@@ -27,11 +26,6 @@ async def order(session, technician):
     requirements = build_requirement("unit", "photo"), build_requirement("fused", "check")
     template = await create_template(session, steps=[build_step("mount", *requirements)])
     return await create_order(session, technician, template=template)
-
-
-@pytest.fixture
-async def link(session, order):
-    return await create_link(session, order)
 
 
 @pytest.fixture

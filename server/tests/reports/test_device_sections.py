@@ -28,11 +28,6 @@ async def order(session, technician):
     return await create_synced_order(session, technician)
 
 
-@pytest.fixture
-async def link(session, order):
-    return await create_link(session, order)
-
-
 def test_every_check_has_a_label():
     assert set(CHECK_LABELS) == set(get_args(CheckName))
 
