@@ -9,7 +9,7 @@ from firstfix.commands.parameters import DeviceParametersSchema
 from firstfix.diagnostics.schemas import CheckName
 from firstfix.reports.labels import CHECK_LABELS, PARAMETER_FORMATS
 from tests.factories import create_diagnostic_run, create_link, save_record
-from tests.reports.builders import COMPLETED_AT, create_note, create_synced_order, download_text
+from tests.reports.builders import COMPLETED_AT, create_note, download_text
 
 MINUTE = timedelta(minutes=1)
 KIT_COMMAND = {
@@ -21,11 +21,6 @@ KIT_COMMAND = {
         "wiredIgnition": True,
     },
 }
-
-
-@pytest.fixture
-async def order(session, technician):
-    return await create_synced_order(session, technician)
 
 
 def test_every_check_has_a_label():

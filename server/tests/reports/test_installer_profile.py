@@ -3,12 +3,7 @@ import pytest
 from firstfix.media.limits import MAX_PHOTO_BYTES
 from tests.cli import run_command
 from tests.media.files import build_image
-from tests.reports.builders import create_synced_order, download_report, download_text
-
-
-@pytest.fixture
-async def order(session, technician):
-    return await create_synced_order(session, technician)
+from tests.reports.builders import download_report, download_text
 
 
 @pytest.fixture

@@ -6,12 +6,7 @@ from sqlalchemy import select
 from firstfix.reports.models import Report
 from firstfix.reports.service import render_report
 from tests.factories import create_order, create_self_installer, create_user, save_record
-from tests.reports.builders import create_note, create_synced_order, download_page_texts
-
-
-@pytest.fixture
-async def order(session, technician):
-    return await create_synced_order(session, technician)
+from tests.reports.builders import create_note, download_page_texts
 
 
 async def test_download_renders_a_missing_report(client, order):

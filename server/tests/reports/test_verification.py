@@ -6,12 +6,7 @@ import pytest
 from pypdf import PdfReader
 
 from tests.cli import run_command
-from tests.reports.builders import create_synced_order, extract_page_texts
-
-
-@pytest.fixture
-async def order(session, technician):
-    return await create_synced_order(session, technician)
+from tests.reports.builders import extract_page_texts
 
 
 @pytest.fixture
