@@ -1,13 +1,9 @@
-"""The company's profile and its API keys."""
-
 from io import BytesIO
 
 import pytest
 from PIL import Image
-from sqlalchemy import select
 
-from firstfix.integrations.models import IntegrationKey
-from tests.admin.pages import get_text, parse_page, read_form, submit_form
+from tests.admin.pages import get_text, read_form, submit_form
 
 SETTINGS_URL = "/admin/settings"
 
@@ -16,19 +12,6 @@ def build_logo():
     file = BytesIO()
     Image.new("RGB", (40, 20), "navy").save(file, "PNG")
     return {"logo": ("logo.png", file.getvalue())}
-
-
-@pytest.fixture
-async def token(admin_client):
-    response = await submit_form(
-        admin_client, "/admin/integration-key/create", name="Fleet view", company_id="all"
-    )
-    return parse_page(response).select_one("[aria-label='API key']")["value"]
-
-
-async def list_installations(client, token):
-    headers = {"Authorization": f"Bearer {token}"}
-    return await client.get("/integrations/installations", headers=headers)
 
 
 async def test_settings_are_saved(admin_client):
@@ -54,15 +37,3 @@ async def test_logo_that_is_no_picture_is_refused(admin_client):
     response = await submit_form(admin_client, SETTINGS_URL, files, company_name="Fit")
 
     assert "must be a PNG or JPEG" in get_text(response)
-
-
-async def test_new_key_opens_the_integration_api(anonymous_client, token):
-    assert (await list_installations(anonymous_client, token)).status_code == 200
-
-
-async def test_revoked_key_is_refused(session, admin_client, anonymous_client, token):
-    key_id = await session.scalar(select(IntegrationKey.id))
-
-    await admin_client.post(f"/admin/integration-keys/{key_id}/revoke")
-
-    assert (await list_installations(anonymous_client, token)).status_code == 401

@@ -18,6 +18,7 @@ from firstfix.admin.routers import (
     exports,
     guides,
     imports,
+    integration_keys,
     order_actions,
     orders,
     overview,
@@ -50,6 +51,7 @@ ROUTERS = (
     guides.router,
     imports.router,
     settings.router,
+    integration_keys.router,
 )
 VIEWS = (
     OrderView,

@@ -1,4 +1,3 @@
-from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import func, select
@@ -16,6 +15,7 @@ from firstfix.orders.aggregates import load_aggregates
 from firstfix.orders.children import is_child_deleted
 from firstfix.orders.completion_blockers import check_blockers
 from firstfix.orders.completion_evidence import collect_evidence, get_uploaded_ids
+from firstfix.orders.completion_flags import get_evidence_flag_kinds, get_visit_flag_kinds
 from firstfix.orders.completion_rules import CompletionEvidence
 from firstfix.orders.errors import CompletionRefusedError, FilesMissingError
 from firstfix.orders.intervention import get_permitted_template, lock_order_for_work
@@ -34,9 +34,6 @@ from firstfix.orders.schemas import WorkOrderAggregateSchema
 from firstfix.orders.sign_off import get_sign_off
 from firstfix.reports.labels import FAILURE_LABELS
 from firstfix.templates.schemas import GuideTemplateSchema
-
-# A phone's clock drifts between the pull that measures its offset and the completion.
-CLOCK_DRIFT_TOLERANCE = timedelta(seconds=5)
 
 _EVIDENCE_FIELD_NAMES = {
     "device_link_ids",
@@ -72,12 +69,12 @@ async def complete_order(
         await check_blockers(session, user, aggregate, payload, evidence)
 
     _set_completion(order, user, payload, evidence)
-    flag_kinds = _get_visit_flag_kinds(order, evidence)
+    flag_kinds = get_visit_flag_kinds(order, evidence)
     if payload.failure_reason:
         flag_kinds.append(ReviewFlagKind.NOT_COMPLETED)
         await return_repaired_trackers(session, order)
     else:
-        flag_kinds += _get_evidence_flag_kinds(aggregate, payload, evidence, template)
+        flag_kinds += get_evidence_flag_kinds(aggregate, payload, evidence, template)
         await request_handovers(session, order, {device.device_id for device in evidence.devices})
     await record_mountings(session, order, aggregate, template)
     await record_replaced_link_changes(session, order)
@@ -150,57 +147,3 @@ async def _check_files(
     ]
     if missing_ids:
         raise FilesMissingError(missing_ids)
-
-
-def _get_visit_flag_kinds(order: WorkOrder, evidence: CompletionEvidence) -> list[ReviewFlagKind]:
-    completed_at = evidence.completed_at
-    ran_at = max((run.ran_at for run in evidence.diagnostic_runs), default=completed_at)
-    latest_time = get_current_time() + CLOCK_DRIFT_TOLERANCE
-    conditions = {
-        ReviewFlagKind.CLOCK_MISMATCH: not ran_at <= completed_at <= latest_time,
-        ReviewFlagKind.NO_LOCATION: None in (order.completed_lat, order.completed_lng),
-    }
-    return [kind for kind, applies in conditions.items() if applies]
-
-
-def _get_evidence_flag_kinds(
-    aggregate: WorkOrderAggregateSchema,
-    payload: CompletionPayload,
-    evidence: CompletionEvidence,
-    template: GuideTemplateSchema,
-) -> list[ReviewFlagKind]:
-    conditions = {
-        ReviewFlagKind.DIAGNOSTICS_DEFERRED: aggregate.sign_off is not None,
-        ReviewFlagKind.UNSIGNED: not evidence.has_signature,
-        ReviewFlagKind.FIRMWARE_OVERRIDE: any(
-            device.has_firmware_override for device in evidence.devices
-        ),
-        ReviewFlagKind.TEMPLATE_CHANGED: _has_missing_check(aggregate, payload, template),
-        ReviewFlagKind.EVIDENCE_CHANGED: _has_evidence_changed(aggregate, payload),
-    }
-    return [kind for kind, applies in conditions.items() if applies]
-
-
-def _has_missing_check(
-    aggregate: WorkOrderAggregateSchema, payload: CompletionPayload, template: GuideTemplateSchema
-) -> bool:
-    """A run from before a template change can lack the sensors and inputs of `template`."""
-    expected_names = {*(band.sensor for band in template.sensor_ranges), *template.input_tests}
-    return any(
-        not expected_names.issubset(check.name for check in run.checks)
-        for run in aggregate.diagnostic_runs
-        if run.id in payload.diagnostic_run_ids
-    )
-
-
-def _has_evidence_changed(aggregate: WorkOrderAggregateSchema, payload: CompletionPayload) -> bool:
-    link_ids = {link.id for link in aggregate.device_links}
-    latest_runs = {run.device_link_id: run for run in aggregate.diagnostic_runs}.values()
-    photo_count = sum(item.kind == AttachmentKind.PHOTO for item in aggregate.attachments)
-    return (
-        link_ids != set(payload.device_link_ids)
-        or link_ids != set((aggregate.sign_off or payload).device_link_ids)
-        or photo_count > MAX_PHOTO_COUNT
-        or not get_uploaded_ids(aggregate).issuperset(payload.attachment_ids)
-        or any(not run.passed for run in latest_runs if run.device_link_id in link_ids)
-    )

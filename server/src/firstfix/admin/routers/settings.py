@@ -1,10 +1,9 @@
-"""The company's profile, and the revocation of API keys."""
+"""The installing company's profile."""
 
 import asyncio
 from functools import cache
 from http import HTTPStatus
 from typing import Annotated
-from uuid import UUID
 from zoneinfo import available_timezones
 
 from fastapi import APIRouter, Form, Request, Response, UploadFile
@@ -12,7 +11,6 @@ from fastapi import APIRouter, Form, Request, Response, UploadFile
 from firstfix.admin.context import AdminDatabaseSession
 from firstfix.admin.pages import redirect_with_message, render_page
 from firstfix.errors import ApiError
-from firstfix.integrations.keys import revoke_key
 from firstfix.reports.installer_profile import convert_logo, save_installer_profile
 from firstfix.reports.models import INSTALLER_PROFILE_ID, InstallerProfile
 from firstfix.reports.schemas import InstallerProfilePayload
@@ -51,14 +49,6 @@ async def save_settings(
         )
     await save_installer_profile(session, payload, logo_png, remove_logo=remove_logo)
     return redirect_with_message(request, "/admin/settings", "Settings saved.")
-
-
-@router.post("/integration-keys/{key_id}/revoke")
-async def revoke_integration_key(
-    request: Request, session: AdminDatabaseSession, key_id: UUID
-) -> Response:
-    await revoke_key(session, key_id)
-    return redirect_with_message(request, "/admin/integration-key/list", "API key revoked.")
 
 
 @cache

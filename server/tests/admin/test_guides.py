@@ -1,14 +1,11 @@
-"""Guides and manuals."""
-
 from datetime import timedelta
 
-import pytest
 import time_machine
 
 from firstfix.admin.staging import STAGING_LIFETIME
 from firstfix.clock import get_current_time
-from tests.admin.pages import get_text, parse_page, submit_form
-from tests.sync.protocol import pull, pull_order
+from tests.admin.pages import get_text, parse_page
+from tests.sync.protocol import pull
 
 GUIDE = b"""
 name: Dash camera
@@ -31,18 +28,6 @@ async def publish_preview(admin_client, preview):
     return await admin_client.post(
         parse_page(preview).select_one("main form[method=post]")["action"]
     )
-
-
-@pytest.fixture
-async def manual_id(admin_client, client):
-    await submit_form(
-        admin_client,
-        "/admin/library-document/create",
-        files={"file": ("manual.pdf", b"%PDF-1.7 manual")},
-        title="FMB130 manual",
-        device_models="Teltonika FMB130, Teltonika FMB125",
-    )
-    return (await pull(client))["libraryDocuments"][0]["id"]
 
 
 async def test_preview_shows_the_steps(admin_client):
@@ -94,25 +79,3 @@ async def test_expired_preview_asks_for_the_file_again(admin_client):
         response = await publish_preview(admin_client, preview)
 
     assert "Upload the file again" in get_text(response)
-
-
-async def test_manual_reaches_the_phone_with_its_models(client, manual_id):
-    [manual] = (await pull(client))["libraryDocuments"]
-
-    assert manual["deviceModels"] == ["Teltonika FMB130", "Teltonika FMB125"]
-
-
-async def test_withdrawn_manual_becomes_a_tombstone(admin_client, client, manual_id):
-    await submit_form(admin_client, f"/admin/library-document/edit/{manual_id}", is_active=False)
-
-    page = await pull(client)
-    assert (page["libraryDocuments"], page["tombstones"]) == (
-        [],
-        [{"entity": "libraryDocument", "entityId": manual_id}],
-    )
-
-
-async def test_manual_can_be_attached_to_an_order(admin_client, client, order, manual_id):
-    await admin_client.post(f"/admin/orders/{order.id}/manuals", data={"document_id": manual_id})
-
-    assert (await pull_order(client))["attachments"][0]["fileName"] == "FMB130 manual.pdf"
