@@ -14,18 +14,19 @@ async function truncateBody(response: Response) {
   return bytes.byteLength === 0 ? response : new Response(bytes.slice(0, -2), response);
 }
 
-/** `send` delivers the request now, and `sendLate` after the phone may have given up on it. */
+/** `send` delivers the request now, and `sendLate` after the phone's timeout may have passed. */
 const FAULTS = {
-  lostRequest: rejectRequest,
-  lostResponse: ({ send }) => send().then(rejectRequest),
-  concurrentDuplicate: ({ send }) => send(2),
-  lateDuplicate: ({ send, sendLate }) => send().finally(sendLate),
+  dropRequest: rejectRequest,
+  dropResponse: ({ send }) => send().then(rejectRequest),
+  sendConcurrentDuplicate: ({ send }) => send(2),
+  sendLateDuplicate: ({ send, sendLate }) => send().finally(sendLate),
   hangBeforeDelivery: ({ sendLate }) => new Promise(sendLate),
   hangAfterDelivery: ({ send }) => send().then(() => new Response(new ReadableStream())),
-  status503: () => Response.json({ code: 'database_unavailable', message: '' }, { status: 503 }),
-  status502AfterDelivery: ({ send }) => send().then(() => new Response('', { status: 502 })),
-  html200: () => new Response(PORTAL_PAGE, { headers: { 'Content-Type': 'text/html' } }),
-  truncatedBody: ({ send }) => send().then(truncateBody),
+  respondWith503: () =>
+    Response.json({ code: 'database_unavailable', message: '' }, { status: 503 }),
+  respondWith502AfterDelivery: ({ send }) => send().then(() => new Response('', { status: 502 })),
+  respondWithHtml: () => new Response(PORTAL_PAGE, { headers: { 'Content-Type': 'text/html' } }),
+  truncateResponse: ({ send }) => send().then(truncateBody),
 };
 
 /** One phone's connection to the real API. Simulated time stops while the server works. */

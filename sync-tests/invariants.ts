@@ -97,11 +97,11 @@ export async function assertFieldsHoldLatestWrite(server, writes: WriteLog, phon
       expect(receivedJson).toMatch(new RegExp(`"(${ownValues.join('|')})"`));
     }
 
-    const isOverruled =
+    const isServerValueKept =
       fieldName === 'plate'
         ? headerConflicts.some((conflict) => conflict.workOrderId === workOrderId)
         : writerName !== 'office' && hasReviewFlag(server, workOrderId, 'work_after_completion');
-    if (isOverruled) continue;
+    if (isServerValueKept) continue;
     const order = server.workOrders.find(({ id }) => id === workOrderId);
     const { plate } = server.vehicles.find(({ id }) => id === order.vehicleId);
     const value = { ...order, ...order.stepResults[0]?.values, plate }[fieldName];

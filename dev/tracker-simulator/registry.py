@@ -50,7 +50,7 @@ class TrackerRegistry:
         tracker = self.trackers_by_imei.setdefault(imei, SimulatedTracker(imei, self._environment))
         tracker.stop_scenario()
         scenario = SCENARIOS[scenario_id]
-        if scenario.is_silent or not scenario.has_server_address:
+        if scenario.has_stopped_reporting or not scenario.has_server_address:
             await self._delete_history(imei)
         tracker.start_scenario(scenario_id)
         return tracker

@@ -14,7 +14,7 @@ class Scenario:
     is_ignition_wire_always_live: bool = False
     are_sensors_connected: bool = True
     responds_to_commands: bool = True
-    is_silent: bool = False
+    has_stopped_reporting: bool = False
     has_server_address: bool = True
 
 
@@ -25,11 +25,11 @@ SCENARIOS = {
     "three_satellites": Scenario("3 satellites", satellite_count=3, hdop=4.1),
     "never_acknowledges": Scenario("Never acknowledges", responds_to_commands=False),
     "weak_signal": Scenario("Weak signal", signal_level=1),
-    # Its last record is from a running engine, so sleep does not explain the silence.
+    # Its last record is from a running engine, so diagnostics do not report sleep_mode.
     "silent": Scenario(
-        "Silent", is_silent=True, supply_voltage=14.1, is_ignition_wire_always_live=True
+        "Silent", has_stopped_reporting=True, supply_voltage=14.1, is_ignition_wire_always_live=True
     ),
-    "asleep": Scenario("Asleep", is_silent=True, sleep_mode=2),
+    "asleep": Scenario("Asleep", has_stopped_reporting=True, sleep_mode=2),
     "old_firmware": Scenario("Old firmware", firmware="03.18.14_04"),
     "sensor_out_of_range": Scenario("Sensor out of range", supply_voltage=9.8),
     "sensor_disconnected": Scenario("Sensor disconnected", are_sensors_connected=False),

@@ -19,7 +19,7 @@ from vehicle import SimulatedVehicle
 
 REPORT_INTERVAL_SECONDS = 30
 RECONNECT_DELAY_SECONDS = 0.5
-SILENT_RECORD_AGE = timedelta(minutes=20)
+STALE_RECORD_AGE = timedelta(minutes=20)
 
 
 @dataclass(frozen=True)
@@ -92,8 +92,8 @@ class SimulatedTracker:
             if await reader.readexactly(1) != b"\x01":
                 raise ConnectionRefusedError(f"the gateway rejected IMEI {self.imei}")
             self._writer = writer
-            if scenario.is_silent:
-                self._send_record(age=SILENT_RECORD_AGE)
+            if scenario.has_stopped_reporting:
+                self._send_record(age=STALE_RECORD_AGE)
                 _acknowledgement = await reader.readexactly(4)
                 return
             report_task = asyncio.create_task(self._send_periodic_records())

@@ -6,7 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from firstfix.app import create_app
 from firstfix.body_limits import MAX_JSON_BODY_BYTES
 from firstfix.json_limits import MAX_JSON_DEPTH, MAX_JSON_VALUE_COUNT
-from tests.sync.protocol import build_company_item, build_step_item, get_error, push
+from tests.sync.protocol import build_company_item, build_step_item, get_error, push_items
 
 JSON_HEADERS = {"Content-Type": "application/json"}
 ORIGIN = "http://localhost:8081"
@@ -25,7 +25,10 @@ async def test_failed_commit_is_not_acknowledged(client, monkeypatch):
 
     monkeypatch.setattr(AsyncSession, "commit", fail_commit)
 
-    assert get_error(await push(client, build_company_item())) == (503, "database_unavailable")
+    assert get_error(await push_items(client, build_company_item())) == (
+        503,
+        "database_unavailable",
+    )
 
 
 async def test_unknown_path_is_not_reported_as_a_missing_record(client):
@@ -52,7 +55,7 @@ async def test_deep_nesting_is_named_as_the_reason(client, depth):
 async def test_too_many_json_values_are_refused_before_validation(client, order):
     values = dict.fromkeys(map(str, range(MAX_JSON_VALUE_COUNT)), 1)
 
-    response = await push(client, build_step_item(order, values))
+    response = await push_items(client, build_step_item(order, values))
 
     assert response.json()["message"] == f"body: JSON has more than {MAX_JSON_VALUE_COUNT} values"
 

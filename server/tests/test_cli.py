@@ -4,7 +4,7 @@ from tests.auth.requests import post_login
 from tests.cli import run_command
 from tests.database import open_temporary_database
 from tests.factories import PASSWORD
-from tests.sync.protocol import pull
+from tests.sync.protocol import pull_page
 
 ACCOUNT_OPTIONS = ("--name", "Ada", "--password", PASSWORD)
 
@@ -37,7 +37,7 @@ async def test_unreachable_database_is_reported_in_one_line(tmp_path):
     assert result.stderr.count("\n") == 1
 
 
-async def test_unmigrated_database_is_reported_with_the_remedy():
+async def test_unmigrated_database_error_names_the_migration_command():
     with open_temporary_database() as database_url:
         result = await run_command(database_url, "reset-sync-epoch")
 
@@ -49,7 +49,7 @@ async def test_repeated_migration_publishes_each_guide_once(database_url, client
     await run_command(database_url, "migrate-database")
     await run_command(database_url, "migrate-database")
 
-    assert {template["revision"] for template in (await pull(client))["templates"]} == {1}
+    assert {template["revision"] for template in (await pull_page(client))["templates"]} == {1}
 
 
 async def test_created_user_can_sign_in(database_url, anonymous_client):
@@ -73,8 +73,8 @@ async def test_create_user_refuses_a_malformed_email(database_url):
 
 
 async def test_reset_sync_epoch_changes_the_epoch(database_url, client):
-    epoch = (await pull(client))["epoch"]
+    epoch = (await pull_page(client))["epoch"]
 
     await run_command(database_url, "reset-sync-epoch")
 
-    assert (await pull(client))["epoch"] != epoch
+    assert (await pull_page(client))["epoch"] != epoch

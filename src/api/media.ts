@@ -52,7 +52,7 @@ export async function downloadMedia(
   await api.sendRequest({
     call: async (_http, init) => {
       const response = await files.downloadFile({ ...init, url: `${api.baseUrl}${urlPath}`, path });
-      // A download exposes no error body, so its status has to stand in for one.
+      // A download exposes no error body, so the error is derived from its status.
       const message = `GET ${urlPath} returned status ${response.status}`;
       return { response, error: { code: 'download_failed', message } };
     },

@@ -22,7 +22,7 @@ export interface ApiRequest<Data> {
     init: { headers: Record<string, string>; signal: AbortSignal },
     restartTimeout: () => void,
   ) => Promise<CallResult<Data>>;
-  /** Tells the API's answer from a captive portal's. Null for a response without a body. */
+  /** Distinguishes the API's response from a captive portal's. Null if it has no body. */
   expectedKey: NoInfer<keyof Data> | null;
   /** Covers the response body too. */
   timeoutMs?: number;

@@ -17,7 +17,7 @@ interface CaptureButtonProps {
   isLoading?: boolean;
 }
 
-/** The dashed area that stands where a photo, device or signature is still to be added. */
+/** A dashed placeholder button for a missing photo, device or signature. */
 export function CaptureButton({
   icon,
   label,

@@ -8,7 +8,7 @@ const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
 
 /**
  * Asks for confirmation before going back from a form with unsaved changes. After saving, leave
- * with `replace` or `popTo`, which pass without a question.
+ * with `replace` or `popTo`, which skip the confirmation.
  */
 export function DiscardGuard({ hasChanges }: { hasChanges: boolean }): ReactElement {
   const { t } = useTranslation();

@@ -12,7 +12,7 @@ interface EmptyStateProps {
   tone?: Tone;
   title: string;
   message: string;
-  /** The buttons that lead on from this state. */
+  /** The action buttons. */
   children?: ReactNode;
 }
 

@@ -26,7 +26,7 @@ interface StatusBadgeProps {
 }
 
 function getDisplayStatus({ status, order }: StatusBadgeProps): DisplayStatus {
-  // A sync error needs the user's action, so it outranks the others.
+  // A sync error needs the user's action, so it takes precedence.
   if (status === 'sync_error' || !order) return status;
   if (order.cancelledAt !== null) return 'cancelled';
   if (order.failureReason !== null) return 'not_completed';

@@ -21,7 +21,7 @@ describe('IMEI', () => {
     expect(findIdentifiers('imei', [line])).toEqual([IMEI]);
   });
 
-  test('is told from other numbers by its check digit', () => {
+  test('is distinguished from other numbers by its check digit', () => {
     expect(findIdentifiers('imei', ['490154203237510', '1102447719', IMEI])).toEqual([IMEI]);
   });
 

@@ -28,11 +28,11 @@ test('stops counting a confirmed step whose input was cleared', () => {
   expect(getDoneIds(stepResults)).toEqual([]);
 });
 
-test('resumes at the remembered step', () => {
+test('resumes at the stored step', () => {
   expect(getCurrentStepIndex(steps, 'fuse', [])).toBe(1);
 });
 
-test('resumes at the first unfinished step when none is remembered', () => {
+test('resumes at the first unfinished step when none is stored', () => {
   expect(getCurrentStepIndex(steps, null, ['fuse'])).toBe(0);
 });
 

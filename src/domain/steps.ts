@@ -61,14 +61,14 @@ export function getDoneStepIds(evidence: GuideEvidence): string[] {
     .map((step) => step.id);
 }
 
-/** Without a remembered step, as on a second phone, work resumes at the first unfinished one. */
+/** Without `currentStepId`, as on a second phone, work resumes at the first unfinished one. */
 export function getCurrentStepIndex(
   steps: readonly { id: string }[],
   currentStepId: string | null,
   doneStepIds: readonly string[],
 ): number {
-  const rememberedIndex = steps.findIndex((step) => step.id === currentStepId);
-  if (rememberedIndex !== -1) return rememberedIndex;
+  const storedIndex = steps.findIndex((step) => step.id === currentStepId);
+  if (storedIndex !== -1) return storedIndex;
   const unfinishedIndex = steps.findIndex((step) => !doneStepIds.includes(step.id));
   return unfinishedIndex === -1 ? Math.max(steps.length - 1, 0) : unfinishedIndex;
 }

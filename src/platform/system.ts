@@ -3,7 +3,7 @@ export type Unsubscribe = () => void;
 /** For text responses; files go through `FileStore`. It has no timeout, so pass a `signal`. */
 export type Fetch = (input: Request | string, init?: RequestInit) => Promise<Response>;
 
-/** The system's opinion, which can be wrong in both directions. It must never prevent a request. */
+/** As the system reports it, which can be wrong either way. It must never prevent a request. */
 export interface NetworkMonitor {
   getIsOnline: () => Promise<boolean>;
   /** `true` is repeated only when the phone changes network or its internet access changes. */

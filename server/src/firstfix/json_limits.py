@@ -1,4 +1,7 @@
-"""Pydantic builds an error of about 1 KB for each invalid value, so this check precedes it."""
+"""Limits the depth and the value count of a JSON body.
+
+Pydantic builds an error of about 1 KB for each invalid value, so this check precedes it.
+"""
 
 from collections.abc import Iterable
 

@@ -1,4 +1,4 @@
-"""What every API process repeats in the background. Several can run a job at once."""
+"""The background jobs of an API process. Several processes can run a job concurrently."""
 
 import asyncio
 from collections.abc import Awaitable, Callable

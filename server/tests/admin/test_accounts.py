@@ -93,12 +93,14 @@ async def test_own_account_cannot_be_deactivated(admin_client, admin_user):
     assert "Ask a colleague" in get_field_error(response, "is_active")
 
 
-async def test_deactivated_colleague_cannot_sign_in(session, admin_client):
-    colleague = await create_admin_user(session)
-    await submit_form(admin_client, f"/admin/admin-user/edit/{colleague.id}", is_active=False)
+async def test_deactivated_admin_user_cannot_sign_in(session, admin_client):
+    other_admin_user = await create_admin_user(session)
+    await submit_form(
+        admin_client, f"/admin/admin-user/edit/{other_admin_user.id}", is_active=False
+    )
 
     response = await admin_client.post(
-        "/admin/login", data={"email": colleague.email, "password": PASSWORD}
+        "/admin/login", data={"email": other_admin_user.email, "password": PASSWORD}
     )
 
     assert response.status_code == 401

@@ -9,7 +9,7 @@ from tests.factories import (
     create_order,
     create_vehicle,
 )
-from tests.sync.protocol import pull
+from tests.sync.protocol import pull_page
 
 
 async def submit_new_device(admin_client, imei):
@@ -19,11 +19,11 @@ async def submit_new_device(admin_client, imei):
 
 async def test_edited_company_reaches_the_phone(session, admin_client, client):
     company = await create_company(session)
-    previous_page = await pull(client)
+    previous_page = await pull_page(client)
 
     await submit_form(admin_client, f"/admin/company/edit/{company.id}", name="Acme")
 
-    assert (await pull(client, previous_page))["companies"][0]["name"] == "Acme"
+    assert (await pull_page(client, previous_page))["companies"][0]["name"] == "Acme"
 
 
 async def test_invalid_fleet_platform_creates_no_company(admin_client, client):
@@ -31,16 +31,16 @@ async def test_invalid_fleet_platform_creates_no_company(admin_client, client):
         admin_client, "/admin/company/create", name="Acme", fleet_platform_address="no port"
     )
 
-    assert (await pull(client))["companies"] == []
+    assert (await pull_page(client))["companies"] == []
 
 
 async def test_corrected_plate_reaches_the_phone(session, admin_client, client):
     vehicle = await create_vehicle(session)
-    previous_page = await pull(client)
+    previous_page = await pull_page(client)
 
     await submit_form(admin_client, f"/admin/vehicle/edit/{vehicle.id}", plate="ab-128-cd")
 
-    assert (await pull(client, previous_page))["vehicles"][0]["plate"] == "AB-128-CD"
+    assert (await pull_page(client, previous_page))["vehicles"][0]["plate"] == "AB-128-CD"
 
 
 async def test_plate_of_another_vehicle_is_refused(session, admin_client):
@@ -76,7 +76,7 @@ async def test_new_device_reaches_the_phone(admin_client, client):
 
     await submit_new_device(admin_client, imei)
 
-    assert (await pull(client))["devices"][0]["imei"] == imei
+    assert (await pull_page(client))["devices"][0]["imei"] == imei
 
 
 async def test_wrong_check_digit_is_explained(admin_client):
@@ -96,7 +96,7 @@ async def test_sim_number_can_be_cleared(session, admin_client, client):
 
     await submit_form(admin_client, f"/admin/device/edit/{device.id}", sim_phone_number="")
 
-    assert (await pull(client))["devices"][0]["simPhoneNumber"] is None
+    assert (await pull_page(client))["devices"][0]["simPhoneNumber"] is None
 
 
 async def test_fitted_device_keeps_its_company(session, admin_client, order):

@@ -5,7 +5,7 @@ import time_machine
 from firstfix.admin.staging import STAGING_LIFETIME
 from firstfix.clock import get_current_time
 from tests.admin.pages import get_text, parse_page
-from tests.sync.protocol import pull
+from tests.sync.protocol import pull_page
 
 GUIDE = b"""
 name: Dash camera
@@ -37,13 +37,13 @@ async def test_preview_shows_the_steps(admin_client):
 async def test_preview_publishes_nothing(admin_client, client):
     await upload_guide(admin_client)
 
-    assert (await pull(client))["templates"] == []
+    assert (await pull_page(client))["templates"] == []
 
 
 async def test_published_guide_reaches_the_phone_with_its_picture(admin_client, client):
     await publish_preview(admin_client, await upload_guide(admin_client))
 
-    [template] = (await pull(client))["templates"]
+    [template] = (await pull_page(client))["templates"]
     assert (await client.get(template["steps"][0]["imageUrls"][0])).content == IMAGE
 
 

@@ -1,7 +1,7 @@
 import pytest
 
 from tests.admin.pages import submit_form
-from tests.sync.protocol import pull, pull_order
+from tests.sync.protocol import pull_order, pull_page
 
 
 @pytest.fixture
@@ -13,11 +13,11 @@ async def manual_id(admin_client, client):
         title="FMB130 manual",
         device_models="Teltonika FMB130, Teltonika FMB125",
     )
-    return (await pull(client))["libraryDocuments"][0]["id"]
+    return (await pull_page(client))["libraryDocuments"][0]["id"]
 
 
 async def test_manual_reaches_the_phone_with_its_models(client, manual_id):
-    [manual] = (await pull(client))["libraryDocuments"]
+    [manual] = (await pull_page(client))["libraryDocuments"]
 
     assert manual["deviceModels"] == ["Teltonika FMB130", "Teltonika FMB125"]
 
@@ -25,7 +25,7 @@ async def test_manual_reaches_the_phone_with_its_models(client, manual_id):
 async def test_withdrawn_manual_becomes_a_tombstone(admin_client, client, manual_id):
     await submit_form(admin_client, f"/admin/library-document/edit/{manual_id}", is_active=False)
 
-    page = await pull(client)
+    page = await pull_page(client)
     assert (page["libraryDocuments"], page["tombstones"]) == (
         [],
         [{"entity": "libraryDocument", "entityId": manual_id}],

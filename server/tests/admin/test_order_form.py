@@ -13,7 +13,7 @@ from tests.factories import (
     create_vehicle,
 )
 from tests.reports.builders import create_synced_order
-from tests.sync.protocol import pull, pull_order
+from tests.sync.protocol import pull_order, pull_page
 
 
 @pytest.fixture
@@ -42,7 +42,7 @@ async def edit_order(admin_client, order, **changes):
 async def test_new_order_reaches_the_phone_with_its_vehicle(submit_new_order, client):
     await submit_new_order(make="Iveco")
 
-    page = await pull(client)
+    page = await pull_page(client)
     assert [(item["id"], item["make"]) for item in page["vehicles"]] == [
         (page["workOrders"][0]["vehicleId"], "Iveco")
     ]
@@ -143,7 +143,9 @@ async def test_cancelled_order_has_no_form(admin_client, order):
     assert "can no longer be changed" in get_text(response)
 
 
-async def test_self_installer_cannot_get_another_companys_order(session, submit_new_order):
+async def test_self_installer_cannot_be_assigned_an_order_of_another_company(
+    session, submit_new_order
+):
     response = await submit_new_order(
         assignee_id=(await create_self_installer(session)).id,
         template_slug=(await create_template(session)).slug,

@@ -19,7 +19,7 @@ from tests.reports.builders import (
     create_synced_order,
     extract_page_texts,
 )
-from tests.sync.protocol import pull, pull_order
+from tests.sync.protocol import pull_order, pull_page
 
 PDF_FILE = ("Wiring plan.pdf", b"%PDF-1.7 wiring")
 
@@ -110,7 +110,7 @@ async def test_removed_document_leaves_the_phone(session, admin_client, client, 
 
     await admin_client.post(f"/admin/orders/{order.id}/documents/{document.id}/remove")
 
-    assert (await pull(client))["tombstones"] == [
+    assert (await pull_page(client))["tombstones"] == [
         {"entity": "attachment", "entityId": str(document.id)}
     ]
 

@@ -38,7 +38,7 @@ async def test_short_password_is_refused_without_being_echoed(client):
     assert "tiny1" not in response.text
 
 
-async def test_guesses_of_the_current_password_are_throttled(client):
+async def test_attempts_on_the_current_password_are_throttled(client):
     for _ in range(MAX_ATTEMPTS_PER_ADDRESS):
         await post_password(client, "wrong")
 

@@ -12,7 +12,7 @@ from tests.sync.protocol import (
     build_completion_item,
     get_error,
     pull_order,
-    push,
+    push_items,
     push_successfully,
 )
 
@@ -59,13 +59,13 @@ async def test_each_push_replaces_the_table(client, link):
     ],
 )
 async def test_rejects_invalid_points(client, link, sensor, points):
-    response = await push(client, build_calibration_item(link, sensor, points))
+    response = await push_items(client, build_calibration_item(link, sensor, points))
 
     assert get_error(response) == (422, "invalid_request")
 
 
 async def test_another_user_cannot_calibrate(other_client, link):
-    assert (await push(other_client, build_calibration_item(link))).status_code == 404
+    assert (await push_items(other_client, build_calibration_item(link))).status_code == 404
 
 
 async def test_completed_order_keeps_its_calibration(session, client, order, link):
@@ -87,6 +87,6 @@ async def test_calibration_after_a_run_blocks_completion_despite_a_slow_clock(
         order, deviceLinkIds=[link.id], diagnosticRunIds=[run.id], unsignedReason="Nobody on site"
     )
 
-    response = await push(client, calibration, completion)
+    response = await push_items(client, calibration, completion)
 
     assert "diagnostics_stale" in response.json()["message"]

@@ -2,7 +2,13 @@ import pytest
 
 from firstfix.addresses import split_address
 from tests.factories import create_device, create_link, create_order, create_self_installer
-from tests.sync.protocol import build_device_item, get_error, pull, push, push_successfully
+from tests.sync.protocol import (
+    build_device_item,
+    get_error,
+    pull_page,
+    push_items,
+    push_successfully,
+)
 
 SIM_FIELDS = {"simPhoneNumber": "+44 (7700) 900-123", "iccid": "8944 1000 3012 3456 789"}
 
@@ -72,7 +78,7 @@ async def test_push_sets_the_sim_of_an_existing_device(session, client):
 
     await push_successfully(client, build_device_item(device.id, imei=device.imei, **SIM_FIELDS))
 
-    [pulled] = (await pull(client))["devices"]
+    [pulled] = (await pull_page(client))["devices"]
     assert (pulled["simPhoneNumber"], pulled["iccid"]) == ("+447700900123", "8944100030123456789")
 
 
@@ -81,9 +87,9 @@ async def test_push_without_a_sim_keeps_the_stored_one(session, client):
 
     await push_successfully(client, build_device_item(imei=device.imei))
 
-    assert (await pull(client))["devices"][0]["simPhoneNumber"] == "+447700900123"
+    assert (await pull_page(client))["devices"][0]["simPhoneNumber"] == "+447700900123"
 
 
 @pytest.mark.parametrize("fields", [{"simPhoneNumber": "123?body=x"}, {"iccid": "8944"}])
 async def test_push_rejects_an_invalid_sim(client, fields):
-    assert (await push(client, build_device_item(**fields))).status_code == 422
+    assert (await push_items(client, build_device_item(**fields))).status_code == 422

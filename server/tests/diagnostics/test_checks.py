@@ -130,7 +130,7 @@ def test_signal_needs_10_on_the_scale_to_31(level, max_level, expected):
         (31, (23, "above_range")),
     ],
 )
-def test_voltage_is_judged_against_the_nearest_band(voltage, expected):
+def test_voltage_is_evaluated_against_the_nearest_band(voltage, expected):
     check = evaluate_check("supply_voltage", build_status(readings={"supply_voltage": voltage}))
 
     assert (check.min, check.remediation_key) == expected

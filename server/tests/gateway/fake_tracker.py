@@ -20,7 +20,7 @@ class FakeTracker:
     async def read_until_closed(self):
         return await asyncio.wait_for(self.reader.read(), READ_TIMEOUT_SECONDS)
 
-    async def receives_nothing(self):
+    async def has_no_incoming_data(self):
         try:
             await asyncio.wait_for(self.reader.read(1), NO_DATA_TIMEOUT_SECONDS)
         except TimeoutError:

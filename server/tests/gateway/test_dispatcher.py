@@ -33,7 +33,7 @@ async def test_keeps_one_command_in_flight(client, link, tracker):
     await post_command(client, build_calibrate(link))
 
     assert await tracker.read_command() == "getver"
-    assert await tracker.receives_nothing()
+    assert await tracker.has_no_incoming_data()
 
 
 async def test_delivers_pending_commands_in_order_on_connect(
@@ -85,7 +85,7 @@ async def test_does_not_deliver_after_the_deadline(
 
     tracker = await connect_tracker(port, device)
 
-    assert await tracker.receives_nothing()
+    assert await tracker.has_no_incoming_data()
 
 
 async def test_does_not_deliver_to_a_device_that_was_removed_from_the_order(
@@ -97,7 +97,7 @@ async def test_does_not_deliver_to_a_device_that_was_removed_from_the_order(
 
     tracker = await connect_tracker(port, device)
 
-    assert await tracker.receives_nothing()
+    assert await tracker.has_no_incoming_data()
 
 
 async def test_diagnostics_wait_for_a_tracker_that_is_connecting(client, link, serve_tracker, port):

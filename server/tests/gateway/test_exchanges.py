@@ -131,7 +131,7 @@ async def test_buffered_record_is_not_the_response_to_getrecord(client, link, tr
 
     await tracker.send_records(build_record(timestamp_ms=get_timestamp_ms(-600)))
 
-    assert await tracker.receives_nothing()
+    assert await tracker.has_no_incoming_data()
     refresh_task.cancel()
 
 

@@ -119,7 +119,7 @@ async def test_does_not_redirect_a_tracker_that_moved_to_another_order(
 
     tracker = await connect_tracker(port, device)
 
-    assert await tracker.receives_nothing()
+    assert await tracker.has_no_incoming_data()
 
 
 async def test_does_not_redirect_a_tracker_that_moves_during_the_exchange(
@@ -131,4 +131,4 @@ async def test_does_not_redirect_a_tracker_that_moves_during_the_exchange(
 
     tracker.send_response("Param ID:2004 Value:gateway.example.com;2005:5027")
 
-    assert await tracker.receives_nothing()
+    assert await tracker.has_no_incoming_data()

@@ -3,11 +3,13 @@ from sqlalchemy import update
 from firstfix.clock import get_current_time
 from firstfix.handovers.models import Handover
 from firstfix.handovers.results import fail_undeliverable_handovers
-from tests.sync.protocol import pull
+from tests.sync.protocol import pull_page
 
 
 async def pull_aggregate(client, order):
-    return next(item for item in (await pull(client))["workOrders"] if item["id"] == str(order.id))
+    return next(
+        item for item in (await pull_page(client))["workOrders"] if item["id"] == str(order.id)
+    )
 
 
 async def poll_handover(client, order, wait_seconds=10):

@@ -159,9 +159,7 @@ async def test_completed_order_is_not_updated(session, import_orders):
     assert await read_write_counters(session) == counters
 
 
-async def test_contact_other_than_the_companys_is_appended_to_the_instructions_once(
-    session, import_orders
-):
+async def test_second_contact_is_appended_to_the_instructions_once(session, import_orders):
     await factories.create_company(session, name="Müller", contact_name="Head office")
     await import_orders(REFERENCED_ROW | OPTIONAL_CELLS)
 

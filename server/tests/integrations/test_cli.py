@@ -1,7 +1,7 @@
 import pytest
 
 from tests.cli import run_command
-from tests.sync.protocol import pull
+from tests.sync.protocol import pull_page
 
 
 async def test_created_key_is_accepted(database_url, anonymous_client, order):
@@ -36,4 +36,4 @@ async def test_sets_only_a_valid_fleet_platform_address(
 ):
     await run_command(database_url, "set-fleet-platform", order.company_id, address)
 
-    assert (await pull(client))["companies"][0]["fleetPlatformAddress"] == expected
+    assert (await pull_page(client))["companies"][0]["fleetPlatformAddress"] == expected

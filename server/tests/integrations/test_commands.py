@@ -61,7 +61,9 @@ async def test_omits_a_tracker_that_is_connected_to_the_gateway(
     assert await platform.claim_commands() == []
 
 
-async def test_restores_sleep_and_then_hands_over(session, client, platform, order, link):
+async def test_restores_sleep_and_then_sets_the_server_address(
+    session, client, platform, order, link
+):
     await set_fleet_platform(session, order)
     await post_command(client, build_kit_settings(link))
     await platform.execute_next_command(previousSleepMode=3)

@@ -16,7 +16,7 @@ from tests.sync.protocol import (
     get_ids,
     pull_flag_kinds,
     pull_order,
-    push,
+    push_items,
     push_successfully,
 )
 
@@ -26,7 +26,7 @@ def assert_refused(response, blocker_code):
     assert blocker_code in response.json()["message"]
 
 
-async def test_completion_is_judged_as_of_completed_at(client, technician, build_completion):
+async def test_completion_is_validated_as_of_completed_at(client, technician, build_completion):
     await push_successfully(client, build_completion())
 
     order = await pull_order(client)
@@ -47,7 +47,7 @@ async def test_completion_renders_one_report_despite_a_replay(client, build_comp
 
 
 async def test_report_is_rendered_when_a_later_item_fails(client, build_completion):
-    await push(client, build_completion(), build_device_item(imei="1"))
+    await push_items(client, build_completion(), build_device_item(imei="1"))
 
     assert (await pull_order(client))["attachments"][-1]["kind"] == "report"
 
@@ -62,7 +62,7 @@ async def test_first_completion_wins(client, build_completion):
 async def test_completion_waits_for_every_named_file(session, client, order, build_completion):
     missing_ids = {str((await create_attachment(session, order)).id), str(uuid4())}
 
-    response = await push(client, build_completion(attachmentIds=missing_ids))
+    response = await push_items(client, build_completion(attachmentIds=missing_ids))
 
     assert get_error(response) == (409, "files_missing")
     assert set(response.json()["missingAttachmentIds"]) == missing_ids
@@ -82,14 +82,14 @@ async def test_completion_waits_for_every_named_file(session, client, order, bui
 async def test_completion_is_refused_on_its_own_evidence(
     client, build_completion, overrides, blocker_code
 ):
-    response = await push(client, build_completion(**overrides))
+    response = await push_items(client, build_completion(**overrides))
 
     assert_refused(response, blocker_code)
     assert (await pull_order(client))["progress"] == "in_progress"
 
 
 async def test_photo_does_not_count_as_a_signature(client, photo, build_completion):
-    response = await push(client, build_completion(signatureMediaId=photo.id))
+    response = await push_items(client, build_completion(signatureMediaId=photo.id))
 
     assert_refused(response, "signature_missing")
 
@@ -102,7 +102,7 @@ async def test_run_of_another_order_does_not_count(
         session, link, work_order_id=other_order.id, ran_at=run.ran_at
     )
 
-    response = await push(client, build_completion(diagnosticRunIds=[other_run.id]))
+    response = await push_items(client, build_completion(diagnosticRunIds=[other_run.id]))
 
     assert_refused(response, "diagnostics_missing")
 
@@ -119,13 +119,13 @@ async def test_apn_change_after_the_run_refuses_completion(session, client, run,
     )
     await save_record(session, command, {})
 
-    assert_refused(await push(client, build_completion()), "diagnostics_stale")
+    assert_refused(await push_items(client, build_completion()), "diagnostics_stale")
 
 
 async def test_old_firmware_refuses_completion(session, client, link, build_completion):
     await save_record(session, await session.get(Device, link.device_id), {"firmware": "03.25.00"})
 
-    assert_refused(await push(client, build_completion()), "firmware_too_old")
+    assert_refused(await push_items(client, build_completion()), "firmware_too_old")
 
 
 async def test_override_note_admits_old_firmware(session, client, order, link, build_completion):

@@ -18,7 +18,7 @@ from tests.sync.protocol import (
     get_error,
     pull_flag_kinds,
     pull_order,
-    push,
+    push_items,
     push_successfully,
 )
 
@@ -51,17 +51,17 @@ async def test_run_lost_in_a_restore_flags_the_completion(client, build_completi
 
 
 @pytest.mark.usefixtures("restored_database")
-async def test_restore_does_not_excuse_a_completion_without_a_run(client, build_completion):
-    response = await push(client, build_completion(diagnosticRunIds=[]))
+async def test_completion_without_a_run_is_refused_after_a_restore(client, build_completion):
+    response = await push_items(client, build_completion(diagnosticRunIds=[]))
 
     assert get_error(response) == (422, "completion_refused")
 
 
 @pytest.mark.usefixtures("restored_database")
-async def test_restore_does_not_excuse_an_unknown_run_made_after_it(client, build_completion):
+async def test_unknown_run_from_after_a_restore_is_refused(client, build_completion):
     completed_at = get_current_time() + timedelta(minutes=31)
 
-    response = await push(
+    response = await push_items(
         client, build_completion(diagnosticRunIds=[uuid4()], completedAt=completed_at)
     )
 
@@ -95,17 +95,19 @@ async def test_completion_does_not_await_the_files_of_another_phone(
     assert await pull_flag_kinds(client) == {"evidence_changed", "unsigned"}
 
 
-async def test_missing_file_does_not_excuse_a_missing_value(client, order, photo, build_completion):
+async def test_missing_value_is_refused_despite_a_missing_file(
+    client, order, photo, build_completion
+):
     deletion = build_delete_item(order, "attachment", photo.id)
 
-    response = await push(
+    response = await push_items(
         client, deletion, build_step_item(order, {"fused": None}), build_completion()
     )
 
     assert get_error(response) == (422, "completion_refused")
 
 
-async def test_another_assignee_does_not_excuse_old_firmware(
+async def test_old_firmware_is_refused_despite_another_assignee(
     session, client, other_client, other_technician, link, build_completion
 ):
     await save_record(session, await session.get(Device, link.device_id), {"firmware": "03.25.00"})
@@ -113,13 +115,15 @@ async def test_another_assignee_does_not_excuse_old_firmware(
     await session.commit()
     await push_successfully(other_client, build_note_item(order))
 
-    assert get_error(await push(client, build_completion())) == (422, "completion_refused")
+    assert get_error(await push_items(client, build_completion())) == (422, "completion_refused")
 
 
 async def test_completion_with_too_many_photos_is_refused(
     client, photo, extra_photo_ids, build_completion
 ):
-    response = await push(client, build_completion(attachmentIds=[photo.id, *extra_photo_ids]))
+    response = await push_items(
+        client, build_completion(attachmentIds=[photo.id, *extra_photo_ids])
+    )
 
     assert get_error(response) == (422, "completion_refused")
 

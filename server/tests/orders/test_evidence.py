@@ -11,9 +11,9 @@ from tests.sync.protocol import (
     build_note_item,
     build_step_item,
     get_error,
-    pull,
     pull_order,
-    push,
+    pull_page,
+    push_items,
     push_successfully,
 )
 
@@ -50,7 +50,9 @@ async def test_notes_merge_by_id(client, order):
 async def test_relink_note_cannot_be_deleted(client, order):
     note = build_note_item(order, kind="relink")
 
-    response = await push(client, note, build_delete_item(order, "orderNote", note["entityId"]))
+    response = await push_items(
+        client, note, build_delete_item(order, "orderNote", note["entityId"])
+    )
 
     assert get_error(response) == (403, "forbidden")
 
@@ -63,7 +65,7 @@ async def test_deletion_is_pulled_as_a_tombstone(client, order, build_child_item
         client, item, build_delete_item(order, item["entity"], item["entityId"])
     )
 
-    page = await pull(client)
+    page = await pull_page(client)
     assert page["tombstones"] == [{"entity": item["entity"], "entityId": item["entityId"]}]
     assert page["workOrders"][0]["notes"] + page["workOrders"][0]["attachments"] == []
 
@@ -103,7 +105,7 @@ async def test_library_manual_needs_no_upload(session, client, order):
 
 @pytest.mark.parametrize("overrides", [{"kind": "report"}, {"libraryDocumentId": uuid4()}])
 async def test_phone_cannot_forge_a_report_or_a_photo(client, order, overrides):
-    response = await push(client, build_attachment_item(order, **overrides))
+    response = await push_items(client, build_attachment_item(order, **overrides))
 
     assert get_error(response) == (422, "invalid_request")
 
@@ -111,7 +113,7 @@ async def test_phone_cannot_forge_a_report_or_a_photo(client, order, overrides):
 async def test_phone_cannot_delete_an_office_document(session, client, order):
     document = await create_attachment(session, order, created_by_id=None)
 
-    response = await push(client, build_delete_item(order, "attachment", document.id))
+    response = await push_items(client, build_delete_item(order, "attachment", document.id))
 
     assert get_error(response) == (403, "forbidden")
 
@@ -119,7 +121,7 @@ async def test_phone_cannot_delete_an_office_document(session, client, order):
 async def test_attachment_past_the_limit_is_refused(client, order, monkeypatch):
     monkeypatch.setattr(evidence, "MAX_ATTACHMENT_COUNT", 2)
 
-    response = await push(client, *(build_attachment_item(order) for _ in range(3)))
+    response = await push_items(client, *(build_attachment_item(order) for _ in range(3)))
 
     assert get_error(response) == (422, "invalid_request")
     assert len(response.json()["results"]) == 2

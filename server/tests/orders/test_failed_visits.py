@@ -17,10 +17,10 @@ from tests.sync.protocol import (
     build_completion_item,
     build_removal_item,
     get_error,
-    pull,
     pull_flag_kinds,
     pull_order,
-    push,
+    pull_page,
+    push_items,
     push_successfully,
 )
 
@@ -66,7 +66,7 @@ async def test_tracker_that_was_taken_away_is_not_reported_as_fitted(client, ord
     assert "Equipment fitted" not in await download_text(client, order)
 
 
-async def test_untested_tracker_is_not_handed_over(session, client, order, link):
+async def test_untested_tracker_has_no_handover(session, client, order, link):
     company = await session.get(Company, order.company_id)
     await save_record(session, company, {"fleet_platform_address": "fleet.example:5027"})
 
@@ -79,12 +79,12 @@ async def test_self_installer_cannot_end_an_order_as_failed(session, create_clie
     user = await create_self_installer(session)
     order = await create_order(session, user)
 
-    response = await push(await create_client(user), build_failure_item(order))
+    response = await push_items(await create_client(user), build_failure_item(order))
 
     assert get_error(response) == (403, "forbidden")
 
 
-async def test_follow_up_tells_its_assignee_what_happened(
+async def test_follow_up_includes_the_failure_reason(
     admin_client, failed_order, other_technician, other_client
 ):
     await create_follow_up(admin_client, failed_order, other_technician)
@@ -116,7 +116,7 @@ async def test_repeated_request_creates_one_follow_up(
     for _ in range(2):
         await create_follow_up(admin_client, failed_order, other_technician)
 
-    assert len((await pull(other_client))["workOrders"]) == 1
+    assert len((await pull_page(other_client))["workOrders"]) == 1
 
 
 async def test_follow_up_ends_the_review(admin_client, failed_order, technician):
@@ -144,7 +144,7 @@ async def test_former_assignees_failed_visit_becomes_a_note(
     assert pulled_order["notes"][0]["text"].endswith("no keys. Driver took them home")
 
 
-async def test_follow_up_is_credited_with_only_the_old_trackers_removal(
+async def test_follow_up_copies_only_the_removal_of_the_old_tracker(
     session, admin_client, client, order, link, other_technician, other_client
 ):
     old_device = await create_device(session)
@@ -174,5 +174,5 @@ async def test_follow_up_takes_over_the_customers_reference(
 async def test_tracker_that_stays_fitted_gets_a_mounting(client, order, link):
     await push_successfully(client, build_failure_item(order, deviceLinkIds=[link.id]))
 
-    [mounting] = (await pull(client))["mountings"]
+    [mounting] = (await pull_page(client))["mountings"]
     assert mounting["deviceId"] == str(link.device_id)

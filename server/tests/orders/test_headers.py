@@ -13,9 +13,9 @@ from tests.sync.protocol import (
     build_note_item,
     get_error,
     get_ids,
-    pull,
     pull_order,
-    push,
+    pull_page,
+    push_items,
     push_successfully,
 )
 
@@ -40,7 +40,7 @@ async def test_push_returns_409_with_the_header_for_a_stale_version(session, cli
     await session.commit()
     note = build_note_item(order)
 
-    response = await push(client, note, build_header_item(order, siteAddress="Dock 4"))
+    response = await push_items(client, note, build_header_item(order, siteAddress="Dock 4"))
 
     body = response.json()
     assert get_error(response) == (409, "version_conflict")
@@ -49,11 +49,11 @@ async def test_push_returns_409_with_the_header_for_a_stale_version(session, cli
 
 
 async def test_conflict_sends_the_order_again_in_the_next_pull(client, order):
-    page = await pull(client)
+    page = await pull_page(client)
 
-    await push(client, build_header_item(order, version=0))
+    await push_items(client, build_header_item(order, version=0))
 
-    assert get_ids((await pull(client, page))["workOrders"]) == {str(order.id)}
+    assert get_ids((await pull_page(client, page))["workOrders"]) == {str(order.id)}
 
 
 async def test_former_assignee_cannot_take_an_order_back(session, client, other_technician, order):
@@ -61,26 +61,26 @@ async def test_former_assignee_cannot_take_an_order_back(session, client, other_
     await update_order_header(session, order.id, assignee_id=other_technician.id)
     await session.commit()
 
-    assert get_error(await push(client, item)) == (409, "version_conflict")
+    assert get_error(await push_items(client, item)) == (409, "version_conflict")
 
 
 async def test_server_wins_the_header_of_a_completed_order(session, client, technician):
     order = await create_order(session, technician, progress=OrderProgress.COMPLETED)
 
-    response = await push(client, build_header_item(order, siteAddress="Dock 4"))
+    response = await push_items(client, build_header_item(order, siteAddress="Dock 4"))
 
     assert get_error(response) == (409, "version_conflict")
 
 
 @pytest.mark.parametrize("field_name", ["vehicleId", "companyId", "carrierId", "templateId"])
 async def test_header_with_an_unknown_reference_is_refused(client, order, field_name):
-    response = await push(client, build_header_item(order, **{field_name: uuid4()}))
+    response = await push_items(client, build_header_item(order, **{field_name: uuid4()}))
 
     assert get_error(response) == (422, "unknown_reference")
 
 
 async def test_customer_cannot_be_the_carrier(client, order):
-    response = await push(client, build_header_item(order, carrierId=order.company_id))
+    response = await push_items(client, build_header_item(order, carrierId=order.company_id))
 
     assert get_error(response) == (422, "invalid_request")
 

@@ -20,7 +20,7 @@ from tests.sync.protocol import (
     build_completion_item,
     build_removal_item,
     build_step_item,
-    pull,
+    pull_page,
     push_successfully,
 )
 
@@ -75,11 +75,11 @@ async def test_next_technician_gets_only_the_position_and_parameters(
     session, complete_installation, other_technician, other_client, vehicle
 ):
     await create_order(session, other_technician, vehicle)
-    previous_page = await pull(other_client)
+    previous_page = await pull_page(other_client)
 
     await complete_installation()
 
-    [mounting] = (await pull(other_client, previous_page))["mountings"]
+    [mounting] = (await pull_page(other_client, previous_page))["mountings"]
     assert (mounting["entries"], mounting["parameters"]["apn"]) == ([POSITION_ENTRY], "iot.example")
 
 
@@ -105,7 +105,7 @@ async def test_technician_without_an_order_for_the_vehicle_gets_none(
     await complete_installation()
     await create_order(session, other_technician)
 
-    assert (await pull(other_client))["mountings"] == []
+    assert (await pull_page(other_client))["mountings"] == []
 
 
 async def test_self_installer_gets_none(session, complete_installation, create_client, vehicle):
@@ -114,7 +114,7 @@ async def test_self_installer_gets_none(session, complete_installation, create_c
     await save_record(session, user, {"company_id": vehicle.company_id})
     await create_order(session, user, vehicle)
 
-    assert (await pull(await create_client(user)))["mountings"] == []
+    assert (await pull_page(await create_client(user)))["mountings"] == []
 
 
 async def test_new_tracker_of_a_swap_inherits_the_position(
@@ -130,7 +130,7 @@ async def test_new_tracker_of_a_swap_inherits_the_position(
     await complete_order(session, client, swap, new_link)
 
     entries_by_device_id = {
-        item["deviceId"]: item["entries"] for item in (await pull(client))["mountings"]
+        item["deviceId"]: item["entries"] for item in (await pull_page(client))["mountings"]
     }
     assert entries_by_device_id[str(new_link.device_id)] == [POSITION_ENTRY]
 
@@ -142,4 +142,4 @@ async def test_cancelled_order_reveals_no_later_position(
 
     await complete_installation()
 
-    assert (await pull(other_client))["mountings"] == []
+    assert (await pull_page(other_client))["mountings"] == []

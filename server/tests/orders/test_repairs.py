@@ -41,7 +41,9 @@ async def record_connection(session, link):
     await session.commit()
 
 
-async def test_failed_repair_hands_a_connected_tracker_back(session, other_client, repair, link):
+async def test_failed_repair_requests_a_handover_of_a_connected_tracker(
+    session, other_client, repair, link
+):
     await record_connection(session, link)
 
     await push_successfully(other_client, build_completion_item(repair, failureReason="unsafe"))
@@ -55,7 +57,7 @@ async def test_failed_repair_leaves_a_tracker_that_never_connected(other_client,
     assert (await pull_order(other_client))["handovers"] == []
 
 
-async def test_cancelled_repair_hands_a_connected_tracker_back(
+async def test_cancelled_repair_requests_a_handover_of_a_connected_tracker(
     session, admin_client, other_client, repair, link
 ):
     await record_connection(session, link)

@@ -1,4 +1,4 @@
-"""What an offline phone could not have known flags the order and refuses nothing."""
+"""A change that an offline phone could not have pulled adds a review flag instead of an error."""
 
 import pytest
 
@@ -91,7 +91,7 @@ async def test_offline_start_on_the_previous_vehicle_is_flagged(session, client,
     assert await pull_flag_kinds(client) == {"vehicle_changed"}
 
 
-async def test_completion_is_judged_by_the_pinned_template(
+async def test_completion_is_validated_against_the_pinned_template(
     session, client, order, build_completion
 ):
     template = await create_template(

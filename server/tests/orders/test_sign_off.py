@@ -14,7 +14,7 @@ from tests.sync.protocol import (
     build_sign_off_item,
     pull_flag_kinds,
     pull_order,
-    push,
+    push_items,
     push_successfully,
 )
 
@@ -36,7 +36,7 @@ async def reporting_link(session, wired_order, monkeypatch):
 
 @pytest.mark.parametrize("case", RULE_CASES["ignitionReadings"], ids=str)
 async def test_validates_the_meter_reading(client, order, case):
-    response = await push(client, build_sign_off_item(order, ignitionReading=case))
+    response = await push_items(client, build_sign_off_item(order, ignitionReading=case))
 
     assert response.is_success == case["isValid"]
 
@@ -95,7 +95,9 @@ async def test_completion_after_a_sign_off_is_flagged(client, order, link, build
 
 
 async def test_sign_off_does_not_replace_diagnostics(client, order, build_completion):
-    response = await push(client, build_sign_off_item(order), build_completion(diagnosticRunIds=[]))
+    response = await push_items(
+        client, build_sign_off_item(order), build_completion(diagnosticRunIds=[])
+    )
 
     assert response.json()["code"] == "completion_refused"
 

@@ -13,10 +13,10 @@ from tests.sync.protocol import (
     build_link_item,
     build_removal_item,
     get_error,
-    pull,
     pull_flag_kinds,
     pull_order,
-    push,
+    pull_page,
+    push_items,
     push_successfully,
 )
 
@@ -38,7 +38,7 @@ async def order(session, technician, link):
 
 
 async def pull_device(client):
-    [device] = (await pull(client))["devices"]
+    [device] = (await pull_page(client))["devices"]
     return device
 
 
@@ -95,7 +95,7 @@ async def test_removed_device_is_linked_again_without_a_flag(
         build_link_item(next_order, link.device_id),
     )
 
-    assert [item["reviewFlags"] for item in (await pull(client))["workOrders"]] == [[], []]
+    assert [item["reviewFlags"] for item in (await pull_page(client))["workOrders"]] == [[], []]
 
 
 async def test_late_removal_keeps_a_newer_link(session, client, other_technician, order, link):
@@ -118,7 +118,7 @@ async def test_removal_from_another_vehicle_is_flagged(session, client, technici
 
 
 async def test_completion_without_a_removal_is_refused(client, order):
-    response = await push(client, build_completion_item(order, unsignedReason="Depot closed"))
+    response = await push_items(client, build_completion_item(order, unsignedReason="Depot closed"))
 
     assert get_error(response) == (422, "completion_refused")
 

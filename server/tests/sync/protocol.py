@@ -8,19 +8,19 @@ from firstfix.clock import get_current_time
 from tests.factories import build_imei
 
 
-async def push(client, *items, epoch=None):
+async def push_items(client, *items, epoch=None):
     return await client.post(
         "/sync/push", json=to_jsonable_python({"epoch": epoch, "items": items})
     )
 
 
 async def push_successfully(client, *items):
-    response = await push(client, *items)
+    response = await push_items(client, *items)
     assert response.status_code == 200, response.text
     return response.json()["results"]
 
 
-async def pull(client, previous_page=None):
+async def pull_page(client, previous_page=None):
     params = {"since": previous_page["cursor"]} if previous_page else {}
     response = await client.get("/sync/pull", params=params)
     assert response.status_code == 200, response.text
@@ -28,7 +28,7 @@ async def pull(client, previous_page=None):
 
 
 async def pull_order(client):
-    [order] = (await pull(client))["workOrders"]
+    [order] = (await pull_page(client))["workOrders"]
     return order
 
 

@@ -3,7 +3,7 @@ import asyncio
 from firstfix.devices.schemas import DevicePayload
 from firstfix.devices.service import create_device
 from tests.factories import build_imei
-from tests.sync.protocol import get_ids, pull
+from tests.sync.protocol import get_ids, pull_page
 
 
 async def insert_device(session):
@@ -16,9 +16,9 @@ async def test_pull_misses_no_row_when_transactions_commit_out_of_order(session_
         slow_device_id = await insert_device(slow_session)
         async with session_factory.begin() as fast_session:
             fast_device_id = await insert_device(fast_session)
-        first_page = await pull(client)
+        first_page = await pull_page(client)
 
-    second_page = await pull(client, first_page)
+    second_page = await pull_page(client, first_page)
 
     assert get_ids(first_page["devices"]) == {fast_device_id}
     assert get_ids(second_page["devices"]) == {slow_device_id}
@@ -33,11 +33,11 @@ async def test_pull_misses_no_row_among_concurrent_writers(session_factory, clie
                 written_ids.add(await insert_device(session))
 
     writers = asyncio.gather(*(write_devices() for _ in range(8)))
-    pages = [await pull(client)]
+    pages = [await pull_page(client)]
     while not writers.done():
-        pages.append(await pull(client, pages[-1]))
+        pages.append(await pull_page(client, pages[-1]))
     await writers
-    pages.append(await pull(client, pages[-1]))
+    pages.append(await pull_page(client, pages[-1]))
 
     assert {device["id"] for page in pages for device in page["devices"]} == written_ids
 
@@ -50,14 +50,14 @@ async def test_released_savepoint_does_not_lock_the_counter(session_factory, cli
         async with asyncio.timeout(10), session_factory.begin() as fast_session:
             fast_device_id = await insert_device(fast_session)
 
-        assert get_ids((await pull(client))["devices"]) == {fast_device_id}
+        assert get_ids((await pull_page(client))["devices"]) == {fast_device_id}
 
 
 async def test_rolled_back_change_is_not_numbered(session, client):
-    page = await pull(client)
+    page = await pull_page(client)
     await insert_device(session)
 
     await session.rollback()
     await session.commit()
 
-    assert (await pull(client, page))["cursor"] == page["cursor"]
+    assert (await pull_page(client, page))["cursor"] == page["cursor"]

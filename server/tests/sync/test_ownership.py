@@ -26,9 +26,9 @@ from tests.sync.protocol import (
     build_step_item,
     build_vehicle_item,
     get_error,
-    pull,
     pull_order,
-    push,
+    pull_page,
+    push_items,
     push_successfully,
 )
 
@@ -47,13 +47,13 @@ ITEM_BUILDERS = {
 
 
 @pytest.fixture(params=[create_user, create_self_installer])
-async def outsider(request, session):
+async def other_user(request, session):
     return await request.param(session)
 
 
 @pytest.fixture
-async def outsider_client(create_client, outsider):
-    return await create_client(outsider)
+async def other_user_client(create_client, other_user):
+    return await create_client(other_user)
 
 
 @pytest.fixture(params=["deviceLink", "orderNote", "attachment"])
@@ -67,52 +67,54 @@ async def child_item(request, session, client, order):
     return item
 
 
-async def test_pull_omits_orders_of_other_users(outsider_client, order):
-    page = await pull(outsider_client)
+async def test_pull_omits_orders_of_other_users(other_user_client, order):
+    page = await pull_page(other_user_client)
 
     assert page["workOrders"] + page["tombstones"] == []
 
 
 @pytest.mark.parametrize("item_name", ITEM_BUILDERS)
 async def test_write_to_an_order_of_another_user_is_refused(
-    client, outsider_client, order, item_name
+    client, other_user_client, order, item_name
 ):
-    page = await pull(client)
+    page = await pull_page(client)
 
-    response = await push(outsider_client, ITEM_BUILDERS[item_name](order))
+    response = await push_items(other_user_client, ITEM_BUILDERS[item_name](order))
 
     assert get_error(response) in {(403, "forbidden"), (404, "not_found")}
-    assert await pull(client) == page | {"serverTime": ANY}
+    assert await pull_page(client) == page | {"serverTime": ANY}
 
 
 async def test_deletion_from_an_order_of_another_user_is_refused(
-    outsider_client, order, child_item
+    other_user_client, order, child_item
 ):
     item = build_delete_item(order, child_item["entity"], child_item["entityId"])
 
-    assert get_error(await push(outsider_client, item)) == (404, "not_found")
+    assert get_error(await push_items(other_user_client, item)) == (404, "not_found")
 
 
 @pytest.mark.parametrize("operation", ["upsert", "delete"])
 async def test_own_order_gives_no_access_to_a_child_of_another(
-    session, outsider, outsider_client, child_item, operation
+    session, other_user, other_user_client, child_item, operation
 ):
-    own_order = await create_order(session, outsider)
+    own_order = await create_order(session, other_user)
     payload = child_item["payload"] | {"workOrderId": own_order.id}
 
-    response = await push(outsider_client, child_item | {"op": operation, "payload": payload})
+    response = await push_items(
+        other_user_client, child_item | {"op": operation, "payload": payload}
+    )
 
     assert get_error(response) == (404, "not_found")
 
 
 async def test_reused_step_result_id_leaves_the_other_order_unchanged(
-    session, client, outsider, outsider_client, order
+    session, client, other_user, other_user_client, order
 ):
     item = build_step_item(order, {"fused": True})
     await push_successfully(client, item)
-    own_item = build_step_item(await create_order(session, outsider), {"fused": False})
+    own_item = build_step_item(await create_order(session, other_user), {"fused": False})
 
-    await push_successfully(outsider_client, own_item | {"entityId": item["entityId"]})
+    await push_successfully(other_user_client, own_item | {"entityId": item["entityId"]})
 
     assert (await pull_order(client))["stepResults"][0]["values"] == {"fused": True}
 
@@ -123,7 +125,7 @@ async def test_technician_cannot_assign_an_order_to_another_user(
 ):
     item = build_header_item(order, entity_id, assigneeId=other_technician.id)
 
-    assert get_error(await push(client, item)) == (403, "forbidden")
+    assert get_error(await push_items(client, item)) == (403, "forbidden")
 
 
 async def test_pushed_company_does_not_overwrite_an_existing_one(session, client):
@@ -131,4 +133,4 @@ async def test_pushed_company_does_not_overwrite_an_existing_one(session, client
 
     await push_successfully(client, build_company_item(company.id, name="Renamed"))
 
-    assert (await pull(client))["companies"][0]["name"] == company.name
+    assert (await pull_page(client))["companies"][0]["name"] == company.name

@@ -11,7 +11,7 @@ from tests.sync.protocol import (
     build_note_item,
     get_error,
     get_ids,
-    pull,
+    pull_page,
     push_successfully,
 )
 
@@ -28,14 +28,14 @@ def small_pages(monkeypatch):
 
 
 async def pull_all_pages(client, previous_page=None):
-    pages = [await pull(client, previous_page)]
+    pages = [await pull_page(client, previous_page)]
     while pages[-1]["hasMore"]:
-        pages.append(await pull(client, pages[-1]))
+        pages.append(await pull_page(client, pages[-1]))
     return pages
 
 
 async def test_pull_without_changes_is_empty_and_under_1_kb(client, order):
-    cursor = (await pull(client))["cursor"]
+    cursor = (await pull_page(client))["cursor"]
 
     response = await client.get("/sync/pull", params={"since": cursor})
 
@@ -45,22 +45,22 @@ async def test_pull_without_changes_is_empty_and_under_1_kb(client, order):
 
 async def test_cursor_advances_past_the_orders_of_other_users(session, client, other_technician):
     other_order = await create_order(session, other_technician)
-    page = await pull(client)
+    page = await pull_page(client)
     await cancel_order(session, other_order.id)
     await session.commit()
 
-    next_page = await pull(client, page)
+    next_page = await pull_page(client, page)
 
     assert next_page["workOrders"] == []
-    assert next_page["cursor"] == (await pull(client))["cursor"] != page["cursor"]
+    assert next_page["cursor"] == (await pull_page(client))["cursor"] != page["cursor"]
 
 
 async def test_pull_returns_only_changes_after_the_cursor(session, client):
     await create_device(session)
-    page = await pull(client)
+    page = await pull_page(client)
     device = await create_device(session)
 
-    assert get_ids((await pull(client, page))["devices"]) == {str(device.id)}
+    assert get_ids((await pull_page(client, page))["devices"]) == {str(device.id)}
 
 
 async def test_pages_return_each_record_once(session, client, small_pages):
@@ -86,7 +86,7 @@ async def test_first_sync_includes_a_lower_id_that_is_created_meanwhile(
 ):
     for _ in range(3):
         await create_device(session)
-    first_page = await pull(client)
+    first_page = await pull_page(client)
     device = await create_device(session, id=UUID(int=1))
 
     pages = await pull_all_pages(client, first_page)
@@ -119,7 +119,7 @@ async def test_order_arrives_whole_before_older_reference_data(
     order = await create_order(session, technician)
     link = await create_link(session, order)
 
-    page = await pull(client)
+    page = await pull_page(client)
 
     assert page["hasMore"]
     assert get_ids(page["workOrders"]) == {str(order.id)}
@@ -132,11 +132,11 @@ async def test_order_arrives_whole_before_older_reference_data(
 async def test_reassigned_order_is_a_tombstone_for_the_former_assignee(
     session, client, other_technician, order
 ):
-    previous_page = await pull(client)
+    previous_page = await pull_page(client)
     await update_order_header(session, order.id, assignee_id=other_technician.id)
     await session.commit()
 
-    page = await pull(client, previous_page)
+    page = await pull_page(client, previous_page)
 
     assert page["workOrders"] == []
     assert page["tombstones"] == [{"entity": "workOrder", "entityId": str(order.id)}]
@@ -152,7 +152,7 @@ async def test_former_assignee_receives_the_tombstones_of_children(
 
     await push_successfully(other_client, build_delete_item(order, "orderNote", note["entityId"]))
 
-    tombstones = (await pull(client))["tombstones"]
+    tombstones = (await pull_page(client))["tombstones"]
     assert {"entity": "orderNote", "entityId": note["entityId"]} in tombstones
 
 
@@ -161,11 +161,11 @@ async def test_replay_of_a_removed_link_resends_its_device(session, client, orde
     link = build_link_item(order, device.id)
     items = link, build_delete_item(order, "deviceLink", link["entityId"])
     await push_successfully(client, *items)
-    previous_page = await pull(client)
+    previous_page = await pull_page(client)
 
     await push_successfully(client, *items)
 
-    assert get_ids((await pull(client, previous_page))["devices"]) == {str(device.id)}
+    assert get_ids((await pull_page(client, previous_page))["devices"]) == {str(device.id)}
 
 
 async def test_new_assignee_receives_the_earlier_work(
@@ -173,29 +173,29 @@ async def test_new_assignee_receives_the_earlier_work(
 ):
     note = build_note_item(order)
     await push_successfully(client, note)
-    previous_page = await pull(other_client)
+    previous_page = await pull_page(other_client)
     await update_order_header(session, order.id, assignee_id=other_technician.id)
     await session.commit()
 
-    page = await pull(other_client, previous_page)
+    page = await pull_page(other_client, previous_page)
 
     assert get_ids(page["workOrders"][0]["notes"]) == {note["entityId"]}
 
 
 async def test_cancelled_order_is_pulled_with_its_time(session, client, order):
-    previous_page = await pull(client)
+    previous_page = await pull_page(client)
     await cancel_order(session, order.id)
     await session.commit()
 
-    assert (await pull(client, previous_page))["workOrders"][0]["cancelledAt"] is not None
+    assert (await pull_page(client, previous_page))["workOrders"][0]["cancelledAt"] is not None
 
 
 async def test_cursor_of_another_epoch_starts_over(session, client, order):
-    previous_page = await pull(client)
+    previous_page = await pull_page(client)
     epoch = await reset_epoch(session)
     await session.commit()
 
-    page = await pull(client, previous_page)
+    page = await pull_page(client, previous_page)
 
     assert page["epoch"] == str(epoch)
     assert get_ids(page["workOrders"]) == {str(order.id)}

@@ -17,9 +17,9 @@ from tests.sync.protocol import (
     build_vehicle_item,
     get_error,
     get_ids,
-    pull,
     pull_order,
-    push,
+    pull_page,
+    push_items,
     push_successfully,
 )
 
@@ -33,7 +33,7 @@ async def test_push_creates_a_company_vehicle_and_order_in_one_batch(session, cl
 
     results = await push_successfully(client, company, vehicle, build_item("workOrder", header))
 
-    page = await pull(client)
+    page = await pull_page(client)
     assert page["vehicles"][0]["plate"] == "AB-123-CD"
     assert page["workOrders"][0]["number"] == results[2]["number"]
     assert results[2]["number"].startswith("WO-")
@@ -58,11 +58,11 @@ async def test_replay_does_not_undo_a_later_edit(client, order):
 async def test_replay_sends_the_order_again_in_the_next_pull(client, order):
     item = build_note_item(order)
     await push_successfully(client, item)
-    page = await pull(client)
+    page = await pull_page(client)
 
     await push_successfully(client, item)
 
-    assert get_ids((await pull(client, page))["workOrders"]) == {str(order.id)}
+    assert get_ids((await pull_page(client, page))["workOrders"]) == {str(order.id)}
 
 
 async def test_concurrent_duplicates_apply_once(client, order):
@@ -71,7 +71,7 @@ async def test_concurrent_duplicates_apply_once(client, order):
     results = await asyncio.gather(*(push_successfully(client, item) for _ in range(8)))
 
     assert results == [results[0]] * 8
-    assert len((await pull(client))["workOrders"]) == 2
+    assert len((await pull_page(client))["workOrders"]) == 2
 
 
 @pytest.mark.parametrize(
@@ -86,12 +86,12 @@ async def test_concurrent_duplicates_apply_once(client, order):
 async def test_push_commits_items_up_to_the_first_failure(client, failing_item, expected_code):
     earlier_item = build_company_item()
 
-    response = await push(client, earlier_item, failing_item, build_company_item())
+    response = await push_items(client, earlier_item, failing_item, build_company_item())
 
     assert get_error(response) == (422, expected_code)
     assert response.json()["failedItemId"] == failing_item["id"]
     assert get_ids(response.json()["results"]) == {earlier_item["id"]}
-    assert get_ids((await pull(client))["companies"]) == {earlier_item["entityId"]}
+    assert get_ids((await pull_page(client))["companies"]) == {earlier_item["entityId"]}
 
 
 async def test_dependent_items_before_a_failure_are_all_stored(client, order):
@@ -100,15 +100,15 @@ async def test_dependent_items_before_a_failure_are_all_stored(client, order):
     header = build_header_item(order, vehicleId=vehicle["entityId"])
     link = build_link_item(order, device["entityId"])
 
-    await push(client, device, vehicle, header, link, build_link_item(order, uuid4()))
+    await push_items(client, device, vehicle, header, link, build_link_item(order, uuid4()))
 
-    [pulled_device] = (await pull(client))["devices"]
+    [pulled_device] = (await pull_page(client))["devices"]
     assert pulled_device["vehicleId"] == vehicle["entityId"]
 
 
 async def test_item_before_a_failure_has_a_receipt(client, order):
     item = build_header_item(order, siteAddress="Dock 4")
-    response = await push(client, item, build_link_item(order, uuid4()))
+    response = await push_items(client, item, build_link_item(order, uuid4()))
 
     assert await push_successfully(client, item) == response.json()["results"]
 
@@ -124,7 +124,7 @@ async def test_duplicate_within_one_push_applies_once(client, order):
 async def test_failed_item_succeeds_on_retry_once_its_reference_exists(client):
     company = build_company_item()
     vehicle = build_vehicle_item(company["entityId"])
-    await push(client, vehicle)
+    await push_items(client, vehicle)
 
     results = await push_successfully(client, company, vehicle)
 
@@ -132,27 +132,31 @@ async def test_failed_item_succeeds_on_retry_once_its_reference_exists(client):
 
 
 async def test_push_with_a_stale_epoch_applies_nothing(client):
-    response = await push(client, build_company_item(), epoch=uuid4())
+    response = await push_items(client, build_company_item(), epoch=uuid4())
 
     assert get_error(response) == (409, "stale_epoch")
-    assert (await pull(client))["companies"] == []
+    assert (await pull_page(client))["companies"] == []
 
 
 async def test_push_accepts_the_current_epoch(client):
-    response = await push(client, build_company_item(), epoch=(await pull(client))["epoch"])
+    response = await push_items(
+        client, build_company_item(), epoch=(await pull_page(client))["epoch"]
+    )
 
     assert response.status_code == 200
 
 
 async def test_push_refuses_too_many_items(client):
-    response = await push(client, *(build_company_item() for _ in range(MAX_PUSH_ITEM_COUNT + 1)))
+    response = await push_items(
+        client, *(build_company_item() for _ in range(MAX_PUSH_ITEM_COUNT + 1))
+    )
 
     assert get_error(response) == (422, "invalid_request")
 
 
 @pytest.mark.parametrize("item", ["text", None, {}, {"id": "not-a-uuid"}])
 async def test_push_refuses_an_item_without_an_id(client, item):
-    assert get_error(await push(client, item)) == (422, "invalid_request")
+    assert get_error(await push_items(client, item)) == (422, "invalid_request")
 
 
 @pytest.mark.parametrize(

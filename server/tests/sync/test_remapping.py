@@ -7,9 +7,9 @@ from tests.sync.protocol import (
     build_link_item,
     build_vehicle_item,
     get_error,
-    pull,
     pull_order,
-    push,
+    pull_page,
+    push_items,
     push_successfully,
 )
 
@@ -79,7 +79,7 @@ async def test_known_vehicle_takes_the_pushed_details(session, client):
 
     await push_successfully(client, build_vehicle_item(vehicle.company_id, vehicle.id, make="MAN"))
 
-    assert (await pull(client))["vehicles"][0]["make"] == "MAN"
+    assert (await pull_page(client))["vehicles"][0]["make"] == "MAN"
 
 
 async def test_pushed_details_keep_a_plate_that_the_office_corrected(session, client):
@@ -88,14 +88,14 @@ async def test_pushed_details_keep_a_plate_that_the_office_corrected(session, cl
 
     await push_successfully(client, item)
 
-    [pulled_vehicle] = (await pull(client))["vehicles"]
+    [pulled_vehicle] = (await pull_page(client))["vehicles"]
     assert (pulled_vehicle["plate"], pulled_vehicle["make"]) == ("AB-128-CD", "MAN")
 
 
 async def test_company_of_a_vehicle_cannot_change(session, client, order):
     other_company = await create_company(session)
 
-    response = await push(client, build_vehicle_item(other_company.id, order.vehicle_id))
+    response = await push_items(client, build_vehicle_item(other_company.id, order.vehicle_id))
 
     assert get_error(response) == (403, "forbidden")
 
@@ -103,4 +103,7 @@ async def test_company_of_a_vehicle_cannot_change(session, client, order):
 async def test_imei_of_a_device_cannot_change(session, client):
     device = await create_device(session)
 
-    assert get_error(await push(client, build_device_item(device.id))) == (422, "invalid_request")
+    assert get_error(await push_items(client, build_device_item(device.id))) == (
+        422,
+        "invalid_request",
+    )

@@ -32,9 +32,9 @@ from tests.sync.protocol import (
     build_vehicle_item,
     get_error,
     get_ids,
-    pull,
     pull_order,
-    push,
+    pull_page,
+    push_items,
     push_successfully,
 )
 
@@ -89,7 +89,7 @@ async def test_pull_has_only_the_records_of_own_orders(session, client, technici
     await create_link(session, await create_order(session, technician))
     link = await create_link(session, order)
 
-    page = await pull(client)
+    page = await pull_page(client)
 
     records = page["companies"] + page["vehicles"] + page["devices"] + page["templates"]
     expected_ids = (order.company_id, order.vehicle_id, link.device_id, order.template_id)
@@ -97,15 +97,15 @@ async def test_pull_has_only_the_records_of_own_orders(session, client, technici
 
 
 async def test_pull_has_a_later_change_to_the_own_vehicle(session, client, order):
-    page = await pull(client)
+    page = await pull_page(client)
     vehicle = await session.get(Vehicle, order.vehicle_id)
     await save_record(session, vehicle, {"make": "Iveco"}, SyncEntity.VEHICLE)
 
-    assert (await pull(client, page))["vehicles"][0]["make"] == "Iveco"
+    assert (await pull_page(client, page))["vehicles"][0]["make"] == "Iveco"
 
 
 async def test_pull_omits_technician_steps(client, order):
-    [template] = (await pull(client))["templates"]
+    [template] = (await pull_page(client))["templates"]
 
     assert get_ids(template["steps"]) == {"mount"}
 
@@ -123,7 +123,7 @@ async def test_pull_omits_the_entries_of_technician_steps(session, client, order
 
 @pytest.mark.parametrize("item_name", TECHNICIAN_ITEM_BUILDERS)
 async def test_technician_item_is_refused(client, order, item_name):
-    response = await push(client, TECHNICIAN_ITEM_BUILDERS[item_name](order))
+    response = await push_items(client, TECHNICIAN_ITEM_BUILDERS[item_name](order))
 
     assert get_error(response) == (403, "forbidden")
 
@@ -131,7 +131,9 @@ async def test_technician_item_is_refused(client, order, item_name):
 async def test_technician_guide_cannot_be_pinned(session, client, order):
     template = await create_template(session, self_install_allowed=False)
 
-    response = await push(client, build_intervention_item(order, pinnedTemplateId=template.id))
+    response = await push_items(
+        client, build_intervention_item(order, pinnedTemplateId=template.id)
+    )
 
     assert get_error(response) == (403, "forbidden")
 
@@ -149,7 +151,7 @@ async def test_search_omits_a_forbidden_device(client, forbidden_device):
 
 
 async def test_link_to_a_forbidden_device_is_refused(client, order, forbidden_device):
-    response = await push(client, build_link_item(order, forbidden_device.id))
+    response = await push_items(client, build_link_item(order, forbidden_device.id))
 
     assert get_error(response) == (403, "forbidden")
 

@@ -1,5 +1,5 @@
 from tests.cli import run_command
-from tests.sync.protocol import pull
+from tests.sync.protocol import pull_page
 from tests.templates.guide_files import build_step_document, write_guide
 
 
@@ -21,7 +21,9 @@ async def test_validate_guide_names_the_step_and_field(tmp_path):
 async def test_published_guide_is_in_the_next_pull(tmp_path, database_url, client):
     await run_command(database_url, "publish-guide", write_guide(tmp_path))
 
-    assert [template["slug"] for template in (await pull(client))["templates"]] == ["test-guide"]
+    assert [template["slug"] for template in (await pull_page(client))["templates"]] == [
+        "test-guide"
+    ]
 
 
 async def test_publish_guide_refuses_the_slug_of_a_shipped_guide(tmp_path, database_url):

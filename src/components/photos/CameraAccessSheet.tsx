@@ -8,7 +8,7 @@ import { BottomSheet } from '../BottomSheet';
 import { Button } from '../Button';
 import type { PhotoCapture } from './usePhotoCapture';
 
-/** Explains the permission before the system asks for it, and offers the ways around a denial. */
+/** Explains the permission before the system prompt, and offers alternatives after a denial. */
 export function CameraAccessSheet({ capture }: { capture: PhotoCapture }): ReactElement {
   const { t } = useTranslation();
   const { links } = usePlatform();

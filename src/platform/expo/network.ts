@@ -13,7 +13,7 @@ export const network: NetworkMonitor = {
     let previousKey: string | undefined;
     const subscription = addNetworkStateListener((state) => {
       const isOnline = isConnected(state);
-      // A phone stays connected while it moves from a dead Wi-Fi network to mobile data.
+      // A phone stays connected while it moves from Wi-Fi without internet access to mobile data.
       const key = isOnline ? `${state.type}:${state.isInternetReachable}` : 'offline';
       if (key === previousKey) return;
       previousKey = key;

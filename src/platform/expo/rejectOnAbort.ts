@@ -4,9 +4,10 @@ export function rejectOnAbort<Result>(
   signal: AbortSignal | null | undefined,
 ): Promise<Result> {
   return new Promise((resolve, reject) => {
-    const abort = (): void => reject(new Error('signal was aborted', { cause: signal?.reason }));
-    if (signal?.aborted) abort();
-    signal?.addEventListener('abort', abort);
-    promise.finally(() => signal?.removeEventListener('abort', abort)).then(resolve, reject);
+    const handleAbort = (): void =>
+      reject(new Error('signal was aborted', { cause: signal?.reason }));
+    if (signal?.aborted) handleAbort();
+    signal?.addEventListener('abort', handleAbort);
+    promise.finally(() => signal?.removeEventListener('abort', handleAbort)).then(resolve, reject);
   });
 }

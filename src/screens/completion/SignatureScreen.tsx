@@ -47,7 +47,7 @@ export function SignatureScreen({ navigation, route }: RootScreenProps<'Signatur
     setHasStrokes(false);
   }
 
-  // Unlike goBack, popTo passes the DiscardGuard without a question.
+  // Unlike goBack, popTo skips the DiscardGuard's confirmation.
   function closeScreen(): void {
     const previous = navigation.getState().routes.at(-2);
     if (previous) navigation.dispatch(StackActions.popTo(previous.name, previous.params));

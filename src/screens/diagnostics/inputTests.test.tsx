@@ -17,7 +17,7 @@ async function startIgnitionTest(remediationKey = null) {
   return inputTests;
 }
 
-test('ticks a state when the tracker reports it, and prompts for the next', async () => {
+test('marks a reported state as observed, and prompts for the next', async () => {
   const { updateTest } = await startIgnitionTest();
 
   updateTest({ observedCount: 1 });

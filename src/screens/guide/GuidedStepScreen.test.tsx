@@ -12,7 +12,7 @@ beforeEach(async () => {
   context = await createTestContext();
 });
 
-test('remembers the step that Next leads to', async () => {
+test('stores the step that Next opens', async () => {
   const order = await insertGuideOrder(context);
   await renderGuide(context, order);
 
@@ -23,7 +23,7 @@ test('remembers the step that Next leads to', async () => {
   );
 });
 
-test('opens at the remembered step', async () => {
+test('opens at the stored step', async () => {
   await renderGuide(context, await insertGuideOrder(context, {}, { currentStepId: 'trim' }));
 
   expect(screen.getByText('Step 2 of 2')).toBeOnTheScreen();

@@ -21,7 +21,7 @@ interface StepActionProps {
   isHighlighted: boolean;
 }
 
-/** A test does not hold up the guide, because it can follow later. */
+/** A test does not block the guide, because it can follow later. */
 export function isActionUnfinished(detail: OrderDetail, action: Step['action']): boolean {
   if (action === 'link_device') return detail.devices.length === 0;
   return action === 'remove_device' && detail.removedDevices.length === 0;

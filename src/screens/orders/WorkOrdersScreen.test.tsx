@@ -64,7 +64,7 @@ it('resumes the order in progress at its current step', async () => {
   expect(await screen.findByText('Fuse the wires close to where you tap them.')).toBeOnTheScreen();
 });
 
-it('tells the technician that an order was reassigned', async () => {
+it('shows a notice for a reassigned order', async () => {
   const context = await createSyncedContext();
   await insertRow(context, syncNotices, {
     workOrderId: 'order-1',

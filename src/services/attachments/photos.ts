@@ -44,7 +44,7 @@ export async function addPhoto(
   { source, ...request }: PhotoRequest & { source: PhotoSource },
 ): Promise<string | null> {
   await runOrderTransaction(context, request.workOrderId, async (change) => {
-    // Checked here as well as on saving, so that the user takes no photo in vain.
+    // Checked here as well as on saving, so that the picker does not open without a free slot.
     if (request.replacedAttachmentId === null) {
       assertOrderEditable(change.order);
       await assertPhotoSlot(change, request);

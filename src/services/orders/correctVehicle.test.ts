@@ -24,7 +24,7 @@ test('updates the same vehicle when the plate is unchanged', async () => {
   expect(vehicle).toMatchObject({ id: order.vehicleId, model: 'Ranger' });
 });
 
-test('leaves the first vehicle intact when the plate changes', async () => {
+test('leaves the first vehicle unchanged when the plate changes', async () => {
   await correctVehicle({ plate: 'AB-132-CD' });
 
   const vehicle = await findVehicleByPlate(context.database.reader, 'AB-123-CD', null);

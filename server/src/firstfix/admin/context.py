@@ -1,4 +1,4 @@
-"""What every page knows about the signed-in office user. `guard` puts it on the request."""
+"""The context of the signed-in AdminUser, which `guard` stores on each request."""
 
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager

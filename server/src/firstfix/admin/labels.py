@@ -1,4 +1,4 @@
-"""The words that the pages use for stored values."""
+"""Display labels for stored values."""
 
 from firstfix.admin.flash import get_flash_message
 from firstfix.audit.models import ActorType

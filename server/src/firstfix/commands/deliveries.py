@@ -1,4 +1,4 @@
-"""What the gateway or a fleet platform has to carry out on a tracker. Each is safe to repeat."""
+"""The requests that the gateway or a fleet platform executes on a tracker. Each is idempotent."""
 
 from datetime import datetime
 from typing import Annotated, Literal

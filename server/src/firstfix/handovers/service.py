@@ -38,7 +38,7 @@ async def request_handovers(session: AsyncSession, order: WorkOrder, device_ids:
 
 
 async def return_repaired_trackers(session: AsyncSession, order: WorkOrder) -> None:
-    """A repair that ends early hands back the trackers that it has redirected to the gateway."""
+    """Request a handover of each tracker that an aborted repair redirected to the gateway."""
     company = await session.get_one(Company, order.company_id)
     template = await get_order_template(session, order)
     if company.fleet_platform_address is None or template.work_order_type != "repair":

@@ -10,7 +10,7 @@ from firstfix.schemas import MAX_LONG_TEXT_LENGTH, MAX_SHORT_TEXT_LENGTH
 
 # Spreadsheets replace any further digit of a number with a zero.
 MAX_EXACT_DIGIT_COUNT = 15
-TEXT_FORMAT_ADVICE = "Format the column as Text, and copy the values in again from their source."
+TEXT_FORMAT_HINT = "Format the column as Text, and copy the values in again from their source."
 
 _EMPTY_TEXTS = frozenset({"", "-", "\N{EN DASH}", "\N{EM DASH}", "n/a", "N/A", "NULL", '=""'})
 _INVISIBLE_PATTERN = re.compile(r"[\0\u00ad\u200b\u202a-\u202e\ufeff]")
@@ -63,7 +63,7 @@ def parse_literal(cell: Cell) -> str:
     """Remove the `="…"` or the apostrophe that keeps a spreadsheet from converting a value."""
     if isinstance(cell, float) and not cell.is_integer():
         raise InvalidCellError(
-            f"The spreadsheet has turned this into the number {cell}. {TEXT_FORMAT_ADVICE}"
+            f"The spreadsheet has turned this into the number {cell}. {TEXT_FORMAT_HINT}"
         )
     text = parse_text(cell)
     match = _WRAPPED_PATTERN.fullmatch(text)
@@ -80,7 +80,7 @@ def parse_identifier(cell: Cell) -> str:
         if len(digits) != int(match[3]) + 1 or len(digits) > MAX_EXACT_DIGIT_COUNT:
             raise InvalidCellError(
                 f"The spreadsheet has shortened this to {text}, so digits are lost."
-                f" {TEXT_FORMAT_ADVICE}"
+                f" {TEXT_FORMAT_HINT}"
             )
         return digits
     match = _FORMATTED_INTEGER_PATTERN.fullmatch(text)
@@ -95,12 +95,12 @@ def _convert_to_text(cell: Cell) -> str:
     if not isinstance(cell, int | float):
         raise InvalidCellError(
             f"The spreadsheet has turned this into the date or time {quote_value(cell)}."
-            f" {TEXT_FORMAT_ADVICE}"
+            f" {TEXT_FORMAT_HINT}"
         )
     if abs(cell) >= 10**MAX_EXACT_DIGIT_COUNT:
         raise InvalidCellError(
             f"This is stored as a number, which keeps only {MAX_EXACT_DIGIT_COUNT} digits."
-            f" {TEXT_FORMAT_ADVICE}"
+            f" {TEXT_FORMAT_HINT}"
         )
     return f"{cell:.{MAX_EXACT_DIGIT_COUNT}g}"
 

@@ -122,7 +122,13 @@ def _check_iccids(table: Table, rows: list[DeviceRow]) -> None:
 
 def _find_rounded_iccids(iccids: set[str]) -> set[str]:
     """Return the ICCIDs that were numbers before the file was saved as text."""
-    intact_iccids = {iccid for iccid in iccids if iccid[cells.MAX_EXACT_DIGIT_COUNT :].strip("0")}
-    rounded_iccids = {iccid for iccid in iccids - intact_iccids if not luhn.is_valid(iccid)}
+    full_precision_iccids = {
+        iccid for iccid in iccids if iccid[cells.MAX_EXACT_DIGIT_COUNT :].strip("0")
+    }
+    rounded_iccids = {iccid for iccid in iccids - full_precision_iccids if not luhn.is_valid(iccid)}
     # If the operator omits the check digit, an invalid one is no evidence of rounding.
-    return rounded_iccids if rounded_iccids and all(map(luhn.is_valid, intact_iccids)) else set()
+    return (
+        rounded_iccids
+        if rounded_iccids and all(map(luhn.is_valid, full_precision_iccids))
+        else set()
+    )

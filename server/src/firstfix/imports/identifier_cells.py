@@ -4,7 +4,7 @@ from collections.abc import Callable
 
 from firstfix import identifiers
 from firstfix.identifiers import IMEI_LENGTH, MAX_PLATE_LENGTH, MAX_SERIAL_LENGTH, MIN_SERIAL_LENGTH
-from firstfix.imports.cells import TEXT_FORMAT_ADVICE, Cell, parse_identifier
+from firstfix.imports.cells import TEXT_FORMAT_HINT, Cell, parse_identifier
 from firstfix.imports.errors import InvalidCellError, quote_value
 
 # One in ten IMEIs that were expanded from scientific notation has a valid check digit.
@@ -38,7 +38,7 @@ def parse_iccid(cell: Cell) -> str:
 def parse_phone_text(cell: Cell) -> str:
     if isinstance(cell, int | float):
         raise InvalidCellError(
-            f"This is stored as a number, which drops a leading + or 0. {TEXT_FORMAT_ADVICE}"
+            f"This is stored as a number, which drops a leading + or 0. {TEXT_FORMAT_HINT}"
         )
     return parse_identifier(cell)
 
@@ -56,7 +56,7 @@ def parse_vin(cell: Cell) -> str:
 
 
 def describe_rounded_number(digits: str) -> str:
-    return f"A spreadsheet has rounded this to {digits}, so digits are lost. {TEXT_FORMAT_ADVICE}"
+    return f"A spreadsheet has rounded this to {digits}, so digits are lost. {TEXT_FORMAT_HINT}"
 
 
 def _apply_parser(parse: Callable[[str], str], text: str, rule: str) -> str:

@@ -54,8 +54,8 @@ class OrderPlanner:
         if order := self._find_equivalent_order(row, company):
             cause = f"{order.number} is already for this vehicle and kit"
             if row.external_ref is None:
-                advice = "To add a second order, give the row a reference."
-                self._skip_row(row, f"{cause}, and stays as it is. {advice}")
+                hint = "To add a second order, give the row a reference."
+                self._skip_row(row, f"{cause}, and stays as it is. {hint}")
                 return
             self._table.add_warning(row.row_number, None, f"{cause}. This row adds another order.")
         values = self._build_values(row, company, None)

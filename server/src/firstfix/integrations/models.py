@@ -26,7 +26,7 @@ class IntegrationKey(Base):
 
 
 class RequestClaim(Base):
-    """The one request that a fleet platform is carrying out on a tracker."""
+    """The one request that a fleet platform is executing on a tracker."""
 
     __tablename__ = "request_claims"
 

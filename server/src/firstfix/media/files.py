@@ -1,4 +1,4 @@
-"""What a file is, decided from its bytes and never from its name or declared type."""
+"""Detects a file's type from its bytes, and never from its name or declared type."""
 
 import hashlib
 import os

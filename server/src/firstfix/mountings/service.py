@@ -19,7 +19,7 @@ from firstfix.templates.schemas import GuideTemplateSchema, RequirementSchema
 async def list_mountings(
     session: AsyncSession, user: User, vehicle_ids: set[UUID]
 ) -> Sequence[Mounting]:
-    """`vehicle_ids` are those of the user's own orders. A customer never learns a position."""
+    """`vehicle_ids` are those of the user's own orders. A self-installer gets no mounting."""
     if user.is_self_installer or not vehicle_ids:
         return []
     query = _select_visible_mountings(user).where(Mounting.vehicle_id.in_(vehicle_ids))
@@ -31,7 +31,7 @@ def select_visible_photo_keys(technician: User) -> Select[str | None]:
 
 
 def _select_visible_mountings(technician: User) -> Select[Mounting]:
-    """Those of the technician's own jobs, and of the vehicles that they are about to work on."""
+    """Select the mountings of the user's own orders, and of their unfinished orders' vehicles."""
     is_unfinished = WorkOrder.synced_at.is_(None) & WorkOrder.cancelled_at.is_(None)
     orders = select_visible_orders(technician).where(
         WorkOrder.vehicle_id == Mounting.vehicle_id,

@@ -46,9 +46,9 @@ _EVIDENCE_FIELD_NAMES = {
 async def complete_order(
     session: AsyncSession, user: User, order_id: UUID, payload: CompletionPayload
 ) -> None:
-    """Judge a completion on the evidence that it names, as of `completed_at`. The first one wins.
+    """Validate the evidence that `payload` names, as of `completed_at`. A repeat has no effect.
 
-    What the phone could not have known adds a review flag and refuses nothing.
+    A change that the phone could not have pulled adds a review flag instead of an error.
     """
     order = await lock_order_for_work(session, user, order_id)
     if payload.failure_reason:

@@ -1,4 +1,4 @@
-"""What the office adds to an unfinished order, or takes off it."""
+"""The children of an unfinished order that an AdminUser adds or deletes."""
 
 import asyncio
 from pathlib import PurePath

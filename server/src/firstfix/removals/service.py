@@ -81,7 +81,7 @@ async def revert_removal(session: AsyncSession, removal: DeviceRemoval) -> None:
 
 
 async def copy_removals(session: AsyncSession, source_order_id: UUID, order_id: UUID) -> None:
-    """Credit a follow-up with the old trackers that are already out. The copies end no link."""
+    """Copy the removals of the old trackers to a follow-up order. The copies end no link."""
     linked_ids = select(DeviceLink.device_id).filter_by(work_order_id=source_order_id)
     removals = await session.scalars(
         select(DeviceRemoval)

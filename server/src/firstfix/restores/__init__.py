@@ -1,1 +1,1 @@
-"""Notices that the database was restored from a backup."""
+"""Detects that the database was restored from a backup."""

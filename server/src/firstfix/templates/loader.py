@@ -26,7 +26,7 @@ DefinitionT = TypeVar("DefinitionT", bound=Definition)
 
 
 class InvalidGuideError(Exception):
-    """The message has one line for each mistake: the file, the step and field, and the cause."""
+    """The message has one line for each error: the file, the step and field, and the cause."""
 
 
 class UniqueKeyLoader(yaml.SafeLoader):

@@ -95,7 +95,7 @@ test('prefills the serial of the linked device', async () => {
   expect(await screen.findByDisplayValue('SN7701')).toBeOnTheScreen();
 });
 
-test('offers the linked serial in place of a different one', async () => {
+test('offers the linked serial instead of a different one', async () => {
   const order = await insertOrderWithInput(SERIAL);
   await saveStepResult(context, {
     workOrderId: order.id,

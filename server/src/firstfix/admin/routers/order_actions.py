@@ -1,4 +1,4 @@
-"""The buttons of an order's page."""
+"""The POST routes of the order page."""
 
 from typing import Annotated
 from uuid import UUID

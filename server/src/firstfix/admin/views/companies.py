@@ -53,7 +53,7 @@ class CompanyView(FormView[Company], model=Company):
 
 
 async def _check_name_is_free(session: AsyncSession, name: str, company_type: CompanyType) -> None:
-    """Only the form can refuse a namesake: an offline phone's company must be accepted."""
-    namesakes = select(Company.id).filter_by(type=company_type)
-    if await session.scalar(namesakes.where(func.lower(Company.name) == func.lower(name))):
+    """Only the form refuses a duplicate `name`: an offline phone's company must be accepted."""
+    id_query = select(Company.id).filter_by(type=company_type)
+    if await session.scalar(id_query.where(func.lower(Company.name) == func.lower(name))):
         raise ModelValidationError(name=f"Another {company_type} already has this name.")
