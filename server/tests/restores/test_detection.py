@@ -13,6 +13,7 @@ from firstfix.restores.models import RestoreMarker
 from firstfix.restores.service import reset_epoch_after_restore
 from firstfix.sync.models import SyncCounter
 from tests.database import open_temporary_database
+from tests.sync.protocol import build_company_item, get_error, pull_page, push_items
 
 
 @pytest.fixture
@@ -25,10 +26,12 @@ async def restored_session_factory(database_url, order):
 
 
 @pytest.fixture
-async def empty_unlogged_table(session):
+async def empty_unlogged_table(session, session_factory):
     """PostgreSQL does this whenever it recovers from the write-ahead log."""
     await session.execute(delete(RestoreMarker))
     await session.commit()
+    yield
+    await reset_epoch_after_restore(session_factory)
 
 
 def run_client_program(name, *arguments, stdin=None):
@@ -66,3 +69,18 @@ async def test_restored_audit_trail_still_refuses_changes(restored_session_facto
     async with restored_session_factory() as session:
         with pytest.raises(ProgrammingError, match="DELETE is refused"):
             await session.execute(delete(AuditEvent))
+
+
+async def test_push_waits_for_the_new_epoch(client, empty_unlogged_table):
+    epoch = (await pull_page(client))["epoch"]
+
+    response = await push_items(client, build_company_item(), epoch=epoch)
+
+    assert get_error(response) == (409, "stale_epoch")
+
+
+async def test_replayed_item_is_not_validated_again(client):
+    item = build_company_item()
+    await push_items(client, item)
+
+    assert (await push_items(client, item | {"payload": {}})).is_success

@@ -57,8 +57,14 @@ async function buildPushItem(transaction: Transaction, item: OutboxItem): Promis
   if (signatureMediaId && !attachmentIds.includes(signatureMediaId)) {
     signatureMediaId = rows.find((row) => row.kind === 'signature')?.id ?? null;
   }
-  // The phone that holds such a file may never upload it.
-  const nonLocalAttachmentIds = rows.filter((row) => row.localUri === null).map((row) => row.id);
+  const uploads = await transaction
+    .select({ id: outboxItems.entityId })
+    .from(outboxItems)
+    .where(and(eq(outboxItems.entity, 'file'), inArray(outboxItems.entityId, attachmentIds)));
+  // Another phone may never upload its file, and a restore can lose one from the office.
+  const nonLocalAttachmentIds = rows
+    .filter((row) => row.localUri === null || !uploads.some(({ id }) => id === row.id))
+    .map((row) => row.id);
   const files = { attachmentIds, nonLocalAttachmentIds, signatureMediaId };
   return { ...pushItem, payload: { ...pushItem.payload, ...files } };
 }

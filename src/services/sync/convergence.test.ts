@@ -112,6 +112,16 @@ test('a completion lists the files that only another phone can upload', async ()
   expect(server.listPushedItems().at(-1).payload.nonLocalAttachmentIds).toEqual([id]);
 });
 
+test('a completion does not wait for a file that this phone only downloaded', async () => {
+  const { server, context, order } = await createSyncFixture();
+  const { id } = await insertAttachment(context, order, { remoteKey: 'a.pdf', localUri: 'a.pdf' });
+  await enqueueCompletion(context, order.id);
+
+  await context.sync.syncNow();
+
+  expect(server.listPushedItems().at(-1).payload.nonLocalAttachmentIds).toEqual([id]);
+});
+
 test('a new epoch removes a report that the restored server lacks', async () => {
   const fixture = await createSyncFixture();
   const { context, order, readOrder } = fixture;

@@ -1,4 +1,5 @@
 import { listPendingItems } from '@/database/queries/syncState';
+import { workOrders } from '@/database/schema/workOrders';
 import { createSyncFixture } from '@/testing/createSyncFixture';
 import { DEFAULT_HANDLERS, refusePushOf } from '@/testing/fakeServer';
 import { insertDevice } from '@/testing/insertRecords';
@@ -80,4 +81,15 @@ test('sends no order for a self-installer, who cannot create one', async () => {
   await pushQueue({ ...context, userRole: 'self_installer' }, workOrderId, () => {});
 
   expect(listPushedEntities(server)).toEqual(['orderNote']);
+});
+
+test('leaves no error for a lost order that has left the phone', async () => {
+  const { server, context, workOrderId } = await createSyncFixture();
+  await addNote(context, { workOrderId, text: 'Fuse 12' });
+  await context.database.runTransaction((transaction) => transaction.delete(workOrders));
+  server.handlers['/sync/push'] = refusePushOf('orderNote', 404, 'not_found');
+
+  await pushQueue(context, workOrderId, () => {});
+
+  expect(await listPendingItems(context.database.reader)).toEqual([]);
 });

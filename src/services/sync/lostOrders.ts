@@ -1,7 +1,7 @@
 import type { Transaction } from '@/database/connection';
 import type { OutboxItem } from '@/database/schema/sync';
 import { findOrderRecords, isMovedItem, moveLastItemToFront } from '@/database/sync/lostOrders';
-import { updatePendingItems } from '@/database/sync/queues';
+import { acknowledgeItems, updatePendingItems } from '@/database/sync/queues';
 
 import type { SyncContext } from '../context';
 import { enqueueDeviceItem } from '../devices/sim';
@@ -13,7 +13,7 @@ const MISSING_RECORD_CODES = ['not_found', 'unknown_reference'];
 
 /**
  * A restore loses what the office created after the backup, and no replayed item brings that back.
- * Queues the order and its fleet records ahead of `failedItem`, once, and resolves to whether it did.
+ * Queues the order and its fleet records ahead of `failedItem`, once. False leaves the item to reject.
  */
 export async function resendLostOrder(
   context: SyncContext,
@@ -25,7 +25,11 @@ export async function resendLostOrder(
   if (!MISSING_RECORD_CODES.includes(errorCode) || context.userRole !== 'technician') return false;
   if (workOrderId === null || isMovedItem(failedItem) || lastError === errorCode) return false;
   const records = await findOrderRecords(transaction, workOrderId);
-  if (!records) return false;
+  if (!records) {
+    // A replayed item of an order that has left this phone. Nothing here can recreate the order.
+    await acknowledgeItems(transaction, [failedItem], context.clock.now());
+    return true;
+  }
 
   await updatePendingItems(transaction, [failedItem], { lastError: errorCode });
   for (const company of records.companies) await enqueueCompanyItem(context, transaction, company);

@@ -29,6 +29,8 @@ from firstfix.orders.models import AttachmentKind
 # A file is in memory while it is stored or converted, so the others wait before they are read.
 _store_semaphore = asyncio.Semaphore(8)
 _conversion_semaphore = asyncio.Semaphore(2)
+# A waiting conversion counts against the connection limit. A report converts what was skipped.
+_backlog_semaphore = asyncio.Semaphore(200)
 
 router = APIRouter(prefix="/media", tags=["media"])
 
@@ -86,6 +88,8 @@ async def download_media(
 async def _cache_print_image(
     media_store: MediaStore, remote_key: str, kind: AttachmentKind
 ) -> None:
-    async with _conversion_semaphore:
+    if _backlog_semaphore.locked():
+        return
+    async with _backlog_semaphore, _conversion_semaphore:
         with suppress(MediaStoreUnavailableError):
             await load_print_image(media_store, remote_key, kind)

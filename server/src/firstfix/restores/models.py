@@ -5,9 +5,9 @@ from firstfix.database import Base
 
 
 class RestoreMarker(Base):
-    """Names the cluster and the table that the row was written to.
+    """Names the cluster, database and table that the row was written to.
 
-    Restoring a dump changes one of the two. The table is unlogged, so it is empty after a
+    A dump or a copy changes one of them. The table is unlogged, so it is empty after a
     point-in-time recovery, a failover, or a start from a live snapshot, and also after a crash.
     """
 
@@ -15,4 +15,5 @@ class RestoreMarker(Base):
     __table_args__ = ({"prefixes": ["UNLOGGED"]},)
 
     system_identifier: Mapped[int] = mapped_column(BigInteger, primary_key=True)
+    database_oid: Mapped[int] = mapped_column(BigInteger, primary_key=True)
     table_oid: Mapped[int] = mapped_column(BigInteger, primary_key=True)

@@ -12,6 +12,7 @@ from firstfix.errors import ApiError, InvalidRequestError
 from firstfix.orders.errors import CompletionRefusedError, VersionConflictError
 from firstfix.orders.payloads import OrderChildPayload
 from firstfix.references import match_ids
+from firstfix.restores.service import HAS_CURRENT_MARKER
 from firstfix.sync.aliases import resolve_aliases
 from firstfix.sync.changes import record_change
 from firstfix.sync.dispatch import dispatch_item
@@ -42,7 +43,7 @@ async def apply_push(
     """Stop at the first item that fails. Its error is returned, so that earlier items commit."""
     # A retry that overlaps its first attempt waits here, and then finds that attempt's receipts.
     await session.execute(select(User.id).filter_by(id=user.id).with_for_update(key_share=True))
-    if epoch is not None and epoch != await session.scalar(select(SyncCounter.epoch)):
+    if epoch and epoch != await session.scalar(select(SyncCounter.epoch).where(HAS_CURRENT_MARKER)):
         return PushOutcome(error=StaleEpochError(f"epoch {epoch} is not current; pull first"))
     return await _apply_items(session, user, items)
 
@@ -57,13 +58,15 @@ async def _apply_items(
     try:
         async with session.begin_nested():
             for item in items:
-                if isinstance(item, InvalidItem):
-                    raise InvalidRequestError(item.message)
                 if item.id not in results_by_item_id:
+                    # A replayed item can break a rule that is newer than its receipt.
+                    if isinstance(item, InvalidItem):
+                        raise InvalidRequestError(item.message)
                     results_by_item_id[item.id] = await _apply_item(session, user, item)
                     receipts.append(_build_receipt(user, item, results_by_item_id[item.id]))
                 results.append(results_by_item_id[item.id])
-                _record_item_change(session, item, results[-1])
+                if not isinstance(item, InvalidItem):
+                    _record_item_change(session, item, results[-1])
             session.add_all(receipts)
     except ApiError as error:
         # The identity map keeps a rolled-back row that a statement, not a flush, had written.

@@ -11,11 +11,15 @@ def upgrade() -> None:
     op.create_table(
         "restore_markers",
         sa.Column("system_identifier", sa.BigInteger(), nullable=False),
+        sa.Column("database_oid", sa.BigInteger(), nullable=False),
         sa.Column("table_oid", sa.BigInteger(), nullable=False),
-        sa.PrimaryKeyConstraint("system_identifier", "table_oid", name=op.f("pk_restore_markers")),
+        sa.PrimaryKeyConstraint(
+            "system_identifier", "database_oid", "table_oid", name=op.f("pk_restore_markers")
+        ),
         prefixes=["UNLOGGED"],
     )
     op.execute(
         "INSERT INTO restore_markers"
-        " SELECT system_identifier, CAST('restore_markers' AS regclass) FROM pg_control_system()"
+        " SELECT system_identifier, oid, CAST('restore_markers' AS regclass)"
+        " FROM pg_control_system(), pg_database WHERE datname = current_database()"
     )
