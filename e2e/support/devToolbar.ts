@@ -6,12 +6,6 @@ export async function setAirplaneMode(page: Page, isOn: boolean) {
   await page.getByRole('switch', { name: 'Airplane mode' }).setChecked(isOn);
 }
 
-export async function denyPermission(page: Page, permission: 'camera' | 'location') {
-  await page.getByRole('button', { name: 'Dev tools' }).click();
-  await page.getByRole('checkbox', { name: `Deny ${permission}` }).check();
-  await page.getByRole('button', { name: 'Close dev tools' }).click();
-}
-
 export async function setDevControls(page: Page, controls: Partial<DevControls>) {
   await page.evaluate((changes) => globalThis.automation.setControls(changes), controls);
 }

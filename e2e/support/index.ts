@@ -6,7 +6,7 @@ export {
   getTestLogin,
   signIn,
 } from './accounts';
-export { denyPermission, setAirplaneMode, setDevControls } from './devToolbar';
+export { setAirplaneMode, setDevControls } from './devToolbar';
 export { readDownloadedPdfText, readOpenedPdfText } from './pdf';
 export { drawSignature } from './signature';
 export { createImei, setTrackerScenario } from './trackers';

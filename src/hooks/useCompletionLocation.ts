@@ -6,7 +6,7 @@ import { usePlatform } from './usePlatform';
 
 const LOCATION_TIMEOUT_MS = 10_000;
 
-export type LocationState = PositionResult | { status: 'locating' | 'undetermined' };
+type LocationState = PositionResult | { status: 'locating' | 'undetermined' };
 
 export interface CompletionLocation {
   state: LocationState;

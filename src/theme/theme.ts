@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { type Colors, darkColors, darkTints, lightColors, lightTints, type Tone } from './colors';
 
-export interface Theme {
+interface Theme {
   colorScheme: 'dark' | 'light';
   colors: Colors;
   tints: Record<Tone, string>;

@@ -10,7 +10,7 @@ const BARCODE_DEBOUNCE_MS = 600;
 /** Resolves to null when the user cancels. */
 type GetImageUri = () => Promise<string | null>;
 
-export type ScanError = 'no_match' | 'recognition_failed';
+type ScanError = 'no_match' | 'recognition_failed';
 
 interface LabelScan {
   /** Empty unless several identifiers fit and the user has to choose. */

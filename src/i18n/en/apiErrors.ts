@@ -14,7 +14,6 @@ export const apiErrors = {
   session_expired: 'Your session has expired. Sign in again to continue; your work is safe.',
   unauthorized: 'The server did not accept your sign-in. Try again, or sign out and back in.',
   self_install_disabled: 'Self-install is not enabled for your account. Ask your supplier.',
-  duplicate_email: 'Another account already uses this e-mail. Ask your office.',
   forbidden: 'Your account is not allowed to do this. Ask your office.',
 
   not_found: 'The server no longer has this for you. Sync, then ask your office if it persists.',
@@ -22,7 +21,6 @@ export const apiErrors = {
   unknown_reference:
     'The server does not know the company, vehicle, device or kit used here. Ask your office.',
   version_conflict: 'Your office changed this order. Open it to see what changed.',
-  order_completed: 'This order was already completed, so it cannot change. Ask your office.',
   order_finished: 'This order is completed or cancelled, so its tracker can no longer be changed.',
   device_not_linked: 'This tracker is no longer linked to the order. Add it again to continue.',
   gateway_address_missing: 'The server has no address to give to trackers yet. Ask your office.',

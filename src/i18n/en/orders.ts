@@ -170,7 +170,6 @@ export const orders = {
     remove: 'Remove {{fileName}}',
     removeTitle: 'Remove this document?',
     export: 'Export report',
-    exportHint: 'Open or share the PDF',
     exportUnavailable: 'Available once this order has synced',
   },
   notes: {

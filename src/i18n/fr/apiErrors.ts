@@ -21,7 +21,6 @@ export const apiErrors: Translation<typeof source> = {
     'Le serveur a refusé votre session. Réessayez, ou déconnectez-vous puis reconnectez-vous.',
   self_install_disabled:
     'L’auto-installation n’est pas activée sur votre compte. Contactez votre fournisseur.',
-  duplicate_email: 'Un autre compte utilise déjà cet e-mail. Contactez le bureau.',
   forbidden: 'Votre compte ne permet pas cette action. Contactez le bureau.',
 
   not_found: 'Cet élément n’est plus disponible. Synchronisez, puis contactez le bureau si besoin.',
@@ -29,8 +28,6 @@ export const apiErrors: Translation<typeof source> = {
   unknown_reference:
     'Le serveur ne connaît pas la société, le véhicule, le traceur ou le kit. Contactez le bureau.',
   version_conflict: 'Le bureau a modifié cette intervention. Ouvrez-la pour voir ce qui a changé.',
-  order_completed:
-    'Cette intervention est déjà clôturée et n’est plus modifiable. Contactez le bureau.',
   order_finished: 'Cette intervention est clôturée ou annulée : son traceur n’est plus modifiable.',
   device_not_linked: 'Ce traceur n’est plus associé à l’intervention. Ajoutez-le de nouveau.',
   gateway_address_missing:

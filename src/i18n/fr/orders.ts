@@ -181,7 +181,6 @@ export const orders: Translation<typeof source> = {
     remove: 'Retirer {{fileName}}',
     removeTitle: 'Retirer ce document ?',
     export: 'Exporter le rapport',
-    exportHint: 'Ouvrir ou partager le PDF',
     exportUnavailable: 'Disponible après la synchronisation',
   },
   notes: {

@@ -13,7 +13,7 @@ import {
 } from '@/domain/parameters';
 import { i18n } from '@/i18n';
 
-export type ParameterValues = DeviceState['parameters'];
+type ParameterValues = DeviceState['parameters'];
 type ParameterTexts = Record<ParameterName, string>;
 
 export interface ParameterForm {

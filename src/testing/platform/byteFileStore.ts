@@ -9,7 +9,7 @@ import { encodeHex } from '@/platform/hex';
 
 export type Bytes = Uint8Array<ArrayBuffer>;
 
-export interface ByteStorage {
+interface ByteStorage {
   get: (path: string) => Promise<Bytes | undefined>;
   set: (path: string, bytes: Bytes) => Promise<unknown>;
   delete: (path: string) => Promise<unknown>;
