@@ -23,7 +23,7 @@ function respondUnavailable() {
   return buildErrorResponse(503, 'database_unavailable');
 }
 
-function neverRespond() {
+function withholdResponse() {
   return new Promise(() => {});
 }
 
@@ -145,7 +145,7 @@ test('syncs although the system reports no network', async () => {
 
 test.each(['/sync/pull', '/media'])('pushes while %s does not respond', async (path) => {
   const { server, context, workOrderId } = await createSyncFixture();
-  server.handlers[path] = neverRespond;
+  server.handlers[path] = withholdResponse;
   await addExtraPhoto(context, workOrderId);
   await runEngine(context, SECOND_MS);
 

@@ -1,7 +1,7 @@
 import { listPendingItems } from '@/database/queries/syncState';
 import { workOrders } from '@/database/schema/workOrders';
-import { createSyncFixture } from '@/testing/createSyncFixture';
-import { DEFAULT_HANDLERS, refusePushOf } from '@/testing/fakeServer';
+import { addExtraPhoto, createSyncFixture } from '@/testing/createSyncFixture';
+import { buildErrorResponse, DEFAULT_HANDLERS, refusePushOf } from '@/testing/fakeServer';
 import { insertDevice } from '@/testing/insertRecords';
 
 import { pushQueue } from './push';
@@ -85,11 +85,12 @@ test('sends no order for a self-installer, who cannot create one', async () => {
 
 test('leaves no error for a lost order that has left the phone', async () => {
   const { server, context, workOrderId } = await createSyncFixture();
-  await addNote(context, { workOrderId, text: 'Fuse 12' });
+  await addExtraPhoto(context, workOrderId);
   await context.database.runTransaction((transaction) => transaction.delete(workOrders));
-  server.handlers['/sync/push'] = refusePushOf('orderNote', 404, 'not_found');
+  server.handlers['/sync/push'] = refusePushOf('attachment', 404, 'not_found');
+  server.handlers['/media'] = () => buildErrorResponse(404, 'not_found');
 
-  await pushQueue(context, workOrderId, () => {});
+  await context.sync.syncNow();
 
   expect(await listPendingItems(context.database.reader)).toEqual([]);
 });

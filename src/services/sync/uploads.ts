@@ -14,13 +14,20 @@ import type { UpdateSyncStatus } from './status';
 
 const MAX_CONCURRENT_UPLOAD_COUNT = 3;
 
-function rejectFile({ database }: SyncContext, item: OutboxItem, errorCode: string): Promise<void> {
+function rejectFile(
+  { database, clock }: SyncContext,
+  item: OutboxItem,
+  errorCode: string,
+): Promise<void> {
   return database.runTransaction(async (transaction) => {
-    await rejectItem(transaction, item, errorCode);
-    await transaction
+    const [attachment] = await transaction
       .update(attachments)
       .set({ uploadState: 'failed' })
-      .where(eq(attachments.id, item.entityId));
+      .where(eq(attachments.id, item.entityId))
+      .returning();
+    if (attachment) await rejectItem(transaction, item, errorCode);
+    // A replayed file of an order that has left this phone, so the user could not replace it.
+    else await acknowledgeItems(transaction, [item], clock.now());
   });
 }
 

@@ -1,4 +1,4 @@
-"""The sequences of tracker commands that carry out each kind of delivery."""
+"""The sequences of tracker commands that implement each kind of delivery."""
 
 from collections.abc import Mapping
 from contextlib import suppress
