@@ -58,6 +58,9 @@ test('tracker asleep', async ({ page }) => {
   await prepareOrder(page, { scenario: 'asleep' });
   await runDiagnostics(page);
   await captureState(page, 'asleep', 'Probably asleep');
+  await goBack(page);
+  await getButton(page, /^Configure/).click();
+  await captureState(page, 'asleep-configure', 'Send set-up SMS');
 });
 
 test('tracker never seen', async ({ page }) => {

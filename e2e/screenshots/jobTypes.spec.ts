@@ -1,7 +1,7 @@
 import { type Page, test } from '@playwright/test';
 
 import { captureState } from './capture';
-import { captureOfficeOrder } from './captureOffice';
+import { captureOfficeOrder, capturePage } from './captureOffice';
 import { closeSheet } from './setup';
 import {
   addSignature,
@@ -12,14 +12,18 @@ import {
   followGuide,
   getButton,
   getTextField,
+  getVisibleText,
   goBack,
   installTracker,
   linkNewDevice,
+  openBackOffice,
+  openOfficeOrder,
   passDiagnostics,
   prepareOrder,
   selectChip,
   signAndComplete,
   signInAsNewTechnician,
+  signInToBackOffice,
 } from '../flows';
 import { createImei, setDevControls } from '../support';
 
@@ -97,6 +101,14 @@ test('a removal of a tracker that is not on record', async ({ page }) => {
     },
   });
   await captureState(page, 'removal-complete', 'Old tracker recorded');
+  await goBack(page);
+  await goBack(page);
+  await getButton(page, /^Could not complete/).click();
+  await captureState(page, 'failure-after-removal', 'I put the old tracker back');
+  await goBack(page);
+  await getButton(page, /^Complete/)
+    .first()
+    .click();
   await signAndComplete(page);
   await captureState(page, 'next-vehicle-order', 'Report ready');
   await getButton(page, 'View order').click();
@@ -152,4 +164,17 @@ test('signing before diagnostics', async ({ browser, page }) => {
   await captureState(page, 'sign-off-ready', 'Diagnostics passed');
   await getButton(page, 'Complete intervention').click();
   await captureState(page, 'sign-off-completed', 'Report ready');
+});
+
+test('a cancelled order with a tracker', async ({ browser, page }) => {
+  const { plate } = await prepareOrder(page);
+  await goBack(page);
+  await getVisibleText(page, 'Up to date').waitFor();
+  const office = await openBackOffice(browser);
+  await signInToBackOffice(office);
+  await openOfficeOrder(office, plate);
+  await getButton(office, 'Cancel order').click();
+  await getButton(office, 'Cancel order').last().click();
+  await getButton(office, 'Unlink').waitFor();
+  await capturePage(office, 'order cancelled');
 });
