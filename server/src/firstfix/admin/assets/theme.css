@@ -141,8 +141,8 @@ a:hover {
 }
 .form-control,
 .form-select,
-.form-check-input {
-  border-color: var(--input-border);
+.form-check .form-check-input:not(:checked) {
+  border-color: var(--muted);
 }
 .form-check:not(.form-switch) .form-check-input {
   border-radius: 4px;
