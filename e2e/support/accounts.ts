@@ -30,7 +30,7 @@ export function createTechnician(): Login {
   return login;
 }
 
-export function createOfficeAccount(settings: StackSettings): Login {
+export function createAdminUser(settings: StackSettings): Login {
   const login = createLogin();
   const options = [login.email, `--password=${login.password}`, '--name=Robin Hale'];
   runPython(settings, FIRSTFIX, 'create-user', '--role=admin', ...options);

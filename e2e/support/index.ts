@@ -1,6 +1,6 @@
 export {
   createLogin,
-  createOfficeAccount,
+  createAdminUser,
   createSelfInstaller,
   createTechnician,
   getTestLogin,

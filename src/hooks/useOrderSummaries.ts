@@ -2,7 +2,7 @@ import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
 
 import {
   countOrders,
-  listOrdersWithStarted,
+  listOrdersIncludingStarted,
   type OrderCounts,
   type OrderListOptions,
   type OrderSummary,
@@ -15,7 +15,7 @@ import { useDatabaseQuery } from './useDatabaseQuery';
 export function useOrderSummaries(options: OrderListOptions): UseQueryResult<OrderSummary[]> {
   return useDatabaseQuery(
     ['orderSummaries', options],
-    ({ database }) => listOrdersWithStarted(database.reader, options),
+    ({ database }) => listOrdersIncludingStarted(database.reader, options),
     { placeholderData: keepPreviousData },
   );
 }

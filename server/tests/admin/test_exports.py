@@ -12,13 +12,16 @@ from tests.factories import (
     build_requirement,
     build_step,
     create_attachment,
+    create_company,
     create_device,
     create_installer_profile,
     create_link,
     create_order,
+    create_template,
     create_uploaded_image,
 )
 from tests.reports.builders import create_step_result, create_synced_order
+from tests.sync.protocol import build_removal_item, push_successfully
 
 
 async def export_rows(admin_client, **params):
@@ -143,3 +146,38 @@ async def test_archive_leaves_out_credentials(session, admin_client, technician)
     record = read_record(await export_archive(admin_client), order)
 
     assert record["order"]["stepResults"][0]["values"] == {"operator": "Orange"}
+
+
+async def test_archive_keeps_an_entry_of_another_guide(session, admin_client, technician):
+    order = await create_synced_order(session, technician)
+    await create_step_result(session, order, "sim", {"operator": "Orange"})
+
+    record = read_record(await export_archive(admin_client), order)
+
+    assert record["order"]["stepResults"][0]["values"] == {"operator": "Orange"}
+
+
+async def test_company_filter_matches_a_carrier(session, admin_client, technician, order):
+    carrier = await create_company(session, type="carrier")
+    carrier_order = await create_order(session, technician, carrier_id=carrier.id)
+
+    [row] = await export_rows(admin_client, company_id=str(carrier.id))
+
+    assert row["Order"].value == carrier_order.number
+
+
+async def test_workbook_uses_the_pinned_template(session, admin_client, technician):
+    template = await create_template(session, work_order_type="swap")
+    await create_order(session, technician, pinned_template_id=template.id)
+
+    [row] = await export_rows(admin_client)
+
+    assert row["Job type"].value == "Swap"
+
+
+async def test_removed_device_is_not_exported_as_linked(admin_client, client, order, link, device):
+    await push_successfully(client, build_removal_item(order, device.id))
+
+    [row] = await export_rows(admin_client)
+
+    assert (row["IMEI"].value, row["Removed IMEI"].value) == (None, device.imei)

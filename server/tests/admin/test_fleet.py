@@ -1,6 +1,6 @@
 import pytest
 
-from tests.admin.pages import get_field_error, get_text, submit_form
+from tests.admin.pages import get_card_text, get_field_error, get_text, submit_form
 from tests.factories import (
     build_imei,
     create_company,
@@ -9,7 +9,7 @@ from tests.factories import (
     create_order,
     create_vehicle,
 )
-from tests.sync.protocol import pull_page
+from tests.sync.protocol import build_removal_item, pull_page, push_successfully
 
 
 async def submit_new_device(admin_client, imei):
@@ -138,3 +138,12 @@ async def test_text_field_refuses_other_content(admin_client, part):
 
     assert response.status_code == 400
     assert "is not valid" in response.text
+
+
+async def test_device_page_ends_a_link_at_the_removal_time(admin_client, client, order, link):
+    item = build_removal_item(order, link.device_id, removedAt="2026-03-02T09:00:00Z")
+    await push_successfully(client, item)
+
+    response = await admin_client.get(f"/admin/devices/{link.device_id}")
+
+    assert "2 Mar 2026" in get_card_text(response, "Vehicles")

@@ -56,7 +56,7 @@ async def test_confirmation_redirects_to_the_list(admin_client):
     assert IMEI in get_text(response, "table")
 
 
-async def test_import_is_attributed_to_the_office_user(admin_client, admin_user, session):
+async def test_import_is_attributed_to_the_admin_user(admin_client, admin_user, session):
     preview = await upload_file(admin_client, "devices", build_csv(DEVICE_ROW))
 
     await confirm_preview(admin_client, preview)

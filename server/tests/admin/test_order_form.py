@@ -80,7 +80,7 @@ async def test_deactivated_user_cannot_be_assigned(session, submit_new_order):
     assert "deactivated" in get_field_error(response, "assignee_id")
 
 
-async def test_self_installer_cannot_get_a_technician_kit(session, submit_new_order):
+async def test_self_installer_cannot_get_a_technician_template(session, submit_new_order):
     response = await submit_new_order(assignee_id=(await create_self_installer(session)).id)
 
     assert "cannot fit this kit" in get_field_error(response, "assignee_id")

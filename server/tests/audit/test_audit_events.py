@@ -45,7 +45,7 @@ async def test_update_records_only_the_changed_columns(session, admin_client, te
     )
 
 
-async def test_form_names_the_office_user(session, admin_client, admin_user):
+async def test_form_names_the_admin_user(session, admin_client, admin_user):
     await submit_form(admin_client, "/admin/company/create", name="Acme")
 
     [event] = await list_events(session, "companies")

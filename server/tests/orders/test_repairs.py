@@ -77,13 +77,13 @@ async def test_unlinking_on_a_cancelled_order_resumes_the_earlier_link(
     assert (await pull_order(client))["deviceLinks"][0]["unlinkedAt"] is None
 
 
-async def test_office_cannot_unlink_on_a_running_order(admin_client, repair, repair_link):
+async def test_admin_cannot_unlink_on_an_order_in_progress(admin_client, repair, repair_link):
     response = await admin_client.post(f"/admin/orders/{repair.id}/links/{repair_link.id}/remove")
 
     assert response.status_code == 403
 
 
-async def test_office_cannot_move_a_started_repair_to_another_vehicle(session, repair):
+async def test_admin_cannot_move_a_started_repair_to_another_vehicle(session, repair):
     vehicle = await factories.create_vehicle(session, repair.company_id)
 
     with pytest.raises(VehicleFixedError):

@@ -41,7 +41,7 @@ async def test_validates_the_meter_reading(client, order, case):
     assert response.is_success == case["isValid"]
 
 
-async def test_office_sees_that_the_order_is_waiting(client, admin_client, order):
+async def test_admin_page_shows_pending_diagnostics(client, admin_client, order):
     await push_successfully(client, build_sign_off_item(order))
 
     assert "Waiting for diagnostics" in get_text(

@@ -3,7 +3,7 @@ import shutil
 import subprocess
 
 import pytest
-from sqlalchemy import delete, select
+from sqlalchemy import delete, select, update
 from sqlalchemy.exc import ProgrammingError
 from structlog.testing import capture_logs
 
@@ -79,8 +79,8 @@ async def test_push_waits_for_the_new_epoch(client, empty_unlogged_table):
     assert get_error(response) == (409, "stale_epoch")
 
 
-async def test_replayed_item_is_not_validated_again(client):
-    item = build_company_item()
-    await push_items(client, item)
+async def test_marker_of_another_database_gets_a_new_epoch(session, session_factory):
+    await session.execute(update(RestoreMarker).values(database_oid=RestoreMarker.database_oid * 2))
+    await session.commit()
 
-    assert (await push_items(client, item | {"payload": {}})).is_success
+    assert await is_epoch_reset(session_factory)

@@ -184,3 +184,10 @@ async def test_push_refuses_a_value_that_cannot_be_stored(client, order, overrid
 
     assert get_error(response) == (422, "invalid_request")
     assert response.json()["failedItemId"] == item["id"]
+
+
+async def test_replayed_item_is_not_validated_again(client):
+    item = build_company_item()
+    await push_items(client, item)
+
+    assert (await push_items(client, item | {"payload": {}})).is_success

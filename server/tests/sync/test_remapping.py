@@ -82,7 +82,7 @@ async def test_known_vehicle_takes_the_pushed_details(session, client):
     assert (await pull_page(client))["vehicles"][0]["make"] == "MAN"
 
 
-async def test_pushed_details_keep_a_plate_that_the_office_corrected(session, client):
+async def test_pushed_details_keep_a_plate_that_an_admin_corrected(session, client):
     vehicle = await create_vehicle(session, plate="AB-128-CD")
     item = build_vehicle_item(vehicle.company_id, vehicle.id, plate="AB-123-CD", make="MAN")
 

@@ -87,6 +87,12 @@ def test_yaml_syntax_error_names_its_line(tmp_path):
     assert "line 2" in get_error_message(guide_path)
 
 
+def test_rejects_an_invalid_date(tmp_path):
+    guide_path = write_file(tmp_path / "guide.yaml", "name: 2027-02-30")
+
+    assert get_error_message(guide_path).startswith("guide.yaml: day")
+
+
 def test_rejects_deep_nesting(tmp_path):
     guide_path = write_file(tmp_path / "guide.yaml", "- " * 1000)
 

@@ -50,7 +50,7 @@ async def test_second_publishing_adds_no_revision(session_factory):
 
 
 @pytest.mark.parametrize("slug", GUIDES)
-def test_every_role_has_the_actions_of_the_job_type_in_order(slug):
+def test_every_role_has_the_actions_of_the_work_order_type_in_order(slug):
     steps = [step for step in GUIDES[slug].steps if step.self_install_visible]
 
     actions = [action for action, _ in groupby(step.action for step in steps if step.action)]

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { createTestContext } from '@/testing/createTestContext';
 import { insertOrder, insertRow } from '@/testing/insertRecords';
 
-import { countOrders, listOrderSummaries, listOrdersWithStarted } from './orderSummaries';
+import { countOrders, listOrderSummaries, listOrdersIncludingStarted } from './orderSummaries';
 import { outboxItems } from '../schema/sync';
 
 const SYNCED = { progress: 'completed', syncedAt: '2026-03-01T12:00:00Z' };
@@ -88,7 +88,7 @@ test('includes an order in progress that is beyond the limit', async () => {
   await insertOrder(context, { number: 'WO-2', progress: 'in_progress' });
   const options = { filter: 'all', searchText: '', limit: 1 };
 
-  const orders = await listOrdersWithStarted(context.database.reader, options);
+  const orders = await listOrdersIncludingStarted(context.database.reader, options);
 
   expect(orders.map(({ number }) => number)).toEqual(['WO-1', 'WO-2']);
 });

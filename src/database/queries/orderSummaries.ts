@@ -139,7 +139,7 @@ export async function listOrderSummaries(
 }
 
 /** Appends the orders in progress that are beyond `limit`, because the list pins one on top. */
-export async function listOrdersWithStarted(
+export async function listOrdersIncludingStarted(
   executor: Executor,
   options: OrderListOptions,
 ): Promise<OrderSummary[]> {

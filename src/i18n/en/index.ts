@@ -7,7 +7,7 @@ import { configure } from './configure';
 import { devices } from './devices';
 import { diagnostics } from './diagnostics';
 import { guide } from './guide';
-import { jobs } from './jobs';
+import { interventions } from './interventions';
 import { orders } from './orders';
 import { recordErrors } from './recordErrors';
 import { reports } from './reports';
@@ -24,7 +24,7 @@ export const en = {
   diagnostics,
   errors: { ...apiErrors, ...recordErrors },
   guide,
-  jobs,
+  interventions,
   orders,
   reports,
   settings,

@@ -9,7 +9,7 @@ import { configure } from './configure';
 import { devices } from './devices';
 import { diagnostics } from './diagnostics';
 import { guide } from './guide';
-import { jobs } from './jobs';
+import { interventions } from './interventions';
 import { orders } from './orders';
 import { recordErrors } from './recordErrors';
 import { reports } from './reports';
@@ -26,7 +26,7 @@ export const fr: Translation<typeof en> = {
   diagnostics,
   errors: { ...apiErrors, ...recordErrors },
   guide,
-  jobs,
+  interventions,
   orders,
   reports,
   settings,

@@ -59,8 +59,8 @@ export function Checklist({
         {codes.includes('removal_missing') && (
           <ChecklistRow
             state="blocked"
-            title={t('jobs.removal.missing')}
-            subtitle={t('jobs.removal.missingHint')}
+            title={t('interventions.removal.missing')}
+            subtitle={t('interventions.removal.missingHint')}
             onPress={() =>
               openStep(detail.steps.find(({ action }) => action === 'remove_device')?.id)
             }
@@ -70,10 +70,10 @@ export function Checklist({
           <ChecklistRow
             key={removal.id}
             state="passed"
-            title={t('jobs.removal.recorded')}
+            title={t('interventions.removal.recorded')}
             subtitle={joinDetails(
               getImeiSuffix(device),
-              t(`jobs.dispositions.${removal.disposition}`),
+              t(`interventions.dispositions.${removal.disposition}`),
             )}
           />
         ))}

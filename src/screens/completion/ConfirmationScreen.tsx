@@ -24,7 +24,11 @@ const CHECK_MARK_ANIMATION = ZoomIn.duration(250);
 
 const OUTCOMES = {
   completed: { icon: 'circle-check', color: 'success', titleKey: 'completion.confirmation.title' },
-  failed: { icon: 'clipboard-check', color: 'accent', titleKey: 'jobs.failure.confirmation' },
+  failed: {
+    icon: 'clipboard-check',
+    color: 'accent',
+    titleKey: 'interventions.failure.confirmation',
+  },
   signedOff: {
     icon: 'satellite-dish',
     color: 'accent',

@@ -17,8 +17,8 @@ export function FailedVisitButton({ detail }: { detail: OrderDetail }): ReactEle
       <ListRow
         icon="circle-xmark"
         tone="neutral"
-        title={t('jobs.failure.title')}
-        subtitle={t('jobs.failure.hint')}
+        title={t('interventions.failure.title')}
+        subtitle={t('interventions.failure.hint')}
         onPress={() => navigation.navigate('FailedVisit', { workOrderId: detail.order.id })}
       />
     </ListCard>

@@ -32,7 +32,7 @@ import { useConfirmationRedirect } from './useConfirmationRedirect';
 export function FailedVisitScreen({ route }: RootScreenProps<'FailedVisit'>): ReactElement {
   const { t } = useTranslation();
   const query = useWorkOrder(route.params.workOrderId);
-  if (!query.data) return <FallbackScreen title={t('jobs.failure.title')} query={query} />;
+  if (!query.data) return <FallbackScreen title={t('interventions.failure.title')} query={query} />;
   return <FailedVisitForm detail={query.data} />;
 }
 
@@ -61,7 +61,7 @@ function FailedVisitForm({ detail }: { detail: OrderDetail }): ReactElement {
     <>
       <ErrorBanner error={recording.error} />
       <Button
-        label={t('jobs.failure.submit')}
+        label={t('interventions.failure.submit')}
         isLoading={recording.isPending || recording.isSuccess}
         onPress={() => void handleSubmit((values) => recording.mutate(values))()}
       />
@@ -71,18 +71,18 @@ function FailedVisitForm({ detail }: { detail: OrderDetail }): ReactElement {
     <Screen
       header={
         <ScreenHeader
-          title={t('jobs.failure.title')}
+          title={t('interventions.failure.title')}
           subtitle={joinDetails(order.number, vehicle.plate)}
         />
       }
       footer={footer}
     >
-      <Field label={t('jobs.failure.reason')} error={reasonState.error?.message}>
-        <ChipRow accessibilityLabel={t('jobs.failure.reason')}>
+      <Field label={t('interventions.failure.reason')} error={reasonState.error?.message}>
+        <ChipRow accessibilityLabel={t('interventions.failure.reason')}>
           {FAILURE_REASONS.map((option) => (
             <Chip
               key={option}
-              label={t(`jobs.failure.reasons.${option}`)}
+              label={t(`interventions.failure.reasons.${option}`)}
               isSelected={option === reason.value}
               onPress={() => reason.onChange(option)}
             />
@@ -93,24 +93,24 @@ function FailedVisitForm({ detail }: { detail: OrderDetail }): ReactElement {
         multiline
         control={control}
         name="note"
-        label={t('jobs.failure.note')}
-        hint={t('jobs.failure.noteHint')}
+        label={t('interventions.failure.note')}
+        hint={t('interventions.failure.noteHint')}
       />
       {devices.length > 0 && (
         <Checkbox
-          label={t('jobs.failure.keepsDevices', { count: devices.length })}
+          label={t('interventions.failure.keepsDevices', { count: devices.length })}
           isChecked={keepsDevices.value}
           onChange={keepsDevices.onChange}
         />
       )}
       {removedDevices.length > 0 && (
         <Checkbox
-          label={t('jobs.failure.hasRefittedDevices')}
+          label={t('interventions.failure.hasRefittedDevices')}
           isChecked={hasRefittedDevices.value}
           onChange={hasRefittedDevices.onChange}
         />
       )}
-      <Field label={t('jobs.failure.photo')}>
+      <Field label={t('interventions.failure.photo')}>
         <PhotoGrid detail={detail} />
       </Field>
       {!order.signOff && (
@@ -119,7 +119,7 @@ function FailedVisitForm({ detail }: { detail: OrderDetail }): ReactElement {
         </ListCard>
       )}
       <Text variant="caption" color="muted">
-        {t('jobs.failure.consequence')}
+        {t('interventions.failure.consequence')}
       </Text>
       <DiscardGuard hasChanges={formState.dirtyFields.note === true} />
     </Screen>

@@ -23,7 +23,7 @@ export function NextVehicleCard({ order }: { order: WorkOrder }): ReactElement |
     <ListCard>
       <ListRow
         icon="truck"
-        title={t('jobs.next.title')}
+        title={t('interventions.next.title')}
         subtitle={
           nextOrder
             ? joinDetails(
@@ -31,7 +31,7 @@ export function NextVehicleCard({ order }: { order: WorkOrder }): ReactElement |
                 formatSchedule(nextOrder.scheduledAt),
                 nextOrder.templateName,
               )
-            : t('jobs.next.newHint')
+            : t('interventions.next.newHint')
         }
         onPress={() =>
           nextOrder

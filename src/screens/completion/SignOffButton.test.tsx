@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { saveSignature } from '@/services/completion/draft';
 import { createTestContext } from '@/testing/createTestContext';
@@ -52,4 +52,16 @@ test('needs no reading for a kit without a key test', async () => {
   await pressButton('Save and test later');
 
   expect(await screen.findByRole('heading', { name: 'Waiting for diagnostics' })).toBeOnTheScreen();
+});
+
+test('reopens the work after a confirmation', async () => {
+  await pressSignOff();
+  await saveReading('0', '12,6');
+  await pressButton('View order');
+  await pressButton('Reopen');
+  await screen.findByText('Reopen the work?');
+
+  await fireEvent.press(screen.getAllByRole('button', { name: 'Reopen' }).at(-1));
+
+  expect(await screen.findByText('Customer signs here')).toBeOnTheScreen();
 });

@@ -30,7 +30,7 @@ type ReadingTexts = Record<IgnitionReadingName, string>;
 
 function buildVoltsSchema(name: IgnitionReadingName): z.ZodString {
   return z.string().refine((text) => parseIgnitionVolts(name, text) !== null, {
-    error: () => i18n.t('jobs.signOff.invalidReading', IGNITION_READING_LIMITS[name]),
+    error: () => i18n.t('interventions.signOff.invalidReading', IGNITION_READING_LIMITS[name]),
   });
 }
 
@@ -82,18 +82,18 @@ export function SignOffButton({
         size="small"
         variant="secondary"
         icon="clock"
-        label={t('jobs.signOff.title')}
+        label={t('interventions.signOff.title')}
         onPress={() => setIsSheetVisible(true)}
         {...buttonProps}
       />
       <BottomSheet
         isVisible={isSheetVisible}
         icon="clock"
-        title={t('jobs.signOff.title')}
-        message={t('jobs.signOff.message')}
+        title={t('interventions.signOff.title')}
+        message={t('interventions.signOff.message')}
         onClose={() => setIsSheetVisible(false)}
       >
-        {needsReading && <Text variant="bodyStrong">{t('jobs.signOff.measure')}</Text>}
+        {needsReading && <Text variant="bodyStrong">{t('interventions.signOff.measure')}</Text>}
         {needsReading &&
           READING_NAMES.map((name) => (
             <FormTextField
@@ -101,17 +101,17 @@ export function SignOffButton({
               control={control}
               name={name}
               variant="inset"
-              label={t(`jobs.signOff.${name}`)}
+              label={t(`interventions.signOff.${name}`)}
               unit="V"
               inputMode="decimal"
             />
           ))}
         {detail.template.inputTests.some((input) => input !== 'ignition') && (
-          <Banner tone="accent" message={t('jobs.signOff.otherInputs')} />
+          <Banner tone="accent" message={t('interventions.signOff.otherInputs')} />
         )}
         <ErrorBanner error={signing.error} />
         <Button
-          label={t('jobs.signOff.submit')}
+          label={t('interventions.signOff.submit')}
           isLoading={signing.isPending}
           onPress={() => void handleSubmit((texts) => signing.mutate(texts))()}
         />

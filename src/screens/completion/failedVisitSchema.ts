@@ -16,14 +16,14 @@ export const FAILURE_REASONS = [
 
 export const failedVisitSchema = z
   .object({
-    reason: z.enum(FAILURE_REASONS, { error: () => i18n.t('jobs.failure.reasonMissing') }),
+    reason: z.enum(FAILURE_REASONS, { error: () => i18n.t('interventions.failure.reasonMissing') }),
     note: z.string(),
     keepsDevices: z.boolean(),
     hasRefittedDevices: z.boolean(),
   })
   .refine(({ reason, note }) => reason !== 'other' || note.trim() !== '', {
     path: ['note'],
-    error: () => i18n.t('jobs.failure.noteMissing'),
+    error: () => i18n.t('interventions.failure.noteMissing'),
   });
 
 export type FailedVisitValues = z.infer<typeof failedVisitSchema>;

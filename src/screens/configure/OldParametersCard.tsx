@@ -38,7 +38,7 @@ export function OldParametersCard({ detail, form }: OldParametersCardProps): Rea
       <Row>
         <Icon name="right-left" size={19} color="info" />
         <Column fill gap="none">
-          <Text variant="bodyStrong">{t('jobs.oldParameters.title')}</Text>
+          <Text variant="bodyStrong">{t('interventions.oldParameters.title')}</Text>
           <Text variant="caption" color="muted">
             {joinDetails(...descriptions)}
           </Text>
@@ -47,7 +47,7 @@ export function OldParametersCard({ detail, form }: OldParametersCardProps): Rea
       <Button
         size="small"
         variant="secondary"
-        label={t('jobs.oldParameters.copy')}
+        label={t('interventions.oldParameters.copy')}
         onPress={() => form.fillFields(parameters)}
       />
     </Card>

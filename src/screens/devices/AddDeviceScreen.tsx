@@ -70,7 +70,7 @@ function DevicePicker({ detail, isRemoval }: DevicePickerProps): ReactElement {
       layout="fill"
       header={
         <ScreenHeader
-          title={t(isRemoval ? 'jobs.removal.searchTitle' : 'devices.add.title')}
+          title={t(isRemoval ? 'interventions.removal.searchTitle' : 'devices.add.title')}
           subtitle={detail.vehicle.plate}
         />
       }

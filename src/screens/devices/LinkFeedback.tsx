@@ -43,11 +43,11 @@ export function LinkFeedback({ detail, linking }: LinkFeedbackProps): ReactEleme
     return (
       <ConfirmSheet
         {...sheetProps}
-        title={t('jobs.removal.elsewhere.title')}
-        message={t('jobs.removal.elsewhere.message', {
+        title={t('interventions.removal.elsewhere.title')}
+        message={t('interventions.removal.elsewhere.message', {
           vehicle: joinDetails(device.plate, device.companyName),
         })}
-        confirmLabel={t('jobs.removal.elsewhere.submit')}
+        confirmLabel={t('interventions.removal.elsewhere.submit')}
       />
     );
   }

@@ -29,10 +29,10 @@ function MountingDetails({ mounting }: { mounting: Mounting }): ReactElement {
         <InsetNote key={label} title={label} text={value} />
       ))}
       {photoKey !== null && (
-        <StepImage imageUrl={getMediaUrlPath(photoKey)} title={t('jobs.mounting.photo')} />
+        <StepImage imageUrl={getMediaUrlPath(photoKey)} title={t('interventions.mounting.photo')} />
       )}
       <Text variant="caption" color="muted">
-        {t('jobs.mounting.source', { orderNumber, time: formatDateTime(completedAt) })}
+        {t('interventions.mounting.source', { orderNumber, time: formatDateTime(completedAt) })}
       </Text>
     </>
   );
@@ -52,11 +52,11 @@ export function MountingSection({ detail }: { detail: OrderDetail }): ReactEleme
   if (!fittedDevices) return null;
   if (fittedDevices.length === 0) {
     if (removedDevices.length > 0 || template.workOrderType === 'install') return null;
-    return <Banner tone="info" icon="circle-info" message={t('jobs.mounting.noDevice')} />;
+    return <Banner tone="info" icon="circle-info" message={t('interventions.mounting.noDevice')} />;
   }
   return (
     <Column>
-      <SectionHeader title={t('jobs.mounting.title')} />
+      <SectionHeader title={t('interventions.mounting.title')} />
       {fittedDevices.map(({ device, mounting }) => (
         <Card key={device.id}>
           <DeviceHeading device={device} />
@@ -64,7 +64,11 @@ export function MountingSection({ detail }: { detail: OrderDetail }): ReactEleme
             <MountingDetails mounting={mounting} />
           ) : (
             <Text variant="caption" color="muted">
-              {t(order.number === null ? 'jobs.mounting.unsynced' : 'jobs.mounting.unknown')}
+              {t(
+                order.number === null
+                  ? 'interventions.mounting.unsynced'
+                  : 'interventions.mounting.unknown',
+              )}
             </Text>
           )}
           {isRepair &&
@@ -74,7 +78,7 @@ export function MountingSection({ detail }: { detail: OrderDetail }): ReactEleme
               <Button
                 size="small"
                 variant="secondary"
-                label={t('jobs.mounting.repair')}
+                label={t('interventions.mounting.repair')}
                 onPress={() => linking.mutate({ workOrderId: order.id, deviceId: device.id })}
               />
             )}

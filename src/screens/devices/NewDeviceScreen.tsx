@@ -82,7 +82,7 @@ function NewDeviceForm({ detail, initialImei, isRemoval }: NewDeviceFormProps): 
       <LinkFeedback detail={detail} linking={linking} />
       <Button
         icon={isRemoval ? 'box-open' : 'link'}
-        label={t(isRemoval ? 'jobs.removal.submit' : 'devices.new.submit')}
+        label={t(isRemoval ? 'interventions.removal.submit' : 'devices.new.submit')}
         isLoading={creation.isPending || linking.isLinking}
         onPress={() => void handleSubmit(saveDevice)()}
       />

@@ -46,7 +46,7 @@ export function getValueText(check: DiagnosticCheck): string {
   const { name, numericValue, unit, signalBars, volumeLitres } = check;
   if (check.meterReading) {
     const { keyOffVolts, keyOnVolts } = check.meterReading;
-    return i18n.t('jobs.signOff.readingValue', {
+    return i18n.t('interventions.signOff.readingValue', {
       off: formatNumber(keyOffVolts),
       on: formatNumber(keyOnVolts),
     });
@@ -85,7 +85,7 @@ export function getLimitText(check: DiagnosticCheck): string {
   const { name, unit, hdop, signalBars } = check;
   const upperLimit = hdop?.max ?? check.max ?? Infinity;
   const limits = { min: formatUngroupedNumber(check.min), max: formatUngroupedNumber(upperLimit) };
-  if (check.meterReading) return i18n.t('jobs.signOff.readingLimit');
+  if (check.meterReading) return i18n.t('interventions.signOff.readingLimit');
   if (isInput(name)) return i18n.t(`diagnostics.input.${name}.limit`);
   if (isFuelSensor(name)) return i18n.t('diagnostics.limit.rawRange', limits);
   switch (name) {

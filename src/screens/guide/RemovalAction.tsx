@@ -41,16 +41,22 @@ function RemovalCard({
   const removal = useServiceMutation(removeDevice);
   const undoing = useServiceMutation(undoRemoval);
   const reference = { workOrderId: detail.order.id, deviceId: device.id };
-  const undoAction = { label: t('jobs.removal.undo'), onPress: () => undoing.mutate(reference) };
+  const undoAction = {
+    label: t('interventions.removal.undo'),
+    onPress: () => undoing.mutate(reference),
+  };
   return (
     <Card borderTone={isHighlighted ? 'danger' : undefined}>
       <DeviceHeading device={device} />
-      <Field label={t('jobs.removal.question')} action={disposition ? undoAction : undefined}>
-        <ChipRow accessibilityLabel={t('jobs.removal.question')}>
+      <Field
+        label={t('interventions.removal.question')}
+        action={disposition ? undoAction : undefined}
+      >
+        <ChipRow accessibilityLabel={t('interventions.removal.question')}>
           {DISPOSITIONS.map((option) => (
             <Chip
               key={option}
-              label={t(`jobs.dispositions.${option}`)}
+              label={t(`interventions.dispositions.${option}`)}
               isSelected={option === disposition}
               onPress={() => removal.mutate({ ...reference, disposition: option })}
             />
@@ -76,13 +82,13 @@ export function RemovalAction(props: RemovalActionProps): ReactElement | null {
     navigation.navigate('AddDevice', { workOrderId: detail.order.id, isRemoval: true });
   }
 
-  const error = isHighlighted ? t('jobs.removal.missingHint') : undefined;
+  const error = isHighlighted ? t('interventions.removal.missingHint') : undefined;
   if (candidates.length === 0) {
     return (
-      <Field error={error} hint={t('jobs.mounting.noDevice')}>
+      <Field error={error} hint={t('interventions.mounting.noDevice')}>
         <CaptureButton
           icon="microchip"
-          label={t('jobs.removal.identify')}
+          label={t('interventions.removal.identify')}
           isInvalid={isHighlighted}
           onPress={openDeviceSearch}
         />
@@ -99,7 +105,7 @@ export function RemovalAction(props: RemovalActionProps): ReactElement | null {
       <Row>
         <TextButton
           icon="magnifying-glass"
-          label={t('jobs.removal.another')}
+          label={t('interventions.removal.another')}
           onPress={openDeviceSearch}
         />
       </Row>

@@ -14,7 +14,7 @@ from openpyxl.utils import get_column_letter
 from firstfix.admin.labels import REVIEW_FLAG_TEXTS, STATUS_BADGES
 from firstfix.exports.queries import ExportedOrder
 from firstfix.orders.models import WorkOrder
-from firstfix.reports.labels import FAILURE_LABELS, JOB_LABELS
+from firstfix.reports.labels import FAILURE_LABELS, WORK_ORDER_TYPE_LABELS
 
 XLSX_MIME = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet"
 
@@ -45,7 +45,7 @@ COLUMNS = (
     Column("Reference", 16, lambda item: item.order.external_ref),
     Column("Status", 14, lambda item: STATUS_BADGES[item.order.status][0]),
     Column("Not completed", 18, lambda item: _get_failure_label(item.order)),
-    Column("Job type", 11, lambda item: JOB_LABELS[item.template.work_order_type]),
+    Column("Job type", 11, lambda item: WORK_ORDER_TYPE_LABELS[item.template.work_order_type]),
     Column("Company", 26, lambda item: item.order.company.name),
     Column("Carrier", 22, lambda item: item.order.carrier.name if item.order.carrier else None),
     Column("Plate", 13, lambda item: item.order.vehicle.plate),

@@ -9,7 +9,7 @@ from firstfix.imports.names import normalize_name
 from firstfix.schemas import MAX_LONG_TEXT_LENGTH
 from firstfix.templates.schemas import WorkOrderType
 
-_JOB_TYPE_NAMES: dict[WorkOrderType, tuple[str, ...]] = {
+_WORK_ORDER_TYPE_NAMES: dict[WorkOrderType, tuple[str, ...]] = {
     "install": ("install", "installation", "new install", "fit", "pose"),
     "swap": ("swap", "replace", "replacement", "exchange", "remplacement", "échange"),
     "removal": ("removal", "remove", "de-install", "uninstall", "dépose", "désinstallation"),
@@ -19,13 +19,13 @@ _JOB_TYPE_NAMES: dict[WorkOrderType, tuple[str, ...]] = {
 MAX_NOTES_LENGTH = MAX_LONG_TEXT_LENGTH - 1_000
 
 
-def _parse_job_type(cell: cells.Cell) -> WorkOrderType:
+def _parse_work_order_type(cell: cells.Cell) -> WorkOrderType:
     text = cells.parse_text(cell)
-    for job_type, names in _JOB_TYPE_NAMES.items():
+    for job_type, names in _WORK_ORDER_TYPE_NAMES.items():
         if normalize_name(text) in map(normalize_name, names):
             return job_type
     raise InvalidCellError(
-        f"{quote_value(text)} is not a job type. Use one of: {', '.join(_JOB_TYPE_NAMES)}."
+        f"{quote_value(text)} is not a job type. Use one of: {', '.join(_WORK_ORDER_TYPE_NAMES)}."
     )
 
 
@@ -45,7 +45,7 @@ ORDER_COLUMNS = (
     Column(
         "job_type",
         "Job type",
-        _parse_job_type,
+        _parse_work_order_type,
         description="Install, swap, removal or repair. Empty means the type of the guide.",
         example="install",
         synonyms=("order type", "type d'intervention"),

@@ -45,18 +45,18 @@ class OrderLookups:
         templates = self.templates_by_slug.values()
         return [template for template in templates if template.work_order_type == job_type]
 
-    def find_job_template(
-        self, kit_template: GuideTemplate, job_type: WorkOrderType
+    def find_template_of_type(
+        self, named_template: GuideTemplate, job_type: WorkOrderType
     ) -> GuideTemplate | None:
         """For an install guide, the guide `<slug>-<job_type>`, or the only one of `job_type`."""
-        if kit_template.work_order_type == job_type:
-            return kit_template
-        if kit_template.work_order_type != "install":
+        if named_template.work_order_type == job_type:
+            return named_template
+        if named_template.work_order_type != "install":
             return None
         templates = self.list_templates(job_type)
         if len(templates) == 1:
             return templates[0]
-        slug = f"{kit_template.slug}-{job_type}"
+        slug = f"{named_template.slug}-{job_type}"
         return next((template for template in templates if template.slug == slug), None)
 
 

@@ -84,7 +84,7 @@ class OrderPlanner:
     def _find_equivalent_order(self, row: OrderRow, company: CompanyRecord) -> WorkOrder | None:
         vehicle = self._lookups.vehicles_by_plate[row.normalized_plate].get(company.id)
         for order in self._lookups.orders_by_vehicle_id[vehicle.id] if vehicle else []:
-            if order.template.slug == row.template_slug and not _is_later_job(row, order):
+            if order.template.slug == row.template_slug and not _is_scheduled_after(row, order):
                 return order
         return None
 
@@ -126,7 +126,7 @@ def _is_finished(order: WorkOrder) -> bool:
     return order.is_completed or order.cancelled_at is not None
 
 
-def _is_later_job(row: OrderRow, order: WorkOrder) -> bool:
+def _is_scheduled_after(row: OrderRow, order: WorkOrder) -> bool:
     scheduled_at, finished_at = _get_utc_time(row), order.completed_at or order.cancelled_at
     if scheduled_at is None or finished_at is None:
         return False

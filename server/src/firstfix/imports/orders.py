@@ -30,14 +30,14 @@ def _plan_rows(
 ) -> tuple[list[OrderRow], OrderPlan]:
     resolved_rows = []
     for row in rows:
-        has_kit = _resolve_kit(table, row, lookups)
+        has_template = _resolve_template(table, row, lookups)
         if row.technician_email not in lookups.users_by_email:
             text = (
                 f"No app user has the e-mail {quote_value(row.technician_email)}."
                 " Check the spelling, or add the account under App users."
             )
             table.add_error(row.row_number, "technician_email", text)
-        elif has_kit:
+        elif has_template:
             resolved_rows.append(row)
     unique_rows = _remove_duplicate_orders(table, resolved_rows)
     planner = OrderPlanner(table, lookups)
@@ -46,13 +46,13 @@ def _plan_rows(
     return unique_rows, planner.plan
 
 
-def _resolve_kit(table: Table, row: OrderRow, lookups: OrderLookups) -> bool:
+def _resolve_template(table: Table, row: OrderRow, lookups: OrderLookups) -> bool:
     """Set `row.template_slug`, or add an error and return False."""
-    kit_template = _find_kit_template(table, row, lookups)
-    if kit_template is None:
+    named_template = _find_named_template(table, row, lookups)
+    if named_template is None:
         return False
-    row.job_type = row.job_type or kit_template.work_order_type
-    template = lookups.find_job_template(kit_template, row.job_type)
+    row.job_type = row.job_type or named_template.work_order_type
+    template = lookups.find_template_of_type(named_template, row.job_type)
     if template is None:
         choices = "; ".join(template.name for template in lookups.list_templates(row.job_type))
         text = f"{quote_value(row.kit)} has no {row.job_type} guide. Use one of: {choices}."
@@ -62,7 +62,9 @@ def _resolve_kit(table: Table, row: OrderRow, lookups: OrderLookups) -> bool:
     return True
 
 
-def _find_kit_template(table: Table, row: OrderRow, lookups: OrderLookups) -> GuideTemplate | None:
+def _find_named_template(
+    table: Table, row: OrderRow, lookups: OrderLookups
+) -> GuideTemplate | None:
     templates = lookups.find_templates(row.kit)
     if len(templates) == 1:
         return templates[0]

@@ -4,8 +4,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from firstfix.errors import InvalidRequestError
 from firstfix.orders.access import lock_order
+from firstfix.orders.admin_records import copy_documents
 from firstfix.orders.models import WorkOrder
-from firstfix.orders.office_records import copy_documents
 from firstfix.orders.payloads import FollowUpPayload, WorkOrderPayload
 from firstfix.orders.service import create_order
 from firstfix.removals.service import copy_removals

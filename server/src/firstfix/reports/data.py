@@ -12,7 +12,7 @@ from firstfix.devices.models import Device
 from firstfix.diagnostics.schemas import DiagnosticRunSchema
 from firstfix.orders.models import Attachment, OrderNote, ReviewFlag, WorkOrder
 from firstfix.removals.models import Disposition
-from firstfix.reports.labels import JOB_LABELS
+from firstfix.reports.labels import WORK_ORDER_TYPE_LABELS
 from firstfix.reports.models import InstallerProfile
 from firstfix.templates.schemas import StepSchema, WorkOrderType
 from firstfix.vehicles.models import Vehicle
@@ -75,12 +75,14 @@ class ReportData:
     has_omitted_inputs: bool = False
 
     @property
-    def job_label(self) -> str:
-        return "Visit" if self.order.failure_reason else JOB_LABELS[self.work_order_type]
+    def type_label(self) -> str:
+        return (
+            "Visit" if self.order.failure_reason else WORK_ORDER_TYPE_LABELS[self.work_order_type]
+        )
 
     @property
     def title(self) -> str:
-        return "Visit report" if self.order.failure_reason else f"{self.job_label} certificate"
+        return "Visit report" if self.order.failure_reason else f"{self.type_label} certificate"
 
     @property
     def is_archive_copy(self) -> bool:

@@ -20,7 +20,7 @@ CHECK_LABELS: dict[CheckName, str] = {
     "door": "Door switch",
     "driver_key": "Driver key",
 }
-JOB_LABELS: dict[WorkOrderType, str] = {
+WORK_ORDER_TYPE_LABELS: dict[WorkOrderType, str] = {
     "install": "Installation",
     "swap": "Swap",
     "removal": "Removal",

@@ -65,7 +65,7 @@ export function CompletionSummary({ order }: { order: WorkOrder }): ReactElement
       {failureReason && (
         <ListRow
           icon="circle-xmark"
-          title={t(`jobs.failure.reasons.${failureReason}`)}
+          title={t(`interventions.failure.reasons.${failureReason}`)}
           subtitle={order.failureNote}
         />
       )}
@@ -73,7 +73,7 @@ export function CompletionSummary({ order }: { order: WorkOrder }): ReactElement
         <ListRow
           icon={failureReason ? 'clock' : 'check'}
           tone="success"
-          title={t(failureReason ? 'jobs.failure.recorded' : 'orders.completion.finished')}
+          title={t(failureReason ? 'interventions.failure.recorded' : 'orders.completion.finished')}
           subtitle={formatDateTime(completedAt)}
         />
       )}
@@ -81,7 +81,7 @@ export function CompletionSummary({ order }: { order: WorkOrder }): ReactElement
         <ListRow
           icon="clock"
           tone="success"
-          title={t('jobs.signOff.recorded')}
+          title={t('interventions.signOff.recorded')}
           subtitle={formatDateTime(signOff.signedAt)}
         />
       )}

@@ -23,7 +23,7 @@ export function InterventionButton({ detail: { order } }: { detail: OrderDetail 
     return (
       <Button
         icon="satellite-dish"
-        label={t('jobs.signOff.resume')}
+        label={t('interventions.signOff.resume')}
         onPress={() => navigation.navigate('Diagnostics', { workOrderId: order.id })}
       />
     );

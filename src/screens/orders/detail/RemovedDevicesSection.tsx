@@ -15,7 +15,7 @@ export function RemovedDevicesSection({ detail }: { detail: OrderDetail }): Reac
   if (detail.removedDevices.length === 0) return null;
   return (
     <>
-      <SectionHeader title={t('jobs.removal.removedTitle')} />
+      <SectionHeader title={t('interventions.removal.removedTitle')} />
       <ListCard>
         {detail.removedDevices.map(({ device, removal }) => (
           <ListRow
@@ -29,7 +29,7 @@ export function RemovedDevicesSection({ detail }: { detail: OrderDetail }): Reac
               <Badge
                 icon="arrow-right"
                 tone="neutral"
-                label={t(`jobs.dispositions.${removal.disposition}`)}
+                label={t(`interventions.dispositions.${removal.disposition}`)}
               />
             }
             onPress={() => navigation.navigate('DeviceDetail', { deviceId: device.id })}

@@ -17,16 +17,16 @@ export function SignOffBanner({ workOrderId }: { workOrderId: string }): ReactEl
         tone="accent"
         icon="satellite-dish"
         message={t('common.status.awaiting_diagnostics')}
-        action={{ label: t('jobs.reopen.submit'), onPress: () => setIsSheetVisible(true) }}
+        action={{ label: t('interventions.reopen.submit'), onPress: () => setIsSheetVisible(true) }}
       >
-        <Text variant="caption">{t('jobs.signOff.waitingHint')}</Text>
+        <Text variant="caption">{t('interventions.signOff.waitingHint')}</Text>
       </Banner>
       <ConfirmSheet
         isDestructive
         isVisible={isSheetVisible}
-        title={t('jobs.reopen.title')}
-        message={t('jobs.reopen.message')}
-        confirmLabel={t('jobs.reopen.submit')}
+        title={t('interventions.reopen.title')}
+        message={t('interventions.reopen.message')}
+        confirmLabel={t('interventions.reopen.submit')}
         isLoading={withdrawal.isPending}
         error={withdrawal.error}
         onConfirm={() => withdrawal.mutate(workOrderId)}

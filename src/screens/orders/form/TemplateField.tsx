@@ -66,11 +66,11 @@ export function TemplateField({ templates }: { templates: GuideTemplate[] }): Re
 
   return (
     <Field error={fieldState.error?.message}>
-      <ChipRow accessibilityLabel={t('jobs.typeLabel')}>
+      <ChipRow accessibilityLabel={t('interventions.typeLabel')}>
         {WORK_ORDER_TYPES.filter((type) => listTemplates(type).length > 0).map((type) => (
           <Chip
             key={type}
-            label={t(`jobs.types.${type}`)}
+            label={t(`interventions.types.${type}`)}
             isSelected={type === workOrderType}
             onPress={() => selectWorkOrderType(type)}
           />

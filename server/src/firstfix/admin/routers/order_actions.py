@@ -11,7 +11,7 @@ from firstfix.admin.pages import load_record, redirect_with_message
 from firstfix.handovers import service as handovers
 from firstfix.handovers.models import Handover
 from firstfix.media.storage import MediaStoreDependency
-from firstfix.orders import office_records, service
+from firstfix.orders import admin_records, service
 from firstfix.orders.follow_up import create_follow_up
 from firstfix.orders.payloads import FollowUpPayload
 from firstfix.orders.review_flags import mark_order_reviewed
@@ -64,7 +64,7 @@ async def attach_document(
     file: UploadFile,
 ) -> Response:
     file_name = (file.filename or "Document").replace("\0", "")
-    await office_records.attach_document(session, media_store, order_id, file.file, file_name)
+    await admin_records.attach_document(session, media_store, order_id, file.file, file_name)
     return _confirm_action(request, order_id, "Document attached.")
 
 
@@ -75,7 +75,7 @@ async def attach_manual(
     order_id: UUID,
     document_id: Annotated[UUID, Form()],
 ) -> Response:
-    await office_records.attach_manual(session, order_id, document_id)
+    await admin_records.attach_manual(session, order_id, document_id)
     return _confirm_action(request, order_id, "Manual attached.")
 
 
@@ -83,7 +83,7 @@ async def attach_manual(
 async def remove_document(
     request: Request, session: AdminDatabaseSession, order_id: UUID, attachment_id: UUID
 ) -> Response:
-    await office_records.remove_document(session, order_id, attachment_id)
+    await admin_records.remove_document(session, order_id, attachment_id)
     return _confirm_action(request, order_id, "Document removed.")
 
 
@@ -91,7 +91,7 @@ async def remove_document(
 async def unlink_device(
     request: Request, session: AdminDatabaseSession, order_id: UUID, link_id: UUID
 ) -> Response:
-    await office_records.unlink_device(session, order_id, link_id)
+    await admin_records.unlink_device(session, order_id, link_id)
     return _confirm_action(request, order_id, "Tracker unlinked.")
 
 
@@ -103,7 +103,7 @@ async def override_firmware(
     device_id: UUID,
     reason: Annotated[RequiredText, Form()],
 ) -> Response:
-    await office_records.add_firmware_override(session, order_id, device_id, reason)
+    await admin_records.add_firmware_override(session, order_id, device_id, reason)
     return _confirm_action(request, order_id, "Firmware accepted for this order.")
 
 

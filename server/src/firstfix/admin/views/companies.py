@@ -39,7 +39,7 @@ class CompanyView(FormView[Company], model=Company):
     async def create_record(
         self, request: Request, session: AsyncSession, values: FormValues
     ) -> Company:
-        await _check_name_is_free(session, values["name"], values["type"])
+        await _check_unique_name(session, values["name"], values["type"])
         company = await service.create_company(session, CompanyPayload(**values))
         await self.update_record(request, session, company, values)
         return company
@@ -48,11 +48,11 @@ class CompanyView(FormView[Company], model=Company):
         self, _request: Request, session: AsyncSession, record: Company, values: FormValues
     ) -> None:
         if values["name"].lower() != record.name.lower():
-            await _check_name_is_free(session, values["name"], record.type)
+            await _check_unique_name(session, values["name"], record.type)
         service.update_company(session, record, CompanyUpdatePayload(**values))
 
 
-async def _check_name_is_free(session: AsyncSession, name: str, company_type: CompanyType) -> None:
+async def _check_unique_name(session: AsyncSession, name: str, company_type: CompanyType) -> None:
     """Only the form refuses a duplicate `name`: an offline phone's company must be accepted."""
     id_query = select(Company.id).filter_by(type=company_type)
     if await session.scalar(id_query.where(func.lower(Company.name) == func.lower(name))):

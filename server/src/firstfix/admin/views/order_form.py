@@ -17,7 +17,7 @@ from firstfix.orders import service
 from firstfix.orders.models import WorkOrder
 from firstfix.orders.payloads import ExternalRefPayload, WorkOrderPayload
 from firstfix.reports.installer_profile import get_time_zone
-from firstfix.reports.labels import JOB_LABELS
+from firstfix.reports.labels import WORK_ORDER_TYPE_LABELS
 from firstfix.templates.models import GuideTemplate
 from firstfix.templates.service import select_current_templates
 from firstfix.vehicles.models import Vehicle
@@ -49,7 +49,7 @@ async def build_order_fields(session: AsyncSession) -> dict[str, Field]:
         "make": fields.build_text_field("Make"),
         "model": fields.build_text_field("Model"),
         "template_slug": SelectField(
-            "Job and kit", [fields.REQUIRED], choices=await _load_kit_choices(session)
+            "Job and kit", [fields.REQUIRED], choices=await _load_template_choices(session)
         ),
         "assignee_id": fields.build_reference_field("Installer", assignees, is_required=True),
         "scheduled_at": DateTimeLocalField(
@@ -94,13 +94,13 @@ async def save_order_form(
     return order
 
 
-async def _load_kit_choices(session: AsyncSession) -> dict[str, fields.Choices]:
+async def _load_template_choices(session: AsyncSession) -> dict[str, fields.Choices]:
     templates = (
         await session.scalars(select_current_templates().order_by(GuideTemplate.name))
     ).all()
     return {"": [("", "Choose…")]} | {
         label: [(item.slug, item.name) for item in templates if item.work_order_type == order_type]
-        for order_type, label in JOB_LABELS.items()
+        for order_type, label in WORK_ORDER_TYPE_LABELS.items()
     }
 
 

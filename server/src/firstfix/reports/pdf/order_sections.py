@@ -4,7 +4,7 @@ from reportlab.platypus import Flowable
 
 from firstfix.orders.models import NoteKind
 from firstfix.reports.data import ReportData
-from firstfix.reports.labels import JOB_LABELS
+from firstfix.reports.labels import WORK_ORDER_TYPE_LABELS
 from firstfix.reports.pdf import theme
 from firstfix.reports.pdf.elements import Cell, build_table_section, build_text, format_time
 from firstfix.templates.schemas import RequirementSchema, StepSchema
@@ -19,7 +19,7 @@ def build_step_section(data: ReportData) -> list[Flowable]:
     notice = _CREDENTIAL_NOTICE if data.is_archive_copy else _INTERNAL_NOTICE
     subtitle = notice if data.has_omitted_inputs else ""
     return build_table_section(
-        f"{JOB_LABELS[data.work_order_type]} steps", _STEP_COLUMNS, rows, subtitle
+        f"{WORK_ORDER_TYPE_LABELS[data.work_order_type]} steps", _STEP_COLUMNS, rows, subtitle
     )
 
 

@@ -46,7 +46,7 @@ def build_summary(data: ReportData, images: ReportImages) -> list[Flowable]:
         *_build_field_section("Vehicle and customer", _list_vehicle_fields(data)),
         *build_table_section(device_title, _DEVICE_COLUMNS, device_rows),
         *build_table_section("Equipment removed", _REMOVAL_COLUMNS, removal_rows),
-        *_build_field_section(data.job_label, _list_job_fields(data)),
+        *_build_field_section(data.type_label, _list_intervention_fields(data)),
         *_build_field_section("Customer's acceptance", _list_acceptance_fields(data, images)),
     ]
 
@@ -101,10 +101,10 @@ def _build_removal_row(removed: RemovedDevice) -> list[Cell]:
     return [build_text(device.model, theme.STRONG), device.imei, device.serial, disposition]
 
 
-def _list_job_fields(data: ReportData) -> list[list[Cell]]:
+def _list_intervention_fields(data: ReportData) -> list[list[Cell]]:
     role = "Customer, self-install" if data.completed_by.is_self_installer else "Technician"
     completion_time = format_time(data.order.completed_at, data.time_zone)
-    installer_label = "Installed by" if data.job_label == "Installation" else "Attended by"
+    installer_label = "Installed by" if data.type_label == "Installation" else "Attended by"
     time_label = "Recorded" if data.order.failure_reason else "Completed"
     return [
         [

@@ -4,7 +4,7 @@
 
 <section class="hero">
   <dl class="facts">
-    {{ ui.fact("Job", JOB_LABELS[guide.work_order_type]) }}
+    {{ ui.fact("Job", WORK_ORDER_TYPE_LABELS[guide.work_order_type]) }}
     {{ ui.fact("Device models", guide.applies_to_models | join(", ")) }}
     {{ ui.fact("Minimum firmware", guide.min_firmware) }}
     {{ ui.fact("Duration", guide.estimated_minutes ~ " min") }}

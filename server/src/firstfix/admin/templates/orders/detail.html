@@ -29,7 +29,7 @@
       {{ ui.fact("Company", order.company.name) }}
       {{ ui.fact("Carrier", order.carrier and order.carrier.name) }}
       {{ ui.fact("VIN", order.vehicle.vin) }}
-      {{ ui.fact("Job", JOB_LABELS[guide.work_order_type]) }}
+      {{ ui.fact("Job", WORK_ORDER_TYPE_LABELS[guide.work_order_type]) }}
       {{ ui.fact("Kit", ui.link(guide.name ~ ", revision " ~ guide.revision, "/admin/guides/" ~ guide.id)) }}
       {{ ui.fact("Installer", order.assignee.display_name) }}
       {{ ui.fact("Scheduled for", order.scheduled_at | format_time or "Not scheduled") }}

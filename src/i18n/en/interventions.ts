@@ -1,4 +1,4 @@
-export const jobs = {
+export const interventions = {
   typeLabel: 'Job type',
   types: {
     install: 'Install',

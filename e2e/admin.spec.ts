@@ -7,19 +7,13 @@ import {
   getButton,
   getVisibleText,
   OBD_TEMPLATE_NAME,
-  openBackOffice,
-  openOfficeOrder,
+  openAdmin,
+  openAdminOrder,
   previewImport,
   signAndComplete,
-  signInToBackOffice,
+  signInToAdmin,
 } from './flows';
-import {
-  createImei,
-  createLogin,
-  createOfficeAccount,
-  readDownloadedPdfText,
-  signIn,
-} from './support';
+import { createImei, createLogin, createAdminUser, readDownloadedPdfText, signIn } from './support';
 import { test } from './support/emptyServer';
 
 const PLATE = 'BO-204-FX';
@@ -27,34 +21,34 @@ const PLATE = 'BO-204-FX';
 test('back office', async ({ browser, page, emptyServer }) => {
   const technician = createLogin();
   const imei = createImei();
-  const office = await openBackOffice(browser, emptyServer);
-  await signInToBackOffice(office, createOfficeAccount(emptyServer));
+  const adminPage = await openAdmin(browser, emptyServer);
+  await signInToAdmin(adminPage, createAdminUser(emptyServer));
 
   await test.step('create a technician', async () => {
-    await followLinks(office, 'App users', 'New app user');
-    await office.getByLabel('Name').fill('Alex Moreau');
-    await office.getByLabel('E-mail').fill(technician.email);
-    await office.getByLabel('Password').fill(technician.password);
-    await getButton(office, 'Create app user').click();
-    await expect(office.getByRole('cell', { name: technician.email })).toBeVisible();
+    await followLinks(adminPage, 'App users', 'New app user');
+    await adminPage.getByLabel('Name').fill('Alex Moreau');
+    await adminPage.getByLabel('E-mail').fill(technician.email);
+    await adminPage.getByLabel('Password').fill(technician.password);
+    await getButton(adminPage, 'Create app user').click();
+    await expect(adminPage.getByRole('cell', { name: technician.email })).toBeVisible();
   });
 
   await test.step('import devices', async () => {
-    await previewImport(office, 'Devices', [
+    await previewImport(adminPage, 'Devices', [
       'IMEI;Serial;Model',
       `${imei};1102447719;Teltonika FMB003`,
     ]);
-    await getButton(office, /^Import/).click();
-    await expect(office.getByRole('link', { name: imei })).toBeVisible();
+    await getButton(adminPage, /^Import/).click();
+    await expect(adminPage.getByRole('link', { name: imei })).toBeVisible();
   });
 
   await test.step('import orders', async () => {
-    await previewImport(office, 'Orders', [
+    await previewImport(adminPage, 'Orders', [
       'company,contact_name,plate,kit,technician_email',
       `Acme Haulage,Dana Reyes,${PLATE},${OBD_TEMPLATE_NAME},${technician.email}`,
     ]);
-    await getButton(office, /^Import/).click();
-    await expect(office.getByRole('link', { name: /^WO-/ })).toBeVisible();
+    await getButton(adminPage, /^Import/).click();
+    await expect(adminPage.getByRole('link', { name: /^WO-/ })).toBeVisible();
   });
 
   await test.step('complete the order in the app', async () => {
@@ -69,8 +63,10 @@ test('back office', async ({ browser, page, emptyServer }) => {
   });
 
   await test.step('find its report', async () => {
-    await openOfficeOrder(office, imei);
-    const text = await readDownloadedPdfText(office.getByRole('link', { name: 'Download report' }));
+    await openAdminOrder(adminPage, imei);
+    const text = await readDownloadedPdfText(
+      adminPage.getByRole('link', { name: 'Download report' }),
+    );
     expect(text).toContain(PLATE);
     expect(text).toContain(imei);
   });

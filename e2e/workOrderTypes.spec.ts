@@ -2,7 +2,7 @@ import { expect, type Page, test } from '@playwright/test';
 
 import {
   addSignature,
-  createJob,
+  createOrderOfType,
   createOrder,
   CUSTOM_OVERSPEED_TEXT,
   enterIgnitionReading,
@@ -16,14 +16,14 @@ import {
   installTracker,
   linkNewDevice,
   NOTE_TEXT,
-  openBackOffice,
-  openOfficeOrder,
+  openAdmin,
+  openAdminOrder,
   passDiagnostics,
   prepareOrder,
   selectChip,
   signAndComplete,
   signInAsNewTechnician,
-  signInToBackOffice,
+  signInToAdmin,
 } from './flows';
 import { createImei, readOpenedPdfText, setAirplaneMode } from './support';
 
@@ -47,7 +47,7 @@ async function copyOldSettingsAndTest(page: Page) {
 test('swap', async ({ page }) => {
   const { login, plate, imei: oldImei } = await installTracker(page);
   const newImei = createImei();
-  await createJob(page, plate, 'Swap');
+  await createOrderOfType(page, plate, 'Swap');
 
   await followGuide(page, await fetchTemplate(login, 'Hardwired tracker swap'), {
     actionsByStepId: {
@@ -68,7 +68,7 @@ test('swap', async ({ page }) => {
 test('removal', async ({ page }) => {
   const { login, plate, imei } = await installTracker(page);
   await setAirplaneMode(page, true);
-  await createJob(page, plate, 'Removal');
+  await createOrderOfType(page, plate, 'Removal');
 
   await followGuide(page, await fetchTemplate(login, 'Tracker removal'), {
     actionsByStepId: { 'remove-tracker': () => selectChip(page, 'Left with customer') },
@@ -85,7 +85,7 @@ test('removal', async ({ page }) => {
 
 test('repair', async ({ page }) => {
   const { login, plate, imei } = await installTracker(page);
-  await createJob(page, plate, 'Repair');
+  await createOrderOfType(page, plate, 'Repair');
   await expect(getVisibleText(page, NOTE_TEXT)).toBeVisible();
 
   await followGuide(page, await fetchTemplate(login, 'Hardwired tracker repair'));
@@ -112,12 +112,12 @@ test('could not complete', async ({ browser, page }) => {
   expect(await readReportText(page)).toMatch(
     /Visit report.*vehicle absent Out on a delivery until Friday.*53\.46680.*Additional photo/,
   );
-  const office = await openBackOffice(browser);
-  await signInToBackOffice(office);
-  await openOfficeOrder(office, plate);
-  await expect(office.getByText('Needs a follow-up')).toBeVisible();
-  await getButton(office, 'Create follow-up order').click();
-  await expect(office.getByText(/^Follow-up to WO-\d+: vehicle absent/).first()).toBeVisible();
+  const adminPage = await openAdmin(browser);
+  await signInToAdmin(adminPage);
+  await openAdminOrder(adminPage, plate);
+  await expect(adminPage.getByText('Needs a follow-up')).toBeVisible();
+  await getButton(adminPage, 'Create follow-up order').click();
+  await expect(adminPage.getByText(/^Follow-up to WO-\d+: vehicle absent/).first()).toBeVisible();
 });
 
 test('no coverage at the vehicle', async ({ page }) => {

@@ -1,11 +1,11 @@
 import { type Page, test } from '@playwright/test';
 
 import { captureState } from './capture';
-import { captureOfficeOrder, capturePage } from './captureOffice';
+import { captureAdminOrder, capturePage } from './captureAdmin';
 import { closeSheet } from './setup';
 import {
   addSignature,
-  createJob,
+  createOrderOfType,
   createOrder,
   enterIgnitionReading,
   fetchTemplate,
@@ -16,14 +16,14 @@ import {
   goBack,
   installTracker,
   linkNewDevice,
-  openBackOffice,
-  openOfficeOrder,
+  openAdmin,
+  openAdminOrder,
   passDiagnostics,
   prepareOrder,
   selectChip,
   signAndComplete,
   signInAsNewTechnician,
-  signInToBackOffice,
+  signInToAdmin,
 } from '../flows';
 import { createImei, setDevControls } from '../support';
 
@@ -44,7 +44,7 @@ async function captureOldSettings(page: Page) {
 
 test('a swap, the next vehicle and a repair', async ({ browser, page }) => {
   const { login, plate } = await installTracker(page);
-  await createJob(page, plate, 'Swap');
+  await createOrderOfType(page, plate, 'Swap');
   await captureState(page, 'swap-order', /^From WO-/);
   await followGuide(page, await fetchTemplate(login, 'Hardwired tracker swap'), {
     actionsByStepId: {
@@ -57,11 +57,11 @@ test('a swap, the next vehicle and a repair', async ({ browser, page }) => {
   await captureState(page, 'swap-complete', 'Old tracker recorded');
   await signAndComplete(page);
   await captureState(page, 'next-vehicle-new', 'Report ready');
-  await captureOfficeOrder(browser, plate, 'order swap');
+  await captureAdminOrder(browser, plate, 'order swap');
   await getButton(page, /^Next vehicle/).click();
   await captureState(page, 'next-vehicle-form', 'Plate');
   await goBack(page);
-  await createJob(page, plate, 'Repair');
+  await createOrderOfType(page, plate, 'Repair');
   await getButton(page, 'Start intervention').click();
   await getButton(page, 'Back').click();
   await captureState(page, 'repair-order', 'Linked');
@@ -131,7 +131,7 @@ test('a visit that could not be completed', async ({ browser, page }) => {
   await captureState(page, 'failure-order', 'Not completed');
   await goBack(page);
   await captureState(page, 'failure-list', 'Not completed');
-  await captureOfficeOrder(browser, plate, 'order not completed');
+  await captureAdminOrder(browser, plate, 'order not completed');
 });
 
 test('signing before diagnostics', async ({ browser, page }) => {
@@ -148,7 +148,7 @@ test('signing before diagnostics', async ({ browser, page }) => {
   await getButton(page, 'Done').click();
   await setDevControls(page, { isAirplaneModeOn: false });
   await captureState(page, 'sign-off-list', 'Up to date');
-  await captureOfficeOrder(browser, plate, 'order waiting for diagnostics');
+  await captureAdminOrder(browser, plate, 'order waiting for diagnostics');
   await getButton(page, new RegExp(`^${plate}`)).click();
   await captureState(page, 'sign-off-order', 'Run diagnostics');
   await getButton(page, 'Reopen').click();
@@ -170,11 +170,11 @@ test('a cancelled order with a tracker', async ({ browser, page }) => {
   const { plate } = await prepareOrder(page);
   await goBack(page);
   await getVisibleText(page, 'Up to date').waitFor();
-  const office = await openBackOffice(browser);
-  await signInToBackOffice(office);
-  await openOfficeOrder(office, plate);
-  await getButton(office, 'Cancel order').click();
-  await getButton(office, 'Cancel order').last().click();
-  await getButton(office, 'Unlink').waitFor();
-  await capturePage(office, 'order cancelled');
+  const adminPage = await openAdmin(browser);
+  await signInToAdmin(adminPage);
+  await openAdminOrder(adminPage, plate);
+  await getButton(adminPage, 'Cancel order').click();
+  await getButton(adminPage, 'Cancel order').last().click();
+  await getButton(adminPage, 'Unlink').waitFor();
+  await capturePage(adminPage, 'order cancelled');
 });

@@ -1,7 +1,7 @@
-import type { jobs as source } from '../en/jobs';
+import type { interventions as source } from '../en/interventions';
 import type { Translation } from '../translation';
 
-export const jobs: Translation<typeof source> = {
+export const interventions: Translation<typeof source> = {
   typeLabel: 'Type d’intervention',
   types: {
     install: 'Pose',

@@ -8,7 +8,7 @@ from tests import factories
 from tests.imports.files import import_rows, list_import_errors
 
 ROW = {"company": "Müller", "plate": "AB 12", "technician_email": "sam@x.test"}
-JOB_TYPES_BY_SLUG = {
+WORK_ORDER_TYPES_BY_SLUG = {
     "wired": "install",
     "wired-swap": "swap",
     "plug-in": "install",
@@ -21,7 +21,7 @@ JOB_TYPES_BY_SLUG = {
 @pytest.fixture(autouse=True)
 async def templates(session):
     await factories.create_user(session, email="sam@x.test")
-    for slug, job_type in JOB_TYPES_BY_SLUG.items():
+    for slug, job_type in WORK_ORDER_TYPES_BY_SLUG.items():
         await factories.create_template(session, slug=slug, name=slug, work_order_type=job_type)
 
 

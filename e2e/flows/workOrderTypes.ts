@@ -25,7 +25,11 @@ export async function selectChip(page: Page, name: string) {
   await page.getByRole('radio', { name, exact: true }).click();
 }
 
-export async function createJob(page: Page, plate: string, type: 'Swap' | 'Removal' | 'Repair') {
+export async function createOrderOfType(
+  page: Page,
+  plate: string,
+  type: 'Swap' | 'Removal' | 'Repair',
+) {
   await getButton(page, 'New order').click();
   await getTextField(page, 'Plate').fill(plate);
   await selectChip(page, type);
