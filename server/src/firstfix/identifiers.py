@@ -16,16 +16,21 @@ MAX_SERIAL_LENGTH = 30
 MAX_PLATE_LENGTH = 20
 
 _SEPARATOR_PATTERN = re.compile(r"[\s\ufeff./\-\u2010-\u2015\u2212]")
+_DIGITS_PATTERN = re.compile(r"[0-9]*")
+_SERIAL_PATTERN = re.compile(r"[A-Z0-9]*")
+_ICCID_PATTERN = re.compile(r"[0-9]{18,22}")
 
 
 def normalize_identifier(text: str) -> str:
     """Return the form in which identifiers are compared: upper case, without separators."""
+    if text.isascii() and text.isalnum():
+        return text.upper()
     return _SEPARATOR_PATTERN.sub("", unicodedata.normalize("NFKC", text).upper())
 
 
 def parse_imei(text: str) -> str:
     imei = normalize_identifier(text)
-    if not re.fullmatch(r"[0-9]*", imei):
+    if not _DIGITS_PATTERN.fullmatch(imei):
         raise PydanticCustomError("imei_characters", "imei must contain only digits")
     if len(imei) != IMEI_LENGTH:
         raise PydanticCustomError("imei_length", f"imei has {len(imei)} digits, not {IMEI_LENGTH}")
@@ -36,7 +41,7 @@ def parse_imei(text: str) -> str:
 
 def parse_serial(text: str) -> str:
     serial = normalize_identifier(text)
-    if not re.fullmatch(r"[A-Z0-9]*", serial):
+    if not _SERIAL_PATTERN.fullmatch(serial):
         raise PydanticCustomError("serial_characters", "serial must be alphanumeric")
     if not MIN_SERIAL_LENGTH <= len(serial) <= MAX_SERIAL_LENGTH:
         raise PydanticCustomError(
@@ -57,7 +62,7 @@ def parse_plate(text: str) -> str:
 def parse_iccid(text: str) -> str:
     # Some operators print the ICCID without its check digit, so the digit is not verified.
     iccid = normalize_identifier(text)
-    if not re.fullmatch(r"[0-9]{18,22}", iccid):
+    if not _ICCID_PATTERN.fullmatch(iccid):
         raise ValueError("iccid must have 18 to 22 digits")
     return iccid
 

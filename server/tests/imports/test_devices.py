@@ -49,6 +49,23 @@ async def test_each_device_of_each_batch_is_audited_and_synced(
     assert set(await session.scalars(select(AuditEvent.record_id))) == set(map(str, device_ids))
 
 
+async def test_new_ids_ascend_with_the_imeis_across_batches(session, import_devices, monkeypatch):
+    monkeypatch.setattr(devices, "BATCH_SIZE", 2)
+    imeis = sorted(build_imei() for _ in range(9))
+
+    await import_devices(*(ROW | {"imei": imei} for imei in reversed(imeis)))
+
+    assert list(await session.scalars(select(Device.imei).order_by(Device.id))) == imeis
+
+
+async def test_updated_device_is_synced_under_its_stored_id(session, import_devices):
+    device = await create_device(session, imei=IMEI)
+
+    await import_devices(ROW)
+
+    assert list(await session.scalars(select(SyncChange.entity_id))) == [device.id]
+
+
 async def test_known_imei_updates_the_device(session, import_devices):
     await create_device(session, imei=IMEI, serial="SN01")
 

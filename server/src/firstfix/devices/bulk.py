@@ -21,7 +21,7 @@ _SELECT_DEVICES = text("""
 """)
 _UPSERT_DEVICES = text("""
     INSERT INTO devices (id, imei, serial, model, firmware, iccid, sim_phone_number, company_id)
-    SELECT gen_random_uuid(), imei, serial, model, firmware, iccid, sim_phone_number, company_id
+    SELECT id, imei, serial, model, firmware, iccid, sim_phone_number, company_id
     FROM json_populate_recordset(CAST(NULL AS devices), CAST(:devices AS json))
     ON CONFLICT (imei) DO UPDATE SET
         serial = excluded.serial,
@@ -41,6 +41,8 @@ _UPSERT_DEVICES = text("""
 class DeviceValues(TypedDict):
     """Values that the caller has validated. None keeps the stored value."""
 
+    # Applies only to a new device.
+    id: UUID
     imei: str
     serial: str
     model: str

@@ -1,6 +1,8 @@
 import asyncio
 from collections.abc import Iterator
 from functools import cache
+from operator import attrgetter
+from uuid import UUID, uuid4
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -19,15 +21,29 @@ async def import_devices(session: AsyncSession, table: Table, is_dry_run: bool) 
     rows = await asyncio.to_thread(parse_device_rows, table)
     await asyncio.to_thread(_resolve_companies, table, rows, await load_company_index(session))
     table.raise_errors()
+    await _compare_rows(session, table, rows)
+    if not is_dry_run:
+        await _save_rows(session, [row for row in rows if row.status != RowStatus.UNCHANGED])
+    return ImportResult(rows, await asyncio.to_thread(table.list_ignored_columns), table.warnings)
+
+
+async def _compare_rows(session: AsyncSession, table: Table, rows: list[DeviceRow]) -> None:
     for batch in _split_batches(rows):
         devices = await load_devices_by_imei(session, [row.imei for row in batch])
         for row in batch:
             if device := devices.get(row.imei):
                 row.set_changes(_list_changes(table, row, device))
-        values = [_build_values(row) for row in batch if row.status != RowStatus.UNCHANGED]
-        if values and not is_dry_run:
-            await upsert_devices(session, values)
-    return ImportResult(rows, await asyncio.to_thread(table.list_ignored_columns), table.warnings)
+
+
+async def _save_rows(session: AsyncSession, rows: list[DeviceRow]) -> None:
+    # The indexes of devices, audit events and sync changes fill faster with ascending keys.
+    device_ids = iter(await asyncio.to_thread(_generate_sorted_ids, len(rows)))
+    for batch in _split_batches(sorted(rows, key=attrgetter("imei"))):
+        await upsert_devices(session, [_build_values(row, next(device_ids)) for row in batch])
+
+
+def _generate_sorted_ids(id_count: int) -> list[UUID]:
+    return sorted((uuid4() for _ in range(id_count)), key=attrgetter("int"))
 
 
 def _resolve_companies(table: Table, rows: list[DeviceRow], companies: CompanyIndex) -> None:
@@ -78,8 +94,9 @@ def _list_changes(table: Table, row: DeviceRow, device: StoredDevice) -> tuple[s
     return tuple(names)
 
 
-def _build_values(row: DeviceRow) -> DeviceValues:
+def _build_values(row: DeviceRow, device_id: UUID) -> DeviceValues:
     return DeviceValues(
+        id=device_id,
         imei=row.imei,
         serial=row.serial,
         model=row.model,
