@@ -1,5 +1,8 @@
 import json
+import subprocess
+import sys
 
+from firstfix.cli import MODULE_NAMES_BY_COMMAND
 from tests.auth.requests import post_login
 from tests.cli import run_command
 from tests.database import open_temporary_database
@@ -78,3 +81,27 @@ async def test_reset_sync_epoch_changes_the_epoch(database_url, client):
     await run_command(database_url, "reset-sync-epoch")
 
     assert (await pull_page(client))["epoch"] != epoch
+
+
+async def test_help_lists_every_command():
+    result = await run_command(None, "--help")
+
+    assert set(MODULE_NAMES_BY_COMMAND) <= set(result.stdout.split())
+
+
+async def test_mistyped_command_gets_a_suggestion():
+    result = await run_command(None, "import-device")
+
+    assert "'import-devices'" in result.stderr
+
+
+def test_csv_import_loads_neither_openpyxl_nor_another_command():
+    script = (
+        "import sys; from firstfix.cli import app;"
+        " app(['import-devices', '--help'], standalone_mode=False); print(*sys.modules)"
+    )
+
+    output = subprocess.check_output([sys.executable, "-c", script], text=True)  # noqa: S603
+
+    assert "firstfix.imports.csv_files" in output.split()
+    assert {"openpyxl", "firstfix.gateway.cli"}.isdisjoint(output.split())

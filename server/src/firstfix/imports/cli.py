@@ -1,4 +1,3 @@
-import gc
 from collections.abc import Iterator
 from functools import partial
 from pathlib import Path
@@ -12,11 +11,11 @@ from firstfix.cli_support import (
     load_settings,
     run_in_transaction,
 )
+from firstfix.imports.csv_files import build_csv
 from firstfix.imports.errors import InvalidFileError
 from firstfix.imports.limits import MAX_DISPLAYED_WARNING_COUNT, MAX_ERROR_COUNT, MAX_FILE_BYTES
 from firstfix.imports.results import ImportResult
 from firstfix.imports.service import IMPORTERS, ImportKind, import_file
-from firstfix.imports.writers import build_csv
 from firstfix.settings import DatabaseSettings
 
 DryRunOption = Annotated[
@@ -36,8 +35,6 @@ def import_orders(file: InputFileArgument, is_dry_run: DryRunOption = False) -> 
 
 def _run_import(kind: ImportKind, path: Path, is_dry_run: bool) -> None:
     database_url = load_settings(DatabaseSettings).database_url
-    # Otherwise, each collection that the rows trigger rescans the loaded modules.
-    gc.freeze()
     with path.open("rb") as file:
         content = file.read(MAX_FILE_BYTES + 1)
     try:

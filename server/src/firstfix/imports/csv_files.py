@@ -1,6 +1,6 @@
 import csv
 import re
-from collections.abc import Iterator, Sequence
+from collections.abc import Iterable, Iterator, Sequence
 from io import StringIO
 
 from bs4 import UnicodeDammit
@@ -23,6 +23,14 @@ def read_csv_rows(content: bytes, columns: Sequence[Column]) -> Iterator[list[st
     if match := _DELIMITER_LINE_PATTERN.match(text):
         return _split_rows(text[match.end() :], match[1])
     return _split_rows(text, _choose_delimiter(text[:_SAMPLE_LENGTH], columns))
+
+
+def build_csv(columns: Sequence[Column], rows: Iterable[Sequence[str]]) -> bytes:
+    output = StringIO()
+    writer = csv.writer(output, lineterminator="\n")
+    writer.writerow(column.name for column in columns)
+    writer.writerows(rows)
+    return output.getvalue().encode()
 
 
 def _choose_delimiter(sample: str, columns: Sequence[Column]) -> str:

@@ -10,7 +10,9 @@ from firstfix.imports.errors import InvalidFileError, Message, quote_value
 from firstfix.imports.headers import Header, check_header, find_header
 from firstfix.imports.limits import MAX_FILE_BYTES, MAX_HEADER_ROW_NUMBER, MEGABYTE
 from firstfix.imports.tables import NumberedRow, Table
-from firstfix.imports.xlsx_files import WORKBOOK_SIGNATURES, read_workbook
+
+# A ZIP archive, and the OLE container of an XLS file or an encrypted XLSX file.
+_WORKBOOK_SIGNATURES = (b"PK\x03\x04", b"\xd0\xcf\x11\xe0")
 
 
 def read_table(content: bytes, columns: Sequence[Column], max_row_count: int) -> Table:
@@ -20,7 +22,7 @@ def read_table(content: bytes, columns: Sequence[Column], max_row_count: int) ->
         )
     if not content:
         raise InvalidFileError(Message("The file is empty."))
-    if content.startswith(WORKBOOK_SIGNATURES):
+    if content.startswith(_WORKBOOK_SIGNATURES):
         return _read_xlsx_table(content, columns, max_row_count)
     return _read_csv_table(content, columns, max_row_count)
 
@@ -34,6 +36,9 @@ def _read_csv_table(content: bytes, columns: Sequence[Column], max_row_count: in
 
 
 def _read_xlsx_table(content: bytes, columns: Sequence[Column], max_row_count: int) -> Table:
+    # Its libraries are slow to import.
+    from firstfix.imports.xlsx_files import read_workbook  # noqa: PLC0415
+
     sheets = read_workbook(content)
     if not sheets:
         raise InvalidFileError(Message("The workbook has no visible sheet."))

@@ -2,8 +2,6 @@ from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from itertools import islice
 
-from openpyxl.utils import get_column_letter
-
 from firstfix.imports.cells import Cell
 from firstfix.imports.columns import Column
 from firstfix.imports.errors import InvalidFileError, Message
@@ -23,6 +21,9 @@ class Header:
         return -len(self.missing_names), len(self.indexes_by_name)
 
     def get_label(self, index: int) -> str:
+        # openpyxl is slow to import, and a CSV file without messages does not need it.
+        from openpyxl.utils import get_column_letter  # noqa: PLC0415
+
         title = self.titles[index] if index < len(self.titles) else ""
         return f"{get_column_letter(index + 1)} ({title or 'no name'})"
 

@@ -21,9 +21,6 @@ from firstfix.imports.cells import Cell, UncalculatedFormula
 from firstfix.imports.errors import InvalidFileError, Message
 from firstfix.imports.limits import MAX_UNPACKED_BYTES, MAX_WORKBOOK_CELL_COUNT, MEGABYTE
 
-# A ZIP archive, and the OLE container of an XLS file or an encrypted XLSX file.
-WORKBOOK_SIGNATURES = (b"PK\x03\x04", b"\xd0\xcf\x11\xe0")
-
 # zipfile raises KeyError for a missing member, and RuntimeError for an encrypted one.
 _ARCHIVE_ERRORS = (BadZipFile, zlib.error, KeyError, RuntimeError)
 _FILLED_CELL_PATTERN = re.compile(rb' r="([A-Z]{1,3})(\d+)"[^>/]*>')

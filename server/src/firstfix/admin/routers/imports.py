@@ -11,8 +11,8 @@ from firstfix.exports.workbook import XLSX_MIME
 from firstfix.imports.errors import InvalidFileError
 from firstfix.imports.limits import MAX_DISPLAYED_WARNING_COUNT, MEGABYTE
 from firstfix.imports.results import RowStatus
+from firstfix.imports.samples import build_sample_csv, build_sample_workbook
 from firstfix.imports.service import IMPORTERS, ImportKind, import_file
-from firstfix.imports.writers import build_sample_csv, build_sample_workbook
 from firstfix.media.limits import MAX_DOCUMENT_BYTES
 from firstfix.media.responses import build_download_headers
 

@@ -1,8 +1,7 @@
-"""Writes files that an import accepts: the rows of a dry run, and the samples."""
+"""The sample files that the import pages offer."""
 
-import csv
-from collections.abc import Iterable, Sequence
-from io import BytesIO, StringIO
+from collections.abc import Sequence
+from io import BytesIO
 
 from openpyxl import Workbook
 from openpyxl.styles import Font
@@ -10,16 +9,9 @@ from openpyxl.styles.numbers import FORMAT_TEXT
 from openpyxl.utils import get_column_letter
 
 from firstfix.imports.columns import Column
+from firstfix.imports.csv_files import build_csv
 
 _SAMPLE_COLUMN_WIDTH = 24
-
-
-def build_csv(columns: Sequence[Column], rows: Iterable[Sequence[str]]) -> bytes:
-    output = StringIO()
-    writer = csv.writer(output, lineterminator="\n")
-    writer.writerow(column.name for column in columns)
-    writer.writerows(rows)
-    return output.getvalue().encode()
 
 
 def build_sample_csv(columns: Sequence[Column]) -> bytes:
