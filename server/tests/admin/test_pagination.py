@@ -1,7 +1,7 @@
 import pytest
 
 from tests.admin.pages import get_text, parse_page
-from tests.factories import create_device
+from tests.factories import create_company, create_device
 
 LIST_PATH = "/admin/device/list"
 
@@ -13,11 +13,22 @@ async def imeis(monkeypatch, session):
     return sorted([(await create_device(session, serial="FM9981")).imei for _ in range(5)])
 
 
-async def test_second_page_continues_the_sorted_list(admin_client, imeis):
-    response = await admin_client.get(LIST_PATH, params={"page": 2})
+@pytest.mark.parametrize("page_number", [1, 2, 3])
+async def test_each_page_continues_the_sorted_list(admin_client, imeis, page_number):
+    response = await admin_client.get(LIST_PATH, params={"page": page_number})
 
     links = parse_page(response).select('td a[href^="/admin/devices/"]')
-    assert [link.text for link in links] == imeis[2:4]
+    assert [link.text for link in links] == imeis[2 * page_number - 2 : 2 * page_number]
+
+
+async def test_rows_with_the_same_name_are_each_on_one_page(session, admin_client):
+    companies = [await create_company(session) for _ in range(5)]
+
+    pages = [await admin_client.get(f"/admin/company/list?page={number}") for number in (1, 2, 3)]
+
+    links = [link for page in pages for link in parse_page(page).select('td a[href*="/edit/"]')]
+    expected_ids = sorted(str(company.id) for company in companies)
+    assert [link["href"].rpartition("/")[2] for link in links] == expected_ids
 
 
 @pytest.mark.parametrize(

@@ -57,6 +57,58 @@ async def test_search_finds_a_verification_code(session, admin_client, technicia
     assert await search_orders(admin_client, code.lower().replace("-", " ")) == [match.number]
 
 
+@pytest.fixture
+async def matching_numbers(session, technician):
+    """Newest first. The orders match FM99 in turn by their plate, their device, and both."""
+    numbers = []
+    for index in range(12):
+        plate = f"{'AB' if index % 3 == 1 else 'FM99'} {index}"
+        order = await create_order(session, technician, await create_vehicle(session, plate=plate))
+        if index % 3:
+            await create_link(session, order, await create_device(session, serial="FM9981"))
+        numbers.insert(0, order.number)
+    return numbers
+
+
+async def test_search_shows_the_newest_matches_of_every_kind(
+    admin_client, matching_numbers, monkeypatch
+):
+    monkeypatch.setattr("firstfix.admin.routers.search.MAX_RESULT_COUNT", 3)
+
+    assert await search_orders(admin_client, "FM99") == matching_numbers[:3]
+
+
+@pytest.mark.parametrize(("page_number", "first_index"), [(1, 0), (3, 4), (6, 10), (9, 10)])
+async def test_searched_list_continues_beyond_the_lookahead(
+    admin_client, matching_numbers, monkeypatch, page_number, first_index
+):
+    monkeypatch.setattr("firstfix.admin.views.base.ListView.page_size", 2)
+    monkeypatch.setattr("firstfix.admin.pagination.LOOKAHEAD_ROW_COUNT", 3)
+
+    numbers = await filter_orders(admin_client, search="FM99", page=page_number)
+
+    assert numbers == matching_numbers[first_index : first_index + 2]
+
+
+async def test_search_within_a_filter_finds_a_match_beyond_the_lookahead(
+    session, admin_client, other_technician, matching_numbers, monkeypatch
+):
+    monkeypatch.setattr("firstfix.admin.pagination.LOOKAHEAD_ROW_COUNT", 3)
+    vehicle = await create_vehicle(session, plate="FM99 OLD")
+    last_week = get_current_time() - timedelta(days=7)
+    order = await create_order(session, other_technician, vehicle, scheduled_at=last_week)
+
+    numbers = await filter_orders(admin_client, search="FM99", assignee_id=other_technician.id)
+
+    assert numbers == [order.number]
+
+
+async def test_filter_form_keeps_its_selection(admin_client, order):
+    response = await admin_client.get(f"/admin/work-order/list?company_id={order.company_id}")
+
+    assert get_text(response, "option[selected]") == "Nordic Freight"
+
+
 async def test_search_finds_a_device_without_an_order(session, admin_client):
     device = await create_device(session)
 

@@ -1,8 +1,9 @@
 """The templates' filters."""
 
 from base64 import b64encode
-from collections.abc import Callable
+from collections.abc import Callable, Iterable
 from datetime import datetime
+from html import escape
 
 from jinja2 import pass_context
 from jinja2.runtime import Context
@@ -28,8 +29,18 @@ def build_data_url(content: bytes, mime: str) -> str:
     return f"data:{mime};base64,{b64encode(content).decode()}"
 
 
+def render_options(choices: Iterable[tuple[str, str]], selected_value: str | None) -> str:
+    """Return escaped HTML. A template loop is too slow for thousands of companies."""
+    return "".join(
+        f'<option value="{escape(value)}"{" selected" if value == selected_value else ""}>'
+        f"{escape(text)}</option>"
+        for value, text in choices
+    )
+
+
 TEMPLATE_FILTERS: dict[str, Callable[..., str]] = {
     "format_time": format_time,
     "format_count": format_count,
     "build_data_url": build_data_url,
+    "render_options": render_options,
 }

@@ -6,7 +6,7 @@ from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from pydantic import BaseModel, Field
-from sqlalchemy import CompoundSelect, Select, exists, select, union
+from sqlalchemy import ColumnElement, Select, exists, select, union_all
 
 from firstfix.clock import get_current_time
 from firstfix.devices.models import Device, DeviceLink
@@ -67,31 +67,37 @@ def select_filtered_orders(order_filter: OrderFilter, time_zone: ZoneInfo) -> Se
     return query
 
 
-def filter_orders_by_text(query: Select[WorkOrder], search_text: str) -> Select[WorkOrder]:
+def filter_orders_by_text(
+    query: Select[WorkOrder], search_text: str, row_count: int | None = None
+) -> Select[WorkOrder]:
+    """With `row_count`, only that many first matches of the sorted `query` are sure to be kept.
+
+    Each condition then has its own limit, so PostgreSQL can stop early for a common term, and
+    still start from the term's index for a rare one.
+    """
     if not search_text.strip():
         return query
-    return query.where(WorkOrder.id.in_(_select_matching_ids(search_text.strip())))
+    id_query = query.with_only_columns(WorkOrder.id).limit(row_count)
+    id_queries = map(id_query.where, _build_search_conditions(search_text.strip()))
+    return query.where(WorkOrder.id.in_(union_all(*id_queries)))
 
 
 def _get_midnight(day: date, time_zone: ZoneInfo) -> datetime:
     return datetime.combine(day, time.min, time_zone)
 
 
-def _select_matching_ids(search_text: str) -> CompoundSelect[UUID]:
+def _build_search_conditions(search_text: str) -> list[ColumnElement[bool]]:
     term = normalize_identifier(search_text)
-    return union(
-        select(WorkOrder.id).filter_by(number=f"WO-{term.removeprefix('WO')}"),
-        select(WorkOrder.id).filter_by(external_ref=search_text),
-        select(WorkOrder.id)
-        .join(Vehicle)
-        .where(match_identifier(term, Vehicle.normalized_plate, Vehicle.vin)),
-        select(DeviceLink.work_order_id)
-        .join(Device)
-        .where(match_identifier(term, Device.imei, Device.serial)),
-        select(DeviceRemoval.work_order_id)
-        .join(Device)
-        .where(match_identifier(term, Device.imei, Device.serial)),
-        select(Attachment.work_order_id)
-        .join(Report)
-        .where(Report.verification_code == format_verification_code(term)),
-    )
+    is_matching_vehicle = match_identifier(term, Vehicle.normalized_plate, Vehicle.vin)
+    is_matching_device = match_identifier(term, Device.imei, Device.serial)
+    is_matching_report = Report.verification_code == format_verification_code(term)
+    return [
+        WorkOrder.number == f"WO-{term.removeprefix('WO')}",
+        WorkOrder.external_ref == search_text,
+        WorkOrder.vehicle_id.in_(select(Vehicle.id).where(is_matching_vehicle)),
+        WorkOrder.id.in_(select(DeviceLink.work_order_id).join(Device).where(is_matching_device)),
+        WorkOrder.id.in_(
+            select(DeviceRemoval.work_order_id).join(Device).where(is_matching_device)
+        ),
+        WorkOrder.id.in_(select(Attachment.work_order_id).join(Report).where(is_matching_report)),
+    ]

@@ -59,6 +59,14 @@ class WorkOrder(Base):
     __tablename__ = "work_orders"
     __table_args__ = (
         Index("ix_work_orders_list", "listed_at", "number", postgresql_include=["id"]),
+        Index(
+            "ix_work_orders_status_list", "status", "listed_at", "number", postgresql_include=["id"]
+        ),
+        Index(
+            "ix_work_orders_unfinished",
+            "scheduled_at",
+            postgresql_where=text("completed_at IS NULL AND cancelled_at IS NULL"),
+        ),
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
@@ -71,7 +79,7 @@ class WorkOrder(Base):
     number: Mapped[str] = mapped_column(unique=True)
     vehicle_id: Mapped[UUID] = mapped_column(ForeignKey("vehicles.id"), index=True)
     company_id: Mapped[UUID] = mapped_column(ForeignKey("companies.id"), index=True)
-    carrier_id: Mapped[UUID | None] = mapped_column(ForeignKey("companies.id"))
+    carrier_id: Mapped[UUID | None] = mapped_column(ForeignKey("companies.id"), index=True)
     template_id: Mapped[UUID] = mapped_column(ForeignKey("guide_templates.id"))
     assignee_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
     scheduled_at: Mapped[datetime | None]

@@ -7,6 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from firstfix.admin.context import AdminDatabaseSession, CurrentAdmin
 from firstfix.admin.order_queries import NEWEST_FIRST, select_listed_orders
 from firstfix.admin.pages import render_page
+from firstfix.admin.pagination import count_rows, list_ids, load_rows_by_id
 from firstfix.auth.models import User
 from firstfix.companies.models import Company
 from firstfix.devices.models import Device
@@ -27,31 +28,28 @@ async def show_overview(
     today_query = select_listed_orders(today_filter, admin.time_zone)
     review_query = select_listed_orders(OrderFilter(needs_review=True), admin.time_zone)
     overdue_query = select_listed_orders(OrderFilter(is_overdue=True), admin.time_zone)
-    today_orders = await session.scalars(
-        today_query.order_by(WorkOrder.completed_at.is_not(None), WorkOrder.listed_at).limit(
-            MAX_LISTED_ORDER_COUNT
-        )
+    today_orders = await _load_first_orders(
+        session, today_query.order_by(WorkOrder.completed_at.is_not(None), WorkOrder.listed_at)
     )
-    review_orders = await session.scalars(
-        review_query.order_by(*NEWEST_FIRST).limit(MAX_LISTED_ORDER_COUNT)
-    )
+    review_orders = await _load_first_orders(session, NEWEST_FIRST.sort_query(review_query))
     counts_by_assignee = await _count_by_assignee(session, today_query)
     return await render_page(
         request,
         "overview.html",
         today=admin.today,
-        today_orders=today_orders.all(),
+        today_orders=today_orders,
         counts_by_assignee=counts_by_assignee,
         counts_by_status=sum(counts_by_assignee.values(), Counter()),
-        review_orders=review_orders.all(),
-        review_count=await _count_orders(session, review_query),
-        overdue_count=await _count_orders(session, overdue_query),
+        review_orders=review_orders,
+        review_count=await count_rows(session, review_query),
+        overdue_count=await count_rows(session, overdue_query),
         setup=await _load_setup_progress(session),
     )
 
 
-async def _count_orders(session: AsyncSession, query: Select[WorkOrder]) -> int:
-    return (await session.execute(select(func.count()).select_from(query.subquery()))).scalar_one()
+async def _load_first_orders(session: AsyncSession, query: Select[WorkOrder]) -> list[WorkOrder]:
+    order_ids = await list_ids(session, query.limit(MAX_LISTED_ORDER_COUNT))
+    return await load_rows_by_id(session, query, order_ids)
 
 
 async def _count_by_assignee(

@@ -25,15 +25,17 @@
     {% if pagination.count %}
       <div class="border-top">{% block rows %}{% endblock %}</div>
       <footer class="card-footer title-row">
-        {% set first_index = (pagination.page - 1) * pagination.page_size %}
-        <span class="muted">
-          {{ (first_index + 1) | format_count }} to {{ (first_index + pagination.rows | length) | format_count }}
-          of {{ "more than " if not pagination.is_count_exact }}{{ pagination.count | format_count }}
-        </span>
-        <nav class="inline" aria-label="Pages">
-          {% if pagination.has_previous %}<a class="btn btn-sm" href="{{ pagination.previous_page.url }}">Previous</a>{% endif %}
-          {% if pagination.has_next %}<a class="btn btn-sm" href="{{ pagination.next_page.url }}">Next</a>{% endif %}
-        </nav>
+        {% block footer %}
+          {% set first_index = (pagination.page - 1) * pagination.page_size %}
+          <span class="muted">
+            {{ (first_index + 1) | format_count }} to {{ (first_index + pagination.rows | length) | format_count }}
+            of {{ "more than " if not pagination.is_count_exact }}{{ pagination.count | format_count }}
+          </span>
+          <nav class="inline" aria-label="Pages">
+            {% if pagination.has_previous %}<a class="btn btn-sm" href="{{ pagination.previous_page.url }}">Previous</a>{% endif %}
+            {% if pagination.has_next %}<a class="btn btn-sm" href="{{ pagination.next_page.url }}">Next</a>{% endif %}
+          </nav>
+        {% endblock %}
       </footer>
     {% elif is_filtered %}
       {{ ui.empty_state("magnifying-glass", "Nothing matches", ui.link("Show the whole list", request.url.path)) }}

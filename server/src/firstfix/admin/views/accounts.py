@@ -9,6 +9,7 @@ from wtforms import BooleanField, Field, PasswordField, SelectField
 
 from firstfix.admin.context import get_admin_context
 from firstfix.admin.labels import ROLE_LABELS
+from firstfix.admin.pagination import SortOrder
 from firstfix.admin.views import fields
 from firstfix.admin.views.base import FormValues, FormView
 from firstfix.auth import service
@@ -25,7 +26,7 @@ from firstfix.auth.schemas import (
 class UserView(FormView[User], model=User):
     name = "App user"
     list_template = "lists/users.html"
-    column_default_sort = "display_name"
+    sort_order = SortOrder([User.display_name, User.id])
     column_searchable_list = ("display_name", "email")
     form_create_rules = (
         "display_name",
@@ -83,7 +84,7 @@ class UserView(FormView[User], model=User):
 class AdminUserView(FormView[AdminUser], model=AdminUser):
     name = "Office account"
     list_template = "lists/admin_users.html"
-    column_default_sort = "display_name"
+    sort_order = SortOrder([AdminUser.display_name, AdminUser.id])
     column_searchable_list = ("display_name", "email")
     form_create_rules = ("display_name", "email", "password")
     form_edit_rules = ("display_name", "email", "new_password", "is_active")

@@ -3,13 +3,15 @@
 import hashlib
 from collections.abc import AsyncIterator, Sequence
 from contextlib import asynccontextmanager
-from typing import Any, Generic, TypeVar
+from functools import partial
+from typing import Any, ClassVar, Generic, TypeVar
 from uuid import UUID
 
 from fastapi import Request
 from pydantic import TypeAdapter, ValidationError
 from sqladmin import ModelView
 from sqladmin.exceptions import ModelValidationError
+from sqladmin.pagination import Pagination
 from sqladmin.secret import Secret
 from sqlalchemy import Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -19,7 +21,7 @@ from firstfix.admin.context import get_admin_context
 from firstfix.admin.error_messages import describe_error, describe_field_errors
 from firstfix.admin.error_pages import DATABASE_ERROR_MESSAGE, DATABASE_ERRORS
 from firstfix.admin.flash import set_flash_message
-from firstfix.admin.pagination import ListPage, load_list_page
+from firstfix.admin.pagination import SortOrder, load_list_page, load_search_page
 from firstfix.admin.views.fields import TextForm
 from firstfix.database import Base
 from firstfix.errors import ApiError
@@ -41,20 +43,28 @@ class ListView(ModelView):
     can_export = False
     can_view_details = False
     page_size = 50
-    shows_exact_total = True
+    sort_order: ClassVar[SortOrder]
 
-    async def list(self, request: Request) -> ListPage:
-        query = self.sort_query(self.list_query(request), request)
-        search_text = request.query_params.get("search")
+    async def list(self, request: Request) -> Pagination:
         async with self.session_maker() as session:
-            return await load_list_page(
-                session,
-                query,
-                self.search_query(query, search_text) if search_text else query,
-                self.validate_page_number(request.query_params.get("page"), 1),
-                self.page_size,
-                needs_exact_count=self.shows_exact_total and not search_text,
+            return await self.load_page(session, request)
+
+    async def load_page(self, session: AsyncSession, request: Request) -> Pagination:
+        query = self.list_query(request)
+        page_number = self.validate_page_number(request.query_params.get("page"), 1)
+        if search_text := request.query_params.get("search"):
+            query = self.sort_order.sort_query(query)
+            select_matches = partial(self.select_matches, query, search_text)
+            return await load_search_page(
+                session, query, select_matches, page_number, self.page_size
             )
+        return await load_list_page(session, query, self.sort_order, page_number, self.page_size)
+
+    def select_matches(
+        self, query: Select[Any], search_text: str, _row_count: int, /
+    ) -> Select[Any]:
+        """An override can leave out the matches after the first `_row_count`."""
+        return self.search_query(query, search_text)
 
 
 class FormView(ListView, Generic[RecordT]):

@@ -4,6 +4,7 @@ from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from wtforms import Field, SelectField
 
+from firstfix.admin.pagination import SortOrder
 from firstfix.admin.views import fields
 from firstfix.admin.views.base import FormValues, FormView
 from firstfix.companies import service
@@ -14,7 +15,7 @@ from firstfix.companies.schemas import CompanyPayload, CompanyUpdatePayload
 class CompanyView(FormView[Company], model=Company):
     name_plural = "Companies"
     list_template = "lists/companies.html"
-    column_default_sort = "name"
+    sort_order = SortOrder([Company.name, Company.id])
     column_searchable_list = ("name", "contact_name")
     form_edit_rules = ("name", "contact_name", "contact_phone", "fleet_platform_address")
     form_create_rules = (*form_edit_rules, "type")

@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import selectinload
 from wtforms import Field
 
+from firstfix.admin.pagination import SortOrder
 from firstfix.admin.views import fields
 from firstfix.admin.views.base import FormValues, FormView
 from firstfix.devices import service
@@ -29,7 +30,7 @@ def filter_devices(query: Select[Device], search_text: str) -> Select[Device]:
 
 class DeviceView(FormView[Device], model=Device):
     list_template = "lists/devices.html"
-    column_default_sort = "imei"
+    sort_order = SortOrder([Device.imei])
     form_edit_rules = ("serial", "model", "firmware", "sim_phone_number", "iccid", "company_id")
     form_create_rules = ("imei", *form_edit_rules)
 

@@ -3,7 +3,7 @@
 from http import HTTPStatus
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import Select, Text, cast, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from starlette.datastructures import FormData
 from starlette.exceptions import HTTPException
@@ -63,7 +63,9 @@ def select_company_names() -> Select[UUID, str]:
 
 
 async def load_choices(session: AsyncSession, query: Select[UUID, str]) -> Choices:
-    return [(str(record_id), label) for record_id, label in await session.execute(query)]
+    id_column, label_column = query.selected_columns
+    rows = await session.execute(query.with_only_columns(cast(id_column, Text), label_column))
+    return [(record_id, label) for record_id, label in rows.all()]
 
 
 def _strip_text(text: str | None) -> str:

@@ -7,6 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import selectinload
 from wtforms import Field, SelectField
 
+from firstfix.admin.pagination import SortOrder
 from firstfix.admin.views import fields
 from firstfix.admin.views.base import FormValues, FormView
 from firstfix.integrations.keys import create_key
@@ -19,7 +20,7 @@ _ALL_COMPANIES = "all"
 class IntegrationKeyView(FormView[IntegrationKey], model=IntegrationKey):
     name = noun = "API key"
     list_template = "lists/integration_keys.html"
-    column_default_sort = ("created_at", True)
+    sort_order = SortOrder([IntegrationKey.created_at, IntegrationKey.id], is_descending=True)
     can_edit = False
     form_create_rules = ("name", "company_id")
 

@@ -5,6 +5,7 @@ from starlette.datastructures import UploadFile
 from wtforms import BooleanField, Field, FileField
 
 from firstfix.admin.context import get_admin_context
+from firstfix.admin.pagination import SortOrder
 from firstfix.admin.views import fields
 from firstfix.admin.views.base import FormValues, FormView
 from firstfix.documents import service
@@ -15,7 +16,7 @@ from firstfix.documents.schemas import LibraryDocumentPayload
 class ManualView(FormView[LibraryDocument], model=LibraryDocument):
     name = "Manual"
     list_template = "lists/manuals.html"
-    column_default_sort = "title"
+    sort_order = SortOrder([LibraryDocument.title, LibraryDocument.id])
     column_searchable_list = ("title",)
     form_create_rules = ("file", "title", "device_models")
     form_edit_rules = ("title", "device_models", "is_active")

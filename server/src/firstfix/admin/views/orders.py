@@ -24,6 +24,7 @@ from firstfix.orders.models import WorkOrder
 class OrderView(FormView[WorkOrder], model=WorkOrder):
     name = "Order"
     list_template = "lists/orders.html"
+    sort_order = NEWEST_FIRST
     create_template = edit_template = "orders/form.html"
     form_create_rules = form_edit_rules = (
         *("company_id", "carrier_id", "plate", "vin", "make", "model", "template_slug"),
@@ -34,11 +35,8 @@ class OrderView(FormView[WorkOrder], model=WorkOrder):
         order_filter = parse_query(request, OrderFilter).model_copy(update={"search": ""})
         return select_listed_orders(order_filter, get_admin_context(request).time_zone)
 
-    def search_query(self, stmt: Select[Any], term: str) -> Select[Any]:
-        return filter_orders_by_text(stmt, term)
-
-    def sort_query(self, stmt: Select[Any], _request: Request) -> Select[Any]:
-        return stmt.order_by(*NEWEST_FIRST)
+    def select_matches(self, query: Select[Any], search_text: str, row_count: int) -> Select[Any]:
+        return filter_orders_by_text(query, search_text, row_count)
 
     def get_record_url(self, record: WorkOrder) -> str:
         return f"/admin/orders/{record.id}"

@@ -7,6 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import selectinload
 from wtforms import Field
 
+from firstfix.admin.pagination import SortOrder
 from firstfix.admin.views import fields
 from firstfix.admin.views.base import FormValues, FormView
 from firstfix.devices.search import match_identifier
@@ -19,6 +20,7 @@ from firstfix.vehicles.schemas import VehiclePayload, VehicleUpdatePayload
 
 class VehicleView(FormView[Vehicle], model=Vehicle):
     list_template = "lists/vehicles.html"
+    sort_order = SortOrder([Vehicle.normalized_plate, Vehicle.company_id])
     form_edit_rules = ("plate", "vin", "make", "model")
     form_create_rules = ("company_id", *form_edit_rules)
 
@@ -29,9 +31,6 @@ class VehicleView(FormView[Vehicle], model=Vehicle):
         return stmt.where(
             match_identifier(normalize_identifier(term), Vehicle.normalized_plate, Vehicle.vin)
         )
-
-    def sort_query(self, stmt: Select[Any], _request: Request) -> Select[Any]:
-        return stmt.order_by(Vehicle.normalized_plate, Vehicle.company_id)
 
     async def build_fields(self, session: AsyncSession) -> dict[str, Field]:
         companies = await fields.load_choices(session, fields.select_company_names())

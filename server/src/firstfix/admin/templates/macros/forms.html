@@ -41,10 +41,7 @@
     <label class="form-label" for="{{ name }}">{{ label }}</label>
     <select class="form-select" id="{{ name }}" name="{{ name }}">
       <option value="">All</option>
-      {% set selected_value = request.query_params.get(name) %}
-      {% for value, text in choices -%}
-        <option value="{{ value }}"{{ " selected" if value == selected_value }}>{{ text }}</option>
-      {%- endfor %}
+      {{ choices | render_options(request.query_params.get(name)) | safe }}
     </select>
   </div>
 {% endmacro %}
