@@ -48,8 +48,8 @@ export interface OrderSummary extends Pick<WorkOrder, keyof typeof orderColumns>
 const category = sql<OrderCategory>`case
   when ${workOrders.syncedAt} is not null and ${buildIsCleanCondition(workOrders.id)} then 'synced'
   else ${workOrders.progress} end`;
-const isInFilter = sql`${sql.placeholder('filter')} in ('all', ${category})`;
 
+const filterName = sql.placeholder('filter');
 const identifier = sql.placeholder('identifier');
 const companyKey = sql.placeholder('companyKey');
 
@@ -80,15 +80,29 @@ const summaryColumns = {
   templateName: templates.name,
   syncState: selectOrderSyncState(workOrders.id),
 };
-const summaryKeys = Object.keys(summaryColumns);
 
-/** Drizzle's own mapping of the rows takes longer than the query. */
+/** Follows the order of `summaryColumns`. Drizzle's own mapping takes longer than the query. */
 function parseSummary(values: unknown[]): OrderSummary {
-  const fields: Record<string, unknown> = {};
-  summaryKeys.forEach((key, index) => (fields[key] = values[index]));
-  fields.signOff &&= workOrders.signOff.mapFromDriverValue(fields.signOff);
-  const row = fields as Omit<OrderSummary, 'status'> & { syncState: OrderSyncState };
-  return Object.assign(row, { status: getOrderStatus(row, row.syncState) });
+  const order = {
+    id: values[0],
+    number: values[1],
+    progress: values[2],
+    siteAddress: values[3],
+    scheduledAt: values[4],
+    startedAt: values[5],
+    completedAt: values[6],
+    cancelledAt: values[7],
+    signOff: values[8] && workOrders.signOff.mapFromDriverValue(values[8]),
+    failureReason: values[9],
+    syncedAt: values[10],
+    plate: values[11],
+    make: values[12],
+    model: values[13],
+    companyName: values[14],
+    templateName: values[15],
+  } as OrderSummary;
+  order.status = getOrderStatus(order, values[16] as OrderSyncState);
+  return order;
 }
 
 function defineSummaryQuery(
@@ -117,11 +131,11 @@ function defineSummaryQuery(
 
 // Each part is a range of one index, so the long history is never sorted.
 const listCurrentOrders = defineSummaryQuery(
-  and(isNull(workOrders.syncedAt), isInFilter, isListed),
+  and(isNull(workOrders.syncedAt), sql`${filterName} in ('all', ${workOrders.progress})`, isListed),
   sql`${workOrders.scheduledAt} nulls last, ${workOrders.createdAt} desc`,
 );
 const listSyncedOrders = defineSummaryQuery(
-  and(isNotNull(workOrders.syncedAt), isInFilter, isListed),
+  and(isNotNull(workOrders.syncedAt), sql`${filterName} in ('all', ${category})`, isListed),
   desc(workOrders.syncedAt),
 );
 

@@ -5,6 +5,7 @@ import { SYNC_ERROR_ATTEMPT_COUNT } from '@/domain/backoff';
 
 import type { Executor } from '../connection';
 import { isUnacknowledged } from '../outbox';
+import { definePreparedQuery } from '../preparedQuery';
 import { listCommandsByStatus } from './commands';
 import { type Attachment, attachments } from '../schema/evidence';
 import { vehicles } from '../schema/fleet';
@@ -36,28 +37,29 @@ export interface PendingItem extends Pick<
 const hasSyncError = sql`(${outboxItems.state} = 'rejected'
   or ${outboxItems.attempts} >= ${SYNC_ERROR_ATTEMPT_COUNT})`;
 
+/** Reads the partial index. `isUnacknowledged` would make SQLite build a temporary table. */
+function selectUnacknowledgedItems(column: SQL, workOrderId: SQLiteColumn): SQL {
+  return sql`(select ${column} from ${outboxItems}
+    where ${outboxItems.state} <> 'acknowledged' and ${outboxItems.workOrderId} = ${workOrderId})`;
+}
+
+export function buildIsCleanCondition(workOrderId: SQLiteColumn): SQL {
+  return sql`not exists ${selectUnacknowledgedItems(sql`1`, workOrderId)}`;
+}
+
 /** A select column that derives the state from the outbox, so it cannot go stale. */
 export function selectOrderSyncState(workOrderId: SQLiteColumn): SQL<OrderSyncState> {
-  const subquery = sql`
-    select case
-      when count(*) = 0 then 'clean'
-      when max(${hasSyncError}) then 'error'
-      else 'pending'
-    end
-    from ${outboxItems}
-    where ${isUnacknowledged} and ${outboxItems.workOrderId} = ${workOrderId}`;
-  // In a single-table select, Drizzle drops table names from the outermost template only.
-  return sql<OrderSyncState>`(${subquery})`;
+  const hasError = selectUnacknowledgedItems(sql`max(${hasSyncError})`, workOrderId);
+  return sql<OrderSyncState>`case
+    when ${buildIsCleanCondition(workOrderId)} then 'clean'
+    when ${hasError} then 'error'
+    else 'pending' end`;
 }
 
-/** Equals the state `clean`, and reads the outbox once for any number of orders. */
-export function buildIsCleanCondition(workOrderId: SQLiteColumn): SQL {
-  return sql`${workOrderId} not in (
-    select work_order_id from ${outboxItems} where ${isUnacknowledged} and work_order_id is not null)`;
-}
+const prepareSyncStateQuery = definePreparedQuery((executor) => executor.select().from(syncState));
 
 export function getSyncState(executor: Executor): Promise<SyncState | undefined> {
-  return executor.select().from(syncState).get();
+  return prepareSyncStateQuery(executor).get();
 }
 
 export async function getSyncSummary(executor: Executor): Promise<SyncSummary> {

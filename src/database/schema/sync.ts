@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { HeaderField, PushItem } from '@/api/types';
@@ -34,6 +35,9 @@ export const outboxItems = sqliteTable(
   },
   (table) => [
     index('outbox_items_state_index').on(table.state, table.workOrderId),
+    index('outbox_items_unacknowledged_index')
+      .on(table.workOrderId)
+      .where(sql`state <> 'acknowledged'`),
     index('outbox_items_entity_index').on(table.entity, table.entityId),
     index('outbox_items_acknowledged_at_index').on(table.acknowledgedAt),
   ],

@@ -1,0 +1,1 @@
+CREATE INDEX `outbox_items_unacknowledged_index` ON `outbox_items` (`work_order_id`) WHERE state <> 'acknowledged';
