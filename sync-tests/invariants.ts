@@ -1,6 +1,6 @@
 import { getSyncSummary, listPendingItems } from '@/database/queries/syncState';
 import * as evidenceTables from '@/database/schema/evidence';
-import * as fleetTables from '@/database/schema/fleet';
+import { companies, devices, vehicles } from '@/database/schema/fleet';
 import { syncConflicts } from '@/database/schema/sync';
 import { diagnosticRuns } from '@/database/schema/tracker';
 import { workOrders } from '@/database/schema/workOrders';
@@ -126,7 +126,11 @@ export async function assertPhoneMatchesServer(server: ServerState, phone: Phone
   );
   const comparisons = [
     ['workOrders', workOrders, orders],
-    ...Object.entries(fleetTables).map(([key, table]) => [key, table, server[key]]),
+    ...Object.entries({ companies, vehicles, devices }).map(([key, table]) => [
+      key,
+      table,
+      server[key],
+    ]),
     ...Object.entries(CHILD_TABLES).map(([key, table]) => [
       key,
       table,

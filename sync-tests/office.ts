@@ -1,6 +1,6 @@
 import { setTimeout } from 'node:timers/promises';
 
-import type { PullPage, PushItem } from '@/api/types';
+import type { Device, PullPage, PushItem, Vehicle } from '@/api/types';
 
 import { officeUrl, settings } from './stack';
 import { setScenario } from '../dev/simulatorClient';
@@ -12,10 +12,9 @@ const REPORT_POLL_INTERVAL_MS = 100;
 /** The server knows only the first two, so both phones can create the same device. */
 export const IMEIS = testData.spareImeis.slice(0, 3);
 
-export interface ServerState extends Pick<
-  PullPage,
-  'workOrders' | 'companies' | 'vehicles' | 'devices'
-> {
+export interface ServerState extends Pick<PullPage, 'workOrders' | 'companies'> {
+  vehicles: Vehicle[];
+  devices: Device[];
   appliedItems: PushItem[];
 }
 

@@ -11,5 +11,8 @@ export function startStack() {
   const officeCommand =
     `${PYTHON} -m uvicorn tests.sync.office_app:app --app-dir server ` +
     `--port ${settings.ports.app.number} --log-level warning`;
-  return startEmptyStack(settings, officeCommand);
+  const apiCommand =
+    `${PYTHON} -P server/tests/sync/small_page_cli.py run-api ` +
+    `--host ${LOOPBACK_HOST} --port ${settings.ports.api.number}`;
+  return startEmptyStack(settings, { api: apiCommand, app: officeCommand });
 }

@@ -6,22 +6,24 @@ import { createEmptyData, deleteData, getServerCommands, getServerEnvironment } 
 import { ROOT_DIRECTORY, type StackSettings } from './settings';
 
 /**
- * Starts the API, gateway and simulator on a database without the seed. `appCommand`, if given,
- * listens on the app's port. Resolves to a function that stops them and drops the database.
+ * Starts the API, gateway and simulator on a database without the seed. `commandsByName`
+ * replaces any of them, or adds `app`. Resolves to a function that stops them and drops the database.
  */
 export async function startEmptyStack(
   settings: StackSettings,
-  appCommand?: string,
+  commandsByName: Record<string, string> = {},
 ): Promise<() => Promise<void>> {
   const { app, ...serverPorts } = settings.ports;
-  const ports = Object.values(serverPorts).concat(appCommand ? app : []);
+  const ports = Object.values(serverPorts).concat(commandsByName.app ? app : []);
   await assertPortsAreFree(ports);
   // A killed run leaves its database behind.
   deleteData(settings);
   createEmptyData(settings);
 
-  const commands = getServerCommands(settings).map(({ command }) => command);
-  const children = commands.concat(appCommand ?? []).map((command) =>
+  const defaultCommands = getServerCommands(settings)
+    .filter(({ name }) => !(name in commandsByName))
+    .map(({ command }) => command);
+  const children = defaultCommands.concat(Object.values(commandsByName)).map((command) =>
     spawn(`exec ${command}`, {
       shell: true,
       cwd: ROOT_DIRECTORY,

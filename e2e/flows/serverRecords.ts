@@ -2,6 +2,7 @@ import createClient from 'openapi-fetch';
 
 import type { paths } from '@/api/schema';
 import type { Credentials } from '@/api/types';
+import { parseRowSet } from '@/testing/rowSets';
 
 import { getUrl } from '../../dev/stack/settings';
 import { e2eSettings } from '../support/settings';
@@ -11,7 +12,8 @@ export async function fetchServerRecords({ email, password }: Credentials, setti
   const client = createClient<paths>({ baseUrl: getUrl(settings, 'api') });
   const tokens = await client.POST('/auth/login', { body: { email, password } });
   const headers = { Authorization: `Bearer ${tokens.data.accessToken}` };
-  return (await client.GET('/sync/pull', { headers })).data;
+  const { data: page } = await client.GET('/sync/pull', { headers });
+  return { ...page, vehicles: parseRowSet(page.vehicles), devices: parseRowSet(page.devices) };
 }
 
 export async function fetchTemplate(login: Credentials, name: string, settings = e2eSettings) {

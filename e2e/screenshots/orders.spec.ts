@@ -1,5 +1,7 @@
 import { test } from '@playwright/test';
 
+import { buildRowSet, parseRowSet } from '@/testing/rowSets';
+
 import { createOrder, getButton, goBack, openTab } from '../flows';
 import { getTestLogin, setAirplaneMode, signIn } from '../support';
 import { captureState } from './capture';
@@ -50,10 +52,13 @@ test('first sync and empty lists', async ({ page }) => {
 });
 
 test('long texts and an overdue order', async ({ page }) => {
-  await editNextPull(page, ({ companies, vehicles, workOrders }) => {
+  await editNextPull(page, (pull) => {
+    const { companies, workOrders } = pull;
+    const vehicles = parseRowSet(pull.vehicles);
     for (const company of companies) company.name += ' International Refrigerated Haulage Limited';
     for (const vehicle of vehicles) vehicle.plate += '-TRAILER';
     for (const vehicle of vehicles) vehicle.model += ' Long Wheelbase High Roof';
+    pull.vehicles = buildRowSet(vehicles);
     for (const order of workOrders) order.siteAddress += ', second gate past the weighbridge';
     for (const order of workOrders) order.scheduledAt = order.createdAt;
   });

@@ -28,6 +28,7 @@ export type Tokens = Pick<LoginResponse, 'accessToken' | 'refreshToken'>;
 export type PasswordChange = Schemas['PasswordChangeRequest'];
 
 export type PullPage = Schemas['PullPageSchema'];
+export type RowSet = Schemas['RowSetSchema'];
 export type PushRequest = Schemas['PushRequest'];
 export type PushItem = PushRequest['items'][number];
 export type PushResponse = Schemas['PushResponseSchema'];

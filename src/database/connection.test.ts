@@ -1,5 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 
+import { sql } from 'drizzle-orm';
+
 import { createFakePlatform } from '@/testing/platform';
 
 import { openDatabase } from './connection';
@@ -62,4 +64,13 @@ test('enforces foreign keys', async () => {
   );
 
   await expect(insertion).rejects.toHaveProperty('cause.message', 'FOREIGN KEY constraint failed');
+});
+
+test('later transactions are durable after a failing one that is not', async () => {
+  const database = await openTestDatabase();
+  const synchronousFull = 2;
+
+  await database.runTransaction(insertRowAndFail, { isDurable: false }).catch(() => {});
+
+  expect(await database.reader.get(sql`pragma synchronous`)).toEqual([synchronousFull]);
 });

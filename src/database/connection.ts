@@ -6,7 +6,7 @@ import type { OpenSqlite, SqliteConnection, Unsubscribe } from '@/platform';
 import { migrateDatabase } from './migrate';
 import migrationScripts from './migrations/scripts.json';
 import { relationalSchema } from './relations';
-import { runImmediateTransaction } from './transaction';
+import { runImmediateTransaction, runWithoutFsync } from './transaction';
 
 /** Drizzle's own `transaction` and `batch` take no lock, so they are hidden. */
 export type Transaction = Omit<
@@ -17,25 +17,32 @@ export type Transaction = Omit<
 /** What a query function takes: `Database.reader` or a `Transaction`. */
 export type Executor = Transaction;
 
+interface TransactionOptions {
+  /** False only for writes that the server can send again; see `runWithoutFsync`. */
+  isDurable?: boolean;
+}
+
 export interface Database {
   /** Waits for the open transaction, so using it inside `runTransaction` deadlocks. */
   reader: Executor;
   /** Holds the only connection until `callback` settles, so it must not await the network. */
   runTransaction: <Result>(
     callback: (transaction: Transaction) => Promise<Result>,
+    options?: TransactionOptions,
   ) => Promise<Result>;
   /** `listener` runs after each transaction that changed a row. */
   addCommitListener: (listener: () => void) => Unsubscribe;
   close: () => Promise<void>;
 }
 
-// A page of a first sync changes most pages of the device indexes. With the default 2 MB cache and
-// 4 MB checkpoint interval, SQLite would write each of them several times.
+// A large pull changes most pages of the fleet's indexes. With the default 2 MB cache and 4 MB
+// checkpoint interval, SQLite would write each of them several times. 16 KB pages save system calls.
 const CONNECTION_PRAGMAS = `
   PRAGMA busy_timeout = 5000;
+  PRAGMA page_size = 16384;
   PRAGMA journal_mode = WAL;
   PRAGMA cache_size = -32000;
-  PRAGMA wal_autocheckpoint = 8000;
+  PRAGMA wal_autocheckpoint = 2000;
   PRAGMA journal_size_limit = 32000000`;
 
 function createExecutor(executeStatement: SqliteConnection['executeStatement']): Executor {
@@ -80,9 +87,11 @@ export async function openDatabase(openSqlite: OpenSqlite, name: string): Promis
     reader: createExecutor((sql, parameters) =>
       mutex.runExclusive(() => connection.executeStatement(sql, parameters)),
     ),
-    runTransaction: (callback) => {
+    runTransaction: (callback, { isDurable = true } = {}) => {
       return mutex.runExclusive(async () => {
-        const result = await runImmediateTransaction(connection, () => callback(transaction));
+        const runCallback = (): ReturnType<typeof callback> =>
+          runImmediateTransaction(connection, () => callback(transaction));
+        const result = await (isDurable ? runCallback() : runWithoutFsync(connection, runCallback));
         await notifyIfChanged();
         return result;
       });

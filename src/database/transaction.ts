@@ -15,3 +15,19 @@ export async function runImmediateTransaction<Result>(
     throw error;
   }
 }
+
+/**
+ * Commits in `callback` do not wait for the storage. A power failure can roll them back, each as a
+ * whole, until the next ordinary commit. A crash of the app cannot.
+ */
+export async function runWithoutFsync<Result>(
+  connection: SqliteConnection,
+  callback: () => Promise<Result>,
+): Promise<Result> {
+  await connection.executeScript('PRAGMA synchronous = NORMAL');
+  try {
+    return await callback();
+  } finally {
+    await connection.executeScript('PRAGMA synchronous = FULL');
+  }
+}

@@ -8,8 +8,3 @@ export function getCompanySearchKey(company: { name: string }): string {
 export function getVehicleSearchKey(vehicle: { plate: string }): string {
   return normalizeIdentifier(vehicle.plate);
 }
-
-/** A normalised query has no space, so it cannot match across the two identifiers. */
-export function getDeviceSearchKey(device: { imei: string; serial: string }): string {
-  return `${device.imei} ${normalizeIdentifier(device.serial)}`;
-}

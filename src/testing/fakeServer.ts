@@ -1,7 +1,10 @@
+import { normalizeIdentifier } from '@/domain/identifiers';
+
 import { buildWorkOrder } from './builders';
 import { buildUser } from './createTestContext';
+import { buildRowSet } from './rowSets';
 
-export function buildPullPage(overrides = {}) {
+export function buildPullPage({ vehicles = [], devices = [], ...overrides } = {}) {
   return {
     cursor: 'cursor-1',
     epoch: 'epoch-1',
@@ -9,8 +12,13 @@ export function buildPullPage(overrides = {}) {
     hasMore: false,
     remainingCount: 0,
     companies: [],
-    vehicles: [],
-    devices: [],
+    vehicles: buildRowSet(
+      vehicles.map((vehicle) => ({
+        ...vehicle,
+        normalizedPlate: normalizeIdentifier(vehicle.plate),
+      })),
+    ),
+    devices: buildRowSet(devices),
     templates: [],
     libraryDocuments: [],
     workOrders: [],

@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
 import { attachments, deviceLinks } from '@/database/schema/evidence';
-import { companies, devices, vehicles } from '@/database/schema/fleet';
+import { buildDeviceSearchKey, companies, devices, vehicles } from '@/database/schema/fleet';
 import { templates } from '@/database/schema/library';
 import { outboxItems } from '@/database/schema/sync';
 import { commands, diagnosticRuns } from '@/database/schema/tracker';
 import { workOrders } from '@/database/schema/workOrders';
-import { getCompanySearchKey, getDeviceSearchKey, getVehicleSearchKey } from '@/domain/searchKeys';
+import { getCompanySearchKey, getVehicleSearchKey } from '@/domain/searchKeys';
 
 import * as builders from './builders';
 
@@ -26,9 +26,11 @@ export function insertVehicle(context, overrides = {}) {
   return insertRow(context, vehicles, { ...vehicle, searchKey: getVehicleSearchKey(vehicle) });
 }
 
-export function insertDevice(context, overrides = {}) {
+export async function insertDevice(context, overrides = {}) {
   const device = builders.buildDevice(overrides);
-  return insertRow(context, devices, { ...device, searchKey: getDeviceSearchKey(device) });
+  const searchKey = buildDeviceSearchKey(device.imei, device.serial);
+  await insertRow(context, devices, { ...device, searchKey });
+  return device;
 }
 
 export function insertTemplate(context, overrides = {}) {

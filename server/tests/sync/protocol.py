@@ -1,5 +1,6 @@
 """The phone's side of the sync protocol: outbox items, push and pull."""
 
+import json
 from uuid import uuid4
 
 from pydantic_core import to_jsonable_python
@@ -24,7 +25,13 @@ async def pull_page(client, previous_page=None):
     params = {"since": previous_page["cursor"]} if previous_page else {}
     response = await client.get("/sync/pull", params=params)
     assert response.status_code == 200, response.text
-    return response.json()
+    page = response.json()
+    return page | {name: parse_row_set(page[name]) for name in ("vehicles", "devices")}
+
+
+def parse_row_set(row_set):
+    rows = json.loads(row_set["rows"]) if row_set else []
+    return [dict(zip(row_set["columns"], row, strict=True)) for row in rows]
 
 
 async def pull_order(client):

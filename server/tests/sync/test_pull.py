@@ -6,6 +6,7 @@ from firstfix.orders.service import cancel_order, update_order_header
 from firstfix.sync.changes import reset_epoch
 from tests.factories import create_device, create_link, create_order
 from tests.sync.protocol import (
+    build_attachment_item,
     build_delete_item,
     build_link_item,
     build_note_item,
@@ -205,3 +206,40 @@ async def test_malformed_cursor_is_refused(client):
     response = await client.get("/sync/pull", params={"since": "2027-01-09"})
 
     assert get_error(response) == (422, "invalid_request")
+
+
+async def test_first_page_has_an_open_order_behind_a_long_history(
+    session, client, technician, small_pages
+):
+    for _ in range(3):
+        await cancel_order(session, (await create_order(session, technician)).id)
+    order = await create_order(session, technician)
+
+    assert str(order.id) in get_ids((await pull_page(client))["workOrders"])
+
+
+async def test_page_ends_at_the_order_that_reaches_the_child_limit(
+    session, client, technician, monkeypatch
+):
+    monkeypatch.setattr("firstfix.sync.streams.MAX_PAGE_CHILD_COUNT", 2)
+    orders = [await create_order(session, technician) for _ in range(3)]
+    previous_page = await pull_page(client)
+    await push_successfully(client, *map(build_attachment_item, orders))
+
+    pages = await pull_all_pages(client, previous_page)
+
+    assert [len(page["workOrders"]) for page in pages] == [2, 1]
+
+
+@pytest.mark.parametrize("model", ["", "NULL", 'a "b" \\ {c}, [d]\n', "Трекер 🚚"])
+async def test_row_set_preserves_text(session, client, model):
+    await create_device(session, model=model)
+
+    assert (await pull_page(client))["devices"][0]["model"] == model
+
+
+async def test_row_set_has_the_same_device_as_the_search(session, client):
+    device = await create_device(session)
+    response = await client.get("/devices", params={"q": device.imei})
+
+    assert (await pull_page(client))["devices"] == response.json()["devices"]

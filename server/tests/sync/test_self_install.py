@@ -96,6 +96,13 @@ async def test_pull_has_only_the_records_of_own_orders(session, client, technici
     assert get_ids(records) == set(map(str, expected_ids))
 
 
+async def test_snapshot_cursor_does_not_return_the_fleet(session, client):
+    await create_device(session)
+    cursor = (await pull_page(client))["cursor"]
+
+    assert (await pull_page(client, {"cursor": f"{cursor}.{'0' * 32}"}))["devices"] == []
+
+
 async def test_pull_has_a_later_change_to_the_own_vehicle(session, client, order):
     page = await pull_page(client)
     vehicle = await session.get(Vehicle, order.vehicle_id)

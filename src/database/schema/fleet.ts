@@ -1,3 +1,4 @@
+import { type SQL, sql } from 'drizzle-orm';
 import { sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { Company } from '@/api/types';
@@ -38,3 +39,8 @@ export const devices = sqliteTable('devices', {
   carrierId: text(),
   searchKey: text().notNull(),
 });
+
+/** Takes normalised values. A normalised query has no space, so it cannot match across the two. */
+export function buildDeviceSearchKey(imei: SQL | string, serial: SQL | string): SQL {
+  return sql`${imei} || ' ' || ${serial}`;
+}

@@ -61,13 +61,17 @@ export async function deleteWithdrawnManuals(
   await transaction.delete(libraryDocuments).where(inJsonArray(libraryDocuments.id, documentIds));
 }
 
-async function recordOrderTombstones(transaction: Transaction, page: PullPage): Promise<void> {
+/** An order can be assigned to its former assignee again. */
+async function deleteOrderTombstones(transaction: Transaction, page: PullPage): Promise<void> {
   const assignedIds = page.workOrders.map((order) => order.id);
+  if (assignedIds.length === 0) return;
   await transaction
     .delete(orderTombstones)
     .where(inJsonArray(orderTombstones.workOrderId, assignedIds));
   await deleteNotices(transaction, 'reassigned', assignedIds);
+}
 
+async function recordOrderTombstones(transaction: Transaction, page: PullPage): Promise<void> {
   const withdrawnIds = getTombstoneIds(page, 'workOrder');
   if (withdrawnIds.length === 0) return;
   const knownIds = transaction.select({ id: orderTombstones.workOrderId }).from(orderTombstones);
@@ -86,6 +90,7 @@ export async function applyOrderTombstones(
   transaction: Transaction,
   page: PullPage,
 ): Promise<string[]> {
+  await deleteOrderTombstones(transaction, page);
   await recordOrderTombstones(transaction, page);
 
   const unsentItems = transaction

@@ -2,7 +2,6 @@ import { and, eq, max, notExists } from 'drizzle-orm';
 
 import type { PullPage } from '@/api/types';
 import { getClockOffsetMs } from '@/domain/clock';
-import { getCompanySearchKey, getDeviceSearchKey, getVehicleSearchKey } from '@/domain/searchKeys';
 
 import { upsertRows } from '../bulk';
 import type { Executor, Transaction } from '../connection';
@@ -15,45 +14,24 @@ import {
   pruneOutbox,
 } from './deletions';
 import { acknowledgeStoredFiles } from './files';
+import { savePulledFleet } from './pullFleet';
 import { savePulledOrders } from './pullOrders';
 import { saveTrackerRecords } from './pullTrackerRecords';
 import { requeueForReplay } from './requeue';
 import {
   createUnsentChangeLookup,
   hasOverlappingPush,
-  type HasUnsentChange,
   listUnsentItems,
   type OutboxSnapshot,
 } from './unsentChanges';
 import { getSyncState } from '../queries/syncState';
 import { attachments } from '../schema/evidence';
-import { companies, devices, vehicles } from '../schema/fleet';
 import { libraryDocuments, templates } from '../schema/library';
 import { outboxItems, syncState } from '../schema/sync';
 import { mountings } from '../schema/tracker';
 import { workOrders } from '../schema/workOrders';
 
 const ACKNOWLEDGED_RETENTION_MS = 30 * 24 * 60 * 60 * 1000;
-
-/** Adds `searchKey` to the records in place, because a page has thousands to copy. */
-async function saveFleetRecords(
-  transaction: Transaction,
-  records: Pick<PullPage, 'companies' | 'vehicles' | 'devices'>,
-  hasUnsentChange: HasUnsentChange,
-): Promise<void> {
-  const companyRows = records.companies
-    .filter((row) => !hasUnsentChange('company', row.id))
-    .map((row) => Object.assign(row, { searchKey: getCompanySearchKey(row) }));
-  const vehicleRows = records.vehicles
-    .filter((row) => !hasUnsentChange('vehicle', row.id))
-    .map((row) => Object.assign(row, { searchKey: getVehicleSearchKey(row) }));
-  const deviceRows = records.devices
-    .filter((row) => !hasUnsentChange('device', row.id))
-    .map((row) => Object.assign(row, { searchKey: getDeviceSearchKey(row) }));
-  await upsertRows(transaction, companies, companyRows);
-  await upsertRows(transaction, vehicles, vehicleRows);
-  await upsertRows(transaction, devices, deviceRows);
-}
 
 export interface PullConditions {
   snapshot: OutboxSnapshot;
@@ -72,6 +50,12 @@ export interface AppliedPage {
 async function startNewEpoch(transaction: Transaction): Promise<string[]> {
   await requeueForReplay(transaction);
   return deleteServerCreatedRows(transaction);
+}
+
+/** Resolves to the paths of the files to delete after the commit. */
+async function finishPull(transaction: Transaction, now: Date): Promise<string[]> {
+  await createMissingFleetIndexes(transaction);
+  return pruneOutbox(transaction, new Date(now.getTime() - ACKNOWLEDGED_RETENTION_MS));
 }
 
 /**
@@ -93,21 +77,19 @@ export async function applyPullPage(
   const clockOffsetMs = getClockOffsetMs(serverTime, now);
   await upsertRows(transaction, syncState, [{ id: 1, cursor, epoch, lastPulledAt, clockOffsetMs }]);
 
-  const hasUnsentChange = createUnsentChangeLookup(unsentItems);
-  await saveFleetRecords(transaction, page, hasUnsentChange);
-  if (!hasMore) await createMissingFleetIndexes(transaction);
+  await savePulledFleet(transaction, page, unsentItems);
   await upsertRows(transaction, templates, page.templates);
   await upsertRows(transaction, libraryDocuments, page.libraryDocuments);
   await deleteWithdrawnManuals(transaction, page);
   await upsertRows(transaction, mountings, page.mountings);
-  await savePulledOrders(transaction, page.workOrders, hasUnsentChange);
+  await savePulledOrders(transaction, page.workOrders, createUnsentChangeLookup(unsentItems));
   await saveTrackerRecords(transaction, page.workOrders, clockOffsetMs);
   await acknowledgeStoredFiles(transaction, page.workOrders, now);
   const obsoletePaths = [
     ...reportPaths,
     ...(await applyChildTombstones(transaction, page)),
     ...(await applyOrderTombstones(transaction, page)),
-    ...(await pruneOutbox(transaction, new Date(now.getTime() - ACKNOWLEDGED_RETENTION_MS))),
+    ...(hasMore ? [] : await finishPull(transaction, now)),
   ];
   return { isRepeatRequired, obsoletePaths };
 }

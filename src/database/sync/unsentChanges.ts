@@ -1,10 +1,11 @@
-import { gt, max, or } from 'drizzle-orm';
+import { gt, max, or, sql } from 'drizzle-orm';
 
 import type { PullPage } from '@/api/types';
 
-import { inJsonArray } from '../bulk';
 import type { Executor } from '../connection';
 import { isUnacknowledged } from '../outbox';
+import { definePreparedQuery } from '../preparedQuery';
+import { hasAnyRow } from './rowSets';
 import { type OutboxItem, outboxItems } from '../schema/sync';
 import type { SensorCalibration } from '../schema/tracker';
 
@@ -28,45 +29,65 @@ export function getCalibrationKey(calibration: Omit<SensorCalibration, 'id'>): s
   return `${calibration.workOrderId}/${calibration.deviceId}/${calibration.sensor}`;
 }
 
-function getChangeKeys({ entity, entityId, payload }: OutboxItem): string[] {
-  if ('values' in payload) return [`stepResult:${getStepKey(payload)}`];
-  if ('points' in payload) return [`sensorCalibration:${getCalibrationKey(payload)}`];
+type Change = [entity: OutboxItem['entity'], key: string];
+
+function listChanges({ entity, entityId, payload }: OutboxItem): Change[] {
+  if ('values' in payload) return [['stepResult', getStepKey(payload)]];
+  if ('points' in payload) return [['sensorCalibration', getCalibrationKey(payload)]];
+  const change: Change = [entity, entityId];
   // A link or a removal also changes the device's vehicle.
-  if ('previousVehicleId' in payload)
-    return [`${entity}:${entityId}`, `device:${payload.deviceId}`];
-  return [`${entity}:${entityId}`];
+  return 'previousVehicleId' in payload ? [change, ['device', payload.deviceId]] : [change];
 }
 
+export function listChangedKeys(items: OutboxItem[], entity: OutboxItem['entity']): string[] {
+  return items
+    .flatMap(listChanges)
+    .filter(([changedEntity]) => changedEntity === entity)
+    .map(([, key]) => key);
+}
+
+const { sequence } = outboxItems;
+
+const prepareLastSequenceQuery = definePreparedQuery((executor) =>
+  executor.select({ sequence: max(sequence) }).from(outboxItems),
+);
+const prepareUnacknowledgedQuery = definePreparedQuery((executor) =>
+  executor.select({ sequence }).from(outboxItems).where(isUnacknowledged),
+);
+
 export async function takeOutboxSnapshot(executor: Executor): Promise<OutboxSnapshot> {
-  const { sequence } = outboxItems;
-  const [last] = await executor.select({ sequence: max(sequence) }).from(outboxItems);
-  const rows = await executor.select({ sequence }).from(outboxItems).where(isUnacknowledged);
+  const last = await prepareLastSequenceQuery(executor).get();
+  const rows = await prepareUnacknowledgedQuery(executor).all();
   return {
     unacknowledgedSequences: rows.map((row) => row.sequence),
     lastSequence: last?.sequence ?? 0,
   };
 }
 
-/** Includes items acknowledged since `snapshot`, because the response can be older than they are. */
-export function listUnsentItems(
-  executor: Executor,
-  snapshot: OutboxSnapshot,
-): Promise<OutboxItem[]> {
-  const { sequence } = outboxItems;
-  return executor
+const prepareUnsentItemsQuery = definePreparedQuery((executor) =>
+  executor
     .select()
     .from(outboxItems)
     .where(
       or(
         isUnacknowledged,
-        inJsonArray(sequence, snapshot.unacknowledgedSequences),
-        gt(sequence, snapshot.lastSequence),
+        sql`${sequence} in (select value from json_each(${sql.placeholder('sequences')}))`,
+        gt(sequence, sql.placeholder('lastSequence')),
       ),
-    );
+    ),
+);
+
+/** Includes items acknowledged since the snapshot, because the response can be older than they are. */
+export function listUnsentItems(
+  executor: Executor,
+  { unacknowledgedSequences, lastSequence }: OutboxSnapshot,
+): Promise<OutboxItem[]> {
+  const sequences = JSON.stringify(unacknowledgedSequences);
+  return prepareUnsentItemsQuery(executor).all({ sequences, lastSequence });
 }
 
 export function createUnsentChangeLookup(items: OutboxItem[]): HasUnsentChange {
-  const keys = new Set(items.flatMap(getChangeKeys));
+  const keys = new Set(items.flatMap(listChanges).map((change) => change.join(':')));
   return (entity, key) => keys.size > 0 && keys.has(`${entity}:${key}`);
 }
 
@@ -86,7 +107,7 @@ export function hasOverlappingPush(
   return (
     page.workOrders.some(({ id }) => pushedItems.some((item) => item.workOrderId === id)) ||
     page.companies.some(({ id }) => hasPushedChange('company', id)) ||
-    page.vehicles.some(({ id }) => hasPushedChange('vehicle', id)) ||
-    page.devices.some(({ id }) => hasPushedChange('device', id))
+    hasAnyRow(page.vehicles, listChangedKeys(pushedItems, 'vehicle')) ||
+    hasAnyRow(page.devices, listChangedKeys(pushedItems, 'device'))
   );
 }

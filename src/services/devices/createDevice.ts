@@ -1,8 +1,7 @@
 import { type DeviceSummary, findDeviceByImei } from '@/database/queries/deviceSearch';
-import { devices } from '@/database/schema/fleet';
+import { buildDeviceSearchKey, devices } from '@/database/schema/fleet';
 import { normalizeIdentifier, validateSerial } from '@/domain/identifiers';
 import { validateImei } from '@/domain/imei';
-import { getDeviceSearchKey } from '@/domain/searchKeys';
 
 import type { ServiceContext } from '../context';
 import { RecordError, requireTechnician } from '../recordError';
@@ -39,7 +38,7 @@ export async function createDevice(
       return { ...existing, ...sim };
     }
 
-    const searchKey = getDeviceSearchKey(fields);
+    const searchKey = buildDeviceSearchKey(fields.imei, fields.serial);
     const device = await transaction
       .insert(devices)
       .values({ ...fields, ...sim, id: platform.createUuid(), searchKey })

@@ -1,6 +1,6 @@
 import { fetchMatchingDevices } from '@/api/deviceSearch';
-import { companies, devices, vehicles } from '@/database/schema/fleet';
-import { getCompanySearchKey, getDeviceSearchKey, getVehicleSearchKey } from '@/domain/searchKeys';
+import { buildDeviceSearchKey, companies, devices, vehicles } from '@/database/schema/fleet';
+import { getCompanySearchKey, getVehicleSearchKey } from '@/domain/searchKeys';
 
 import type { ServiceContext } from '../context';
 
@@ -23,7 +23,10 @@ export async function cacheServerDevices(
     ...row,
     searchKey: getVehicleSearchKey(row),
   }));
-  const deviceRows = matches.devices.map((row) => ({ ...row, searchKey: getDeviceSearchKey(row) }));
+  const deviceRows = matches.devices.map((row) => ({
+    ...row,
+    searchKey: buildDeviceSearchKey(row.imei, row.serial),
+  }));
   await database.runTransaction(async (transaction) => {
     if (companyRows.length > 0) {
       await transaction.insert(companies).values(companyRows).onConflictDoNothing();

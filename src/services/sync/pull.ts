@@ -1,11 +1,9 @@
 import { getErrorCode } from '@/api/errors';
-import { pullPage } from '@/api/sync';
 import type { PullPage } from '@/api/types';
-import { getSyncState } from '@/database/queries/syncState';
 import { applyPullPage, getReportAwaitedSince } from '@/database/sync/pull';
-import { takeOutboxSnapshot } from '@/database/sync/unsentChanges';
 
 import type { SyncContext } from '../context';
+import { createPageReader, type ReceivedPage } from './pageReader';
 import type { UpdateSyncStatus } from './status';
 import { SYNC_INTERVAL_MS } from './worker';
 
@@ -20,28 +18,29 @@ interface PullCallbacks {
   waitForPush: () => Promise<void>;
 }
 
-async function pullNextPage(
-  { api, database, platform, clock }: SyncContext,
+async function savePage(
+  { database, platform }: SyncContext,
+  { page, snapshot, receivedAt }: ReceivedPage,
   getIsPushRunning: () => boolean,
-): Promise<{ page: PullPage; isRepeatRequired: boolean }> {
-  const state = await getSyncState(database.reader);
-  const snapshot = await takeOutboxSnapshot(database.reader);
-  const page = await pullPage(api, state?.cursor);
-  const { isRepeatRequired, obsoletePaths } = await database.runTransaction((transaction) =>
-    applyPullPage(transaction, page, {
-      snapshot,
-      isPushRunning: getIsPushRunning(),
-      now: clock.now(),
-    }),
+): Promise<{ isRepeatRequired: boolean }> {
+  const { isRepeatRequired, obsoletePaths } = await database.runTransaction(
+    (transaction) =>
+      applyPullPage(transaction, page, {
+        snapshot,
+        isPushRunning: getIsPushRunning(),
+        now: receivedAt,
+      }),
+    { isDurable: !page.hasMore },
   );
   await Promise.all(obsoletePaths.map((path) => platform.files.deleteFile(path)));
-  return { page, isRepeatRequired };
+  return { isRepeatRequired };
 }
 
 function countRecords(page: PullPage): number {
   const { companies, vehicles, devices, templates, libraryDocuments, workOrders } = page;
-  const lists = [companies, vehicles, devices, templates, libraryDocuments, workOrders];
-  return lists.reduce((total, records) => total + records.length, 0);
+  const rowCount = (vehicles?.rowCount ?? 0) + (devices?.rowCount ?? 0);
+  const lists = [companies, templates, libraryDocuments, workOrders];
+  return lists.reduce((total, records) => total + records.length, rowCount);
 }
 
 /** The server renders a report moments after the completion, so the first pulls follow quickly. */
@@ -59,8 +58,11 @@ export async function pullChanges(
 ): Promise<number> {
   let pulledCount = 0;
   try {
+    const readPage = createPageReader(context);
     for (;;) {
-      const { page, isRepeatRequired } = await pullNextPage(context, getIsPushRunning);
+      const receivedPage = await readPage();
+      const { isRepeatRequired } = await savePage(context, receivedPage, getIsPushRunning);
+      const { page } = receivedPage;
       const { hasMore, remainingCount } = page;
       pulledCount += countRecords(page);
       const pullProgress = hasMore ? { pulledCount, remainingCount } : null;

@@ -4,21 +4,23 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from firstfix.auth.models import User
 from firstfix.sync.cursor import Cursor, decode_cursor, encode_cursor, is_cursor_valid
+from firstfix.sync.models import SyncEntity
 from firstfix.sync.pull_records import load_page_records
 from firstfix.sync.pull_schemas import PullPageSchema
 from firstfix.sync.streams import (
     build_order_filter,
     build_reference_filter,
     count_remaining_changes,
+    list_current_order_ids,
     read_changes,
     read_snapshot,
     read_stream_head,
 )
 
-ORDER_PAGE_SIZE = 250
+ORDER_PAGE_SIZE = 1000
 REFERENCE_PAGE_SIZE = 5000
 # These keep a page small, so that its orders appear quickly.
-FIRST_ORDER_PAGE_SIZE = 100
+FIRST_ORDER_PAGE_SIZE = 50
 REFERENCE_PAGE_SIZE_WITH_ORDERS = 500
 
 
@@ -40,16 +42,17 @@ async def read_pull_page(session: AsyncSession, user: User, since: str | None) -
     orders = await read_changes(
         session, order_filter, cursor.order_position, last_number, order_limit
     )
+    if cursor.order_position == 0 and orders.position < last_number:
+        # The stream starts with the oldest history. These orders come again when it reaches them.
+        current_ids = await list_current_order_ids(session, user, FIRST_ORDER_PAGE_SIZE)
+        orders.ids_by_entity[SyncEntity.WORK_ORDER].update(current_ids)
     reference_limit = (
         REFERENCE_PAGE_SIZE_WITH_ORDERS if orders.change_count else REFERENCE_PAGE_SIZE
     )
-    if cursor.next_snapshot_id:
+    # A snapshot is the whole fleet. A self-installer's orders bring all that they may see.
+    if cursor.next_snapshot_id and not user.is_self_installer:
         references = await read_snapshot(
-            session,
-            reference_filter,
-            cursor.reference_position,
-            cursor.next_snapshot_id,
-            reference_limit,
+            session, cursor.reference_position, cursor.next_snapshot_id, reference_limit
         )
     else:
         references = await read_changes(
@@ -74,9 +77,7 @@ async def read_pull_page(session: AsyncSession, user: User, since: str | None) -
         remaining_count,
         references.next_snapshot_id,
     )
-    records = await load_page_records(
-        session, user, orders.ids_by_entity | references.ids_by_entity
-    )
+    records = await load_page_records(session, user, orders, references)
     return PullPageSchema.model_validate(
         {
             "cursor": encode_cursor(next_cursor),

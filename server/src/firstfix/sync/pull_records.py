@@ -1,14 +1,11 @@
 """Loads the records of a pull page."""
 
-from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from firstfix.auth.models import User
-from firstfix.companies.models import Company
-from firstfix.devices.models import Device
 from firstfix.documents.models import LibraryDocument
 from firstfix.mountings.service import list_mountings
 from firstfix.orders.access import select_visible_orders
@@ -17,17 +14,18 @@ from firstfix.orders.models import WorkOrder
 from firstfix.orders.schemas import WorkOrderAggregateSchema
 from firstfix.references import load_rows
 from firstfix.sync.models import SyncEntity, Tombstone, TombstoneEntity
+from firstfix.sync.pull_references import load_references
 from firstfix.sync.pull_schemas import TombstoneSchema
-from firstfix.sync.streams import IdsByEntity
+from firstfix.sync.streams import ChangeBatch, IdsByEntity
 from firstfix.templates.models import GuideTemplate
 from firstfix.templates.schemas import GuideTemplateSchema
-from firstfix.vehicles.models import Vehicle
 
 
 async def load_page_records(
-    session: AsyncSession, user: User, ids: IdsByEntity
-) -> dict[str, Sequence[object]]:
-    """Return the list fields of PullPageSchema. Orders bring the records that they refer to."""
+    session: AsyncSession, user: User, order_batch: ChangeBatch, reference_batch: ChangeBatch
+) -> dict[str, object]:
+    """Return the records of PullPageSchema. Orders bring the records that they refer to."""
+    ids = order_batch.ids_by_entity | reference_batch.ids_by_entity
     orders, tombstones = await _load_orders(session, user, ids[SyncEntity.WORK_ORDER])
     for order in orders:
         _add_referenced_ids(ids, order)
@@ -47,9 +45,7 @@ async def load_page_records(
         "mountings": await list_mountings(session, user, {order.vehicle_id for order in orders}),
         "templates": templates,
         "library_documents": [document for document in documents if document["is_active"]],
-        "companies": await load_rows(session, Company, ids[SyncEntity.COMPANY]),
-        "vehicles": await load_rows(session, Vehicle, ids[SyncEntity.VEHICLE]),
-        "devices": await load_rows(session, Device, ids[SyncEntity.DEVICE]),
+        **await load_references(session, ids, reference_batch),
     }
 
 

@@ -8,22 +8,36 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, CompoundSelect, Row, func, select, text, union_all
+from sqlalchemy import ColumnElement, CompoundSelect, case, func, select, text, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from firstfix.auth.models import User
+from firstfix.commands.models import ConfigCommand
 from firstfix.devices.models import DeviceLink
 from firstfix.orders.access import (
     select_visible_order_ids,
     select_visible_orders,
     select_writable_order_ids,
 )
-from firstfix.orders.models import WorkOrder
+from firstfix.orders.models import Attachment, StepResult, WorkOrder
 from firstfix.sync.models import SyncChange, SyncEntity
 
 IdsByEntity = defaultdict[SyncEntity, set[UUID]]
 
-_SELECT_CHANGES = select(SyncChange.entity, SyncChange.entity_id, SyncChange.number)
+# Bounds the size of a page, in which a completed order is about ten times as large as an open one.
+MAX_PAGE_CHILD_COUNT = 4000
+
+_IS_ORDER = SyncChange.entity == SyncEntity.WORK_ORDER
+_IS_REFERENCE = SyncChange.entity.in_([SyncEntity.COMPANY, SyncEntity.VEHICLE, SyncEntity.DEVICE])
+_STEP_COUNT, _ATTACHMENT_COUNT, _COMMAND_COUNT = (
+    select(func.count()).where(order_id == SyncChange.entity_id).scalar_subquery()
+    for order_id in (
+        StepResult.work_order_id,
+        Attachment.work_order_id,
+        ConfigCommand.work_order_id,
+    )
+)
+_CHILD_COUNT = case((_IS_ORDER, _STEP_COUNT + _ATTACHMENT_COUNT + _COMMAND_COUNT), else_=0)
 
 # With EXISTS instead of ORDER BY, the planner expects an early match and scans the whole table.
 _SELECT_STREAM_HEAD = text("""
@@ -44,6 +58,8 @@ class ChangeBatch:
     ids_by_entity: IdsByEntity
     change_count: int
     position: int
+    # A batch of a snapshot is every reference from `first_snapshot_id` up to `next_snapshot_id`.
+    first_snapshot_id: UUID | None = None
     next_snapshot_id: UUID | None = None
 
 
@@ -61,20 +77,15 @@ async def read_stream_head(
 
 def build_order_filter(user: User) -> ColumnElement[bool]:
     # Includes reassigned orders, whose changes become tombstones.
-    is_own_order = (SyncChange.entity == SyncEntity.WORK_ORDER) & SyncChange.entity_id.in_(
-        select_writable_order_ids(user)
-    )
+    is_own_order = _IS_ORDER & SyncChange.entity_id.in_(select_writable_order_ids(user))
     if user.is_self_installer:
         return is_own_order
     return is_own_order | SyncChange.entity.in_([SyncEntity.TEMPLATE, SyncEntity.LIBRARY_DOCUMENT])
 
 
 def build_reference_filter(user: User) -> ColumnElement[bool]:
-    is_reference = SyncChange.entity.in_(
-        [SyncEntity.COMPANY, SyncEntity.VEHICLE, SyncEntity.DEVICE]
-    )
     if not user.is_self_installer:
-        return is_reference
+        return _IS_REFERENCE
     orders = select_visible_orders(user)
     referenced_ids: CompoundSelect[UUID | None] = union_all(
         orders.with_only_columns(WorkOrder.company_id),
@@ -84,7 +95,7 @@ def build_reference_filter(user: User) -> ColumnElement[bool]:
             DeviceLink.work_order_id.in_(select_visible_order_ids(user))
         ),
     )
-    return is_reference & SyncChange.entity_id.in_(referenced_ids)
+    return _IS_REFERENCE & SyncChange.entity_id.in_(referenced_ids)
 
 
 async def read_changes(
@@ -96,41 +107,48 @@ async def read_changes(
 ) -> ChangeBatch:
     """Read changes after `position`. The batch's position is `last_number` if none is left."""
     result = await session.execute(
-        _SELECT_CHANGES.where(
-            stream_filter, SyncChange.number > position, SyncChange.number <= last_number
-        )
+        select(SyncChange.entity, SyncChange.entity_id, SyncChange.number, _CHILD_COUNT)
+        .where(stream_filter, SyncChange.number > position, SyncChange.number <= last_number)
         .order_by(SyncChange.number)
         .limit(limit)
     )
-    rows = result.all()
-    return ChangeBatch(
-        _group_ids(rows), len(rows), rows[-1].number if len(rows) == limit else last_number
-    )
+    ids_by_entity: IdsByEntity = defaultdict(set)
+    change_count = total_child_count = 0
+    for entity, entity_id, number, child_count in result:
+        ids_by_entity[entity].add(entity_id)
+        change_count += 1
+        total_child_count += child_count
+        if change_count == limit or total_child_count >= MAX_PAGE_CHILD_COUNT:
+            return ChangeBatch(ids_by_entity, change_count, number)
+    return ChangeBatch(ids_by_entity, change_count, last_number)
 
 
 async def read_snapshot(
-    session: AsyncSession,
-    stream_filter: ColumnElement[bool],
-    position: int,
-    first_id: UUID,
-    limit: int,
+    session: AsyncSession, position: int, first_id: UUID, limit: int
 ) -> ChangeBatch:
-    """Read the changes up to `position` in the order of their ids, from `first_id` on.
+    """Find the range of ids from `first_id` on that has `limit` companies, vehicles and devices.
 
     The phone then appends to its primary key indexes. In any other order, each page would rewrite
     most of them, and a first sync would take quadratic time.
     """
-    result = await session.execute(
-        _SELECT_CHANGES.where(
-            stream_filter, SyncChange.number <= position, SyncChange.entity_id >= first_id
-        )
+    next_id = await session.scalar(
+        select(SyncChange.entity_id)
+        .where(_IS_REFERENCE, SyncChange.entity_id >= first_id)
         .order_by(SyncChange.entity_id)
-        .limit(limit + 1)
+        .offset(limit)
+        .limit(1)
     )
-    rows, next_row = result.fetchmany(limit), result.first()
-    return ChangeBatch(
-        _group_ids(rows), len(rows), position, next_row.entity_id if next_row else None
+    return ChangeBatch(defaultdict(set), limit, position, first_id, next_id)
+
+
+async def list_current_order_ids(session: AsyncSession, user: User, limit: int) -> Sequence[UUID]:
+    """List the unfinished orders: those in progress, and then by schedule."""
+    query = (
+        select_visible_order_ids(user)
+        .where(WorkOrder.completed_at.is_(None), WorkOrder.cancelled_at.is_(None))
+        .order_by(WorkOrder.started_at.is_(None), WorkOrder.scheduled_at)
     )
+    return (await session.scalars(query.limit(limit))).all()
 
 
 async def count_remaining_changes(
@@ -141,10 +159,3 @@ async def count_remaining_changes(
         is_remaining |= SyncChange.entity_id >= batch.next_snapshot_id
     result = await session.execute(select(func.count()).where(stream_filter, is_remaining))
     return result.scalar_one()
-
-
-def _group_ids(rows: Sequence[Row[SyncEntity, UUID, int]]) -> IdsByEntity:
-    ids_by_entity: IdsByEntity = defaultdict(set)
-    for entity, entity_id, _ in rows:
-        ids_by_entity[entity].add(entity_id)
-    return ids_by_entity

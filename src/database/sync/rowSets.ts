@@ -1,0 +1,16 @@
+// A row set has thousands of rows, so these functions parse it only if its text contains an id.
+import type { RowSet } from '@/api/types';
+
+export function omitRows(rowSet: RowSet, ids: string[]): RowSet {
+  if (!ids.some((id) => rowSet.rows.includes(id))) return rowSet;
+  const idIndex = rowSet.columns.indexOf('id');
+  const omittedIds = new Set<unknown>(ids);
+  const rows = (JSON.parse(rowSet.rows) as unknown[][]).filter(
+    (row) => !omittedIds.has(row[idIndex]),
+  );
+  return { ...rowSet, rowCount: rows.length, rows: JSON.stringify(rows) };
+}
+
+export function hasAnyRow(rowSet: RowSet | null, ids: string[]): boolean {
+  return rowSet !== null && omitRows(rowSet, ids).rowCount < rowSet.rowCount;
+}
