@@ -1,4 +1,5 @@
 import asyncio
+from collections import Counter
 from datetime import UTC, datetime
 from functools import partial
 
@@ -6,8 +7,15 @@ import pytest
 from sqlalchemy import select
 from sqlalchemy.orm import joinedload
 
+from firstfix.audit.models import AuditEvent
+from firstfix.devices.models import Device
+from firstfix.imports import order_plan
 from firstfix.imports.service import ImportKind
+from firstfix.orders.access import select_writable_order_ids
+from firstfix.orders.errors import DuplicateExternalRefError
 from firstfix.orders.models import OrderProgress, WorkOrder
+from firstfix.sync.models import SyncChange
+from firstfix.vehicles.models import Vehicle
 from tests import factories
 from tests.imports.files import import_rows, list_import_errors, read_write_counters
 
@@ -63,6 +71,92 @@ async def test_row_creates_an_order_and_its_records(session, import_orders):
     assert (order.company.name, order.company.contact_name) == ("Müller", "Ann Lee")
     assert (order.carrier.name, order.carrier.type) == ("Humber Haulage", "carrier")
     assert (order.vehicle.plate, order.vehicle.vin) == ("AB 12", OPTIONAL_CELLS["vin"])
+
+
+@pytest.fixture
+def batched_rows(monkeypatch):
+    """Five orders in three batches, each with its own company and vehicle."""
+    monkeypatch.setattr(order_plan, "BATCH_SIZE", 2)
+    return [ROW | {"company": name, "plate": name, "external_ref": name} for name in "EDCBA"]
+
+
+async def test_orders_of_each_batch_are_numbered_in_row_order(session, import_orders, batched_rows):
+    await import_orders(*batched_rows)
+
+    orders = sorted(await list_orders(session), key=lambda order: order.number)
+    assert [(order.company.name, order.vehicle.plate, order.external_ref) for order in orders] == [
+        (name, name, name) for name in "EDCBA"
+    ]
+
+
+async def test_records_of_each_batch_are_synced(session, import_orders, batched_rows):
+    await import_orders(*batched_rows)
+
+    counts = Counter(await session.scalars(select(SyncChange.entity)))
+    assert [counts[entity] for entity in ("workOrder", "vehicle", "company")] == [5, 5, 5]
+
+
+async def test_each_new_order_is_writable_by_its_assignee(
+    session, technician, import_orders, batched_rows
+):
+    await import_orders(*(row | {"technician_email": technician.email} for row in batched_rows))
+
+    assert len(list(await session.scalars(select_writable_order_ids(technician)))) == 5
+
+
+async def test_each_new_order_has_one_audit_event(session, import_orders, batched_rows):
+    await import_orders(*batched_rows)
+
+    events = await session.scalars(select(AuditEvent).filter_by(table_name="work_orders"))
+    assert sorted(event.new_values["external_ref"] for event in events) == list("ABCDE")
+
+
+async def test_linked_device_follows_the_new_plate_of_its_own_order(
+    session, import_orders, batched_rows
+):
+    await import_orders(*batched_rows)
+    for order in await list_orders(session):
+        device = await factories.create_device(session, model=order.external_ref)
+        await factories.create_link(session, order, device)
+
+    await import_orders(*(row | {"plate": f"{row['plate']}2"} for row in batched_rows))
+
+    rows = await session.execute(select(Device.model, Vehicle.plate).join(Vehicle))
+    assert dict(rows.all()) == {name: f"{name}2" for name in "ABCDE"}
+
+
+@pytest.fixture
+def run_after_planning(monkeypatch):
+    def run_after_planning(write):
+        async def apply_plan(session, plan):
+            await write()
+            await order_plan.apply_order_plan(session, plan)
+
+        monkeypatch.setattr("firstfix.imports.orders.apply_order_plan", apply_plan)
+
+    return run_after_planning
+
+
+async def test_vehicle_created_during_the_import_is_used(
+    session, import_orders, run_after_planning
+):
+    company = await factories.create_company(session, name=ROW["company"])
+    run_after_planning(partial(factories.create_vehicle, session, company.id, "AB-12"))
+
+    await import_orders(ROW)
+
+    assert (await list_orders(session))[0].vehicle.plate == "AB-12"
+
+
+async def test_reference_taken_during_the_import_stops_every_batch(
+    session, technician, import_orders, batched_rows, run_after_planning
+):
+    run_after_planning(partial(factories.create_order, session, technician, external_ref="A"))
+
+    with pytest.raises(DuplicateExternalRefError):
+        await import_orders(*batched_rows)
+
+    assert len(await list_orders(session)) == 1
 
 
 async def test_time_is_in_the_time_zone_of_the_installer_profile(session, import_orders):

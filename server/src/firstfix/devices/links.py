@@ -1,5 +1,6 @@
 """Links devices to vehicles. The lock on a device's row guards all of its links."""
 
+from collections.abc import Iterable
 from uuid import UUID
 
 from sqlalchemy import select, update
@@ -15,7 +16,7 @@ from firstfix.orders.children import add_tombstone, is_new_child
 from firstfix.orders.intervention import lock_order_for_work
 from firstfix.orders.models import ReviewFlagKind, WorkOrder
 from firstfix.orders.review_flags import add_review_flag
-from firstfix.references import get_referenced_record
+from firstfix.references import get_referenced_record, match_ids
 from firstfix.removals.models import DeviceRemoval
 from firstfix.sync.changes import record_change
 from firstfix.sync.models import SyncEntity, TombstoneEntity
@@ -84,16 +85,17 @@ async def revert_link(session: AsyncSession, link: DeviceLink) -> None:
         record_change(session, SyncEntity.WORK_ORDER, previous_link.work_order_id)
 
 
-async def update_active_links(session: AsyncSession, order: WorkOrder) -> None:
-    """Apply a changed vehicle, company or carrier of the order to its linked devices."""
+async def update_active_links(session: AsyncSession, orders: Iterable[WorkOrder]) -> None:
+    """Apply a changed vehicle, company or carrier of each order to its linked devices."""
+    orders_by_id = {order.id: order for order in orders}
     rows = await session.execute(
         select(Device, DeviceLink)
         .join(DeviceLink)
-        .where(DeviceLink.work_order_id == order.id, DeviceLink.unlinked_at.is_(None))
+        .where(match_ids(DeviceLink.work_order_id, orders_by_id), DeviceLink.unlinked_at.is_(None))
         .with_for_update(key_share=True)
     )
     for device, link in rows:
-        copy_order_references(session, order, link, device)
+        copy_order_references(session, orders_by_id[link.work_order_id], link, device)
 
 
 async def record_replaced_link_changes(session: AsyncSession, order: WorkOrder) -> None:

@@ -1,5 +1,4 @@
 import asyncio
-from collections.abc import Iterator
 from functools import cache
 from operator import attrgetter
 from uuid import UUID, uuid4
@@ -7,6 +6,7 @@ from uuid import UUID, uuid4
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from firstfix.devices.bulk import DeviceValues, StoredDevice, load_devices_by_imei, upsert_devices
+from firstfix.imports.batches import split_batches
 from firstfix.imports.companies import CompanyIndex, load_company_index
 from firstfix.imports.device_rows import DeviceRow, parse_device_rows
 from firstfix.imports.errors import InvalidCellError, quote_value
@@ -28,7 +28,7 @@ async def import_devices(session: AsyncSession, table: Table, is_dry_run: bool) 
 
 
 async def _compare_rows(session: AsyncSession, table: Table, rows: list[DeviceRow]) -> None:
-    for batch in _split_batches(rows):
+    for batch in split_batches(rows, BATCH_SIZE):
         devices = await load_devices_by_imei(session, [row.imei for row in batch])
         for row in batch:
             if device := devices.get(row.imei):
@@ -38,7 +38,7 @@ async def _compare_rows(session: AsyncSession, table: Table, rows: list[DeviceRo
 async def _save_rows(session: AsyncSession, rows: list[DeviceRow]) -> None:
     # The indexes of devices, audit events and sync changes fill faster with ascending keys.
     device_ids = iter(await asyncio.to_thread(_generate_sorted_ids, len(rows)))
-    for batch in _split_batches(sorted(rows, key=attrgetter("imei"))):
+    for batch in split_batches(sorted(rows, key=attrgetter("imei")), BATCH_SIZE):
         await upsert_devices(session, [_build_values(row, next(device_ids)) for row in batch])
 
 
@@ -59,10 +59,6 @@ def _resolve_companies(table: Table, rows: list[DeviceRow], companies: CompanyIn
                     " Check the spelling, or add it under Companies."
                 )
             row.company, row.company_id = company.name, company.id
-
-
-def _split_batches(rows: list[DeviceRow]) -> Iterator[list[DeviceRow]]:
-    return (rows[index : index + BATCH_SIZE] for index in range(0, len(rows), BATCH_SIZE))
 
 
 def _list_changes(table: Table, row: DeviceRow, device: StoredDevice) -> tuple[str, ...]:

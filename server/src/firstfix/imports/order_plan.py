@@ -1,18 +1,22 @@
 """The writes of an order import. A preview builds the plan and does not apply it."""
 
 from dataclasses import dataclass, field
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from firstfix.companies.models import Company, CompanyType
+from firstfix.companies.models import CompanyType
 from firstfix.companies.schemas import CompanyPayload, CompanyUpdatePayload
-from firstfix.companies.service import create_company, update_company
+from firstfix.companies.service import create_companies, load_companies, update_company
+from firstfix.imports.batches import split_batches
 from firstfix.imports.companies import CompanyRecord
-from firstfix.orders.payloads import ExternalRefPayload, WorkOrderPayload
-from firstfix.orders.service import create_order, update_external_ref, update_order_header
+from firstfix.orders.payloads import WorkOrderPayload
+from firstfix.orders.service import NewOrder, create_orders, update_order_headers
 from firstfix.vehicles.schemas import VehiclePayload, VehicleSchema
-from firstfix.vehicles.service import create_vehicle
+from firstfix.vehicles.service import create_vehicles
+
+# Other requests run between two batches.
+BATCH_SIZE = 250
 
 # By field name of WorkOrderPayload.
 HeaderValues = dict[str, object]
@@ -37,33 +41,48 @@ class OrderPlan:
 
 
 async def apply_order_plan(session: AsyncSession, plan: OrderPlan) -> None:
-    for record in plan.new_companies:
-        await create_company(session, CompanyPayload(**dict(record)), record.id)
-    for record in plan.companies_with_new_contact:
-        company = await session.get_one(Company, record.id)
-        payload = CompanyUpdatePayload.model_validate(company)
-        payload.contact_name, payload.contact_phone = record.contact_name, record.contact_phone
-        update_company(session, company, payload)
+    await _save_companies(session, plan)
+    vehicle_ids_by_planned_id = await _save_vehicles(session, plan)
 
+    def remap_vehicle_id(values: HeaderValues) -> HeaderValues:
+        planned_id = values.get("vehicle_id")
+        if isinstance(planned_id, UUID) and planned_id in vehicle_ids_by_planned_id:
+            return values | {"vehicle_id": vehicle_ids_by_planned_id[planned_id]}
+        return values
+
+    new_orders = (
+        NewOrder(uuid4(), WorkOrderPayload.model_validate(remap_vehicle_id(values)), external_ref)
+        for values, external_ref in plan.new_orders
+    )
+    for orders in split_batches(new_orders, BATCH_SIZE):
+        await create_orders(session, orders)
+    # Updates are last, because each locks an order that a phone may be syncing.
+    for updates in split_batches(plan.changes_by_order_id.items(), BATCH_SIZE):
+        await update_order_headers(
+            session, {order_id: remap_vehicle_id(changes) for order_id, changes in updates}
+        )
+
+
+async def _save_companies(session: AsyncSession, plan: OrderPlan) -> None:
+    for records in split_batches(plan.new_companies, BATCH_SIZE):
+        await create_companies(
+            session, {record.id: CompanyPayload(**dict(record)) for record in records}
+        )
+    for records in split_batches(plan.companies_with_new_contact, BATCH_SIZE):
+        companies_by_id = await load_companies(session, (record.id for record in records))
+        for record in records:
+            payload = CompanyUpdatePayload.model_validate(companies_by_id[record.id])
+            payload.contact_name, payload.contact_phone = record.contact_name, record.contact_phone
+            update_company(session, companies_by_id[record.id], payload)
+
+
+async def _save_vehicles(session: AsyncSession, plan: OrderPlan) -> dict[UUID, UUID]:
+    """Map each planned id to the saved one, which differs if a phone has created the vehicle."""
     planned_vehicles = {
         vehicle.id: vehicle for vehicle in plan.new_vehicles + plan.vehicles_with_new_details
     }
-    saved_vehicles = {
-        planned_id: await create_vehicle(session, VehiclePayload(**dict(vehicle)), planned_id)
-        for planned_id, vehicle in planned_vehicles.items()
-    }
-
-    def remap_vehicle_id(values: HeaderValues) -> HeaderValues:
-        """The id differs from the planned one if a phone has created the vehicle meanwhile."""
-        planned_id = values.get("vehicle_id")
-        if isinstance(planned_id, UUID) and planned_id in saved_vehicles:
-            return values | {"vehicle_id": saved_vehicles[planned_id].id}
-        return values
-
-    for values, external_ref in plan.new_orders:
-        header = WorkOrderPayload.model_validate(remap_vehicle_id(values))
-        order = await create_order(session, header)
-        await update_external_ref(session, order, ExternalRefPayload(external_ref=external_ref))
-    # Updates are last, because each locks an order that a phone may be syncing.
-    for order_id, changes in plan.changes_by_order_id.items():
-        await update_order_header(session, order_id, **remap_vehicle_id(changes))
+    saved_ids: list[UUID] = []
+    for vehicles in split_batches(planned_vehicles.values(), BATCH_SIZE):
+        payloads_by_id = {vehicle.id: VehiclePayload(**dict(vehicle)) for vehicle in vehicles}
+        saved_ids += [vehicle.id for vehicle in await create_vehicles(session, payloads_by_id)]
+    return dict(zip(planned_vehicles, saved_ids, strict=True))

@@ -1,5 +1,6 @@
 """Which work orders a user may read and write. Every query on orders starts here."""
 
+from collections.abc import Collection, Sequence
 from uuid import UUID
 
 from sqlalchemy import Select, or_, select
@@ -8,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from firstfix.auth.models import User
 from firstfix.errors import NotFoundError
 from firstfix.orders.models import OrderAssignment, WorkOrder
+from firstfix.references import match_ids
 
 
 def select_visible_orders(user: User) -> Select[WorkOrder]:
@@ -31,7 +33,16 @@ async def get_visible_order(session: AsyncSession, user: User, order_id: UUID) -
 
 async def lock_order(session: AsyncSession, order_id: UUID) -> WorkOrder:
     """Lock an order for a write by the office or the server, with no check of a caller."""
-    return await _get_order(session, _select_for_update(), order_id)
+    [order] = await lock_orders(session, [order_id])
+    return order
+
+
+async def lock_orders(session: AsyncSession, order_ids: Collection[UUID]) -> Sequence[WorkOrder]:
+    query = _select_for_update().where(match_ids(WorkOrder.id, order_ids)).order_by(WorkOrder.id)
+    orders = (await session.scalars(query)).all()
+    if missing_ids := set(order_ids) - {order.id for order in orders}:
+        raise NotFoundError(f"work order {min(missing_ids)} not found")
+    return orders
 
 
 async def lock_writable_order(session: AsyncSession, user: User, order_id: UUID) -> WorkOrder:

@@ -1,3 +1,5 @@
+from collections.abc import Mapping
+from typing import Any
 from uuid import UUID, uuid4
 
 from sqlalchemy import select
@@ -5,6 +7,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from firstfix.companies.models import Company
+from firstfix.companies.service import load_companies
 from firstfix.database import set_columns
 from firstfix.errors import ForbiddenError
 from firstfix.identifiers import normalize_identifier
@@ -20,22 +23,37 @@ async def create_vehicle(
     session: AsyncSession, payload: VehiclePayload, vehicle_id: UUID | None = None
 ) -> Vehicle:
     """Create a vehicle. If the company has the plate already, fill that vehicle's empty fields."""
-    await check_reference(session, Company, payload.company_id)
-    normalized_plate = normalize_identifier(payload.plate)
-    await session.execute(
-        insert(Vehicle)
-        .values(id=vehicle_id or uuid4(), normalized_plate=normalized_plate, **payload.model_dump())
-        .on_conflict_do_nothing()
-    )
-    result = await session.scalars(
-        select(Vehicle).filter_by(company_id=payload.company_id, normalized_plate=normalized_plate)
-    )
-    vehicle = result.one()
-    vehicle.vin = vehicle.vin or payload.vin
-    vehicle.make = vehicle.make or payload.make
-    vehicle.model = vehicle.model or payload.model
-    record_change(session, SyncEntity.VEHICLE, vehicle.id)
+    [vehicle] = await create_vehicles(session, {vehicle_id or uuid4(): payload})
     return vehicle
+
+
+async def create_vehicles(
+    session: AsyncSession, payloads_by_id: Mapping[UUID, VehiclePayload]
+) -> list[Vehicle]:
+    """Return the new or existing vehicle of each payload, in the order of `payloads_by_id`."""
+    if not payloads_by_id:
+        return []
+    company_ids = {payload.company_id for payload in payloads_by_id.values()}
+    for company_id in company_ids.difference(await load_companies(session, company_ids)):
+        await check_reference(session, Company, company_id)
+    rows: list[dict[str, Any]] = [
+        dict(payload, id=vehicle_id, normalized_plate=normalize_identifier(payload.plate))
+        for vehicle_id, payload in payloads_by_id.items()
+    ]
+    await session.execute(
+        insert(Vehicle).on_conflict_do_nothing().execution_options(render_nulls=True), rows
+    )
+    matches = await session.scalars(
+        select(Vehicle).where(Vehicle.normalized_plate.in_(row["normalized_plate"] for row in rows))
+    )
+    vehicles_by_key = {(match.company_id, match.normalized_plate): match for match in matches}
+    vehicles = [vehicles_by_key[row["company_id"], row["normalized_plate"]] for row in rows]
+    for vehicle, payload in zip(vehicles, payloads_by_id.values(), strict=True):
+        vehicle.vin = vehicle.vin or payload.vin
+        vehicle.make = vehicle.make or payload.make
+        vehicle.model = vehicle.model or payload.model
+        record_change(session, SyncEntity.VEHICLE, vehicle.id)
+    return vehicles
 
 
 async def update_vehicle(
