@@ -1,8 +1,9 @@
 """Step results, notes and attachments. On a completed order they can be added but not changed."""
 
+from collections.abc import Sequence
 from uuid import UUID, uuid4
 
-from sqlalchemy import bindparam, func, select
+from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from firstfix.auth.models import User
@@ -11,7 +12,7 @@ from firstfix.commands.kit_settings import get_order_template
 from firstfix.devices.models import Device
 from firstfix.documents.models import LibraryDocument
 from firstfix.errors import InvalidRequestError
-from firstfix.orders.children import is_new_child
+from firstfix.orders.children import find_new_child_ids, is_new_child
 from firstfix.orders.intervention import lock_order_for_work
 from firstfix.orders.models import (
     Attachment,
@@ -27,38 +28,57 @@ from firstfix.orders.payloads import (
     OrderNotePayload,
     StepResultPayload,
 )
-from firstfix.references import check_reference, get_referenced_record
-
-# A push runs these for each item, and building one takes about as long as executing it.
-_IS_SAME_STEP = (StepResult.work_order_id == bindparam("order_id")) & (
-    StepResult.step_id == bindparam("step_id")
-)
-_SELECT_STEP_RESULTS = select(StepResult, _IS_SAME_STEP).where(
-    _IS_SAME_STEP | (StepResult.id == bindparam("result_id"))
-)
-_COUNT_ATTACHMENTS = select(func.count()).where(Attachment.work_order_id == bindparam("order_id"))
+from firstfix.references import check_reference, get_referenced_record, match_ids
 
 
 async def merge_step_result(
     session: AsyncSession, user: User, result_id: UUID, payload: StepResultPayload
 ) -> StepResult:
     """Results are keyed by order and step, so the returned id can differ from `result_id`."""
-    order = await lock_order_for_work(session, user, payload.work_order_id)
-    await _check_step_access(session, user, order, payload.step_id)
+    [result] = await merge_step_results(
+        session, user, payload.work_order_id, [(result_id, payload)]
+    )
+    return result
 
-    parameters = {"order_id": order.id, "step_id": payload.step_id, "result_id": result_id}
-    matches = (await session.execute(_SELECT_STEP_RESULTS, parameters)).all()
-    result = next((match for match, is_same_step in matches if is_same_step), None)
-    if result is None:
-        is_id_taken = bool(matches)
-        result = StepResult(id=uuid4() if is_id_taken else result_id, **payload.model_dump())
-        session.add(result)
-    elif order.is_completed:
+
+async def merge_step_results(
+    session: AsyncSession,
+    user: User,
+    order_id: UUID,
+    edits: Sequence[tuple[UUID, StepResultPayload]],
+) -> list[StepResult]:
+    """Each edit has a result's id and a payload for `order_id`."""
+    order = await lock_order_for_work(session, user, order_id)
+    has_pushed_id = match_ids(StepResult.id, (result_id for result_id, _ in edits))
+    query = select(StepResult).where((StepResult.work_order_id == order.id) | has_pushed_id)
+    matches = (await session.scalars(query)).all()
+    used_ids = {match.id for match in matches}
+    results_by_step_id = {
+        match.step_id: match for match in matches if match.work_order_id == order.id
+    }
+
+    for result_id, payload in edits:
+        await _check_step_access(session, user, order, payload.step_id)
+        if result := results_by_step_id.get(payload.step_id):
+            # Otherwise, two edits of one step would share an audit event.
+            await session.flush()
+            _merge_values(order, result, payload)
+        else:
+            result = StepResult(
+                id=uuid4() if result_id in used_ids else result_id, **payload.model_dump()
+            )
+            session.add(result)
+            used_ids.add(result.id)
+            results_by_step_id[result.step_id] = result
+    return [results_by_step_id[payload.step_id] for _, payload in edits]
+
+
+def _merge_values(order: WorkOrder, result: StepResult, payload: StepResultPayload) -> None:
+    if order.is_completed:
         result.values = payload.values | result.values
     else:
         result.values = result.values | payload.values
         result.completed_at = payload.completed_at or result.completed_at
-    return result
 
 
 async def save_note(
@@ -76,12 +96,32 @@ async def add_attachment(
     session: AsyncSession, user: User, attachment_id: UUID, payload: AttachmentPayload
 ) -> None:
     """Store the metadata, which never changes afterwards. The file follows by POST /media."""
-    order = await lock_order_for_work(session, user, payload.work_order_id)
-    if not await is_new_child(session, order, Attachment, attachment_id):
-        return
-    await _check_step_access(session, user, order, payload.step_id)
-    await check_attachment_count(session, order)
+    await add_attachments(session, user, payload.work_order_id, [(attachment_id, payload)])
 
+
+async def add_attachments(
+    session: AsyncSession,
+    user: User,
+    order_id: UUID,
+    additions: Sequence[tuple[UUID, AttachmentPayload]],
+) -> None:
+    """Each addition has an attachment's id and a payload for `order_id`."""
+    order = await lock_order_for_work(session, user, order_id)
+    new_ids = await find_new_child_ids(session, order, Attachment, set(dict(additions)))
+    attachments = []
+    for attachment_id, payload in additions:
+        if attachment_id in new_ids:
+            new_ids.remove(attachment_id)
+            await _check_step_access(session, user, order, payload.step_id)
+            attachments.append(await _build_attachment(session, user, attachment_id, payload))
+    if attachments:
+        await check_attachment_count(session, order, len(attachments))
+        session.add_all(attachments)
+
+
+async def _build_attachment(
+    session: AsyncSession, user: User, attachment_id: UUID, payload: AttachmentPayload
+) -> Attachment:
     attachment = Attachment(
         id=attachment_id,
         kind=AttachmentKind(payload.kind),
@@ -97,7 +137,7 @@ async def add_attachment(
         attachment.mime = document.mime
         attachment.size_bytes = document.size_bytes
         attachment.sha256 = document.sha256
-    session.add(attachment)
+    return attachment
 
 
 async def _check_step_access(
@@ -110,9 +150,11 @@ async def _check_step_access(
         require_technician(user, f"fill in step {step_id}")
 
 
-async def check_attachment_count(session: AsyncSession, order: WorkOrder) -> None:
-    result = await session.execute(_COUNT_ATTACHMENTS, {"order_id": order.id})
-    if result.scalar_one() >= MAX_ATTACHMENT_COUNT:
+async def check_attachment_count(
+    session: AsyncSession, order: WorkOrder, new_count: int = 1
+) -> None:
+    result = await session.execute(select(func.count()).where(Attachment.work_order_id == order.id))
+    if result.scalar_one() + new_count > MAX_ATTACHMENT_COUNT:
         raise InvalidRequestError(
             f"work order {order.id} has reached MAX_ATTACHMENT_COUNT {MAX_ATTACHMENT_COUNT}"
         )

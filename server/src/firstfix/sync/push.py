@@ -1,22 +1,22 @@
 """Applies a phone's outbox items in order, each exactly once."""
 
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 from dataclasses import dataclass, field
+from itertools import chain
 from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from firstfix.auth.models import User
-from firstfix.errors import ApiError, InvalidRequestError
+from firstfix.errors import ApiError
 from firstfix.orders.errors import CompletionRefusedError, VersionConflictError
 from firstfix.orders.payloads import OrderChildPayload
 from firstfix.references import match_ids
 from firstfix.restores.service import HAS_CURRENT_MARKER
-from firstfix.sync.aliases import resolve_aliases
 from firstfix.sync.changes import record_change
-from firstfix.sync.dispatch import dispatch_item
 from firstfix.sync.models import PushReceipt, SyncCounter, SyncEntity
+from firstfix.sync.push_batches import ItemBatch, apply_batch, group_items
 from firstfix.sync.push_errors import StaleEpochError
 from firstfix.sync.push_schemas import (
     CompanyItem,
@@ -45,44 +45,49 @@ async def apply_push(
     await session.execute(select(User.id).filter_by(id=user.id).with_for_update(key_share=True))
     if epoch and epoch != await session.scalar(select(SyncCounter.epoch).where(HAS_CURRENT_MARKER)):
         return PushOutcome(error=StaleEpochError(f"epoch {epoch} is not current; pull first"))
-    return await _apply_items(session, user, items)
+    return await _apply_batches(session, user, group_items(items))
 
 
-async def _apply_items(
-    session: AsyncSession, user: User, items: Sequence[PushItem | InvalidItem]
+async def _apply_batches(
+    session: AsyncSession, user: User, batches: list[ItemBatch]
 ) -> PushOutcome:
-    """The items share one savepoint, so after a failure those before it are applied again."""
-    results_by_item_id = await _load_stored_results(session, user, items)
-    results: list[PushResultSchema] = []
+    """The batches share one savepoint, so after a failure those before it are applied again."""
+    results_by_item_id = await _load_stored_results(session, user, chain(*batches))
     receipts: list[PushReceipt] = []
+    applied_count = 0
     try:
         async with session.begin_nested():
-            for item in items:
-                if item.id not in results_by_item_id:
-                    # A replayed item can break a rule that is newer than its receipt.
-                    if isinstance(item, InvalidItem):
-                        raise InvalidRequestError(item.message)
-                    results_by_item_id[item.id] = await _apply_item(session, user, item)
-                    receipts.append(_build_receipt(user, item, results_by_item_id[item.id]))
-                results.append(results_by_item_id[item.id])
-                if not isinstance(item, InvalidItem):
-                    _record_item_change(session, item, results[-1])
+            for batch in batches:
+                receipts += await _apply_new_items(session, user, batch, results_by_item_id)
+                applied_count += 1
             session.add_all(receipts)
     except ApiError as error:
         # The identity map keeps a rolled-back row that a statement, not a flush, had written.
         session.expunge_all()
         session.add(user)
-        failed_item = items[len(results)]
-        outcome = await _apply_items(session, user, items[: len(results)])
-        if outcome.error is None:
-            outcome.error, outcome.failed_item_id = error, failed_item.id
-            _record_refusal_change(session, failed_item, error)
-        return outcome
-    return PushOutcome(results)
+        return await _recover_from_failure(session, user, batches, applied_count, error)
+    return PushOutcome([results_by_item_id[item.id] for item in chain(*batches)])
+
+
+async def _recover_from_failure(
+    session: AsyncSession, user: User, batches: list[ItemBatch], failed_index: int, error: ApiError
+) -> PushOutcome:
+    previous_batches, (failed_batch, *next_batches) = batches[:failed_index], batches[failed_index:]
+    if len(failed_batch) > 1:
+        # Applying the items separately identifies the first one that fails.
+        separate_batches = [[item] for item in failed_batch]
+        return await _apply_batches(
+            session, user, previous_batches + separate_batches + next_batches
+        )
+    outcome = await _apply_batches(session, user, previous_batches)
+    if outcome.error is None:
+        outcome.error, outcome.failed_item_id = error, failed_batch[0].id
+        _record_refusal_change(session, failed_batch[0], error)
+    return outcome
 
 
 async def _load_stored_results(
-    session: AsyncSession, user: User, items: Sequence[PushItem | InvalidItem]
+    session: AsyncSession, user: User, items: Iterable[PushItem | InvalidItem]
 ) -> dict[UUID, PushResultSchema]:
     rows = await session.execute(
         select(PushReceipt.item_id, PushReceipt.result)
@@ -92,12 +97,30 @@ async def _load_stored_results(
     return {item_id: PushResultSchema.model_validate(result) for item_id, result in rows}
 
 
-async def _apply_item(session: AsyncSession, user: User, item: PushItem) -> PushResultSchema:
-    await resolve_aliases(session, user, item)
-    result = await dispatch_item(session, user, item)
-    # A flush does not order its inserts by foreign key, and the next item can refer to this one.
+async def _apply_new_items(
+    session: AsyncSession,
+    user: User,
+    batch: ItemBatch,
+    results_by_item_id: dict[UUID, PushResultSchema],
+) -> list[PushReceipt]:
+    """Apply the items that `results_by_item_id` lacks, and add their results to it."""
+    new_items_by_id: dict[UUID, PushItem | InvalidItem] = {}
+    for item in batch:
+        # A replayed item is not refused for breaking a rule that is newer than its receipt.
+        if item.id not in results_by_item_id:
+            new_items_by_id.setdefault(item.id, item)
+    results = await apply_batch(session, user, list(new_items_by_id.values()))
+    # A flush does not order its inserts by foreign key, and the next batch can refer to this one.
     await session.flush()
-    return result
+    results_by_item_id.update({result.id: result for result in results})
+
+    receipts = []
+    for item in batch:
+        if not isinstance(item, InvalidItem):
+            _record_item_change(session, item, results_by_item_id[item.id])
+            if new_items_by_id.get(item.id) is item:
+                receipts.append(_build_receipt(user, item, results_by_item_id[item.id]))
+    return receipts
 
 
 def _build_receipt(user: User, item: PushItem, result: PushResultSchema) -> PushReceipt:
