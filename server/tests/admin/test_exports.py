@@ -8,6 +8,8 @@ import pytest
 from openpyxl import load_workbook
 
 from firstfix.exports import queries
+from firstfix.orders.models import ReviewFlagKind
+from firstfix.orders.review_flags import add_review_flag
 from tests.factories import (
     build_requirement,
     build_step,
@@ -55,6 +57,16 @@ async def test_workbook_spans_several_batches(session, admin_client, technician,
     rows = await export_rows(admin_client)
 
     assert [row["Order"].value for row in rows] == [order.number for order in orders]
+
+
+async def test_order_with_two_flags_has_one_row(session, admin_client, order):
+    for kind in (ReviewFlagKind.UNSIGNED, ReviewFlagKind.NO_LOCATION):
+        await add_review_flag(session, order.id, kind)
+    await session.commit()
+
+    [row] = await export_rows(admin_client)
+
+    assert len(row["Needs review"].value.split(", ")) == 2
 
 
 async def test_imei_stays_text(session, admin_client, order):

@@ -6,11 +6,12 @@ from uuid import UUID
 
 from sqlalchemy import Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import selectinload
+from sqlalchemy.orm import joinedload, selectinload
 
 from firstfix.database import SessionFactory
 from firstfix.devices.models import Device, DeviceLink
 from firstfix.orders.models import Attachment, WorkOrder
+from firstfix.references import match_ids
 from firstfix.removals.models import DeviceRemoval
 from firstfix.reports.models import Report
 from firstfix.templates.models import GuideTemplate
@@ -45,26 +46,28 @@ async def read_order_batches(
 
 
 async def load_orders(session: AsyncSession, order_ids: Sequence[UUID]) -> list[ExportedOrder]:
-    references = (
-        *(WorkOrder.vehicle, WorkOrder.company, WorkOrder.carrier, WorkOrder.template),
-        *(WorkOrder.assignee, WorkOrder.completed_by, WorkOrder.review_flags),
-        WorkOrder.pinned_template,
+    shared_references = (
+        *(WorkOrder.company, WorkOrder.carrier, WorkOrder.template, WorkOrder.pinned_template),
+        *(WorkOrder.assignee, WorkOrder.completed_by),
     )
     orders = await session.scalars(
-        select(WorkOrder).where(WorkOrder.id.in_(order_ids)).options(*map(selectinload, references))
+        select(WorkOrder)
+        .where(match_ids(WorkOrder.id, order_ids))
+        .options(joinedload(WorkOrder.vehicle), joinedload(WorkOrder.review_flags))
+        .options(*map(selectinload, shared_references))
     )
-    items_by_id = {order.id: ExportedOrder(order) for order in orders}
+    items_by_id = {order.id: ExportedOrder(order) for order in orders.unique()}
     for order_id, device in await session.execute(
         select(DeviceLink.work_order_id, Device)
         .join(Device)
-        .where(DeviceLink.work_order_id.in_(order_ids))
+        .where(match_ids(DeviceLink.work_order_id, order_ids))
         .order_by(DeviceLink.linked_at)
     ):
         items_by_id[order_id].devices.append(device)
     for order_id, device in await session.execute(
         select(DeviceRemoval.work_order_id, Device)
         .join(Device)
-        .where(DeviceRemoval.work_order_id.in_(order_ids))
+        .where(match_ids(DeviceRemoval.work_order_id, order_ids))
     ):
         item = items_by_id[order_id]
         item.devices = [linked for linked in item.devices if linked.id != device.id]
@@ -72,7 +75,7 @@ async def load_orders(session: AsyncSession, order_ids: Sequence[UUID]) -> list[
     for order_id, report in await session.execute(
         select(Attachment.work_order_id, Report)
         .join(Report)
-        .where(Attachment.work_order_id.in_(order_ids))
+        .where(match_ids(Attachment.work_order_id, order_ids))
     ):
         items_by_id[order_id].report = report
     return [items_by_id[order_id] for order_id in order_ids]
