@@ -20,7 +20,8 @@ export function invalidateDatabaseQueries(queryClient: QueryClient): void {
   for (const query of queryClient.getQueryCache().findAll({ queryKey: [DATABASE_QUERY_KEY] })) {
     const invalidateQuery = (): Promise<void> =>
       queryClient.invalidateQueries(
-        { queryKey: query.queryKey, exact: true },
+        // An exact `queryKey` filter would hash the key again for each query in the cache.
+        { predicate: ({ queryHash }) => queryHash === query.queryHash },
         { cancelRefetch: false },
       );
     if (query.state.fetchStatus === 'idle') void invalidateQuery();
