@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { radii, spacing, type Tone, useTheme } from '@/theme';
@@ -12,7 +12,7 @@ export interface BadgeProps {
   tone: Tone | 'onHero';
 }
 
-export function Badge({ label, icon, tone }: BadgeProps): ReactElement {
+export const Badge = memo(function Badge({ label, icon, tone }: BadgeProps): ReactElement {
   const { colors, tints } = useTheme();
   const backgroundColor = tone === 'onHero' ? colors.heroTint : tints[tone];
   return (
@@ -23,7 +23,7 @@ export function Badge({ label, icon, tone }: BadgeProps): ReactElement {
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   badge: {

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { radii, spacing, type Tone, useTheme } from '@/theme';
@@ -21,7 +21,7 @@ interface BannerProps {
   children?: ReactNode;
 }
 
-export function Banner({
+export const Banner = memo(function Banner({
   message,
   tone,
   icon = 'triangle-exclamation',
@@ -46,7 +46,7 @@ export function Banner({
       </AccessoryRow>
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   banner: {

@@ -3,7 +3,7 @@ import {
   type FontAwesome6SolidIconName,
 } from '@react-native-vector-icons/fontawesome6';
 import solidGlyphMap from '@react-native-vector-icons/fontawesome6/glyphmaps/FontAwesome6_solid.json';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { type ColorName, useTheme } from '@/theme';
 
@@ -19,9 +19,13 @@ export function isIconName(name: string): name is IconName {
   return Object.hasOwn(solidGlyphMap, name);
 }
 
-export function Icon({ name, size = 16, color = 'text' }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  name,
+  size = 16,
+  color = 'text',
+}: IconProps): ReactElement {
   const { colors } = useTheme();
   return (
     <FontAwesome6 aria-hidden iconStyle="solid" name={name} size={size} color={colors[color]} />
   );
-}
+});

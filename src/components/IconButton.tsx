@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { type ColorName, radii, sizes, useTheme } from '@/theme';
@@ -16,7 +16,7 @@ interface IconButtonProps {
   isFlush?: boolean;
 }
 
-export function IconButton({
+export const IconButton = memo(function IconButton({
   icon,
   accessibilityLabel,
   onPress,
@@ -38,7 +38,7 @@ export function IconButton({
       <Icon name={icon} size={18} color={color} />
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

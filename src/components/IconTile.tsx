@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { sizes, type Tone, useTheme } from '@/theme';
@@ -11,7 +11,7 @@ interface IconTileProps {
   size?: number;
 }
 
-export function IconTile({
+export const IconTile = memo(function IconTile({
   icon,
   tone = 'accent',
   size = sizes.iconTile,
@@ -23,6 +23,6 @@ export function IconTile({
       <Icon name={icon} size={size * 0.42} color={tone} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ tile: { alignItems: 'center', justifyContent: 'center' } });

@@ -1,4 +1,4 @@
-import type { ComponentProps, ReactElement } from 'react';
+import { type ComponentProps, memo, type ReactElement } from 'react';
 
 import type { TextVariant } from '@/theme';
 
@@ -11,11 +11,14 @@ interface LineIconProps extends ComponentProps<typeof Icon> {
 }
 
 /** An icon centred on the first line of the text beside it, in a Row that aligns to the top. */
-export function LineIcon({ textVariant, ...iconProps }: LineIconProps): ReactElement {
+export const LineIcon = memo(function LineIcon({
+  textVariant,
+  ...iconProps
+}: LineIconProps): ReactElement {
   const height = useLineHeight(textVariant);
   return (
     <Column justify="center" style={{ height }}>
       <Icon {...iconProps} />
     </Column>
   );
-}
+});

@@ -1,11 +1,11 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { fixedColors, radii, spacing } from '@/theme';
 
 import { Text } from './Text';
 
-export function Plate({ plate }: { plate: string }): ReactElement {
+export const Plate = memo(function Plate({ plate }: { plate: string }): ReactElement {
   return (
     <View style={styles.plate}>
       <View style={styles.stripe} />
@@ -14,7 +14,7 @@ export function Plate({ plate }: { plate: string }): ReactElement {
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   plate: {

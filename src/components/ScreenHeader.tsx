@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -26,12 +26,13 @@ export function ScreenHeader({
 }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const goBack = useCallback(() => navigation.goBack(), [navigation]);
   return (
     <Row gap="xs" style={styles.header}>
       <IconButton
         icon="arrow-left"
         accessibilityLabel={t('common.goBack')}
-        onPress={onBack ?? (() => navigation.goBack())}
+        onPress={onBack ?? goBack}
       />
       <Column fill gap="none">
         <Text role="heading" variant="cardTitle" numberOfLines={2} maxFontSizeMultiplier={1.4}>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { type ColorName, spacing } from '@/theme';
@@ -13,7 +13,7 @@ interface SectionHeaderProps {
   action?: TextButtonProps;
 }
 
-export function SectionHeader({
+export const SectionHeader = memo(function SectionHeader({
   title,
   color = 'muted',
   action,
@@ -26,7 +26,7 @@ export function SectionHeader({
       {action && <TextButton {...action} />}
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: { marginTop: spacing.xs, marginBottom: -spacing.xs, paddingHorizontal: 2 },

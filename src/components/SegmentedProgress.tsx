@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { type ColorName, radii, useTheme } from '@/theme';
@@ -12,13 +12,17 @@ interface SegmentedProgressProps {
   trackColor?: ColorName;
 }
 
+const Segment = memo(function Segment({ color }: { color: ColorName }): ReactElement {
+  const { colors } = useTheme();
+  return <View style={[styles.segment, { backgroundColor: colors[color] }]} />;
+});
+
 export function SegmentedProgress({
   value,
   total,
   accessibilityLabel,
   trackColor = 'border',
 }: SegmentedProgressProps): ReactElement {
-  const { colors } = useTheme();
   return (
     <Row
       accessible
@@ -30,13 +34,7 @@ export function SegmentedProgress({
       gap="xs"
     >
       {Array.from({ length: total }, (_, index) => (
-        <View
-          key={index}
-          style={[
-            styles.segment,
-            { backgroundColor: colors[index < value ? 'primary' : trackColor] },
-          ]}
-        />
+        <Segment key={index} color={index < value ? 'primary' : trackColor} />
       ))}
     </Row>
   );

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -19,7 +19,7 @@ export const SYNC_INDICATOR_STYLES: Record<SyncIndicatorState, { icon: IconName;
   error: { icon: 'triangle-exclamation', tone: 'danger' },
 };
 
-export function SyncBadge(): ReactElement | null {
+export const SyncBadge = memo(function SyncBadge(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const indicator = useSyncIndicator();
@@ -40,7 +40,7 @@ export function SyncBadge(): ReactElement | null {
       <Badge label={label} {...SYNC_INDICATOR_STYLES[isWaitingOffline ? 'pending' : state]} />
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   touchTarget: { minHeight: sizes.touchTarget, justifyContent: 'center' },

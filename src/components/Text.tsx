@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import {
   StyleSheet,
   Text as NativeText,
@@ -6,7 +6,13 @@ import {
   useWindowDimensions,
 } from 'react-native';
 
-import { type ColorName, type TextVariant, typography, useTheme } from '@/theme';
+import {
+  buildStylesByKey,
+  type ColorName,
+  createThemedStyles,
+  type TextVariant,
+  typography,
+} from '@/theme';
 
 const MAX_FONT_SCALE = 2;
 
@@ -22,22 +28,31 @@ interface TextProps extends NativeTextProps {
   align?: 'center' | 'right';
 }
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   color = 'text',
   align,
   style,
   ...textProps
 }: TextProps): ReactElement {
-  const { colors } = useTheme();
+  const colorStyles = useColorStyles();
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={[styles.text, typography[variant], { color: colors[color], textAlign: align }, style]}
+      style={[variantStyles[variant], colorStyles[color], align && alignStyles[align], style]}
       {...textProps}
     />
   );
-}
+});
 
 // Unlike CSS, Yoga does not shrink by default, so long text would overflow a row instead of wrapping.
-const styles = StyleSheet.create({ text: { flexShrink: 1 } });
+const variantStyles = StyleSheet.create(
+  buildStylesByKey(typography, (font) => ({ ...font, flexShrink: 1 })),
+);
+const alignStyles = StyleSheet.create({
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});
+const useColorStyles = createThemedStyles(({ colors }) =>
+  buildStylesByKey(colors, (color) => ({ color })),
+);

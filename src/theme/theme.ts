@@ -32,3 +32,12 @@ export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>
     return styleSheets[useTheme().colorScheme];
   };
 }
+
+/** Builds a style for each key of `values`, so that a component selects one without allocating. */
+export function buildStylesByKey<Key extends string, Value, Style>(
+  values: Record<Key, Value>,
+  buildStyle: (value: Value) => Style,
+): Record<Key, Style> {
+  const entries = Object.entries<Value>(values).map(([key, value]) => [key, buildStyle(value)]);
+  return Object.fromEntries(entries) as Record<Key, Style>;
+}
