@@ -44,9 +44,15 @@ export function getStepErrors(
   return errors;
 }
 
+export function getStoredValues(
+  stepResults: GuideEvidence['stepResults'],
+  stepId: string,
+): StepValues {
+  return stepResults.find((result) => result.stepId === stepId)?.values ?? {};
+}
+
 export function isStepValid(step: StepRule, { stepResults, photos }: GuideEvidence): boolean {
-  const values = stepResults.find((result) => result.stepId === step.id)?.values ?? {};
-  return getStepErrors(step, values, photos).size === 0;
+  return getStepErrors(step, getStoredValues(stepResults, step.id), photos).size === 0;
 }
 
 /** A step without a required input is valid from the start, so it counts only once confirmed. */

@@ -1,10 +1,11 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FallbackScreen } from '@/components/FallbackScreen';
 import { useAutosave } from '@/hooks/useAutosave';
 import { usePlatform } from '@/hooks/usePlatform';
 import { useWorkOrder } from '@/hooks/useWorkOrder';
+import { joinDetails } from '@/i18n/format';
 import type { RootScreenProps } from '@/navigation/routes';
 import type { OrderDetail } from '@/services/orders/orderDetail';
 import { saveCurrentStep } from '@/services/orders/steps';
@@ -50,6 +51,8 @@ function Guide({
     if (!isReadOnly) rememberStep({ workOrderId, stepId: step.id });
   }, [isReadOnly, rememberStep, step.id, workOrderId]);
 
+  const openOverview = useCallback(() => setIsOverviewVisible(true), []);
+
   function openStep(id: string): void {
     setIsOverviewVisible(false);
     setSelection({ params: route.params, stepId: id });
@@ -66,14 +69,15 @@ function Guide({
       <StepPage
         detail={detail}
         step={step}
+        nextStep={nextStep}
         header={
           <StepHeader
-            detail={detail}
-            stepIndex={stepIndex}
-            onOpenOverview={() => setIsOverviewVisible(true)}
+            position={stepIndex + 1}
+            total={steps.length}
+            subtitle={joinDetails(detail.vehicle.plate, detail.template.name)}
+            onOpenOverview={openOverview}
           />
         }
-        isLastStep={!nextStep}
         onBack={() => (previousStep ? openStep(previousStep.id) : navigation.goBack())}
         onNext={() => (nextStep ? openStep(nextStep.id) : finishGuide())}
       />

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CaptureButton } from '@/components/CaptureButton';
@@ -15,6 +15,9 @@ import { MountingSection } from '../devices/MountingSection';
 import { DevicesSection } from '../orders/detail/DevicesSection';
 import { RemovedDevicesSection } from '../orders/detail/RemovedDevicesSection';
 
+// Requirement ids are slugs, so none can equal this key.
+export const ACTION_KEY = '#action';
+
 interface StepActionProps {
   detail: OrderDetail;
   action: NonNullable<Step['action']>;
@@ -28,7 +31,11 @@ export function isActionUnfinished(detail: OrderDetail, action: Step['action']):
 }
 
 /** The part of a step that concerns the order's trackers. */
-export function StepAction({ detail, action, isHighlighted }: StepActionProps): ReactElement {
+export const StepAction = memo(function StepAction({
+  detail,
+  action,
+  isHighlighted,
+}: StepActionProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
 
@@ -65,4 +72,4 @@ export function StepAction({ detail, action, isHighlighted }: StepActionProps): 
       <DeviceTestRows detail={detail} />
     </ListCard>
   );
-}
+});

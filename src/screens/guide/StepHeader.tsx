@@ -1,29 +1,31 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/IconButton';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { SegmentedProgress } from '@/components/SegmentedProgress';
-import { joinDetails } from '@/i18n/format';
-import type { OrderDetail } from '@/services/orders/orderDetail';
 import { spacing } from '@/theme';
 
 interface StepHeaderProps {
-  detail: OrderDetail;
-  stepIndex: number;
+  position: number;
+  total: number;
+  subtitle: string;
   onOpenOverview: () => void;
 }
 
-export function StepHeader({ detail, stepIndex, onOpenOverview }: StepHeaderProps): ReactElement {
+export const StepHeader = memo(function StepHeader({
+  position,
+  total,
+  subtitle,
+  onOpenOverview,
+}: StepHeaderProps): ReactElement {
   const { t } = useTranslation();
-  const position = stepIndex + 1;
-  const total = detail.steps.length;
   return (
     <>
       <ScreenHeader
         title={t('guide.stepPosition', { position, total })}
-        subtitle={joinDetails(detail.vehicle.plate, detail.template.name)}
+        subtitle={subtitle}
         trailing={
           <IconButton
             isFlush
@@ -43,7 +45,7 @@ export function StepHeader({ detail, stepIndex, onOpenOverview }: StepHeaderProp
       </View>
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   progress: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },

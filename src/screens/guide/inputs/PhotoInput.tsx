@@ -22,17 +22,18 @@ import type { TypedInputProps } from './inputProps';
 const THUMBNAIL_WIDTH = 64;
 
 export function PhotoInput({
-  detail,
+  workOrderId,
+  photos,
+  isReadOnly,
   stepId,
   requirement,
   label,
   error,
 }: TypedInputProps): ReactElement {
   const { t } = useTranslation();
-  const { isReadOnly } = detail;
-  const photo = getRequirementPhotos(detail.photos, stepId, requirement.id).at(-1);
+  const photo = getRequirementPhotos(photos, stepId, requirement.id).at(-1);
   const capture = usePhotoCapture({
-    workOrderId: detail.order.id,
+    workOrderId,
     stepId,
     requirementId: requirement.id,
     replacedAttachmentId: photo?.id ?? null,

@@ -1,4 +1,4 @@
-import type { ComponentType, ReactElement } from 'react';
+import { type ComponentType, memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Requirement } from '@/database/schema/library';
@@ -18,17 +18,21 @@ const INPUT_COMPONENTS: Record<Requirement['type'], ComponentType<TypedInputProp
   choice: ChoiceInput,
 };
 
-export function RequirementInput(props: RequirementInputProps): ReactElement {
+export const RequirementInput = memo(function RequirementInput(
+  props: RequirementInputProps,
+): ReactElement {
   const { t } = useTranslation();
-  const { requirement, errorCode, isHighlighted } = props;
+  const { requirement, errorCode, isErrorShown, onValueChange } = props;
   const { type, label, required } = requirement;
   const Input = INPUT_COMPONENTS[type];
-  const isErrorShown = errorCode !== undefined && (isHighlighted || errorCode !== 'missing');
   return (
     <Input
       {...props}
       label={required ? label : t('guide.optionalLabel', { label })}
-      error={isErrorShown ? getRequirementErrorMessage(requirement, errorCode) : undefined}
+      error={
+        isErrorShown && errorCode ? getRequirementErrorMessage(requirement, errorCode) : undefined
+      }
+      onChange={(value) => onValueChange(requirement.id, value)}
     />
   );
-}
+});

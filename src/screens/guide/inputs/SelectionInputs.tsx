@@ -8,7 +8,7 @@ import { TextField } from '@/components/TextField';
 import type { TypedInputProps } from './inputProps';
 
 export function CheckInput({
-  detail,
+  isReadOnly,
   label,
   error,
   value,
@@ -19,14 +19,14 @@ export function CheckInput({
       label={label}
       error={error}
       isChecked={value === true}
-      isDisabled={detail.isReadOnly}
+      isDisabled={isReadOnly}
       onChange={onChange}
     />
   );
 }
 
 export function ChoiceInput({
-  detail,
+  isReadOnly,
   requirement,
   label,
   error,
@@ -34,7 +34,7 @@ export function ChoiceInput({
   onChange,
 }: TypedInputProps): ReactElement {
   const selectedOption = typeof value === 'string' ? value : null;
-  if (detail.isReadOnly) return <TextField readOnly label={label} value={selectedOption ?? ''} />;
+  if (isReadOnly) return <TextField readOnly label={label} value={selectedOption ?? ''} />;
   return (
     <Field label={label} error={error}>
       <ChipGroup

@@ -24,7 +24,7 @@ function useTextFieldProps(input: TypedInputProps): TextFieldProps & { value: st
     label: input.label,
     error: isFocused && !input.isHighlighted ? undefined : input.error,
     isValid: input.errorCode === undefined && value.trim() !== '',
-    readOnly: input.detail.isReadOnly,
+    readOnly: input.isReadOnly,
     onChangeText: input.onChange,
     onFocus: () => setIsFocused(true),
     onBlur: () => setIsFocused(false),
@@ -41,7 +41,7 @@ export function NumberInput(input: TypedInputProps): ReactElement {
     <TextField
       {...useTextFieldProps(input)}
       unit={unit ?? undefined}
-      placeholder={input.detail.isReadOnly ? undefined : formatRangeHint(input.requirement)}
+      placeholder={input.isReadOnly ? undefined : formatRangeHint(input.requirement)}
       keyboardType={min !== null && min >= 0 ? 'decimal-pad' : SIGNED_NUMBER_KEYBOARD}
     />
   );
@@ -50,11 +50,10 @@ export function NumberInput(input: TypedInputProps): ReactElement {
 export function SerialInput(input: TypedInputProps): ReactElement {
   const { t } = useTranslation();
   const fieldProps = useTextFieldProps(input);
-  const { detail, requirement, onChange } = input;
+  const { isReadOnly, requirement, onChange } = input;
 
   // The prefilled serial outlives its device when a wrong tracker is replaced.
-  const devices =
-    requirement.prefill === 'device_serial' && !detail.isReadOnly ? detail.devices : [];
+  const devices = requirement.prefill === 'device_serial' && !isReadOnly ? input.devices : [];
   const linkedSerials = devices.map((device) => normalizeIdentifier(device.serial));
   const isLinkedSerial = linkedSerials.includes(normalizeIdentifier(fieldProps.value));
   const serial = isLinkedSerial || input.value === null ? undefined : linkedSerials[0];
@@ -65,7 +64,7 @@ export function SerialInput(input: TypedInputProps): ReactElement {
       isMonospace
       autoCapitalize="characters"
       autoCorrect={false}
-      trailing={!detail.isReadOnly && <ScanButton kind="serial" onScanned={onChange} />}
+      trailing={!isReadOnly && <ScanButton kind="serial" onScanned={onChange} />}
       {...(serial !== undefined && {
         isValid: false,
         warning: t('guide.serial.mismatch', { serial }),

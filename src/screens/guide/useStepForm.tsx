@@ -1,8 +1,16 @@
-import { useEffect, useState } from 'react';
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  use,
+  useCallback,
+  useEffect,
+  useState,
+} from 'react';
 
 import type { Step } from '@/database/schema/library';
 import type { RequirementError, StepValue, StepValues } from '@/domain/requirements';
-import { getStepErrors } from '@/domain/steps';
+import { getStepErrors, getStoredValues } from '@/domain/steps';
 import { useAutosave } from '@/hooks/useAutosave';
 import type { OrderDetail } from '@/services/orders/orderDetail';
 import { saveStepResult } from '@/services/orders/steps';
@@ -18,8 +26,16 @@ interface StepForm {
   confirmStep: (onConfirmed: () => void) => void;
 }
 
+interface StepFormProviderProps {
+  detail: OrderDetail;
+  step: Step;
+  children: ReactNode;
+}
+
+const StepFormContext = createContext<StepForm | null>(null);
+
 /** Saves each change at once. Edits are also kept in state, so that typing never waits for SQLite. */
-export function useStepForm(detail: OrderDetail, step: Step): StepForm {
+export function StepFormProvider({ detail, step, children }: StepFormProviderProps): ReactElement {
   const {
     mutate: saveResult,
     error: saveError,
@@ -35,17 +51,16 @@ export function useStepForm(detail: OrderDetail, step: Step): StepForm {
   }
 
   const workOrderId = detail.order.id;
-  const storedValues = detail.stepResults.find((result) => result.stepId === step.id)?.values;
-  const values = { ...storedValues, ...edits };
+  const values = { ...getStoredValues(detail.stepResults, step.id), ...edits };
 
   // Every save carries all edits, so that it also covers a save that was skipped or failed.
   useEffect(() => {
     if (Object.keys(edits).length > 0) saveResult({ workOrderId, stepId, values: edits });
   }, [edits, saveResult, stepId, workOrderId]);
 
-  function setValue(requirementId: string, value: StepValue): void {
+  const setValue = useCallback((requirementId: string, value: StepValue) => {
     setEdits((previousEdits) => ({ ...previousEdits, [requirementId]: value }));
-  }
+  }, []);
 
   const [device] = detail.devices;
   const emptySerialInput = step.requirements.find(
@@ -65,5 +80,13 @@ export function useStepForm(detail: OrderDetail, step: Step): StepForm {
 
   const errors = getStepErrors(step, values, detail.photos);
   const highlightErrors = (): void => setIsHighlighted(true);
-  return { values, errors, saveError, isHighlighted, highlightErrors, setValue, confirmStep };
+  const form = { values, errors, saveError, isHighlighted, highlightErrors, setValue, confirmStep };
+  return <StepFormContext value={form}>{children}</StepFormContext>;
+}
+
+/** The form of the current step. A change renders only the components that call this. */
+export function useStepForm(): StepForm {
+  const form = use(StepFormContext);
+  if (!form) throw new Error('useStepForm requires a StepFormProvider');
+  return form;
 }
