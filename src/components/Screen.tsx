@@ -1,7 +1,6 @@
 import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import { View } from 'react-native';
 import {
-  KeyboardAwareScrollView,
   type KeyboardAwareScrollViewRef,
   KeyboardStickyView,
 } from 'react-native-keyboard-controller';
@@ -10,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, spacing } from '@/theme';
 
 import { IconPattern } from './IconPattern';
+import { ScreenScrollView } from './ScreenScrollView';
 
 interface ScreenProps {
   header?: ReactNode;
@@ -33,20 +33,14 @@ export function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
-  const contentPaddingBottom = spacing.xxl + (footer ? 0 : insets.bottom);
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       {hasIconPattern && <IconPattern />}
       {header}
       {layout === 'scroll' ? (
-        <KeyboardAwareScrollView
-          ref={scrollRef}
-          bottomOffset={footerHeight + spacing.xxl}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.content, { paddingBottom: contentPaddingBottom }]}
-        >
+        <ScreenScrollView ref={scrollRef} footerHeight={footer ? footerHeight : undefined}>
           {children}
-        </KeyboardAwareScrollView>
+        </ScreenScrollView>
       ) : (
         <View style={styles.fill}>{children}</View>
       )}
@@ -67,7 +61,6 @@ export function Screen({
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   fill: { flex: 1 },
-  content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.lg },
   footer: {
     gap: spacing.md,
     paddingHorizontal: spacing.lg,

@@ -1,5 +1,5 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useDeferredValue, useEffect, useState } from 'react';
 
 import {
   type DeviceSummary,
@@ -16,9 +16,15 @@ import { useServiceContext } from './useServiceContext';
 const SERVER_SEARCH_DEBOUNCE_MS = 300;
 const MIN_SERVER_SEARCH_LENGTH = 3;
 
+interface DeviceMatches {
+  /** The key that `devices` match, which is the previous one while a search runs. */
+  searchKey: string;
+  devices: DeviceSummary[];
+}
+
 export interface DeviceSearch {
   /** The phone's matches at once, joined by the server's when they arrive. */
-  query: UseQueryResult<DeviceSummary[]>;
+  query: UseQueryResult<DeviceMatches>;
   isTruncated: boolean;
   isSearchingServer: boolean;
   serverError: Error | null;
@@ -26,7 +32,8 @@ export interface DeviceSearch {
 
 export function useDeviceSearch(searchText: string): DeviceSearch {
   const context = useServiceContext();
-  const key = normalizeIdentifier(searchText);
+  // The search starts after the keystroke has been rendered.
+  const key = useDeferredValue(normalizeIdentifier(searchText));
   const [debouncedKey, setDebouncedKey] = useState(key);
   useEffect(() => {
     const timer = setTimeout(() => setDebouncedKey(key), SERVER_SEARCH_DEBOUNCE_MS);
@@ -35,7 +42,10 @@ export function useDeviceSearch(searchText: string): DeviceSearch {
 
   const query = useDatabaseQuery(
     ['deviceSearch', key],
-    ({ database }) => searchLocalDevices(database.reader, key),
+    async ({ database }) => ({
+      searchKey: key,
+      devices: await searchLocalDevices(database.reader, key),
+    }),
     { placeholderData: keepPreviousData },
   );
   const isServerSearchable = key.length >= MIN_SERVER_SEARCH_LENGTH;
@@ -49,7 +59,7 @@ export function useDeviceSearch(searchText: string): DeviceSearch {
   });
   return {
     query,
-    isTruncated: query.data?.length === MAX_DEVICE_RESULT_COUNT,
+    isTruncated: query.data?.devices.length === MAX_DEVICE_RESULT_COUNT,
     isSearchingServer: isServerSearchable && serverQuery.isPending,
     serverError: serverQuery.error,
   };

@@ -1,13 +1,14 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/Banner';
+import { Deferred } from '@/components/Deferred';
 import { EmptyState } from '@/components/EmptyState';
 import { Column } from '@/components/Layout';
 import { QueryFallback } from '@/components/QueryFallback';
 import { SearchField } from '@/components/SearchField';
+import { SearchResultList } from '@/components/SearchResultList';
 import { Skeleton } from '@/components/Skeleton';
 import type { DeviceSummary } from '@/database/queries/deviceSearch';
 import { normalizeIdentifier } from '@/domain/identifiers';
@@ -41,7 +42,7 @@ export function DeviceSearch({
   const { t } = useTranslation();
   const isOnline = useSyncStatusStore((status) => status.isOnline);
   const { query, isTruncated, isSearchingServer, serverError } = useDeviceSearch(searchText);
-  const devices = query.data ?? [];
+  const { devices = [], searchKey: matchedKey = '' } = query.data ?? {};
   const searchKey = normalizeIdentifier(searchText);
   const imeiError = validateImei(searchKey);
   // Fifteen digits can also be a serial, which has no check digit.
@@ -80,33 +81,32 @@ export function DeviceSearch({
           warning={isOnline && serverError ? t('devices.search.serverError') : undefined}
         />
       </Column>
-      <FlashList
-        data={devices}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item }) => (
-          <View style={styles.item}>
-            <DeviceCard
-              device={item}
-              detail={detail}
-              searchKey={searchKey}
-              onPress={() => onSelect(item)}
+      <Deferred>
+        <SearchResultList
+          data={devices}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => (
+            <View style={styles.item}>
+              <DeviceCard
+                device={item}
+                detail={detail}
+                searchKey={matchedKey}
+                onPress={() => onSelect(item)}
+              />
+            </View>
+          )}
+          ListHeaderComponent={
+            <ResultsHeader
+              count={devices.length}
+              isTruncated={isTruncated}
+              hasSearchText={searchKey !== ''}
+              isSearching={isSearching}
             />
-          </View>
-        )}
-        ListHeaderComponent={
-          <ResultsHeader
-            count={devices.length}
-            isTruncated={isTruncated}
-            hasSearchText={searchKey !== ''}
-            isSearching={isSearching}
-          />
-        }
-        ListEmptyComponent={renderEmptyList()}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        contentContainerStyle={styles.list}
-      />
+          }
+          ListEmptyComponent={renderEmptyList()}
+          contentContainerStyle={styles.list}
+        />
+      </Deferred>
     </Column>
   );
 }

@@ -29,3 +29,12 @@ test("opens a device's details with the order that linked it", async () => {
 
   expect(await screen.findByText('WO-1042 · AB-123-CD')).toBeOnTheScreen();
 });
+
+test('highlights the searched part of a serial', async () => {
+  const { context } = await createTrackerFixture();
+  await renderApp(context, DEVICES_TAB);
+
+  await fillField('IMEI, serial or plate', '24477');
+
+  expect(await screen.findByText('24477')).toBeOnTheScreen();
+});

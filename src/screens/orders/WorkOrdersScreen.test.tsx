@@ -54,6 +54,18 @@ it('says so when no order matches the filter', async () => {
   expect(await screen.findByText('No matching orders')).toBeOnTheScreen();
 });
 
+it('clears the search text on Show all orders', async () => {
+  const context = await createSyncedContext();
+  await insertOrder(context, { vehicle: { plate: 'AB-123-CD' } });
+  await renderApp(context);
+  await userEvent.paste(await screen.findByRole('searchbox'), 'zz 999');
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Show all orders' }));
+
+  expect(await screen.findByText('AB-123-CD')).toBeOnTheScreen();
+  expect(screen.getByRole('searchbox')).toHaveDisplayValue('');
+});
+
 it('resumes the order in progress at its current step', async () => {
   const context = await createSyncedContext();
   await insertOrder(context, { progress: 'in_progress' });

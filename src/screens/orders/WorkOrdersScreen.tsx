@@ -1,84 +1,64 @@
-import dayjs from 'dayjs';
 import { type ReactElement, useCallback, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
-import { QueryFallback } from '@/components/QueryFallback';
 import { Screen } from '@/components/Screen';
+import { SearchField } from '@/components/SearchField';
 import { SyncBadge } from '@/components/SyncBadge';
-import { SyncBanner } from '@/components/SyncBanner';
 import { TabHeader } from '@/components/TabHeader';
-import { useOrderCounts, useOrderSummaries } from '@/hooks/useOrderSummaries';
-import { useServiceContext } from '@/hooks/useServiceContext';
-import { useSyncIndicator } from '@/hooks/useSyncIndicator';
+import type { OrderFilter } from '@/database/queries/orderSummaries';
+import { useOrderCounts } from '@/hooks/useOrderSummaries';
+import { spacing } from '@/theme';
 
-import { EmptyOrderList } from './list/EmptyOrderList';
-import { type OrderCriteria, OrderFilters } from './list/OrderFilters';
-import { OrderList } from './list/OrderList';
-import { OrderNotices } from './list/OrderNotices';
-
-const PAGE_SIZE = 50;
-const ALL_ORDERS: OrderCriteria = { filter: 'all', searchText: '' };
+import { FilterChips } from './list/FilterChips';
+import { OrderResults } from './list/OrderResults';
 
 export function WorkOrdersScreen(): ReactElement {
   const { t } = useTranslation();
-  const { clock } = useServiceContext();
-  const [criteria, setCriteria] = useState(ALL_ORDERS);
-  const [limit, setLimit] = useState(PAGE_SIZE);
-  const query = useOrderSummaries({ ...criteria, limit });
   const hasNoOrders = useOrderCounts('').data?.all === 0;
-  const loadNextPage = useCallback(
-    (orderCount: number) => setLimit((oldLimit) => Math.max(oldLimit, orderCount + PAGE_SIZE)),
-    [],
-  );
-
-  const indicator = useSyncIndicator();
-  // The first sync shows its own error, which the banner would repeat.
-  const isFirstSync = indicator?.lastPulledAt === null && indicator.state !== 'expired';
-  // Lets the next keystroke interrupt the rendering of the previous one's results.
-  const orders = useDeferredValue(query.data) ?? query.data;
-
-  function renderEmptyState(): ReactElement {
-    if (!orders) return <QueryFallback query={query} />;
-    if (hasNoOrders || criteria === ALL_ORDERS) return <EmptyOrderList />;
-    return (
-      <EmptyState
-        icon="magnifying-glass"
-        title={t('orders.noMatch.title')}
-        message={t('orders.noMatch.message')}
-      >
-        <Button
-          variant="secondary"
-          label={t('orders.noMatch.reset')}
-          onPress={() => setCriteria(ALL_ORDERS)}
-        />
-      </EmptyState>
-    );
-  }
-
-  const header = (
-    <>
-      <TabHeader title={t('orders.list.title')} trailing={<SyncBadge />} />
-      {!hasNoOrders && <OrderFilters criteria={criteria} onChange={setCriteria} />}
-    </>
-  );
-  if (!orders?.length) {
-    return (
-      <Screen header={header} hasIconPattern={hasNoOrders}>
-        {!isFirstSync && <SyncBanner />}
-        <OrderNotices />
-        {renderEmptyState()}
-      </Screen>
-    );
-  }
   return (
-    <Screen header={header} layout="fill">
-      <OrderList
-        orders={orders}
-        startOfDayMs={dayjs(clock.now()).startOf('day').valueOf()}
-        onEndReached={loadNextPage}
-      />
+    <Screen
+      layout="fill"
+      header={<TabHeader title={t('orders.list.title')} trailing={<SyncBadge />} />}
+      hasIconPattern={hasNoOrders}
+    >
+      <OrderSearch hasNoOrders={hasNoOrders} />
     </Screen>
   );
 }
+
+function OrderSearch({ hasNoOrders }: { hasNoOrders: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const [filter, setFilter] = useState<OrderFilter>('all');
+  const [typedText, setTypedText] = useState('');
+  // A keystroke renders only the search field, and its queries start afterwards.
+  const searchText = useDeferredValue(typedText);
+  const showAllOrders = useCallback(() => {
+    setFilter('all');
+    setTypedText('');
+  }, []);
+  return (
+    <>
+      {!hasNoOrders && (
+        <View>
+          <View style={styles.search}>
+            <SearchField
+              placeholder={t('orders.list.searchPlaceholder')}
+              value={typedText}
+              onChangeText={setTypedText}
+            />
+          </View>
+          <FilterChips searchText={searchText} selectedFilter={filter} onSelect={setFilter} />
+        </View>
+      )}
+      <OrderResults
+        filter={filter}
+        searchText={searchText}
+        hasNoOrders={hasNoOrders}
+        onShowAll={showAllOrders}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ search: { paddingHorizontal: spacing.lg } });

@@ -1,14 +1,15 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { Deferred } from '@/components/Deferred';
 import { EmptyState } from '@/components/EmptyState';
 import { Column } from '@/components/Layout';
 import { QueryFallback } from '@/components/QueryFallback';
 import { Screen } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
+import { SearchResultList } from '@/components/SearchResultList';
 import { SectionHeader } from '@/components/SectionHeader';
 import { SyncBanner } from '@/components/SyncBanner';
 import { TabHeader } from '@/components/TabHeader';
@@ -38,7 +39,7 @@ export function ReportsScreen(): ReactElement {
 
   function loadNextPage(): void {
     if (reports.length === options.limit)
-      setOptions({ ...options, limit: options.limit + PAGE_SIZE });
+      setOptions(({ searchText }) => ({ searchText, limit: reports.length + PAGE_SIZE }));
   }
 
   return (
@@ -51,39 +52,37 @@ export function ReportsScreen(): ReactElement {
         />
         <SyncBanner />
       </Column>
-      <FlashList
-        data={reports}
-        keyExtractor={(report) => report.workOrderId}
-        renderItem={({ item, index }) => {
-          const day = formatDay(item.completedAt);
-          const previous = reports[index - 1];
-          return (
-            <Column style={styles.item}>
-              {(!previous || formatDay(previous.completedAt) !== day) && (
-                <SectionHeader title={day} />
-              )}
-              <ReportCard report={item} />
-            </Column>
-          );
-        }}
-        ListEmptyComponent={
-          query.data ? (
-            <EmptyState
-              icon="magnifying-glass"
-              title={t('reports.noMatch.title')}
-              message={t('reports.noMatch.message')}
-            />
-          ) : (
-            <QueryFallback query={query} />
-          )
-        }
-        // A newly completed order must appear at the top instead of above the visible area.
-        maintainVisibleContentPosition={{ disabled: true }}
-        onEndReached={loadNextPage}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.list}
-      />
+      <Deferred>
+        <SearchResultList
+          data={reports}
+          keyExtractor={(report) => report.workOrderId}
+          renderItem={({ item, index }) => {
+            const day = formatDay(item.completedAt);
+            const previous = reports[index - 1];
+            return (
+              <Column style={styles.item}>
+                {(!previous || formatDay(previous.completedAt) !== day) && (
+                  <SectionHeader title={day} />
+                )}
+                <ReportCard report={item} />
+              </Column>
+            );
+          }}
+          ListEmptyComponent={
+            query.data ? (
+              <EmptyState
+                icon="magnifying-glass"
+                title={t('reports.noMatch.title')}
+                message={t('reports.noMatch.message')}
+              />
+            ) : (
+              <QueryFallback query={query} />
+            )
+          }
+          onEndReached={loadNextPage}
+          contentContainerStyle={styles.list}
+        />
+      </Deferred>
     </Screen>
   );
 }

@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { memo, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Column } from '@/components/Layout';
+import { SearchResultList } from '@/components/SearchResultList';
 import { SectionHeader } from '@/components/SectionHeader';
 import { SyncBanner } from '@/components/SyncBanner';
 import type { OrderSummary } from '@/database/queries/orderSummaries';
@@ -22,7 +22,7 @@ interface OrderListProps {
   onEndReached: (orderCount: number) => void;
 }
 
-/** Memoized, so that a keystroke in the search field does not render the cards again. */
+/** Memoized, so that the cards render again only when a search has new results. */
 export const OrderList = memo(function OrderList({
   orders,
   startOfDayMs,
@@ -60,7 +60,7 @@ export const OrderList = memo(function OrderList({
   }
 
   return (
-    <FlashList
+    <SearchResultList
       data={items}
       renderItem={renderItem}
       keyExtractor={(item) => item.key}
@@ -77,9 +77,6 @@ export const OrderList = memo(function OrderList({
       onEndReached={() => onEndReached(orders.length)}
       onRefresh={refreshOrders}
       refreshing={isRefreshing}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.list}
     />
   );
