@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Circle, G, Line, Polygon, Polyline, Text as SvgText } from 'react-native-svg';
@@ -19,7 +19,11 @@ function getFraction(value: number, min: number, max: number): number {
   return (value - min) / (max - min);
 }
 
-export function TankCurve({ points }: { points: CalibrationPoint[] }): ReactElement | null {
+export const TankCurve = memo(function TankCurve({
+  points,
+}: {
+  points: CalibrationPoint[];
+}): ReactElement | null {
   const { t } = useTranslation();
   const { colors, tints } = useTheme();
   const [width, setWidth] = useState(0);
@@ -79,4 +83,4 @@ export function TankCurve({ points }: { points: CalibrationPoint[] }): ReactElem
       </View>
     </Card>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -21,7 +21,10 @@ interface TankTableProps {
 }
 
 /** The newest row comes first, next to the form that added it. */
-export function TankTable({ points, onDelete }: TankTableProps): ReactElement | null {
+export const TankTable = memo(function TankTable({
+  points,
+  onDelete,
+}: TankTableProps): ReactElement | null {
   const { t } = useTranslation();
   if (points.length === 0) return null;
   const slopeChanges = findSlopeChanges(points);
@@ -66,7 +69,7 @@ export function TankTable({ points, onDelete }: TankTableProps): ReactElement | 
       </ListCard>
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: { paddingVertical: spacing.md },

@@ -107,7 +107,7 @@ export function usePointForm(reference: SensorReference, points: CalibrationPoin
   return {
     control,
     hasChanges: Object.keys(formState.dirtyFields).length > 0,
-    hasRawValue: useWatch({ control, name: 'rawValue' }).trim() !== '',
+    hasRawValue: useWatch({ control, name: 'rawValue', compute: (text) => text.trim() !== '' }),
     isPending: reading.isPending || saving.isPending,
     error: saving.error ?? reading.error,
     remediationKey: reading.data?.remediationKey ?? null,

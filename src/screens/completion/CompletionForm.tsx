@@ -4,6 +4,7 @@ import { Keyboard } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { Button } from '@/components/Button';
+import { Deferred } from '@/components/Deferred';
 import { ErrorBanner } from '@/components/ErrorBanner';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
@@ -119,15 +120,17 @@ export function CompletionForm({ detail }: { detail: OrderDetail }): ReactElemen
 
   return (
     <Screen header={header} footer={footer} scrollRef={scrollView}>
-      <CompletionTotals detail={detail} />
-      <PendingCommands workOrderId={workOrderId} commands={pendingCommands} />
-      <Checklist
-        detail={detail}
-        blockers={blockers}
-        phoneTime={phoneTime}
-        location={location}
-        isHighlighted={highlightedBlockers.some(isWorkBlocker)}
-      />
+      <Deferred>
+        <CompletionTotals detail={detail} />
+        <PendingCommands workOrderId={workOrderId} commands={pendingCommands} />
+        <Checklist
+          detail={detail}
+          blockers={blockers}
+          phoneTime={phoneTime}
+          location={location}
+          isHighlighted={highlightedBlockers.some(isWorkBlocker)}
+        />
+      </Deferred>
       {signOff ? (
         <CompletionSummary order={detail.order} />
       ) : (
@@ -137,13 +140,15 @@ export function CompletionForm({ detail }: { detail: OrderDetail }): ReactElemen
           onChange={changeContact}
         />
       )}
-      {(!signOff || blockers.some(({ code }) => code === 'signature_missing')) && (
-        <SignatureField
-          detail={detail}
-          isHighlighted={highlightedCodes.includes('signature_missing')}
-        />
-      )}
-      {blockers.some(isWorkBlocker) && <FailedVisitButton detail={detail} />}
+      <Deferred>
+        {(!signOff || blockers.some(({ code }) => code === 'signature_missing')) && (
+          <SignatureField
+            detail={detail}
+            isHighlighted={highlightedCodes.includes('signature_missing')}
+          />
+        )}
+        {blockers.some(isWorkBlocker) && <FailedVisitButton detail={detail} />}
+      </Deferred>
     </Screen>
   );
 }

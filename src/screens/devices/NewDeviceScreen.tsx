@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
-import { DiscardGuard } from '@/components/DiscardGuard';
 import { ErrorBanner } from '@/components/ErrorBanner';
 import { FallbackScreen } from '@/components/FallbackScreen';
+import { FormDiscardGuard } from '@/components/FormDiscardGuard';
 import { FormTextField } from '@/components/FormTextField';
 import { Column, Row } from '@/components/Layout';
 import { ScanButton } from '@/components/scanner/ScanButton';
@@ -53,7 +53,7 @@ function NewDeviceForm({ detail, initialImei, isRemoval }: NewDeviceFormProps): 
   const creation = useServiceMutation(createDevice);
   const linking = useDeviceLinking(detail, isRemoval);
   const kitModels = detail.template.appliesToModels;
-  const { control, formState, handleSubmit, setValue } = useForm<Required<NewDeviceInput>>({
+  const { control, handleSubmit, setValue } = useForm<Required<NewDeviceInput>>({
     defaultValues: {
       imei: initialImei,
       serial: '',
@@ -140,7 +140,7 @@ function NewDeviceForm({ detail, initialImei, isRemoval }: NewDeviceFormProps): 
       {SIM_FIELD_NAMES.map((name) => (
         <SimField key={name} control={control} name={name} />
       ))}
-      <DiscardGuard hasChanges={formState.isDirty} />
+      <FormDiscardGuard control={control} />
     </Screen>
   );
 }

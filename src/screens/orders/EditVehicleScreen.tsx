@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
-import { DiscardGuard } from '@/components/DiscardGuard';
 import { ErrorBanner } from '@/components/ErrorBanner';
 import { FallbackScreen } from '@/components/FallbackScreen';
+import { FormDiscardGuard } from '@/components/FormDiscardGuard';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { useServiceMutation } from '@/hooks/useServiceMutation';
@@ -58,7 +58,7 @@ function EditVehicleForm({ detail }: { detail: OrderDetail }): ReactElement {
       {detail.devices.length > 0 && (
         <Banner tone="info" icon="circle-info" message={t('orders.editVehicle.relinkNotice')} />
       )}
-      <DiscardGuard hasChanges={form.formState.isDirty} />
+      <FormDiscardGuard control={form.control} />
     </Screen>
   );
 }

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { Button } from '@/components/Button';
-import { DiscardGuard } from '@/components/DiscardGuard';
 import { ErrorBanner } from '@/components/ErrorBanner';
 import { FallbackScreen } from '@/components/FallbackScreen';
+import { FormDiscardGuard } from '@/components/FormDiscardGuard';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { SectionHeader } from '@/components/SectionHeader';
@@ -82,7 +82,7 @@ function NewOrderForm({ options }: { options: NewOrderOptions }): ReactElement {
         <ScheduleField />
         <OptionalOrderFields carriers={options.carriers} />
       </FormProvider>
-      <DiscardGuard hasChanges={form.formState.isDirty} />
+      <FormDiscardGuard control={form.control} />
     </Screen>
   );
 }

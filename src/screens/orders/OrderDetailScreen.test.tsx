@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { libraryDocuments } from '@/database/schema/library';
 import { syncConflicts } from '@/database/schema/sync';
@@ -117,6 +117,21 @@ it('adds a note', async () => {
   await pressButton('Save');
 
   expect(await screen.findByText('Fuse box cover was cracked')).toBeOnTheScreen();
+});
+
+it('reopens an unsaved note without the error of its failed save', async () => {
+  await renderOrder(await insertOrder(context));
+  jest.spyOn(context.database, 'runTransaction').mockRejectedValue(new Error('SQLITE_FULL'));
+  await pressButton('Add note');
+  await fillField('Note', 'Fuse box cover was cracked');
+  await pressButton('Save');
+  await screen.findByText(/Something went wrong/);
+  await pressButton('Cancel');
+
+  await pressButton('Add note');
+
+  await waitFor(() => expect(screen.queryByText(/Something went wrong/)).toBeNull());
+  expect(screen.getByDisplayValue('Fuse box cover was cracked')).toBeOnTheScreen();
 });
 
 it('attaches a manual from the library', async () => {

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
-import { DiscardGuard } from '@/components/DiscardGuard';
 import { EmptyState } from '@/components/EmptyState';
 import { ErrorBanner } from '@/components/ErrorBanner';
+import { FormDiscardGuard } from '@/components/FormDiscardGuard';
 import { PasswordField } from '@/components/PasswordField';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
@@ -21,7 +21,7 @@ export function ChangePasswordScreen({
 }: RootScreenProps<'ChangePassword'>): ReactElement {
   const { t } = useTranslation();
   const change = useChangePassword();
-  const { control, formState, handleSubmit, setError, setFocus } = useForm({
+  const { control, handleSubmit, setError, setFocus } = useForm({
     resolver: zodResolver(passwordSchema),
     defaultValues: { currentPassword: '', newPassword: '', confirmation: '' },
   });
@@ -95,7 +95,7 @@ export function ChangePasswordScreen({
         onSubmitEditing={() => void submitForm()}
       />
       <Banner tone="neutral" icon="circle-info" message={t('settings.password.otherPhones')} />
-      <DiscardGuard hasChanges={formState.isDirty} />
+      <FormDiscardGuard control={control} />
     </Screen>
   );
 }

@@ -2,17 +2,17 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '@/components/ConfirmSheet';
-import { DiscardGuard } from '@/components/DiscardGuard';
 import { IconButton } from '@/components/IconButton';
 import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
 import { SectionHeader } from '@/components/SectionHeader';
-import { TextField } from '@/components/TextField';
 import type { OrderNote } from '@/database/schema/evidence';
 import { useServiceMutation } from '@/hooks/useServiceMutation';
 import { formatDateTime, joinDetails } from '@/i18n/format';
-import { addNote, deleteNote } from '@/services/orders/notes';
+import { deleteNote } from '@/services/orders/notes';
 import type { OrderDetail } from '@/services/orders/orderDetail';
+
+import { AddNoteSheet } from './AddNoteSheet';
 
 function NoteRow({ note, isReadOnly }: { note: OrderNote; isReadOnly: boolean }): ReactElement {
   const { t } = useTranslation();
@@ -56,20 +56,12 @@ function NoteRow({ note, isReadOnly }: { note: OrderNote; isReadOnly: boolean })
 
 export function NotesSection({ detail }: { detail: OrderDetail }): ReactElement | null {
   const { t } = useTranslation();
-  const addition = useServiceMutation(addNote);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const [text, setText] = useState('');
   const { order, notes, isReadOnly } = detail;
   if (isReadOnly && notes.length === 0) return null;
 
   function openSheet(): void {
-    addition.reset();
     setIsSheetVisible(true);
-  }
-
-  function resetSheet(): void {
-    setText('');
-    setIsSheetVisible(false);
   }
 
   return (
@@ -96,29 +88,11 @@ export function NotesSection({ detail }: { detail: OrderDetail }): ReactElement 
           />
         )}
       </ListCard>
-      <ConfirmSheet
+      <AddNoteSheet
+        workOrderId={order.id}
         isVisible={isSheetVisible}
-        icon="note-sticky"
-        title={t('orders.notes.add')}
-        confirmLabel={t('common.save')}
-        isLoading={addition.isPending}
-        error={addition.error}
         onClose={() => setIsSheetVisible(false)}
-        onConfirm={() =>
-          addition.mutate({ workOrderId: order.id, text }, { onSuccess: resetSheet })
-        }
-      >
-        <TextField
-          label={t('orders.notes.kind.free')}
-          hint={t('orders.notes.hint')}
-          variant="inset"
-          value={text}
-          onChangeText={setText}
-          multiline
-          autoFocus
-        />
-      </ConfirmSheet>
-      <DiscardGuard hasChanges={text.trim() !== ''} />
+      />
     </>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useFormContext, useWatch } from 'react-hook-form';
+import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card';
@@ -23,36 +23,53 @@ interface VehicleFieldsProps {
   autoFocus?: boolean;
 }
 
-export function VehicleFields({ companyId, autoFocus }: VehicleFieldsProps): ReactElement {
+function PlateField({ companyId, autoFocus }: VehicleFieldsProps): ReactElement {
   const { t } = useTranslation();
-  const { control, formState, setValue } = useFormContext<VehicleFormValues>();
-  const vin = useWatch({ control, name: 'vehicle.vin' });
-  const isPlateEdited = formState.dirtyFields.vehicle?.plate === true;
+  const { control } = useFormContext<VehicleFormValues>();
+  const { dirtyFields } = useFormState({ control, name: 'vehicle.plate' });
+  const isPlateEdited = dirtyFields.vehicle?.plate === true;
   const isKnownVehicle = useVehicleAutofill(companyId);
   return (
+    <FormTextField
+      control={control}
+      name="vehicle.plate"
+      label={t('orders.form.plate')}
+      autoFocus={autoFocus}
+      hint={isKnownVehicle && isPlateEdited ? t('orders.form.knownVehicle') : undefined}
+      {...IDENTIFIER_INPUT_PROPS}
+    />
+  );
+}
+
+function VinField(): ReactElement {
+  const { t } = useTranslation();
+  const { control, setValue } = useFormContext<VehicleFormValues>();
+  const vin = useWatch({ control, name: 'vehicle.vin' });
+  return (
+    <FormTextField
+      control={control}
+      name="vehicle.vin"
+      label={t('orders.form.vin')}
+      placeholder={t('orders.form.vinPlaceholder')}
+      warning={vin.trim() === '' || isStandardVin(vin) ? undefined : t('orders.form.vinWarning')}
+      trailing={
+        <ScanButton
+          kind="vin"
+          onScanned={(value) => setValue('vehicle.vin', value, { shouldDirty: true })}
+        />
+      }
+      {...IDENTIFIER_INPUT_PROPS}
+    />
+  );
+}
+
+export function VehicleFields(props: VehicleFieldsProps): ReactElement {
+  const { t } = useTranslation();
+  const { control } = useFormContext<VehicleFormValues>();
+  return (
     <Card>
-      <FormTextField
-        control={control}
-        name="vehicle.plate"
-        label={t('orders.form.plate')}
-        autoFocus={autoFocus}
-        hint={isKnownVehicle && isPlateEdited ? t('orders.form.knownVehicle') : undefined}
-        {...IDENTIFIER_INPUT_PROPS}
-      />
-      <FormTextField
-        control={control}
-        name="vehicle.vin"
-        label={t('orders.form.vin')}
-        placeholder={t('orders.form.vinPlaceholder')}
-        warning={vin.trim() === '' || isStandardVin(vin) ? undefined : t('orders.form.vinWarning')}
-        trailing={
-          <ScanButton
-            kind="vin"
-            onScanned={(value) => setValue('vehicle.vin', value, { shouldDirty: true })}
-          />
-        }
-        {...IDENTIFIER_INPUT_PROPS}
-      />
+      <PlateField {...props} />
+      <VinField />
       <Row align="flex-start">
         {(['make', 'model'] as const).map((field) => (
           <Column key={field} fill>
