@@ -10,11 +10,16 @@ export interface PushOutcome {
   failure: PushErrorBody | null;
 }
 
-export function pullPage(api: ApiClient, cursor: string | undefined): Promise<PullPage> {
+export function pullPage(
+  api: ApiClient,
+  cursor: string | undefined,
+  signal?: AbortSignal,
+): Promise<PullPage> {
   return api.sendRequest({
     call: (http, init) => http.GET('/sync/pull', { ...init, params: { query: { since: cursor } } }),
     expectedKey: 'epoch',
     timeoutMs: PULL_TIMEOUT_MS,
+    signal,
   });
 }
 

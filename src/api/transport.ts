@@ -26,6 +26,8 @@ export interface ApiRequest<Data> {
   expectedKey: NoInfer<keyof Data> | null;
   /** Covers the response body too. */
   timeoutMs?: number;
+  /** Aborts the request if it fires while that is running. */
+  signal?: AbortSignal;
 }
 
 export interface Transport {
@@ -64,13 +66,15 @@ export function createTransport(baseUrl: string, fetch: Fetch, clock: Clock): Tr
 
     const controller = new AbortController();
     const { signal } = controller;
-    let cancelTimeout = clock.startTimer(() => controller.abort(), timeoutMs);
+    const abortRequest = (): void => controller.abort();
+    let cancelTimeout = clock.startTimer(abortRequest, timeoutMs);
     function restartTimeout(): void {
       cancelTimeout();
-      cancelTimeout = clock.startTimer(() => controller.abort(), timeoutMs);
+      cancelTimeout = clock.startTimer(abortRequest, timeoutMs);
     }
 
     controllers.add(controller);
+    request.signal?.addEventListener('abort', abortRequest);
     try {
       // Rejecting here keeps a native request that ignores its signal from blocking a queue.
       const result = await new Promise<CallResult<Data>>((resolve, reject) => {
@@ -85,6 +89,7 @@ export function createTransport(baseUrl: string, fetch: Fetch, clock: Clock): Tr
     } finally {
       cancelTimeout();
       controllers.delete(controller);
+      request.signal?.removeEventListener('abort', abortRequest);
     }
   }
 

@@ -17,8 +17,8 @@ export async function runImmediateTransaction<Result>(
 }
 
 /**
- * Commits in `callback` do not wait for the storage. A power failure can roll them back, each as a
- * whole, until the next ordinary commit. A crash of the app cannot.
+ * Commits in `callback` skip fsync. A power failure can roll them back, each as a
+ * whole, until the next durable commit. A crash of the app cannot.
  */
 export async function runWithoutFsync<Result>(
   connection: SqliteConnection,

@@ -4,6 +4,8 @@ import { buildErrorResponse, buildPullPage } from '@/testing/fakeServer';
 import { createPageReader } from './pageReader';
 import { addNote } from '../orders/notes';
 
+const { signal } = new AbortController();
+
 test('requests the next page before it is read', async () => {
   const { server, context } = await createSyncFixture();
   const nextCursor = new Promise((resolve) => {
@@ -13,7 +15,7 @@ test('requests the next page before it is read', async () => {
     };
   });
 
-  await createPageReader(context)();
+  await createPageReader(context, signal)();
 
   expect(await nextCursor).toBe('cursor-1');
 });
@@ -22,7 +24,7 @@ test('rejects the read of a page whose early request failed', async () => {
   const { server, context } = await createSyncFixture();
   server.handlers['/sync/pull'] = ({ since }) =>
     since ? buildErrorResponse(503, 'database_unavailable') : buildPullPage({ hasMore: true });
-  const readPage = createPageReader(context);
+  const readPage = createPageReader(context, signal);
 
   await readPage();
 
@@ -34,7 +36,7 @@ test('takes the next snapshot only after the first page of a new epoch is saved'
   await context.sync.syncNow();
   server.handlers['/sync/pull'] = ({ since }) =>
     buildPullPage({ epoch: 'epoch-2', cursor: 'cursor-2', hasMore: since === 'cursor-1' });
-  const readPage = createPageReader(context);
+  const readPage = createPageReader(context, signal);
   await readPage();
 
   await addNote(context, { workOrderId, text: 'Fuse 12' });

@@ -15,11 +15,10 @@ export interface ReceivedPage {
  * Returns a function that reads one page after another, from the stored cursor on. The caller must
  * save each page with its cursor before it reads the next, which downloads meanwhile.
  */
-export function createPageReader({
-  api,
-  database: { reader },
-  clock,
-}: SyncContext): () => Promise<ReceivedPage> {
+export function createPageReader(
+  { api, database: { reader }, clock }: SyncContext,
+  signal: AbortSignal,
+): () => Promise<ReceivedPage> {
   let nextRequest: Promise<ReceivedPage> | null = null;
   let storedEpoch: string | undefined;
 
@@ -27,7 +26,7 @@ export function createPageReader({
     cursor: string | undefined,
     snapshot: OutboxSnapshot,
   ): Promise<ReceivedPage> {
-    const page = await pullPage(api, cursor);
+    const page = await pullPage(api, cursor, signal);
     return { page, snapshot, receivedAt: clock.now() };
   }
 
@@ -46,7 +45,7 @@ export function createPageReader({
     nextRequest = null;
     if (hasMore && !startsNewEpoch) {
       nextRequest = requestPage(cursor, await takeOutboxSnapshot(reader));
-      // The caller may stop before it reads this page.
+      // The caller may abort `signal` instead of reading this page.
       nextRequest.catch(() => undefined);
     }
     return receivedPage;

@@ -67,6 +67,22 @@ test('resumes an interrupted first sync from the stored cursor', async () => {
   expect((await getSyncSummary(context.database.reader)).lastPulledAt).toBeNull();
 });
 
+test('aborts the request for the next page when a page must be repeated', async () => {
+  const fixture = await createSyncFixture();
+  const { server, context, order } = fixture;
+  let nextSignal;
+  server.handlers['/sync/pull'] = async ({ since }, request) => {
+    if (since) return new Promise(() => (nextSignal = request.signal));
+    await saveStepResult(context, buildStepResult(fixture, { voltage: '12.6' }));
+    await context.sync.pushOrder(order.id);
+    return buildPullPage({ hasMore: true, workOrders: [buildOrderAggregate(order)] });
+  };
+
+  await runPull(fixture);
+
+  expect(nextSignal.aborted).toBe(true);
+});
+
 test('keeps an unsent step result', async () => {
   const fixture = await createSyncFixture();
   await saveStepResult(fixture.context, buildStepResult(fixture, { voltage: '12.6' }));

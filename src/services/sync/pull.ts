@@ -57,8 +57,9 @@ export async function pullChanges(
   { updateStatus, requestPrefetch, getIsPushRunning, waitForPush }: PullCallbacks,
 ): Promise<number> {
   let pulledCount = 0;
+  const controller = new AbortController();
+  const readPage = createPageReader(context, controller.signal);
   try {
-    const readPage = createPageReader(context);
     for (;;) {
       const receivedPage = await readPage();
       const { isRepeatRequired } = await savePage(context, receivedPage, getIsPushRunning);
@@ -80,5 +81,7 @@ export async function pullChanges(
     if (pullErrorCode === 'unreachable') updateStatus({ isOnline: false });
     if (pullErrorCode === 'unexpected') throw error;
     return PULL_RETRY_DELAY_MS;
+  } finally {
+    controller.abort();
   }
 }

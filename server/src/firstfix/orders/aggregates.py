@@ -16,7 +16,7 @@ from firstfix.orders.schemas import WorkOrderAggregateSchema, WorkOrderSchema
 from firstfix.references import match_ids
 from firstfix.removals.models import DeviceRemoval
 
-# The two numerous kinds are read as plain rows, because ORM instances are slow to build.
+# Step results and attachments are plain rows, because a page has too many for ORM instances.
 _CHILD_QUERIES = {
     "device_links": select(DeviceLink).order_by(DeviceLink.linked_at),
     "device_removals": select(DeviceRemoval).order_by(DeviceRemoval.removed_at),

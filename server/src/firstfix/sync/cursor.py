@@ -17,7 +17,7 @@ class Cursor:
     reference_position: int = 0
     # Carried from page to page, so that a long pull counts its rows only once.
     remaining_count: int = 0
-    # During a first sync, the references up to `reference_position` are still due from this id on.
+    # During a first sync, the companies, vehicles and devices from this id on are still due.
     next_snapshot_id: UUID | None = None
 
 

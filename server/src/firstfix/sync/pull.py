@@ -8,10 +8,11 @@ from firstfix.sync.models import SyncEntity
 from firstfix.sync.pull_records import load_page_records
 from firstfix.sync.pull_schemas import PullPageSchema
 from firstfix.sync.streams import (
+    ORDER_CHILD_COUNT,
     build_order_filter,
     build_reference_filter,
     count_remaining_changes,
-    list_current_order_ids,
+    list_unfinished_order_ids,
     read_changes,
     read_snapshot,
     read_stream_head,
@@ -40,16 +41,16 @@ async def read_pull_page(session: AsyncSession, user: User, since: str | None) -
     reference_filter = build_reference_filter(user)
     order_limit = ORDER_PAGE_SIZE if cursor.order_position else FIRST_ORDER_PAGE_SIZE
     orders = await read_changes(
-        session, order_filter, cursor.order_position, last_number, order_limit
+        session, order_filter, cursor.order_position, last_number, order_limit, ORDER_CHILD_COUNT
     )
     if cursor.order_position == 0 and orders.position < last_number:
-        # The stream starts with the oldest history. These orders come again when it reaches them.
-        current_ids = await list_current_order_ids(session, user, FIRST_ORDER_PAGE_SIZE)
-        orders.ids_by_entity[SyncEntity.WORK_ORDER].update(current_ids)
+        # The stream starts with the oldest orders. These are repeated at their own positions.
+        unfinished_ids = await list_unfinished_order_ids(session, user, FIRST_ORDER_PAGE_SIZE)
+        orders.ids_by_entity[SyncEntity.WORK_ORDER].update(unfinished_ids)
     reference_limit = (
         REFERENCE_PAGE_SIZE_WITH_ORDERS if orders.change_count else REFERENCE_PAGE_SIZE
     )
-    # A snapshot is the whole fleet. A self-installer's orders bring all that they may see.
+    # A snapshot is the whole fleet. A self-installer gets only what their orders refer to.
     if cursor.next_snapshot_id and not user.is_self_installer:
         references = await read_snapshot(
             session, cursor.reference_position, cursor.next_snapshot_id, reference_limit

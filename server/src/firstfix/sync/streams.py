@@ -8,7 +8,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, CompoundSelect, case, func, select, text, union_all
+from sqlalchemy import ColumnElement, CompoundSelect, func, literal, select, text, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from firstfix.auth.models import User
@@ -37,7 +37,8 @@ _STEP_COUNT, _ATTACHMENT_COUNT, _COMMAND_COUNT = (
         ConfigCommand.work_order_id,
     )
 )
-_CHILD_COUNT = case((_IS_ORDER, _STEP_COUNT + _ATTACHMENT_COUNT + _COMMAND_COUNT), else_=0)
+ORDER_CHILD_COUNT = _STEP_COUNT + _ATTACHMENT_COUNT + _COMMAND_COUNT
+_NO_CHILDREN = literal(0)
 
 # With EXISTS instead of ORDER BY, the planner expects an early match and scans the whole table.
 _SELECT_STREAM_HEAD = text("""
@@ -104,10 +105,11 @@ async def read_changes(
     position: int,
     last_number: int,
     limit: int,
+    child_count_column: ColumnElement[int] = _NO_CHILDREN,
 ) -> ChangeBatch:
     """Read changes after `position`. The batch's position is `last_number` if none is left."""
     result = await session.execute(
-        select(SyncChange.entity, SyncChange.entity_id, SyncChange.number, _CHILD_COUNT)
+        select(SyncChange.entity, SyncChange.entity_id, SyncChange.number, child_count_column)
         .where(stream_filter, SyncChange.number > position, SyncChange.number <= last_number)
         .order_by(SyncChange.number)
         .limit(limit)
@@ -141,7 +143,9 @@ async def read_snapshot(
     return ChangeBatch(defaultdict(set), limit, position, first_id, next_id)
 
 
-async def list_current_order_ids(session: AsyncSession, user: User, limit: int) -> Sequence[UUID]:
+async def list_unfinished_order_ids(
+    session: AsyncSession, user: User, limit: int
+) -> Sequence[UUID]:
     """List the unfinished orders: those in progress, and then by schedule."""
     query = (
         select_visible_order_ids(user)
