@@ -8,8 +8,6 @@ from typing import Any
 import typer
 from typer.core import TyperGroup
 
-from firstfix.cli_support import report_errors
-
 # A command is the function of that name, with underscores.
 MODULE_NAMES_BY_COMMAND = {
     "run-api": "firstfix.api_cli",
@@ -71,4 +69,7 @@ app = typer.Typer(
 @app.callback()
 def prepare_command(context: typer.Context) -> None:
     """FirstFix server. Settings come from environment variables."""
+    # At the top, this would load most libraries while the garbage collector is enabled.
+    from firstfix.cli_support import report_errors  # noqa: PLC0415
+
     context.with_resource(report_errors())

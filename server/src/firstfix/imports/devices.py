@@ -1,11 +1,17 @@
 import asyncio
 from functools import cache
 from operator import attrgetter
-from uuid import UUID, uuid4
 
+from psycopg.errors import DeadlockDetected, UniqueViolation
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from firstfix.devices.bulk import DeviceValues, StoredDevice, load_devices_by_imei, upsert_devices
+from firstfix.devices.bulk import (
+    DeviceValues,
+    StoredDevice,
+    insert_devices,
+    load_devices_by_imei,
+    upsert_devices,
+)
 from firstfix.imports.batches import split_batches
 from firstfix.imports.companies import CompanyIndex, load_company_index
 from firstfix.imports.device_rows import DeviceRow, parse_device_rows
@@ -36,14 +42,22 @@ async def _compare_rows(session: AsyncSession, table: Table, rows: list[DeviceRo
 
 
 async def _save_rows(session: AsyncSession, rows: list[DeviceRow]) -> None:
-    # The indexes of devices, audit events and sync changes fill faster with ascending keys.
-    device_ids = iter(await asyncio.to_thread(_generate_sorted_ids, len(rows)))
-    for batch in split_batches(sorted(rows, key=attrgetter("imei")), BATCH_SIZE):
-        await upsert_devices(session, [_build_values(row, next(device_ids)) for row in batch])
+    new_batches = await asyncio.to_thread(_build_batches, rows, RowStatus.NEW)
+    upserted_batches = await asyncio.to_thread(_build_batches, rows, RowStatus.CHANGED)
+    try:
+        async with session.begin_nested():
+            await insert_devices(session, new_batches)
+    except (UniqueViolation, DeadlockDetected):
+        # A phone has created one of these devices since the comparison.
+        upserted_batches += new_batches
+    for batch in upserted_batches:
+        await upsert_devices(session, batch)
 
 
-def _generate_sorted_ids(id_count: int) -> list[UUID]:
-    return sorted((uuid4() for _ in range(id_count)), key=attrgetter("int"))
+def _build_batches(rows: list[DeviceRow], status: RowStatus) -> list[list[DeviceValues]]:
+    """They are sorted by IMEI, so that PostgreSQL writes each page of that index once."""
+    devices = (_build_values(row) for row in rows if row.status == status)
+    return list(split_batches(sorted(devices, key=attrgetter("imei")), BATCH_SIZE))
 
 
 def _resolve_companies(table: Table, rows: list[DeviceRow], companies: CompanyIndex) -> None:
@@ -90,9 +104,8 @@ def _list_changes(table: Table, row: DeviceRow, device: StoredDevice) -> tuple[s
     return tuple(names)
 
 
-def _build_values(row: DeviceRow, device_id: UUID) -> DeviceValues:
+def _build_values(row: DeviceRow) -> DeviceValues:
     return DeviceValues(
-        id=device_id,
         imei=row.imei,
         serial=row.serial,
         model=row.model,

@@ -40,7 +40,8 @@ class ImportRow:
 class ImportResult:
     """What an import did or, in a dry run, would do."""
 
-    rows: Collection[ImportRow]
+    # `asyncio.run` builds the repr of its result, which would include every row.
+    rows: Collection[ImportRow] = field(repr=False)
     ignored_columns: list[str]
     warnings: list[Message]
     # The other records that the rows create, such as {"companies": ["Nordic Freight"]}.

@@ -5,6 +5,8 @@ lower value after a pull has passed it. The counter row stays locked from number
 commit, which makes both orders the same. It is locked last, which keeps that period short.
 """
 
+from collections.abc import Iterable
+from itertools import product
 from uuid import UUID, uuid4
 
 from sqlalchemy import event, text, update
@@ -32,9 +34,12 @@ _NUMBER_CHANGES = text("""
 
 def record_change(session: AsyncSession, entity: SyncEntity, entity_id: UUID) -> None:
     """Include the record in the next pull. Takes effect when `session` commits."""
-    pending_changes = session.info.setdefault(_PENDING_CHANGES_KEY, set())
-    # Text is much faster to sort and to send than UUID objects.
-    pending_changes.add((entity.value, entity_id.hex))
+    record_changes(session, entity, [entity_id.hex])
+
+
+def record_changes(session: AsyncSession, entity: SyncEntity, hex_ids: Iterable[str]) -> None:
+    """Takes each id as `UUID.hex`, which is much faster to sort and to send than a UUID."""
+    session.info.setdefault(_PENDING_CHANGES_KEY, set()).update(product([entity.value], hex_ids))
 
 
 async def reset_epoch(session: AsyncSession) -> UUID:
