@@ -10,7 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from firstfix.admin.history import describe_events
 from firstfix.admin.pages import parse_query
-from firstfix.admin.pagination import SortOrder
+from firstfix.admin.pagination import SortOrder, list_ids, load_rows_by_id
 from firstfix.admin.views.base import ListView
 from firstfix.audit.models import AuditEvent
 from firstfix.schemas import ShortText
@@ -50,15 +50,20 @@ class AuditEventView(ListView, model=AuditEvent):
 
     async def load_page(self, session: AsyncSession, request: Request) -> AuditPage:
         cursor = parse_query(request, AuditCursor)
-        query = self.list_query(request).limit(self.page_size + 1)
+        query = self.list_query(request)
         if cursor.before_id is not None:
             query = query.where(AuditEvent.id < cursor.before_id)
         if is_reversed := cursor.after_id is not None:
             query = query.where(AuditEvent.id > cursor.after_id)
-        result = await session.scalars(self.sort_order.sort_query(query, is_reversed=is_reversed))
-        events, has_more = result.fetchmany(self.page_size), result.first() is not None
+        # For whole rows, PostgreSQL would scan the primary key instead of a filter's own index.
+        id_query = self.sort_order.sort_query(query, is_reversed=is_reversed)
+        ids = await list_ids(session, id_query.limit(self.page_size + 1))
+        has_more = len(ids) > self.page_size
+        events = await load_rows_by_id(
+            session, self.sort_order.sort_query(query), ids[: self.page_size]
+        )
         return AuditPage(
-            await describe_events(session, events[::-1] if is_reversed else events),
+            await describe_events(session, events),
             page=1,
             page_size=self.page_size,
             count=len(events),
