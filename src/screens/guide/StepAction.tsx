@@ -15,9 +15,6 @@ import { MountingSection } from '../devices/MountingSection';
 import { DevicesSection } from '../orders/detail/DevicesSection';
 import { RemovedDevicesSection } from '../orders/detail/RemovedDevicesSection';
 
-// Requirement ids are slugs, so none can equal this key.
-export const ACTION_KEY = '#action';
-
 interface StepActionProps {
   detail: OrderDetail;
   action: NonNullable<Step['action']>;

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/Banner';
@@ -9,29 +9,30 @@ import { getStepErrors, getStoredValues } from '@/domain/steps';
 import type { OrderDetail } from '@/services/orders/orderDetail';
 
 import { RequirementInput } from './inputs/RequirementInput';
-import { ACTION_KEY, isActionUnfinished, StepAction } from './StepAction';
+import { isActionUnfinished, StepAction } from './StepAction';
 import { StepImage } from './StepImage';
-import { useStepForm } from './useStepForm';
+import type { StepForm } from './useStepForm';
+import { ACTION_KEY, type StepScroll } from './useStepScroll';
 
 interface StepContentProps {
   detail: OrderDetail;
   step: Step;
-  /** True for a step other than the form's. */
-  isHidden: boolean;
-  /** `inputKey` is a requirement's id or `ACTION_KEY`. */
-  onInputLayout: (stepId: string, inputKey: string, offset: number) => void;
+  /** Null hides the step. */
+  form: StepForm | null;
+  onValueChange: StepForm['setValue'];
+  onInputLayout: StepScroll['recordOffset'];
 }
 
-export function StepContent({
+export const StepContent = memo(function StepContent({
   detail,
   step,
-  isHidden,
+  form,
+  onValueChange,
   onInputLayout,
 }: StepContentProps): ReactElement {
-  const form = useStepForm();
-  const values = isHidden ? getStoredValues(detail.stepResults, step.id) : form.values;
-  const errors = getStepErrors(step, values, detail.photos);
-  const isHighlighted = !isHidden && form.isHighlighted;
+  const values = form?.values ?? getStoredValues(detail.stepResults, step.id);
+  const errors = form?.errors ?? getStepErrors(step, values, detail.photos);
+  const isHighlighted = form?.isHighlighted ?? false;
 
   function reportOffset(inputKey: string, event: LayoutChangeEvent): void {
     onInputLayout(step.id, inputKey, event.nativeEvent.layout.y);
@@ -39,12 +40,12 @@ export function StepContent({
 
   // VoiceOver would announce the error of a hidden input.
   function isErrorShown(requirementId: string): boolean {
-    if (isHidden || !errors.has(requirementId)) return false;
+    if (!form || !errors.has(requirementId)) return false;
     return isHighlighted || errors.get(requirementId) !== 'missing';
   }
 
   return (
-    <Column style={isHidden && styles.hidden}>
+    <Column style={!form && styles.hidden}>
       <Text role="heading" variant="heading">
         {step.title}
       </Text>
@@ -75,12 +76,12 @@ export function StepContent({
             isErrorShown={isErrorShown(requirement.id)}
             isHighlighted={isHighlighted}
             isReadOnly={detail.isReadOnly}
-            onValueChange={form.setValue}
+            onValueChange={onValueChange}
           />
         </View>
       ))}
     </Column>
   );
-}
+});
 
 const styles = StyleSheet.create({ hidden: { display: 'none' } });

@@ -2,39 +2,32 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton } from '@/components/IconButton';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { SegmentedProgress } from '@/components/SegmentedProgress';
+import { joinDetails } from '@/i18n/format';
 import { spacing } from '@/theme';
 
-interface StepHeaderProps {
+import { StepOverviewButton } from './StepOverviewButton';
+import { useGuide } from './useGuide';
+
+interface PositionHeaderProps {
   position: number;
   total: number;
   subtitle: string;
-  onOpenOverview: () => void;
 }
 
-export const StepHeader = memo(function StepHeader({
+const PositionHeader = memo(function PositionHeader({
   position,
   total,
   subtitle,
-  onOpenOverview,
-}: StepHeaderProps): ReactElement {
+}: PositionHeaderProps): ReactElement {
   const { t } = useTranslation();
   return (
     <>
       <ScreenHeader
         title={t('guide.stepPosition', { position, total })}
         subtitle={subtitle}
-        trailing={
-          <IconButton
-            isFlush
-            icon="list-ol"
-            color="muted"
-            accessibilityLabel={t('guide.overview.title')}
-            onPress={onOpenOverview}
-          />
-        }
+        trailing={<StepOverviewButton />}
       />
       <View style={styles.progress}>
         <SegmentedProgress
@@ -46,6 +39,17 @@ export const StepHeader = memo(function StepHeader({
     </>
   );
 });
+
+export function StepHeader(): ReactElement {
+  const { detail, stepIndex } = useGuide();
+  return (
+    <PositionHeader
+      position={stepIndex + 1}
+      total={detail.steps.length}
+      subtitle={joinDetails(detail.vehicle.plate, detail.template.name)}
+    />
+  );
+}
 
 const styles = StyleSheet.create({
   progress: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },

@@ -8,14 +8,14 @@ import {
   useState,
 } from 'react';
 
-import type { Step } from '@/database/schema/library';
 import type { RequirementError, StepValue, StepValues } from '@/domain/requirements';
 import { getStepErrors, getStoredValues } from '@/domain/steps';
 import { useAutosave } from '@/hooks/useAutosave';
-import type { OrderDetail } from '@/services/orders/orderDetail';
 import { saveStepResult } from '@/services/orders/steps';
 
-interface StepForm {
+import { useGuide } from './useGuide';
+
+export interface StepForm {
   values: StepValues;
   errors: Map<string, RequirementError>;
   saveError: Error | null;
@@ -26,16 +26,11 @@ interface StepForm {
   confirmStep: (onConfirmed: () => void) => void;
 }
 
-interface StepFormProviderProps {
-  detail: OrderDetail;
-  step: Step;
-  children: ReactNode;
-}
-
 const StepFormContext = createContext<StepForm | null>(null);
 
 /** Saves each change at once. Edits are also kept in state, so that typing never waits for SQLite. */
-export function StepFormProvider({ detail, step, children }: StepFormProviderProps): ReactElement {
+export function StepFormProvider({ children }: { children: ReactNode }): ReactElement {
+  const { detail, step } = useGuide();
   const {
     mutate: saveResult,
     error: saveError,

@@ -1,51 +1,76 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Badge } from '@/components/Badge';
 import { BottomSheet } from '@/components/BottomSheet';
 import { Button } from '@/components/Button';
+import { IconButton } from '@/components/IconButton';
 import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
-import type { OrderDetail } from '@/services/orders/orderDetail';
 import { createThemedStyles, radii } from '@/theme';
 
-interface StepOverviewSheetProps {
-  detail: OrderDetail;
-  currentStepId: string;
-  isVisible: boolean;
-  onSelectStep: (stepId: string) => void;
-  onFinish: () => void;
-  onClose: () => void;
-}
+import { useGuide } from './useGuide';
 
-export function StepOverviewSheet({
-  detail: { steps, doneStepIds, isReadOnly },
-  currentStepId,
-  onSelectStep,
-  onFinish,
-  ...sheetProps
-}: StepOverviewSheetProps): ReactElement {
+export const StepOverviewButton = memo(function StepOverviewButton(): ReactElement {
   const { t } = useTranslation();
-  const doneBadge = <Badge icon="check" tone="success" label={t('guide.overview.done')} />;
+  const [isVisible, setIsVisible] = useState(false);
+  const closeSheet = (): void => setIsVisible(false);
+  const title = t('guide.overview.title');
   return (
-    <BottomSheet icon="list-ol" title={t('guide.overview.title')} {...sheetProps}>
+    <>
+      <IconButton
+        isFlush
+        icon="list-ol"
+        color="muted"
+        accessibilityLabel={title}
+        onPress={() => setIsVisible(true)}
+      />
+      <BottomSheet icon="list-ol" title={title} isVisible={isVisible} onClose={closeSheet}>
+        <StepOverview onSelect={closeSheet} />
+      </BottomSheet>
+    </>
+  );
+});
+
+function StepOverview({ onSelect }: { onSelect: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const { detail, stepIndex, openStep, finishGuide } = useGuide();
+  const { steps, doneStepIds, isReadOnly } = detail;
+  const doneBadge = <Badge icon="check" tone="success" label={t('guide.overview.done')} />;
+
+  function selectStep(stepId: string): void {
+    onSelect();
+    openStep(stepId);
+  }
+
+  function selectReview(): void {
+    onSelect();
+    finishGuide();
+  }
+
+  return (
+    <>
       <ListCard>
         {steps.map((step, index) => (
           <ListRow
             key={step.id}
             title={step.title}
-            leading={<StepNumber position={index + 1} isCurrent={step.id === currentStepId} />}
+            leading={<StepNumber position={index + 1} isCurrent={index === stepIndex} />}
             trailing={doneStepIds.includes(step.id) ? doneBadge : undefined}
-            onPress={() => onSelectStep(step.id)}
+            onPress={() => selectStep(step.id)}
           />
         ))}
       </ListCard>
       {!isReadOnly && doneStepIds.length === steps.length && (
-        <Button trailingIcon="arrow-right" label={t('guide.overview.review')} onPress={onFinish} />
+        <Button
+          trailingIcon="arrow-right"
+          label={t('guide.overview.review')}
+          onPress={selectReview}
+        />
       )}
-    </BottomSheet>
+    </>
   );
 }
 
