@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
@@ -17,6 +17,22 @@ export interface FieldProps {
   hint?: string;
 }
 
+const FieldLabel = memo(function FieldLabel({
+  label,
+  action,
+}: Pick<FieldProps, 'label' | 'action'>): ReactElement {
+  return (
+    <Row>
+      <Column fill>
+        <Text variant="label" color="muted">
+          {label}
+        </Text>
+      </Column>
+      {action && <TextButton {...action} />}
+    </Row>
+  );
+});
+
 /** The label and messages around any input. */
 export function Field({
   label,
@@ -31,16 +47,7 @@ export function Field({
   const problemColor = error ? 'danger' : 'accent';
   return (
     <Column gap="xs">
-      {label !== undefined && (
-        <Row>
-          <Column fill>
-            <Text variant="label" color="muted">
-              {label}
-            </Text>
-          </Column>
-          {action && <TextButton {...action} />}
-        </Row>
-      )}
+      {label !== undefined && <FieldLabel label={label} action={action} />}
       {children}
       {problem !== undefined && (
         <Row role="alert" aria-live="polite" align="flex-start" gap="sm">

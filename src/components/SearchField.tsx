@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from './IconButton';
@@ -12,7 +12,7 @@ interface SearchFieldProps extends TextFieldProps {
   onChangeText: (text: string) => void;
 }
 
-export function SearchField(props: SearchFieldProps): ReactElement {
+export const SearchField = memo(function SearchField(props: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
   return (
     <TextField
@@ -38,4 +38,4 @@ export function SearchField(props: SearchFieldProps): ReactElement {
       {...props}
     />
   );
-}
+});

@@ -127,6 +127,20 @@ describe('with a signature', () => {
     );
   });
 
+  test('keeps the typed name when the phone is typed', async () => {
+    await renderComplete(workOrderId);
+    await fillField('Contact name', 'Sam Ok');
+
+    await fillField('Phone (optional)', '0612');
+
+    await waitFor(async () =>
+      expect((await readWorkOrder(context, workOrderId)).draft).toMatchObject({
+        customerContactName: 'Sam Ok',
+        customerContactPhone: '0612',
+      }),
+    );
+  });
+
   test('does not prompt for the location before a tap', async () => {
     context.platform.fake.locationPermission = 'undetermined';
 

@@ -1,10 +1,9 @@
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, startTransition, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { Button } from '@/components/Button';
-import { Deferred } from '@/components/Deferred';
 import { ErrorBanner } from '@/components/ErrorBanner';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
@@ -52,7 +51,9 @@ export function CompletionForm({ detail }: { detail: OrderDetail }): ReactElemen
   const location = useCompletionLocation();
   const phoneTime = useCurrentTime(VALIDITY_REFRESH_INTERVAL_MS);
   const scrollView = useRef<KeyboardAwareScrollViewRef>(null);
+  // `contact` follows the fields in a background render, so a save takes `latestContact`.
   const [contact, setContact] = useState(getCustomerContact(detail));
+  const latestContact = useRef(contact);
   const [highlightScope, setHighlightScope] = useState<BlockerScope | null>(null);
   useConfirmationRedirect(detail.order);
 
@@ -60,7 +61,7 @@ export function CompletionForm({ detail }: { detail: OrderDetail }): ReactElemen
   const contactSave = useAutosave(saveCustomerContact);
   const completion = useServiceMutation(async (context) => {
     // Saved once more, in case the save of a keystroke failed.
-    await saveCustomerContact(context, { ...contact, workOrderId });
+    await saveCustomerContact(context, { ...latestContact.current, workOrderId });
     const position = signOff ? null : await location.resolvePosition();
     await completeOrder(context, { workOrderId, position });
     playHaptic('success');
@@ -75,7 +76,8 @@ export function CompletionForm({ detail }: { detail: OrderDetail }): ReactElemen
   const pendingCommands = getPendingCommands(detail);
 
   function changeContact(nextContact: CustomerContact): void {
-    setContact(nextContact);
+    latestContact.current = nextContact;
+    startTransition(() => setContact(nextContact));
     contactSave.mutate({ ...nextContact, workOrderId });
   }
 
@@ -101,7 +103,7 @@ export function CompletionForm({ detail }: { detail: OrderDetail }): ReactElemen
       {!signOff && blockers.some(({ code }) => code.startsWith('diagnostics_')) && (
         <SignOffButton
           detail={detail}
-          contact={contact}
+          getContact={() => latestContact.current}
           location={location}
           isDisabled={onSiteBlockers.length > 0}
           onDisabledPress={() => highlightBlockers('onSite')}
@@ -120,35 +122,31 @@ export function CompletionForm({ detail }: { detail: OrderDetail }): ReactElemen
 
   return (
     <Screen header={header} footer={footer} scrollRef={scrollView}>
-      <Deferred>
-        <CompletionTotals detail={detail} />
-        <PendingCommands workOrderId={workOrderId} commands={pendingCommands} />
-        <Checklist
-          detail={detail}
-          blockers={blockers}
-          phoneTime={phoneTime}
-          location={location}
-          isHighlighted={highlightedBlockers.some(isWorkBlocker)}
-        />
-      </Deferred>
+      <CompletionTotals detail={detail} />
+      <PendingCommands workOrderId={workOrderId} commands={pendingCommands} />
+      <Checklist
+        detail={detail}
+        blockers={blockers}
+        phoneTime={phoneTime}
+        location={location}
+        isHighlighted={highlightedBlockers.some(isWorkBlocker)}
+      />
       {signOff ? (
         <CompletionSummary order={detail.order} />
       ) : (
         <ContactFields
-          contact={contact}
+          initialContact={contact}
           isHighlighted={highlightedCodes.includes('contact_name_missing')}
           onChange={changeContact}
         />
       )}
-      <Deferred>
-        {(!signOff || blockers.some(({ code }) => code === 'signature_missing')) && (
-          <SignatureField
-            detail={detail}
-            isHighlighted={highlightedCodes.includes('signature_missing')}
-          />
-        )}
-        {blockers.some(isWorkBlocker) && <FailedVisitButton detail={detail} />}
-      </Deferred>
+      {(!signOff || blockers.some(({ code }) => code === 'signature_missing')) && (
+        <SignatureField
+          detail={detail}
+          isHighlighted={highlightedCodes.includes('signature_missing')}
+        />
+      )}
+      {blockers.some(isWorkBlocker) && <FailedVisitButton detail={detail} />}
     </Screen>
   );
 }

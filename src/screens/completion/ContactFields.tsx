@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SectionHeader } from '@/components/SectionHeader';
@@ -6,17 +6,25 @@ import { TextField } from '@/components/TextField';
 import type { CustomerContact } from '@/services/completion/evidence';
 
 interface ContactFieldsProps {
-  contact: CustomerContact;
+  initialContact: CustomerContact;
   isHighlighted: boolean;
   onChange: (contact: CustomerContact) => void;
 }
 
 export function ContactFields({
-  contact,
+  initialContact,
   isHighlighted,
   onChange,
 }: ContactFieldsProps): ReactElement {
   const { t } = useTranslation();
+  const [contact, setContact] = useState(initialContact);
+
+  function changeContact(changes: Partial<CustomerContact>): void {
+    const nextContact = { ...contact, ...changes };
+    setContact(nextContact);
+    onChange(nextContact);
+  }
+
   return (
     <>
       <SectionHeader title={t('completion.contact.title')} />
@@ -27,13 +35,13 @@ export function ContactFields({
         autoCapitalize="words"
         autoCorrect={false}
         returnKeyType="done"
-        onChangeText={(customerContactName) => onChange({ ...contact, customerContactName })}
+        onChangeText={(customerContactName) => changeContact({ customerContactName })}
       />
       <TextField
         label={t('completion.contact.phone')}
         value={contact.customerContactPhone}
         keyboardType="phone-pad"
-        onChangeText={(customerContactPhone) => onChange({ ...contact, customerContactPhone })}
+        onChangeText={(customerContactPhone) => changeContact({ customerContactPhone })}
       />
     </>
   );

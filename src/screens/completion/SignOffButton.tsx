@@ -41,7 +41,7 @@ const readingSchema = z.object({
 
 interface SignOffButtonProps {
   detail: OrderDetail;
-  contact: CustomerContact;
+  getContact: () => CustomerContact;
   location: CompletionLocation;
   isDisabled: boolean;
   onDisabledPress: () => void;
@@ -49,7 +49,7 @@ interface SignOffButtonProps {
 
 export function SignOffButton({
   detail,
-  contact,
+  getContact,
   location,
   ...buttonProps
 }: SignOffButtonProps): ReactElement | null {
@@ -65,7 +65,7 @@ export function SignOffButton({
   const signing = useServiceMutation(async (context, texts: ReadingTexts) => {
     const keyOffVolts = parseIgnitionVolts('keyOffVolts', texts.keyOffVolts);
     const keyOnVolts = parseIgnitionVolts('keyOnVolts', texts.keyOnVolts);
-    await saveCustomerContact(context, { ...contact, workOrderId });
+    await saveCustomerContact(context, { ...getContact(), workOrderId });
     await signOffOrder(context, {
       workOrderId,
       position: await location.resolvePosition(),

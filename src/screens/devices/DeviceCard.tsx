@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge, type BadgeProps } from '@/components/Badge';
@@ -37,16 +37,12 @@ function getLinkBadge({ id, vehicleId, plate }: DeviceSummary, detail?: OrderDet
   return { icon: 'link', tone: 'accent', label };
 }
 
-const DeviceCardContent = memo(function DeviceCardContent({
-  device,
-  detail,
-  searchKey,
-}: Omit<DeviceCardProps, 'onPress'>): ReactElement {
+export function DeviceCard({ device, detail, searchKey, onPress }: DeviceCardProps): ReactElement {
   const { t } = useTranslation();
   const { imei, serial, model, firmware } = device;
   const isOutsideKit = detail !== undefined && !isModelInKit(model, detail.template);
   return (
-    <>
+    <Card onPress={onPress}>
       <Row>
         <IconTile icon="microchip" tone={isOutsideKit ? 'neutral' : 'info'} />
         <Column fill gap="none">
@@ -75,14 +71,6 @@ const DeviceCardContent = memo(function DeviceCardContent({
         </Text>
         <Badge {...getLinkBadge(device, detail)} />
       </Row>
-    </>
-  );
-});
-
-export function DeviceCard({ onPress, ...contentProps }: DeviceCardProps): ReactElement {
-  return (
-    <Card onPress={onPress}>
-      <DeviceCardContent {...contentProps} />
     </Card>
   );
 }

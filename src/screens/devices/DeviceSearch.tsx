@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,6 +14,7 @@ import type { DeviceSummary } from '@/database/queries/deviceSearch';
 import { normalizeIdentifier } from '@/domain/identifiers';
 import { validateImei } from '@/domain/imei';
 import { useDeviceSearch } from '@/hooks/useDeviceSearch';
+import { useLatestCallback } from '@/hooks/useLatestCallback';
 import type { OrderDetail } from '@/services/orders/orderDetail';
 import { useSyncStatusStore } from '@/store/syncStatusStore';
 import { spacing } from '@/theme';
@@ -50,6 +51,22 @@ export function DeviceSearch({
     imeiError === 'imei_check_digit' && !devices.some(({ serial }) => serial.includes(searchKey));
   const isSearching = isOnline && isSearchingServer;
 
+  const selectDevice = useLatestCallback(onSelect);
+  // The list renders its cards again only when this function or their device changes.
+  const renderDevice = useCallback(
+    ({ item }: { item: DeviceSummary }) => (
+      <View style={styles.item}>
+        <DeviceCard
+          device={item}
+          detail={detail}
+          searchKey={matchedKey}
+          onPress={() => selectDevice(item)}
+        />
+      </View>
+    ),
+    [detail, matchedKey, selectDevice],
+  );
+
   function renderEmptyList(): ReactElement {
     if (!query.data) return <QueryFallback query={query} />;
     if (imeiError === null && onCreate) {
@@ -85,16 +102,7 @@ export function DeviceSearch({
         <SearchResultList
           data={devices}
           keyExtractor={({ id }) => id}
-          renderItem={({ item }) => (
-            <View style={styles.item}>
-              <DeviceCard
-                device={item}
-                detail={detail}
-                searchKey={matchedKey}
-                onPress={() => onSelect(item)}
-              />
-            </View>
-          )}
+          renderItem={renderDevice}
           ListHeaderComponent={
             <ResultsHeader
               count={devices.length}

@@ -1,9 +1,10 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { DiscardGuard } from '@/components/DiscardGuard';
-import { TextField } from '@/components/TextField';
+import { FormTextField } from '@/components/FormTextField';
 import { useServiceMutation } from '@/hooks/useServiceMutation';
 import { addNote } from '@/services/orders/notes';
 
@@ -17,7 +18,8 @@ interface AddNoteSheetProps {
 export function AddNoteSheet({ workOrderId, isVisible, onClose }: AddNoteSheetProps): ReactElement {
   const { t } = useTranslation();
   const addition = useServiceMutation(addNote);
-  const [text, setText] = useState('');
+  const { control, getValues, reset } = useForm({ defaultValues: { text: '' } });
+  const hasText = useWatch({ control, name: 'text', compute: (text) => text.trim() !== '' });
 
   function closeSheet(): void {
     if (addition.isError) addition.reset();
@@ -25,7 +27,7 @@ export function AddNoteSheet({ workOrderId, isVisible, onClose }: AddNoteSheetPr
   }
 
   function resetSheet(): void {
-    setText('');
+    reset();
     onClose();
   }
 
@@ -39,19 +41,21 @@ export function AddNoteSheet({ workOrderId, isVisible, onClose }: AddNoteSheetPr
         isLoading={addition.isPending}
         error={addition.error}
         onClose={closeSheet}
-        onConfirm={() => addition.mutate({ workOrderId, text }, { onSuccess: resetSheet })}
+        onConfirm={() =>
+          addition.mutate({ workOrderId, ...getValues() }, { onSuccess: resetSheet })
+        }
       >
-        <TextField
+        <FormTextField
+          control={control}
+          name="text"
           label={t('orders.notes.kind.free')}
           hint={t('orders.notes.hint')}
           variant="inset"
-          value={text}
-          onChangeText={setText}
           multiline
           autoFocus
         />
       </ConfirmSheet>
-      <DiscardGuard hasChanges={text.trim() !== ''} />
+      <DiscardGuard hasChanges={hasText} />
     </>
   );
 }
