@@ -14,8 +14,10 @@ from tests.factories import (
     create_link,
     create_order,
     create_vehicle,
+    save_record,
 )
 from tests.reports.builders import create_synced_order
+from tests.sync.protocol import build_delete_item, push_successfully
 
 
 async def search_orders(admin_client, text):
@@ -47,6 +49,33 @@ async def test_search_finds_only_the_matching_order(session, admin_client, techn
     )
 
     assert await search_orders(admin_client, text) == ["WO-77"]
+
+
+@pytest.mark.parametrize(("text", "expected_count"), [("FM9981", 0), ("FM7700", 1)])
+async def test_search_follows_a_corrected_serial(
+    session, admin_client, order, text, expected_count
+):
+    device = await create_device(session, serial="FM9981")
+    await create_link(session, order, device)
+
+    await save_record(session, device, {"serial": "FM7700"})
+
+    assert len(await search_orders(admin_client, text)) == expected_count
+
+
+async def test_search_finds_every_order_of_a_moved_device(
+    session, admin_client, technician, order, device, link
+):
+    later_order = await create_order(session, technician)
+    await create_link(session, later_order, device)
+
+    assert await search_orders(admin_client, device.imei) == [later_order.number, order.number]
+
+
+async def test_search_ignores_a_deleted_link(admin_client, client, order, device, link):
+    await push_successfully(client, build_delete_item(order, "deviceLink", link.id))
+
+    assert await search_orders(admin_client, device.imei) == []
 
 
 async def test_search_finds_a_verification_code(session, admin_client, technician, order):

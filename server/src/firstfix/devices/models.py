@@ -64,3 +64,19 @@ class DeviceLink(Base):
     previous_vehicle_id: Mapped[UUID | None] = mapped_column(ForeignKey("vehicles.id"))
     previous_company_id: Mapped[UUID | None] = mapped_column(ForeignKey("companies.id"))
     previous_carrier_id: Mapped[UUID | None] = mapped_column(ForeignKey("companies.id"))
+
+
+class LinkedIdentifiers(Base):
+    """The current identifiers of each link's device, which triggers maintain.
+
+    The order search scans these, since a common term matches far more devices than have an order.
+    """
+
+    __tablename__ = "linked_identifiers"
+
+    link_id: Mapped[UUID] = mapped_column(
+        ForeignKey("device_links.id", ondelete="CASCADE"), primary_key=True
+    )
+    work_order_id: Mapped[UUID]
+    imei: Mapped[str]
+    serial: Mapped[str]

@@ -9,7 +9,7 @@ from pydantic import BaseModel, Field
 from sqlalchemy import ColumnElement, Select, exists, select, union_all
 
 from firstfix.clock import get_current_time
-from firstfix.devices.models import Device, DeviceLink
+from firstfix.devices.models import Device, LinkedIdentifiers
 from firstfix.devices.search import match_identifier
 from firstfix.identifiers import normalize_identifier
 from firstfix.orders.models import Attachment, OrderStatus, ReviewFlag, WorkOrder
@@ -89,13 +89,14 @@ def _get_midnight(day: date, time_zone: ZoneInfo) -> datetime:
 def _build_search_conditions(search_text: str) -> list[ColumnElement[bool]]:
     term = normalize_identifier(search_text)
     is_matching_vehicle = match_identifier(term, Vehicle.normalized_plate, Vehicle.vin)
+    is_matching_link = match_identifier(term, LinkedIdentifiers.imei, LinkedIdentifiers.serial)
     is_matching_device = match_identifier(term, Device.imei, Device.serial)
     is_matching_report = Report.verification_code == format_verification_code(term)
     return [
         WorkOrder.number == f"WO-{term.removeprefix('WO')}",
         WorkOrder.external_ref == search_text,
         WorkOrder.vehicle_id.in_(select(Vehicle.id).where(is_matching_vehicle)),
-        WorkOrder.id.in_(select(DeviceLink.work_order_id).join(Device).where(is_matching_device)),
+        WorkOrder.id.in_(select(LinkedIdentifiers.work_order_id).where(is_matching_link)),
         WorkOrder.id.in_(
             select(DeviceRemoval.work_order_id).join(Device).where(is_matching_device)
         ),
