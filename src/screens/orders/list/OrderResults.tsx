@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import { memo, type ReactElement, useCallback, useDeferredValue, useState } from 'react';
+import { memo, type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
@@ -43,8 +43,7 @@ export const OrderResults = memo(function OrderResults({
   const indicator = useSyncIndicator();
   // The first sync shows its own error, which the banner would repeat.
   const isFirstSync = indicator?.lastPulledAt === null && indicator.state !== 'expired';
-  // Lets the next keystroke interrupt the rendering of the previous one's results.
-  const orders = useDeferredValue(query.data) ?? query.data;
+  const orders = query.data;
 
   function renderEmptyState(): ReactElement {
     if (!orders) return <QueryFallback query={query} />;
