@@ -15,6 +15,7 @@ from tests.commands.requests import (
 from tests.gateway.fake_tracker import VERSION_RESPONSE
 from tests.gateway.frame_builders import build_record, get_timestamp_ms
 from tests.gateway.responding_tracker import IGNITION_SOURCE
+from tests.sync.protocol import pull_page
 
 
 async def test_set_param_is_acknowledged_once_getparam_confirms_it(client, link, tracker):
@@ -76,12 +77,12 @@ async def test_rejected_command_fails_as_not_supported(client, link, tracker, re
 
 async def test_firmware_check_result_reaches_the_next_pull(client, link, tracker):
     command = await post_command(client, build_firmware_check(link))
-    cursor = (await client.get("/sync/pull")).json()["cursor"]
+    previous_page = await pull_page(client)
 
     await tracker.respond_to_commands(VERSION_RESPONSE)
     await poll_command(client, command)
 
-    page = (await client.get("/sync/pull", params={"since": cursor})).json()
+    page = await pull_page(client, previous_page)
     assert page["workOrders"][0]["commands"][0]["status"] == "acknowledged"
     assert page["devices"][0]["firmware"] == "03.29.00"
 
