@@ -17,6 +17,11 @@ test('list, filters and sync states', async ({ page }) => {
   await signInAsSeededTechnician(page);
   await captureState(page, 'list', 'Step 5 of 9');
   await page.getByRole('radio', { name: /^Open/ }).click();
+  await getButton(page, 'Resume').waitFor({ state: 'hidden' });
+  await getButton(page, /WO-\d+/)
+    .first()
+    .hover();
+  await page.mouse.wheel(0, 2_000);
   await captureState(page, 'groups', 'Unscheduled');
   await page.getByRole('radio', { name: /^Synced/ }).click();
   await captureState(page, 'synced', 'Done earlier');
