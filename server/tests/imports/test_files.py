@@ -144,3 +144,23 @@ def test_short_utf8_file_is_not_read_as_windows_1252():
     [[_, _, model]] = read_rows(CLEAN_TEXT.replace("Télé", "€").encode())
 
     assert model == "€ 130"
+
+
+def test_legacy_code_page_gets_a_warning_with_an_example():
+    [warning] = read_table(CLEAN_TEXT.replace("Télé", "Dvořák").encode("cp1250")).warnings
+
+    assert 'read as Western European, as in "Dvoøák"' in str(warning)
+
+
+@pytest.mark.parametrize("encoding", ["utf-8", "utf-8-sig", "utf-16"])
+def test_unicode_file_gets_no_warning(encoding):
+    assert read_table(CLEAN_TEXT.encode(encoding)).warnings == []
+
+
+def test_number_keeps_the_leading_zeros_of_its_format():
+    workbook = build_workbook(List=[[], ["", *HEADER], ["", IMEI, 2938475, "FMB130"]])
+    workbook["List"]["C3"].number_format = "0000000000"
+
+    [[_, serial, _]] = read_rows(save_workbook(workbook))
+
+    assert serial == "0002938475"

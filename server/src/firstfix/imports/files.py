@@ -5,7 +5,7 @@ from itertools import chain, islice
 
 from firstfix.imports.cells import Cell, has_value
 from firstfix.imports.columns import Column
-from firstfix.imports.csv_files import read_csv_rows
+from firstfix.imports.csv_files import decode_text, read_csv_rows
 from firstfix.imports.errors import InvalidFileError, Message, quote_value
 from firstfix.imports.headers import Header, check_header, find_header
 from firstfix.imports.limits import MAX_FILE_BYTES, MAX_HEADER_ROW_NUMBER, MEGABYTE
@@ -28,11 +28,13 @@ def read_table(content: bytes, columns: Sequence[Column], max_row_count: int) ->
 
 
 def _read_csv_table(content: bytes, columns: Sequence[Column], max_row_count: int) -> Table:
-    rows = read_csv_rows(content, columns)
+    text, warnings = decode_text(content)
+    rows = read_csv_rows(text, columns)
     first_rows = list(islice(rows, MAX_HEADER_ROW_NUMBER))
     header = find_header(first_rows, columns)
     check_header(header)
-    return Table(columns, header, _list_data_rows(chain(first_rows, rows), header, max_row_count))
+    data_rows = _list_data_rows(chain(first_rows, rows), header, max_row_count)
+    return Table(columns, header, data_rows, warnings=warnings)
 
 
 def _read_xlsx_table(content: bytes, columns: Sequence[Column], max_row_count: int) -> Table:

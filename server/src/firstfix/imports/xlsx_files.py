@@ -4,7 +4,7 @@ from collections.abc import Iterator
 from contextlib import closing
 from io import BytesIO
 from xml.etree.ElementTree import ParseError
-from zipfile import BadZipFile, ZipFile
+from zipfile import BadZipFile, Path, ZipFile
 
 from openpyxl import load_workbook
 from openpyxl.utils import column_index_from_string
@@ -17,7 +17,7 @@ from python_calamine import (
     SheetVisibleEnum,
 )
 
-from firstfix.imports.cells import Cell, UncalculatedFormula
+from firstfix.imports.cells import MAX_EXACT_DIGIT_COUNT, Cell, UncalculatedFormula
 from firstfix.imports.errors import InvalidFileError, Message
 from firstfix.imports.limits import MAX_UNPACKED_BYTES, MAX_WORKBOOK_CELL_COUNT, MEGABYTE
 
@@ -27,6 +27,8 @@ _FILLED_CELL_PATTERN = re.compile(rb' r="([A-Z]{1,3})(\d+)"[^>/]*>')
 # A formula whose result is empty text has an empty value too, but its type is "str".
 _UNCALCULATED_PATTERN = re.compile(rb'</f></c>|<c(?![^>]*"str")[^>]*><f[^<]*</f><v( ?/>|></v>)')
 _CONSTANT_FORMULA_PATTERN = re.compile(r'="([^"]*)"')
+# A number format such as 0000000000, which shows leading zeros that the value lacks.
+_ZERO_PADDING_PATTERN = re.compile(rb'formatCode="00+"')
 
 RowsBySheetName = dict[str, list[list[Cell]]]
 
@@ -34,7 +36,7 @@ RowsBySheetName = dict[str, list[list[Cell]]]
 def read_workbook(content: bytes) -> RowsBySheetName:
     """Return the visible sheets. Each starts at cell A1."""
     try:
-        has_uncalculated_formulas = _inspect_archive(content)
+        needs_cell_details = _inspect_archive(content)
         with CalamineWorkbook.from_filelike(BytesIO(content)) as workbook:
             sheets = {
                 sheet.name: _read_rows(
@@ -43,8 +45,8 @@ def read_workbook(content: bytes) -> RowsBySheetName:
                 for sheet in workbook.sheets_metadata
                 if (sheet.typ, sheet.visible) == (SheetTypeEnum.WorkSheet, SheetVisibleEnum.Visible)
             }
-        if has_uncalculated_formulas:
-            _mark_uncalculated_formulas(content, sheets)
+        if needs_cell_details:
+            _apply_cell_details(content, sheets)
     except (*_ARCHIVE_ERRORS, CalamineError, ParseError, ValueError) as error:
         raise InvalidFileError(
             Message(
@@ -56,9 +58,10 @@ def read_workbook(content: bytes) -> RowsBySheetName:
 
 
 def _inspect_archive(content: bytes) -> bool:
-    """Check the size limits, and return whether a formula has no stored result.
+    """Check the size limits, and return whether calamine alone would misread a cell.
 
-    calamine allocates a sheet's whole bounding rectangle, and reads such a formula as empty.
+    It allocates a sheet's whole bounding rectangle, reads a formula without a stored result as
+    empty, and ignores number formats.
     """
     cell_count = 0
     has_uncalculated_formulas = False
@@ -73,7 +76,13 @@ def _inspect_archive(content: bytes) -> bool:
                 " Copy only the list into a new file, or split it."
             )
         )
-    return has_uncalculated_formulas
+    return has_uncalculated_formulas or _has_zero_padding(content)
+
+
+def _has_zero_padding(content: bytes) -> bool:
+    with ZipFile(BytesIO(content)) as archive:
+        styles = Path(archive, "xl/styles.xml")
+        return styles.exists() and bool(_ZERO_PADDING_PATTERN.search(styles.read_bytes()))
 
 
 def _read_sheet_documents(content: bytes) -> Iterator[bytes]:
@@ -115,13 +124,22 @@ def _read_rows(sheet: CalamineSheet) -> list[list[Cell]]:
     return rows
 
 
-def _mark_uncalculated_formulas(content: bytes, sheets: RowsBySheetName) -> None:
+def _apply_cell_details(content: bytes, sheets: RowsBySheetName) -> None:
     with closing(load_workbook(BytesIO(content), read_only=True)) as workbook:
         for sheet_name, rows in sheets.items():
             for row_index, cells in enumerate(workbook[sheet_name].iter_rows()):
                 for column_index, cell in enumerate(cells):
                     if cell.data_type == "f":
                         _fill_formula_cell(rows, row_index, column_index, str(cell.value))
+                    if cell.value and set(cell.number_format) == {"0"}:
+                        _pad_number(rows[row_index], column_index, len(cell.number_format))
+
+
+def _pad_number(cells: list[Cell], column_index: int, digit_count: int) -> None:
+    value = cells[column_index]
+    is_exact = isinstance(value, float) and value.is_integer() and value < 10**MAX_EXACT_DIGIT_COUNT
+    if is_exact and len(digits := f"{value:.0f}") < digit_count:
+        cells[column_index] = digits.zfill(digit_count)
 
 
 def _fill_formula_cell(

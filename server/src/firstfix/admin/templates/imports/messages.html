@@ -4,7 +4,7 @@
   {% call ui.table(["Row", "Column", title]) %}
     {% for message in messages %}
       <tr>
-        <td class="w-1 text-nowrap fw-bold">{{ message.row_number }}</td>
+        <td class="w-1 text-nowrap fw-bold">{{ message.row_number or "" }}</td>
         <td class="w-1 text-nowrap">{{ message.column_label or "" }}</td>
         <td>{{ message.text }}</td>
       </tr>
