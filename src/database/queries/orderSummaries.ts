@@ -80,8 +80,9 @@ const summaryColumns = {
   templateName: templates.name,
   syncState: selectOrderSyncState(workOrders.id),
 };
+const summaryTuple = sql`json_array(${sql.join(Object.values(summaryColumns), sql`, `)})`;
 
-/** Follows the order of `summaryColumns`. Drizzle's own mapping takes longer than the query. */
+/** Follows the order of `summaryColumns`. A loop over its keys is several times slower. */
 function parseSummary(values: unknown[]): OrderSummary {
   const order = {
     id: values[0],
@@ -109,9 +110,10 @@ function defineSummaryQuery(
   condition: SQL | undefined,
   ...ordering: SQL[]
 ): (executor: Executor, limit: number, parameters?: object) => Promise<OrderSummary[]> {
-  const prepareQuery = definePreparedQuery((executor) =>
-    executor
-      .select(summaryColumns)
+  // Passing one JSON text from SQLite to JavaScript is faster than passing each value.
+  const prepareQuery = definePreparedQuery((executor) => {
+    const tuples = executor
+      .select({ tuple: summaryTuple.as('tuple') })
       .from(workOrders)
       .innerJoin(vehicles, eq(vehicles.id, workOrders.vehicleId))
       .innerJoin(companies, eq(companies.id, workOrders.companyId))
@@ -121,11 +123,13 @@ function defineSummaryQuery(
       )
       .where(condition)
       .orderBy(...ordering)
-      .limit(LIMIT_PLACEHOLDER),
-  );
+      .limit(LIMIT_PLACEHOLDER)
+      .as('tuples');
+    return executor.select({ json: sql<string | null>`group_concat(tuple)` }).from(tuples);
+  });
   return async (executor, limit, parameters) => {
-    const rows = await prepareQuery(executor).values({ ...parameters, limit });
-    return rows.map(parseSummary);
+    const result = await prepareQuery(executor).get({ ...parameters, limit });
+    return (JSON.parse(`[${result?.json ?? ''}]`) as unknown[][]).map(parseSummary);
   };
 }
 
