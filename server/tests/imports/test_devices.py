@@ -1,7 +1,8 @@
 from functools import partial
 
 import pytest
-from sqlalchemy import select
+from sqlalchemy import select, text
+from sqlalchemy.exc import OperationalError
 
 from firstfix.audit.models import AuditEvent
 from firstfix.commands.models import DeviceState
@@ -169,3 +170,12 @@ async def test_national_prefix_is_dropped_from_a_sim_number(session, import_devi
     await import_devices(ROW | {"sim_phone": "+44 (0)7700 900123"})
 
     assert (await load_device(session)).sim_phone_number == "+447700900123"
+
+
+async def test_timeout_during_copy_raises_the_handled_exception_class(session, session_factory):
+    await session.execute(text("LOCK devices"))
+
+    async with session_factory() as other_session:
+        await other_session.execute(text("SET LOCAL lock_timeout = 1"))
+        with pytest.raises(OperationalError, match="lock timeout"):
+            await bulk.insert_devices(other_session, [[]])

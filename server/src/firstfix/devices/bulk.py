@@ -4,9 +4,10 @@ from collections.abc import Sequence
 from typing import NamedTuple, cast
 from uuid import UUID
 
-from psycopg import AsyncConnection
+from psycopg import AsyncConnection, DatabaseError, Error
 from pydantic_core import to_json
 from sqlalchemy import text
+from sqlalchemy.exc import DBAPIError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from firstfix.sync.changes import record_change, record_changes
@@ -84,16 +85,20 @@ async def _generate_sorted_ids(session: AsyncSession, id_count: int) -> Sequence
 
 
 async def insert_devices(session: AsyncSession, batches: Sequence[Sequence[DeviceValues]]) -> None:
-    """Faster than `upsert_devices`, but raises psycopg's UniqueViolation for a known IMEI."""
+    """Faster than `upsert_devices`, but raises IntegrityError for a known IMEI."""
     # The indexes of devices, audit events and sync changes fill faster with ascending ids.
     device_ids = await _generate_sorted_ids(session, sum(map(len, batches)))
     unused_ids = iter(device_ids)
     pooled_connection = await (await session.connection()).get_raw_connection()
     connection = cast(AsyncConnection, pooled_connection.driver_connection)
-    for batch in batches:
-        async with connection.cursor() as cursor, cursor.copy(_COPY_DEVICES) as copy:
-            for device in batch:
-                await copy.write_row((next(unused_ids), *device))
+    try:
+        for batch in batches:
+            async with connection.cursor() as cursor, cursor.copy(_COPY_DEVICES) as copy:
+                for device in batch:
+                    await copy.write_row((next(unused_ids), *device))
+    except DatabaseError as error:
+        # The API and the CLI handle only SQLAlchemy's exception classes.
+        raise DBAPIError.instance(None, None, error, Error) from error
     record_changes(session, SyncEntity.DEVICE, device_ids)
 
 

@@ -3,6 +3,7 @@ from functools import cache
 from operator import attrgetter
 
 from psycopg.errors import DeadlockDetected, UniqueViolation
+from sqlalchemy.exc import DBAPIError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from firstfix.devices.bulk import (
@@ -47,7 +48,9 @@ async def _save_rows(session: AsyncSession, rows: list[DeviceRow]) -> None:
     try:
         async with session.begin_nested():
             await insert_devices(session, new_batches)
-    except (UniqueViolation, DeadlockDetected):
+    except DBAPIError as error:
+        if not isinstance(error.orig, UniqueViolation | DeadlockDetected):
+            raise
         # A phone has created one of these devices since the comparison.
         upserted_batches += new_batches
     for batch in upserted_batches:
