@@ -47,7 +47,8 @@ export const OrderResults = memo(function OrderResults({
 
   function renderEmptyState(): ReactElement {
     if (!orders) return <QueryFallback query={query} />;
-    if (hasNoOrders || (filter === 'all' && searchText === '')) return <EmptyOrderList />;
+    const isUnfiltered = filter === 'all' && searchText === '' && !query.isPlaceholderData;
+    if (hasNoOrders || isUnfiltered) return <EmptyOrderList />;
     return (
       <EmptyState
         icon="magnifying-glass"
