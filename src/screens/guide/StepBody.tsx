@@ -14,7 +14,7 @@ interface StepBodyProps {
   onInputLayout: StepScroll['recordOffset'];
 }
 
-/** Also mounts the next step, hidden and in a background render, so that Next mounts nothing. */
+/** Also mounts the next step, hidden and in the background, so that Next mounts no component. */
 export function StepBody({ onStepChange, onInputLayout }: StepBodyProps): ReactElement {
   const { t } = useTranslation();
   const { detail, step, stepIndex } = useGuide();

@@ -50,7 +50,7 @@ export const StepContent = memo(function StepContent({
         {step.title}
       </Text>
       {step.imageUrls.map((imageUrl) => (
-        <StepImage key={imageUrl} imageUrl={imageUrl} title={step.title} />
+        <StepImage key={imageUrl} imageUrl={imageUrl} title={step.title} isHidden={!form} />
       ))}
       <Text>{step.body}</Text>
       {step.warning !== null && <Banner tone="accent" message={step.warning} />}

@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { memo, type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, StyleSheet, View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
@@ -13,6 +13,7 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import { Text } from '@/components/Text';
 import { TextButton } from '@/components/TextButton';
 import { ZoomView } from '@/components/ZoomView';
+import { useLatestCallback } from '@/hooks/useLatestCallback';
 import { type GuideImage, useGuideImage } from '@/hooks/useMedia';
 import { fonts, spacing, useTheme } from '@/theme';
 
@@ -38,13 +39,21 @@ function ImageContent({ image }: { image: GuideImage }): ReactElement {
 export const StepImage = memo(function StepImage({
   imageUrl,
   title,
+  isHidden = false,
 }: {
   imageUrl: string;
   title: string;
+  isHidden?: boolean;
 }): ReactElement {
   const { t } = useTranslation();
   const { data: image, isError, refetch } = useGuideImage(imageUrl);
   const [isZoomed, setIsZoomed] = useState(false);
+
+  // The download can have failed long before its step is shown.
+  const retryFailedDownload = useLatestCallback(() => isError && void refetch());
+  useEffect(() => {
+    if (!isHidden) retryFailedDownload();
+  }, [isHidden, retryFailedDownload]);
 
   function closeZoom(): void {
     setIsZoomed(false);

@@ -115,3 +115,14 @@ test('does not render the other inputs for a keystroke or its save', async () =>
   );
   expect(Checkbox).not.toHaveBeenCalled();
 });
+
+test('downloads a picture again when its step is shown', async () => {
+  const steps = [buildStep({ id: 'first' }), buildStep({ order: 2, imageUrls: ['/images/a.svg'] })];
+  await renderGuide(context, await insertOrder(context, { template: { steps } }));
+  await waitFor(() => getMountedText('This picture is not on your phone yet.'));
+  const downloadFile = jest.spyOn(context.platform.files, 'downloadFile');
+
+  await pressButton('Next');
+
+  await waitFor(() => expect(downloadFile).toHaveBeenCalled());
+});
