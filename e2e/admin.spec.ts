@@ -18,7 +18,7 @@ import { test } from './support/emptyServer';
 
 const PLATE = 'BO-204-FX';
 
-test('back office', async ({ browser, page, emptyServer }) => {
+test('admin site', async ({ browser, page, emptyServer }) => {
   const technician = createLogin();
   const imei = createImei();
   const adminPage = await openAdmin(browser, emptyServer);

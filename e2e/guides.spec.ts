@@ -15,14 +15,14 @@ import {
 } from './flows';
 import { readOpenedPdfText } from './support';
 
-async function applyKitSettings(page: Page) {
+async function applyTemplateSettings(page: Page) {
   await getButton(page, /^Configure/).click();
   await getButton(page, 'Apply kit settings').click();
   await expect(getVisibleText(page, 'Kit settings applied')).toBeVisible();
 }
 
 async function configureAndDiagnose(page: Page) {
-  await applyKitSettings(page);
+  await applyTemplateSettings(page);
   await goBack(page);
   await passDiagnostics(page);
   await getButton(page, 'Continue').click();
@@ -35,7 +35,7 @@ async function leaveCalibration(page: Page) {
 }
 
 async function calibrateProbe(page: Page) {
-  await applyKitSettings(page);
+  await applyTemplateSettings(page);
   await getButton(page, 'Calibrate Temperature probe 1').click();
   await getTextField(page, 'Reference thermometer').fill('4.2');
   await getButton(page, 'Read probe and save').click();
@@ -44,7 +44,7 @@ async function calibrateProbe(page: Page) {
 }
 
 async function calibrateTank(page: Page) {
-  await applyKitSettings(page);
+  await applyTemplateSettings(page);
   await getButton(page, 'Calibrate Fuel sensor 1').click();
   for (const [index, litres] of ['0', '50', '100', '150', '200'].entries()) {
     await getTextField(page, 'Litres in the tank').fill(litres);

@@ -33,7 +33,7 @@ async function configureAndTestDevice(page: Page) {
   await getButton(page, 'Continue').click({ timeout: 45_000 });
 }
 
-test(`the hardwired job takes at most ${MAX_TAP_COUNT} taps`, async ({ page }) => {
+test(`the hardwired installation takes at most ${MAX_TAP_COUNT} taps`, async ({ page }) => {
   const login = await signInAsNewTechnician(page);
   await setDevControls(page, { labelImei: testData.spareImeis[2] });
   await createOrder(page, 'TP-045-AA');

@@ -61,7 +61,7 @@ test('check 9: an unacknowledged command fails after 120 s', async ({ page }) =>
   expect(Date.now() - sentAtMs).toBeGreaterThanOrEqual(COMMAND_TIMEOUT_MS);
 });
 
-test('the tracker acknowledges the kit settings', async ({ page }) => {
+test('the tracker acknowledges the template settings', async ({ page }) => {
   const { template } = await prepareOrder(page);
   await getButton(page, /Kit settings not sent yet/).click();
 

@@ -28,7 +28,7 @@ function checkBundleSources(bundlePath: string): void {
   }
   const forbiddenSources = sources.filter((source) => FORBIDDEN_SOURCE.test(source));
   // A source map omits JSON modules, so the test logins are found by their content.
-  if (readFileSync(join(OUTPUT_DIRECTORY, bundlePath)).includes(testData.officeLogin.password)) {
+  if (readFileSync(join(OUTPUT_DIRECTORY, bundlePath)).includes(testData.adminLogin.password)) {
     forbiddenSources.push('/dev/test-data.json');
   }
   if (forbiddenSources.length > 0) {

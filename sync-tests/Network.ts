@@ -1,4 +1,4 @@
-import { waitForReports } from './office';
+import { waitForReports } from './admin';
 import type { Simulation } from './Simulation';
 
 const LATENCIES_MS = [20, 20, 200, 200, 1_000, 4_000];

@@ -6,9 +6,9 @@ import { readWorkOrder } from '@/services/orders/orderDetail';
 import { RecordError } from '@/services/recordError';
 import { createFakeClock } from '@/testing/fakeClock';
 
+import { readServerState, resetServer } from './admin';
 import { ENVIRONMENT_ACTIONS, setFaultProbability, setPhoneClock } from './environmentActions';
 import { assertOrderIsSynced } from './invariants';
-import { readServerState, resetServer } from './office';
 import { Phone } from './Phone';
 import { Random } from './Random';
 import { createNewOrder, USER_ACTIONS } from './userActions';

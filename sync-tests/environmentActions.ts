@@ -1,4 +1,4 @@
-import { callOffice, readServerState } from './office';
+import { callAdminApi, readServerState } from './admin';
 import type { Phone } from './Phone';
 import type { Simulation } from './Simulation';
 
@@ -21,8 +21,8 @@ async function editInstructions(input: EnvironmentActionInput) {
   const order = await drawUnfinishedOrder(input);
   if (!order) return;
   await input.writes.recordFieldWrite(
-    { workOrderId: order.id, fieldName: 'instructions', value: input.tag, writerName: 'office' },
-    callOffice(`update-order/${order.id}`, { instructions: input.tag }),
+    { workOrderId: order.id, fieldName: 'instructions', value: input.tag, writerName: 'admin' },
+    callAdminApi(`update-order/${order.id}`, { instructions: input.tag }),
   );
 }
 
@@ -31,8 +31,8 @@ async function changeVehicle(input: EnvironmentActionInput) {
   if (!order) return;
   const { id, plate } = input.fixtures.spareVehicle;
   await input.writes.recordFieldWrite(
-    { workOrderId: order.id, fieldName: 'plate', value: plate, writerName: 'office' },
-    callOffice(`update-order/${order.id}`, { vehicle_id: id }),
+    { workOrderId: order.id, fieldName: 'plate', value: plate, writerName: 'admin' },
+    callAdminApi(`update-order/${order.id}`, { vehicle_id: id }),
   );
 }
 
@@ -41,22 +41,22 @@ async function reassignOrder(input: EnvironmentActionInput) {
   if (!order) return;
   const { userId } = input.fixtures.logins.find((login) => login.userId !== order.assigneeId);
   await input.writes.recordFieldWrite(
-    { workOrderId: order.id, fieldName: 'assigneeId', value: userId, writerName: 'office' },
-    callOffice(`update-order/${order.id}`, { assignee_id: userId }),
+    { workOrderId: order.id, fieldName: 'assigneeId', value: userId, writerName: 'admin' },
+    callAdminApi(`update-order/${order.id}`, { assignee_id: userId }),
   );
 }
 
 async function cancelOrder(input: EnvironmentActionInput) {
   const order = await drawUnfinishedOrder(input);
-  if (order) await callOffice(`cancel-order/${order.id}`);
+  if (order) await callAdminApi(`cancel-order/${order.id}`);
 }
 
 function expireAccessTokens() {
-  return callOffice('expire-access-tokens');
+  return callAdminApi('expire-access-tokens');
 }
 
 async function revokeSessions({ phones }: EnvironmentActionInput) {
-  await callOffice('revoke-sessions');
+  await callAdminApi('revoke-sessions');
   for (const phone of phones) phone.isSignInRequired = true;
 }
 

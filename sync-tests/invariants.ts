@@ -5,7 +5,7 @@ import { syncConflicts } from '@/database/schema/sync';
 import { diagnosticRuns } from '@/database/schema/tracker';
 import { workOrders } from '@/database/schema/workOrders';
 
-import type { ServerState } from './office';
+import type { ServerState } from './admin';
 import type { Phone } from './Phone';
 import type { WriteLog } from './WriteLog';
 
@@ -89,7 +89,7 @@ export async function assertFieldsHoldLatestWrite(server, writes: WriteLog, phon
     const { workOrderId, fieldName, writerName } = write;
     const latestWrites = writes.listLatestWrites(write);
     if (!latestWrites.includes(write)) continue;
-    if (writerName !== 'office') {
+    if (writerName !== 'admin') {
       // A crash just after the commit leaves a later write unconfirmed, though it replaced this one.
       const ownValues = latestWrites
         .filter((candidate) => candidate.writerName === writerName)
@@ -100,7 +100,7 @@ export async function assertFieldsHoldLatestWrite(server, writes: WriteLog, phon
     const isServerValueKept =
       fieldName === 'plate'
         ? headerConflicts.some((conflict) => conflict.workOrderId === workOrderId)
-        : writerName !== 'office' && hasReviewFlag(server, workOrderId, 'work_after_completion');
+        : writerName !== 'admin' && hasReviewFlag(server, workOrderId, 'work_after_completion');
     if (isServerValueKept) continue;
     const order = server.workOrders.find(({ id }) => id === workOrderId);
     const { plate } = server.vehicles.find(({ id }) => id === order.vehicleId);

@@ -1,10 +1,10 @@
+import { readServerState } from './admin';
 import {
   assertFieldsHoldLatestWrite,
   assertOutboxIsEmpty,
   assertPhoneMatchesServer,
   assertRecordsArrivedOnce,
 } from './invariants';
-import { readServerState } from './office';
 import { Simulation } from './Simulation';
 import { startStack } from './stack';
 

@@ -22,7 +22,7 @@ import { requireRecord } from '@/services/recordError';
 import { buildVehicleInput } from '@/testing/createSyncFixture';
 import { listOutboxItems } from '@/testing/insertRecords';
 
-import { IMEIS } from './office';
+import { IMEIS } from './admin';
 import type { Simulation } from './Simulation';
 
 const STEP_ID = 'mount';

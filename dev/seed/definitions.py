@@ -83,7 +83,7 @@ class LocationDefinition(Schema):
 
 class TestDataDefinition(Schema):
     logins: list[AccountPayload]
-    office_login: AccountPayload
+    admin_login: AccountPayload
     location: LocationDefinition
 
 

@@ -8,7 +8,7 @@ from definitions import WorkDefinition, load_test_data
 from intervention import Intervention
 from photos import draw_photo
 from signature import draw_signature
-from tracker_records import add_diagnostic_run, add_kit_settings_command, confirm_handovers
+from tracker_records import add_diagnostic_run, add_template_settings_command, confirm_handovers
 
 from firstfix.companies.models import Company
 from firstfix.devices.links import link_device
@@ -57,7 +57,7 @@ async def _perform_step(intervention: Intervention, step: StepSchema) -> None:
     if step.action == "link_device":
         await _link_device(intervention)
     if step.action == "test_device":
-        add_kit_settings_command(intervention)
+        add_template_settings_command(intervention)
         add_diagnostic_run(intervention)
 
     values: dict[str, str | bool | None] = {}

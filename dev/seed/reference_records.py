@@ -64,7 +64,7 @@ async def _create_accounts(
     session: AsyncSession, seed: SeedDefinition, company_ids: dict[str, UUID]
 ) -> dict[str, User]:
     test_data = load_test_data()
-    await create_admin_user(session, test_data.office_login)
+    await create_admin_user(session, test_data.admin_login)
     users = {}
     for login in test_data.logins:
         definition = seed.users[login.email]

@@ -7,10 +7,10 @@ from definitions import load_test_data
 from intervention import Intervention
 from sqlalchemy import update
 
-from firstfix.commands.kit_settings import build_kit_settings
 from firstfix.commands.models import CommandKind, ConfigCommand, DeviceState
 from firstfix.commands.parameters import DeviceParametersSchema
 from firstfix.commands.schemas import DeviceStateSchema
+from firstfix.commands.template_settings import build_template_settings
 from firstfix.diagnostics.checks import evaluate_checks
 from firstfix.diagnostics.input_checks import evaluate_input
 from firstfix.diagnostics.models import DiagnosticRun
@@ -21,15 +21,15 @@ from firstfix.input_tests.states import EXPECTED_STATES
 from firstfix.templates.schemas import InputName
 
 
-def add_kit_settings_command(intervention: Intervention) -> None:
+def add_template_settings_command(intervention: Intervention) -> None:
     sent_at = intervention.current_time - timedelta(minutes=1)
     intervention.session.add(
         ConfigCommand(
             id=uuid4(),
             work_order_id=intervention.order.id,
             device_id=intervention.device.id,
-            kind=CommandKind.APPLY_KIT_SETTINGS,
-            payload=build_kit_settings(intervention.template).model_dump(by_alias=True),
+            kind=CommandKind.APPLY_TEMPLATE_SETTINGS,
+            payload=build_template_settings(intervention.template).model_dump(by_alias=True),
             created_at=sent_at,
             deadline_at=sent_at + timedelta(minutes=2),
             responded_at=sent_at + timedelta(seconds=3),

@@ -29,7 +29,7 @@ function formatSummary(settings: StackSettings): string {
   const phoneHint = lanAddress
     ? `enter http://${lanAddress}:${ports.app.number} in the development build`
     : 'restart with "npm run dev -- --lan"';
-  const loginLines = [...testData.logins, testData.officeLogin].map(
+  const loginLines = [...testData.logins, testData.adminLogin].map(
     ({ email, password, description }) => `  ${email.padEnd(32)}${password}  ${description}`,
   );
   return `

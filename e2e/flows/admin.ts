@@ -12,7 +12,7 @@ export async function openAdmin(browser: Browser, settings = e2eSettings) {
   return adminPage;
 }
 
-export async function signInToAdmin(adminPage: Page, { email, password } = testData.officeLogin) {
+export async function signInToAdmin(adminPage: Page, { email, password } = testData.adminLogin) {
   await adminPage.getByLabel('E-mail').fill(email);
   await adminPage.getByLabel('Password').fill(password);
   await getButton(adminPage, 'Sign in').click();

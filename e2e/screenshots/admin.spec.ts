@@ -41,7 +41,7 @@ async function previewGuide(adminPage: Page, buffer: Buffer) {
   await getButton(adminPage, 'Preview').click();
 }
 
-test('an empty back office', async ({ browser, emptyServer }) => {
+test('an empty admin site', async ({ browser, emptyServer }) => {
   const adminPage = await openAdmin(browser, emptyServer);
   await capturePage(adminPage, 'sign-in first start');
   await signInToAdmin(adminPage);
@@ -61,7 +61,7 @@ test('an empty back office', async ({ browser, emptyServer }) => {
   await capturePage(adminPage, 'api keys revoke');
 });
 
-test.describe('the seeded back office', () => {
+test.describe('the seeded admin site', () => {
   let adminPage: Page;
 
   test.beforeEach(async ({ browser }) => {

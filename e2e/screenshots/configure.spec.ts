@@ -12,7 +12,7 @@ test('no device', async ({ page }) => {
   await captureState(page, 'no-device', 'No device linked');
 });
 
-test('kit settings and parameters', async ({ page }) => {
+test('template settings and parameters', async ({ page }) => {
   await prepareOrder(page);
   await getButton(page, /^Configure/).click();
   await captureState(page, 'kit-settings', 'Online');

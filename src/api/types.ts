@@ -36,7 +36,7 @@ export type PushResult = Schemas['PushResultSchema'];
 export type PushErrorBody = Schemas['PushErrorSchema'];
 
 export type CommandRequest = Schemas[
-  'SetParamRequest' | 'FirmwareCheckRequest' | 'CalibrateRequest' | 'KitSettingsRequest'];
+  'SetParamRequest' | 'FirmwareCheckRequest' | 'CalibrateRequest' | 'TemplateSettingsRequest'];
 export type CommandResponse = Schemas['CommandResponse'];
 export type ServerDeviceState = Schemas['DeviceStateSchema'];
 export type DiagnosticCheck = Schemas['DiagnosticCheckSchema'];

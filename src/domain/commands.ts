@@ -3,12 +3,15 @@ import type { ParameterChange } from './parameters';
 export type CommandAction =
   | { kind: 'set_param'; payload: ParameterChange }
   | { kind: 'firmware_check'; payload: Record<string, never> }
-  | { kind: 'apply_kit_settings'; payload: Record<string, never> }
+  | { kind: 'apply_template_settings'; payload: Record<string, never> }
   | { kind: 'calibrate'; payload: { sensor: 'accelerometer' } };
 
-export const KIT_SETTINGS_ACTION: CommandAction = { kind: 'apply_kit_settings', payload: {} };
+export const TEMPLATE_SETTINGS_ACTION: CommandAction = {
+  kind: 'apply_template_settings',
+  payload: {},
+};
 
-export type KitSettingsState = 'unsent' | 'pending' | 'acknowledged' | 'failed';
+export type TemplateSettingsState = 'unsent' | 'pending' | 'acknowledged' | 'failed';
 
 export interface Deadline {
   deadlineAt: string | null;
@@ -28,10 +31,10 @@ export function isCommandPending(command: { status: string }): boolean {
 }
 
 /** `commands` are those of one tracker, oldest first. */
-export function getKitSettingsState(
+export function getTemplateSettingsState(
   commands: readonly { kind: CommandAction['kind']; status: string }[],
-): KitSettingsState {
-  const status = commands.findLast(({ kind }) => kind === 'apply_kit_settings')?.status;
+): TemplateSettingsState {
+  const status = commands.findLast(({ kind }) => kind === 'apply_template_settings')?.status;
   if (status === undefined) return 'unsent';
   return status === 'acknowledged' || status === 'failed' ? status : 'pending';
 }

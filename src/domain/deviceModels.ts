@@ -1,7 +1,7 @@
 import { normalizeIdentifier } from './identifiers';
 
 /** A template that lists no model applies to every model. */
-export function isModelInKit(model: string, template: { appliesToModels: string[] }): boolean {
-  const kitModels = template.appliesToModels.map(normalizeIdentifier);
-  return kitModels.length === 0 || kitModels.includes(normalizeIdentifier(model));
+export function isModelSupported(model: string, template: { appliesToModels: string[] }): boolean {
+  const templateModels = template.appliesToModels.map(normalizeIdentifier);
+  return templateModels.length === 0 || templateModels.includes(normalizeIdentifier(model));
 }

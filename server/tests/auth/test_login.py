@@ -52,7 +52,7 @@ async def test_wrong_password_and_unknown_email_get_the_same_401(anonymous_clien
     assert unknown_email_response.json() == wrong_password_response.json()
 
 
-async def test_office_account_cannot_sign_in_to_the_api(session, anonymous_client):
+async def test_admin_account_cannot_sign_in_to_the_api(session, anonymous_client):
     account = AccountPayload(email="office@example.com", display_name="Office", password=PASSWORD)
     await create_admin_user(session, account)
     await session.commit()

@@ -6,7 +6,7 @@ from firstfix.calibrations.conversion import convert_to_litres
 from firstfix.calibrations.schemas import CalibrationPointSchema
 from firstfix.clock import get_current_time
 from tests.calibrations.items import FUEL_POINTS, build_calibration_item
-from tests.commands.kits import sync_order
+from tests.commands.orders import sync_order
 from tests.factories import create_diagnostic_run
 from tests.sync.protocol import (
     build_completion_item,

@@ -23,8 +23,8 @@ def build_calibrate(link):
     return build_tracker_request(link) | {"kind": "calibrate", "payload": payload}
 
 
-def build_kit_settings(link):
-    return build_tracker_request(link) | {"kind": "apply_kit_settings", "payload": {}}
+def build_template_settings(link):
+    return build_tracker_request(link) | {"kind": "apply_template_settings", "payload": {}}
 
 
 async def post_command(client, request):
@@ -47,8 +47,8 @@ async def run_diagnostics(client, link, **fields):
     return response.raise_for_status().json()["run"]
 
 
-async def apply_kit_settings(client, link):
-    return await poll_command(client, await post_command(client, build_kit_settings(link)))
+async def apply_template_settings(client, link):
+    return await poll_command(client, await post_command(client, build_template_settings(link)))
 
 
 async def read_sensor(client, link, sensor):

@@ -3,7 +3,7 @@ import asyncio
 import pytest
 
 from tests.commands.requests import (
-    apply_kit_settings,
+    apply_template_settings,
     build_calibrate,
     build_firmware_check,
     build_set_param,
@@ -136,9 +136,9 @@ async def test_buffered_record_is_not_the_response_to_getrecord(client, link, tr
     refresh_task.cancel()
 
 
-async def test_kit_without_an_ignition_wire_keeps_the_ignition_source(
+async def test_template_without_an_ignition_wire_keeps_the_ignition_source(
     client, link, responding_tracker
 ):
-    await apply_kit_settings(client, link)
+    await apply_template_settings(client, link)
 
     assert responding_tracker.parameters[IGNITION_SOURCE] == "4"

@@ -1,7 +1,7 @@
 import pytest
 
-from tests.commands.kits import set_fleet_platform, sync_order
-from tests.commands.requests import apply_kit_settings
+from tests.commands.orders import set_fleet_platform, sync_order
+from tests.commands.requests import apply_template_settings
 from tests.factories import create_link, create_order
 from tests.gateway.responding_tracker import (
     SERVER_HOST,
@@ -27,7 +27,7 @@ async def order(session, order):
 async def test_restores_sleep_and_then_writes_the_address(
     session, client, order, link, responding_tracker
 ):
-    await apply_kit_settings(client, link)
+    await apply_template_settings(client, link)
     responding_tracker.commands.clear()
 
     await sync_order(session, client, order, link)
@@ -86,7 +86,7 @@ async def test_fails_if_the_address_is_not_read_back(
 async def test_keeps_the_address_if_sleep_cannot_be_restored(
     session, client, order, link, responding_tracker
 ):
-    await apply_kit_settings(client, link)
+    await apply_template_settings(client, link)
     responding_tracker.read_only_ids.add(SLEEP_MODE)
 
     await sync_order(session, client, order, link)
@@ -99,7 +99,7 @@ async def test_keeps_the_address_if_sleep_cannot_be_restored(
 async def test_successful_retry_removes_the_review_flag(
     session, client, order, link, responding_tracker, parameter_id
 ):
-    await apply_kit_settings(client, link)
+    await apply_template_settings(client, link)
     responding_tracker.read_only_ids.add(parameter_id)
     await sync_order(session, client, order, link)
     failed_handover = await poll_handover(client, order)

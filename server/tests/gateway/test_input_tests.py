@@ -7,7 +7,7 @@ from sqlalchemy import update
 from firstfix.clock import get_current_time
 from firstfix.commands import device_state
 from firstfix.input_tests.models import InputTest
-from tests.commands.kits import create_kit_order
+from tests.commands.orders import create_template_order
 from tests.commands.requests import get_check, poll_input_test, run_diagnostics, start_input_test
 from tests.factories import create_link
 from tests.gateway.frame_builders import DOOR, DRIVER_KEY, IGNITION, get_timestamp_ms
@@ -16,7 +16,7 @@ from tests.gateway.responding_tracker import IGNITION_SOURCE
 
 @pytest.fixture
 async def order(session, technician):
-    return await create_kit_order(session, technician)
+    return await create_template_order(session, technician)
 
 
 @pytest.fixture

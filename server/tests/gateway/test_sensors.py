@@ -4,7 +4,7 @@ import pytest
 
 from firstfix.commands import device_state
 from tests.calibrations.items import build_calibration_item
-from tests.commands.kits import create_kit_order
+from tests.commands.orders import create_template_order
 from tests.commands.requests import get_check, read_sensor, run_diagnostics
 from tests.gateway.frame_builders import FUEL_LEVEL, TEMPERATURE
 from tests.sync.protocol import push_successfully
@@ -12,7 +12,7 @@ from tests.sync.protocol import push_successfully
 
 @pytest.fixture
 async def order(session, technician):
-    return await create_kit_order(session, technician)
+    return await create_template_order(session, technician)
 
 
 @pytest.fixture

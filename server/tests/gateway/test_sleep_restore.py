@@ -1,8 +1,8 @@
 from firstfix.orders.service import cancel_order
-from tests.commands.kits import sync_order
+from tests.commands.orders import sync_order
 from tests.commands.requests import (
-    apply_kit_settings,
-    build_kit_settings,
+    apply_template_settings,
+    build_template_settings,
     get_device_state,
     poll_command,
     post_command,
@@ -21,8 +21,8 @@ async def test_restores_the_previous_mode_when_the_order_is_synced(
     session, client, order, link, responding_tracker
 ):
     responding_tracker.parameters[SLEEP_MODE] = "3"
-    await apply_kit_settings(client, link)
-    await apply_kit_settings(client, link)
+    await apply_template_settings(client, link)
+    await apply_template_settings(client, link)
 
     await sync_order(session, client, order, link)
 
@@ -32,7 +32,7 @@ async def test_restores_the_previous_mode_when_the_order_is_synced(
 async def test_restores_the_mode_when_the_order_is_cancelled(
     session, client, order, link, responding_tracker
 ):
-    await apply_kit_settings(client, link)
+    await apply_template_settings(client, link)
 
     await cancel_order(session, order.id)
     await session.commit()
@@ -41,7 +41,7 @@ async def test_restores_the_mode_when_the_order_is_cancelled(
 
 
 async def test_restores_the_mode_when_the_link_is_removed(client, order, link, responding_tracker):
-    await apply_kit_settings(client, link)
+    await apply_template_settings(client, link)
 
     await push_successfully(client, build_delete_item(order, "deviceLink", link.id))
 
@@ -51,7 +51,7 @@ async def test_restores_the_mode_when_the_link_is_removed(client, order, link, r
 async def test_keeps_sleep_disabled_on_another_unfinished_order(
     session, client, technician, order, link, device, responding_tracker
 ):
-    await apply_kit_settings(client, link)
+    await apply_template_settings(client, link)
     next_link = await create_link(session, await create_order(session, technician), device)
 
     await sync_order(session, client, order, link)
@@ -65,7 +65,7 @@ async def test_keeps_the_previous_mode_if_the_connection_ends_during_the_write(
 ):
     tracker = responding_tracker
     tracker.handle_setparam = lambda _response: tracker.writer.close()
-    command = await post_command(client, build_kit_settings(link))
+    command = await post_command(client, build_template_settings(link))
     await wait_until(tracker.writer.is_closing)
     tracker.handle_setparam = tracker.send_response
     await serve_tracker(port, tracker)

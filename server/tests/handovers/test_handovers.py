@@ -6,7 +6,7 @@ from firstfix.handovers import service
 from firstfix.orders.service import cancel_order
 from firstfix.periodic_jobs import run_periodic_jobs
 from firstfix.tasks import run_in_background
-from tests.commands.kits import PLATFORM_ADDRESS, set_fleet_platform, sync_order
+from tests.commands.orders import PLATFORM_ADDRESS, set_fleet_platform, sync_order
 from tests.factories import create_link, create_order
 from tests.handovers.requests import (
     expire_handovers,

@@ -35,7 +35,7 @@ async def templates(session):
         ("wired", "De-install", "any-removal"),
     ],
 )
-async def test_kit_and_job_type_select_the_guide(
+async def test_template_name_and_work_order_type_select_the_guide(
     session, session_factory, kit, job_type, expected_slug
 ):
     await import_rows(session_factory, ImportKind.ORDERS, ROW | {"kit": kit, "job_type": job_type})
@@ -45,7 +45,9 @@ async def test_kit_and_job_type_select_the_guide(
 
 
 @pytest.mark.parametrize(("kit", "job_type"), [("asset", "swap"), ("wired-swap", "removal")])
-async def test_kit_without_a_guide_of_the_job_type_is_refused(session_factory, kit, job_type):
+async def test_template_name_without_a_guide_of_the_work_order_type_is_refused(
+    session_factory, kit, job_type
+):
     row = ROW | {"kit": kit, "job_type": job_type}
 
     [error] = await list_import_errors(session_factory, ImportKind.ORDERS, row)

@@ -1,6 +1,6 @@
 import hashlib
 
-from tests.commands.kits import sync_order
+from tests.commands.orders import sync_order
 from tests.commands.requests import build_firmware_check, get_device_state, post_command
 from tests.factories import create_link, create_order
 from tests.integrations.fleet_platform import build_record

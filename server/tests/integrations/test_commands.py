@@ -4,11 +4,11 @@ from uuid import uuid4
 
 from firstfix.gateway.connection_records import Handshake, record_connections
 from firstfix.integrations import commands
-from tests.commands.kits import PLATFORM_ADDRESS, set_fleet_platform, sync_order
+from tests.commands.orders import PLATFORM_ADDRESS, set_fleet_platform, sync_order
 from tests.commands.requests import (
     build_firmware_check,
-    build_kit_settings,
     build_set_param,
+    build_template_settings,
     poll_command,
     post_command,
 )
@@ -65,7 +65,7 @@ async def test_restores_sleep_and_then_sets_the_server_address(
     session, client, platform, order, link
 ):
     await set_fleet_platform(session, order)
-    await post_command(client, build_kit_settings(link))
+    await post_command(client, build_template_settings(link))
     await platform.execute_next_command(previousSleepMode=3)
     await sync_order(session, client, order, link)
 

@@ -4,7 +4,7 @@ from datetime import timedelta
 import pytest
 
 from firstfix.commands import device_state
-from tests.commands.kits import create_kit_order
+from tests.commands.orders import create_template_order
 from tests.commands.requests import (
     build_set_param,
     get_check,
@@ -65,7 +65,7 @@ async def test_run_passes_with_a_record_from_after_an_apn_change(client, platfor
 async def test_input_test_observes_posted_records(
     session, client, technician, create_platform, device
 ):
-    link = await create_link(session, await create_kit_order(session, technician), device)
+    link = await create_link(session, await create_template_order(session, technician), device)
     platform = await create_platform(device.company_id)
     test, _ = await asyncio.gather(
         start_input_test(client, link),

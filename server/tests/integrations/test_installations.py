@@ -1,7 +1,7 @@
 import pytest
 
 from firstfix.sync.changes import reset_epoch
-from tests.commands.kits import sync_order
+from tests.commands.orders import sync_order
 from tests.factories import create_link, create_order
 
 

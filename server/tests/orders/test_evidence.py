@@ -110,7 +110,7 @@ async def test_phone_cannot_forge_a_report_or_a_photo(client, order, overrides):
     assert get_error(response) == (422, "invalid_request")
 
 
-async def test_phone_cannot_delete_an_office_document(session, client, order):
+async def test_phone_cannot_delete_an_admin_document(session, client, order):
     document = await create_attachment(session, order, created_by_id=None)
 
     response = await push_items(client, build_delete_item(order, "attachment", document.id))

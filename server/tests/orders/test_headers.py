@@ -94,14 +94,14 @@ async def test_times_are_returned_in_utc(client, order):
 
 
 @pytest.mark.parametrize("change_order", [cancel_order, update_order_header])
-async def test_office_cannot_change_a_completed_order(session, technician, change_order):
+async def test_admin_cannot_change_a_completed_order(session, technician, change_order):
     order = await create_order(session, technician, progress=OrderProgress.COMPLETED)
 
     with pytest.raises(OrderCompletedError):
         await change_order(session, order.id)
 
 
-async def test_office_cannot_give_a_self_installer_a_technician_guide(session):
+async def test_admin_cannot_give_a_self_installer_a_technician_guide(session):
     template = await create_template(session, self_install_allowed=False)
     self_installer = await create_self_installer(session)
 

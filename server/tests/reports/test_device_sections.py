@@ -12,8 +12,8 @@ from tests.factories import create_diagnostic_run, create_link, save_record
 from tests.reports.builders import COMPLETED_AT, create_note, download_text
 
 MINUTE = timedelta(minutes=1)
-KIT_COMMAND = {
-    "kind": "apply_kit_settings",
+TEMPLATE_COMMAND = {
+    "kind": "apply_template_settings",
     "payload": {
         "parameters": [{"parameter": "reportingIntervalSeconds", "value": 30}],
         "sensors": ["temperature_1"],
@@ -86,8 +86,8 @@ async def test_states_a_firmware_override(session, client, order, link, expected
         ({"responded_at": COMPLETED_AT}, "APN: m2m.example 14 Jul 2026, 08:41 UTC Acknowledged"),
         ({"responded_at": None}, "Device did not respond"),
         ({"kind": "calibrate", "payload": {"sensor": "accelerometer"}}, "Calibrate the accelero"),
-        (KIT_COMMAND, "Kit settings Reporting interval: 30 s Ignition source: wired input"),
-        (KIT_COMMAND, "Readings: temperature probe 1, door switch"),
+        (TEMPLATE_COMMAND, "Kit settings Reporting interval: 30 s Ignition source: wired input"),
+        (TEMPLATE_COMMAND, "Readings: temperature probe 1, door switch"),
     ],
 )
 async def test_prints_a_command(session, client, order, link, overrides, expected_text):

@@ -51,7 +51,7 @@ function keepUnsentColumns(
   return { ...order, ...Object.fromEntries(entries) };
 }
 
-async function reportOfficeChanges(
+async function reportAdminChanges(
   transaction: Transaction,
   localOrder: WorkOrder,
   order: WorkOrderAggregate,
@@ -78,7 +78,7 @@ async function saveOrderRows(
     const order = rowsById.get(localOrder.id) as WorkOrderAggregate;
     const row = keepUnsentColumns(order, localOrder, hasUnsentChange);
     rowsById.set(row.id, row);
-    await reportOfficeChanges(transaction, localOrder, row);
+    await reportAdminChanges(transaction, localOrder, row);
   }
   await upsertRows(transaction, workOrders, [...rowsById.values()]);
 }

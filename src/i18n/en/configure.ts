@@ -32,7 +32,7 @@ export const configure = {
     selfInstall:
       'Your tracker’s software is out of date. Ask your supplier to update or approve it before you finish.',
   },
-  kit: {
+  templateSettings: {
     command: 'Kit settings',
     apply: 'Apply kit settings',
     state: {

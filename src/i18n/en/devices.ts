@@ -41,9 +41,9 @@ export const devices = {
       'It is linked to another vehicle. That link ends, and the move goes in this order’s notes.',
     confirm: 'Move it here',
   },
-  outsideKit: {
+  unsupportedModel: {
     title: 'Not in this kit',
-    message: 'The guide for “{{kit}}” covers {{models}}. Its wiring may not fit a {{model}}.',
+    message: 'The guide for “{{template}}” covers {{models}}. Its wiring may not fit a {{model}}.',
     warning: 'This model is not in the kit, so the guide’s wiring may not fit it.',
     confirm: 'Link anyway',
   },
@@ -52,7 +52,7 @@ export const devices = {
     labelHint: 'Both numbers are on the tracker’s label.',
     imeiPlaceholder: '15 digits',
     serialPlaceholder: 'Letters and digits',
-    kitModels: 'Kit’s trackers',
+    templateModels: 'Kit’s trackers',
     modelRequired: 'Enter the model.',
     submit: 'Link device',
   },

@@ -35,7 +35,7 @@ export const configure: Translation<typeof source> = {
     selfInstall:
       'Le logiciel de votre traceur est trop ancien. Avant de terminer, demandez à votre fournisseur de le mettre à jour ou de le valider.',
   },
-  kit: {
+  templateSettings: {
     command: 'Paramètres du kit',
     apply: 'Appliquer les paramètres',
     state: {

@@ -45,10 +45,10 @@ export const devices: Translation<typeof source> = {
       'Il est associé à un autre véhicule. Il en sera dissocié, et le transfert sera noté sur cette intervention.',
     confirm: 'Transférer',
   },
-  outsideKit: {
+  unsupportedModel: {
     title: 'Modèle hors kit',
     message:
-      'Le guide « {{kit}} » couvre {{models}}. Son câblage peut ne pas convenir au modèle {{model}}.',
+      'Le guide « {{template}} » couvre {{models}}. Son câblage peut ne pas convenir au modèle {{model}}.',
     warning: 'Ce modèle est hors kit : le câblage du guide peut ne pas lui convenir.',
     confirm: 'Associer',
   },
@@ -57,7 +57,7 @@ export const devices: Translation<typeof source> = {
     labelHint: 'Les deux numéros sont sur l’étiquette du traceur.',
     imeiPlaceholder: '15 chiffres',
     serialPlaceholder: 'Lettres et chiffres',
-    kitModels: 'Traceurs du kit',
+    templateModels: 'Traceurs du kit',
     modelRequired: 'Saisissez le modèle.',
     submit: 'Associer le traceur',
   },

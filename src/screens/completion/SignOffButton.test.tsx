@@ -46,7 +46,7 @@ test('leaves the order waiting for diagnostics', async () => {
   expect(await screen.findByRole('heading', { name: 'Waiting for diagnostics' })).toBeOnTheScreen();
 });
 
-test('needs no reading for a kit without a key test', async () => {
+test('needs no reading for a template without a key test', async () => {
   await pressSignOff({ inputTests: [] });
 
   await pressButton('Save and test later');

@@ -8,28 +8,28 @@ import { useIsTechnician } from '@/hooks/useIsTechnician';
 import { SendButton, type SendButtonProps } from './SendButton';
 
 interface ConfigureActionsProps extends SendButtonProps {
-  needsKitSettings: boolean;
-  onApplyKitSettings: () => void;
+  needsTemplateSettings: boolean;
+  onApplyTemplateSettings: () => void;
   onOpenDiagnostics: () => void;
 }
 
 /** The primary action is the first that applies: typed changes, kit settings, Diagnostics. */
 export function ConfigureActions({
-  needsKitSettings,
-  onApplyKitSettings,
+  needsTemplateSettings,
+  onApplyTemplateSettings,
   onOpenDiagnostics,
   ...sendProps
 }: ConfigureActionsProps): ReactElement {
   const { t } = useTranslation();
   const isTechnician = useIsTechnician();
   const hasChanges = sendProps.form.changeCount > 0;
-  if (needsKitSettings && !hasChanges) {
+  if (needsTemplateSettings && !hasChanges) {
     return (
       <Button
         icon="sliders"
-        label={t('configure.kit.apply')}
+        label={t('configure.templateSettings.apply')}
         isLoading={sendProps.isSending}
-        onPress={onApplyKitSettings}
+        onPress={onApplyTemplateSettings}
       />
     );
   }

@@ -166,7 +166,7 @@ test('leads to Diagnostics when nothing is left to send', async () => {
   expect(await screen.findByText('Not run yet')).toBeOnTheScreen();
 });
 
-test('applies the kit settings in one tap', async () => {
+test('applies the template settings in one tap', async () => {
   const { tracker } = await renderConfigure();
   await pressButton('Apply kit settings');
   await waitForCountdown();
@@ -176,7 +176,7 @@ test('applies the kit settings in one tap', async () => {
   expect(await screen.findByText('Kit settings applied')).toBeOnTheScreen();
 });
 
-test('offers the kit settings again after a failure', async () => {
+test('offers the template settings again after a failure', async () => {
   const { expireCommands } = await renderConfigure();
   await pressButton('Apply kit settings');
   await waitForCountdown();
@@ -186,7 +186,7 @@ test('offers the kit settings again after a failure', async () => {
   expect(await screen.findByRole('button', { name: 'Apply kit settings' })).toBeOnTheScreen();
 });
 
-test('opens the calibration of a sensor of the kit', async () => {
+test('opens the calibration of a sensor of the template', async () => {
   const sensorRanges = [{ sensor: 'fuel_level_1', min: 1, max: 4095 }];
   await renderConfigure({ order: { template: { sensorRanges } } });
 

@@ -11,9 +11,9 @@ import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import {
   type CommandAction,
-  getKitSettingsState,
+  getTemplateSettingsState,
   isCommandPending,
-  KIT_SETTINGS_ACTION,
+  TEMPLATE_SETTINGS_ACTION,
 } from '@/domain/commands';
 import type { ParameterChange } from '@/domain/parameters';
 import { useDeviceState } from '@/hooks/useDeviceState';
@@ -27,10 +27,10 @@ import { CommandSection } from './CommandSection';
 import { ConfigureActions } from './ConfigureActions';
 import { ConnectionBadge, ConnectionBanner } from './ConnectionStatus';
 import { FirmwareCard } from './FirmwareCard';
-import { KitSettingsCard } from './KitSettingsCard';
 import { OldParametersCard } from './OldParametersCard';
 import { ParameterCard } from './ParameterCard';
 import { SensorSection } from './SensorSection';
+import { TemplateSettingsCard } from './TemplateSettingsCard';
 import { useParameterForm } from './useParameterForm';
 import { DeviceSelector } from '../devices/DeviceSelector';
 import { getDeviceCaption } from '../devices/deviceText';
@@ -58,8 +58,9 @@ function DeviceConfiguration(selection: DeviceSelection): ReactElement {
   const enqueueing = useServiceMutation(enqueueCommands);
   const commands = detail.commands.filter(({ deviceId }) => deviceId === device.id);
   const form = useParameterForm(liveState.state, commands);
-  const kitState = getKitSettingsState(commands);
-  const needsKitSettings = isTechnician && (kitState === 'unsent' || kitState === 'failed');
+  const templateState = getTemplateSettingsState(commands);
+  const needsTemplateSettings =
+    isTechnician && (templateState === 'unsent' || templateState === 'failed');
   const isSwap = detail.template.workOrderType === 'swap';
 
   function enqueueActions(actions: CommandAction[], onSuccess?: () => void): void {
@@ -78,8 +79,8 @@ function DeviceConfiguration(selection: DeviceSelection): ReactElement {
     const actions = changes.map((payload) => ({ kind: 'set_param' as const, payload }));
     Keyboard.dismiss();
     // Applied later, the kit's parameters would replace those copied from the old tracker.
-    const kitActions = isSwap && needsKitSettings ? [KIT_SETTINGS_ACTION] : [];
-    enqueueActions([...kitActions, ...actions], form.markAsSent);
+    const templateActions = isSwap && needsTemplateSettings ? [TEMPLATE_SETTINGS_ACTION] : [];
+    enqueueActions([...templateActions, ...actions], form.markAsSent);
   }
 
   const sectionProps = { commands, isReadOnly, onEnqueue: enqueueActions };
@@ -95,9 +96,9 @@ function DeviceConfiguration(selection: DeviceSelection): ReactElement {
     <ConfigureActions
       form={form}
       isSending={enqueueing.isPending}
-      needsKitSettings={needsKitSettings}
+      needsTemplateSettings={needsTemplateSettings}
       onSend={sendChanges}
-      onApplyKitSettings={() => enqueueActions([KIT_SETTINGS_ACTION])}
+      onApplyTemplateSettings={() => enqueueActions([TEMPLATE_SETTINGS_ACTION])}
       onOpenDiagnostics={() =>
         navigation.popTo('Diagnostics', { workOrderId, deviceId: device.id })
       }
@@ -115,10 +116,10 @@ function DeviceConfiguration(selection: DeviceSelection): ReactElement {
       <FirmwareCard {...selection} {...sectionProps} isTechnician={isTechnician} />
       {isTechnician && !isReadOnly && (
         <>
-          <KitSettingsCard
+          <TemplateSettingsCard
             template={detail.template}
-            state={kitState}
-            isExpanded={needsKitSettings}
+            state={templateState}
+            isExpanded={needsTemplateSettings}
           />
           {isSwap && <OldParametersCard detail={detail} form={form} />}
           <ParameterCard form={form} isReading={liveState.isReading} />

@@ -10,8 +10,8 @@ export function getCommandTitle(command: ConfigCommand): string {
       return i18n.t(`configure.parameter.${payload.parameter}.command`, { value: payload.value });
     case 'firmware_check':
       return i18n.t('configure.firmware.command');
-    case 'apply_kit_settings':
-      return i18n.t('configure.kit.command');
+    case 'apply_template_settings':
+      return i18n.t('configure.templateSettings.command');
     case 'calibrate':
       return i18n.t(`configure.sensor.${payload.sensor}.command`);
   }

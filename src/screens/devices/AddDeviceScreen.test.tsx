@@ -95,7 +95,7 @@ describe('linking', () => {
     expect((await readOrder()).devices).toEqual([]);
   });
 
-  test('asks before linking a model that is not in the kit', async () => {
+  test('asks before linking a model that is not in the template', async () => {
     await renderAddDevice({ device: { model: 'Teltonika FMB003' } });
 
     await pressButton(/Teltonika FMB003/);

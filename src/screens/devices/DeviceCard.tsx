@@ -9,7 +9,7 @@ import { IconTile } from '@/components/IconTile';
 import { Column, Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import type { DeviceSummary } from '@/database/queries/deviceSearch';
-import { isModelInKit } from '@/domain/deviceModels';
+import { isModelSupported } from '@/domain/deviceModels';
 import { formatImei } from '@/domain/imei';
 import { i18n } from '@/i18n';
 import type { OrderDetail } from '@/services/orders/orderDetail';
@@ -40,11 +40,11 @@ function getLinkBadge({ id, vehicleId, plate }: DeviceSummary, detail?: OrderDet
 export function DeviceCard({ device, detail, searchKey, onPress }: DeviceCardProps): ReactElement {
   const { t } = useTranslation();
   const { imei, serial, model, firmware } = device;
-  const isOutsideKit = detail !== undefined && !isModelInKit(model, detail.template);
+  const isUnsupportedModel = detail !== undefined && !isModelSupported(model, detail.template);
   return (
     <Card onPress={onPress}>
       <Row>
-        <IconTile icon="microchip" tone={isOutsideKit ? 'neutral' : 'info'} />
+        <IconTile icon="microchip" tone={isUnsupportedModel ? 'neutral' : 'info'} />
         <Column fill gap="none">
           <Text variant="bodyStrong">{getModelName(device)}</Text>
           <Text variant="monospaceSmall">
@@ -54,9 +54,9 @@ export function DeviceCard({ device, detail, searchKey, onPress }: DeviceCardPro
               searchKey={searchKey}
             />
           </Text>
-          {isOutsideKit && (
+          {isUnsupportedModel && (
             <Text variant="caption" color="muted">
-              {t('devices.outsideKit.title')}
+              {t('devices.unsupportedModel.title')}
             </Text>
           )}
         </Column>

@@ -26,10 +26,10 @@ export function LinkFeedback({ detail, linking }: LinkFeedbackProps): ReactEleme
   const request = linking.unconfirmedRequest;
   if (!request) return <ErrorBanner error={linking.error} />;
 
-  const { device, isRelink, isOutsideKit } = request;
-  const kitWarning = t('devices.outsideKit.message', {
+  const { device, isRelink, isUnsupportedModel } = request;
+  const modelWarning = t('devices.unsupportedModel.message', {
     model: getModelName(device),
-    kit: detail.template.name,
+    template: detail.template.name,
     models: detail.template.appliesToModels.join(', '),
   });
   const sheetProps = {
@@ -55,9 +55,9 @@ export function LinkFeedback({ detail, linking }: LinkFeedbackProps): ReactEleme
     return (
       <ConfirmSheet
         {...sheetProps}
-        title={t('devices.outsideKit.title')}
-        message={kitWarning}
-        confirmLabel={t('devices.outsideKit.confirm')}
+        title={t('devices.unsupportedModel.title')}
+        message={modelWarning}
+        confirmLabel={t('devices.unsupportedModel.confirm')}
       />
     );
   }
@@ -79,7 +79,7 @@ export function LinkFeedback({ detail, linking }: LinkFeedbackProps): ReactEleme
           {joinDetails(getDeviceCaption(device), device.companyName)}
         </Text>
       </Card>
-      {isOutsideKit && <Banner tone="accent" message={kitWarning} />}
+      {isUnsupportedModel && <Banner tone="accent" message={modelWarning} />}
     </ConfirmSheet>
   );
 }

@@ -14,7 +14,7 @@ import { ScanButton } from '@/components/scanner/ScanButton';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { SectionHeader } from '@/components/SectionHeader';
-import { isModelInKit } from '@/domain/deviceModels';
+import { isModelSupported } from '@/domain/deviceModels';
 import { validateSerial } from '@/domain/identifiers';
 import { validateImei } from '@/domain/imei';
 import { useServiceMutation } from '@/hooks/useServiceMutation';
@@ -52,12 +52,12 @@ function NewDeviceForm({ detail, initialImei, isRemoval }: NewDeviceFormProps): 
   const { t } = useTranslation();
   const creation = useServiceMutation(createDevice);
   const linking = useDeviceLinking(detail, isRemoval);
-  const kitModels = detail.template.appliesToModels;
+  const templateModels = detail.template.appliesToModels;
   const { control, handleSubmit, setValue } = useForm<Required<NewDeviceInput>>({
     defaultValues: {
       imei: initialImei,
       serial: '',
-      model: kitModels[0] ?? '',
+      model: templateModels[0] ?? '',
       simPhoneNumber: '',
       iccid: '',
     },
@@ -66,7 +66,7 @@ function NewDeviceForm({ detail, initialImei, isRemoval }: NewDeviceFormProps): 
   });
   const [imei, serial, model] = useWatch({ control, name: ['imei', 'serial', 'model'] });
   const imeiError = validateImei(imei);
-  const isOutsideKit = model.trim() !== '' && !isModelInKit(model, detail.template);
+  const isUnsupportedModel = model.trim() !== '' && !isModelSupported(model, detail.template);
 
   function fillField(name: keyof NewDeviceInput, value: string): void {
     setValue(name, value, { shouldDirty: true, shouldValidate: true });
@@ -123,15 +123,15 @@ function NewDeviceForm({ detail, initialImei, isRemoval }: NewDeviceFormProps): 
           name="model"
           label={t('devices.field.model')}
           autoCorrect={false}
-          warning={isOutsideKit ? t('devices.outsideKit.warning') : undefined}
+          warning={isUnsupportedModel ? t('devices.unsupportedModel.warning') : undefined}
         />
-        <Row role="radiogroup" aria-label={t('devices.new.kitModels')} gap="xs" wrap>
-          {kitModels.map((kitModel) => (
+        <Row role="radiogroup" aria-label={t('devices.new.templateModels')} gap="xs" wrap>
+          {templateModels.map((templateModel) => (
             <Chip
-              key={kitModel}
-              label={kitModel}
-              isSelected={kitModel === model}
-              onPress={() => fillField('model', kitModel)}
+              key={templateModel}
+              label={templateModel}
+              isSelected={templateModel === model}
+              onPress={() => fillField('model', templateModel)}
             />
           ))}
         </Row>

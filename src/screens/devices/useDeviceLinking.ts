@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import type { DeviceSummary } from '@/database/queries/deviceSearch';
-import { isModelInKit } from '@/domain/deviceModels';
+import { isModelSupported } from '@/domain/deviceModels';
 import { useServiceMutation } from '@/hooks/useServiceMutation';
 import { type RootNavigation, useRootNavigation } from '@/navigation/useRootNavigation';
 import { linkDevice } from '@/services/devices/deviceLinks';
@@ -14,7 +14,7 @@ interface LinkRequest {
   device: DeviceSummary;
   isRelink: boolean;
   isRemoval: boolean;
-  isOutsideKit: boolean;
+  isUnsupportedModel: boolean;
 }
 
 export interface DeviceLinking {
@@ -64,9 +64,10 @@ export function useDeviceLinking(
       device,
       isRelink: vehicleId !== null && vehicleId !== order.vehicleId,
       isRemoval,
-      isOutsideKit: !isRemoval && model !== acceptedModel && !isModelInKit(model, template),
+      isUnsupportedModel:
+        !isRemoval && model !== acceptedModel && !isModelSupported(model, template),
     };
-    if (request.isRelink || request.isOutsideKit) setUnconfirmedRequest(request);
+    if (request.isRelink || request.isUnsupportedModel) setUnconfirmedRequest(request);
     else confirmLink(request);
   }
 

@@ -13,7 +13,7 @@ async function renderForm() {
   await renderApp(context, { name: 'NewOrder' });
 }
 
-it('needs only the plate when the company and kit repeat', async () => {
+it('needs only the plate when the company and template repeat', async () => {
   await renderForm();
   await fillField('Plate', 'ab-123-cd');
 
@@ -43,7 +43,7 @@ it('creates the first company inline', async () => {
   expect(await screen.findByText('Harbour Couriers')).toBeOnTheScreen();
 });
 
-it('selects no kit for a first order when there are several', async () => {
+it('selects no template for a first order when there are several', async () => {
   const context = await createTestContext();
   await insertTemplate(context);
   await insertTemplate(context, { slug: 'fuel-level-sensor', name: 'Fuel level sensor' });

@@ -76,7 +76,7 @@ function NewOrderForm({ options }: { options: NewOrderOptions }): ReactElement {
           companyId={company.isNew ? null : company.id || null}
           autoFocus={options.site !== null}
         />
-        <SectionHeader title={t('orders.form.kit')} />
+        <SectionHeader title={t('orders.form.template')} />
         <TemplateField templates={options.templates} />
         <SectionHeader title={t('orders.form.scheduled')} />
         <ScheduleField />

@@ -81,7 +81,7 @@ test('refuses a self-installer', async () => {
   await expect(createAndReadOrder()).rejects.toMatchObject({ code: 'technician_only' });
 });
 
-test('offers the current revision of the kit that was used last', async () => {
+test('offers the current revision of the template that was used last', async () => {
   await insertOrder(context, { template: { revision: 1 } });
   const template = await insertTemplate(context, { revision: 2 });
 

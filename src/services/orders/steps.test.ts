@@ -45,7 +45,7 @@ test('keeps a step confirmed after a later edit', async () => {
   expect((await readWorkOrder(context, order.id)).doneStepIds).toEqual(['power']);
 });
 
-test('keeps the pinned revision when the office changes the template', async () => {
+test('keeps the pinned revision when an admin changes the template', async () => {
   await saveCurrentStep(context, { workOrderId: order.id, stepId: 'power' });
   const templateId = (await insertTemplate(context, { revision: 2 })).id;
 

@@ -166,7 +166,7 @@ test('a late refresh response does not undo a sign-out', async () => {
   expect(state.status).toBe('signed_out');
 });
 
-test('notices when the office turns self-install off', async () => {
+test('notices when an admin turns self-install off', async () => {
   const { app, server } = await startSignedInApp();
   server.handlers['/sync/pull'] = () => buildErrorResponse(403, 'self_install_disabled');
   server.handlers['/auth/me'] = () =>

@@ -118,7 +118,7 @@ test("takes the server's merged step result once the local one is acknowledged",
   expect((await fixture.readOrder()).stepResults).toEqual(stepResults);
 });
 
-test("keeps an unsent completion and takes the office's header", async () => {
+test("keeps an unsent completion and takes an admin's header", async () => {
   const fixture = await createSyncFixture();
   await enqueueCompletion(fixture.context, fixture.workOrderId);
 

@@ -67,7 +67,7 @@ VIEWS = (
 )
 
 
-class BackOffice(Admin):
+class AdminSite(Admin):
     @staticmethod
     def get_save_redirect_url(request: Request, *_args: Any, **_kwargs: Any) -> str:  # noqa: ANN401
         url: str = request.state.save_redirect_url
@@ -84,7 +84,7 @@ def create_admin_app(engine: AsyncEngine, media_store: MediaStore) -> FastAPI:
     app.mount("/assets", StaticFiles(packages=[("firstfix.admin", "assets")]))
 
     # It mounts itself at the root, so it has to follow the other routes.
-    admin = BackOffice(
+    admin = AdminSite(
         app, engine, base_url="", templates_dir=str(Path(__file__).parent / "templates")
     )
     admin.templates.env.filters.update(TEMPLATE_FILTERS)

@@ -6,9 +6,9 @@ from uuid import UUID
 
 from pydantic import Field, TypeAdapter
 
-from firstfix.commands.kit_settings import KitSettingsSchema, ReadingSettingsSchema
 from firstfix.commands.parameters import ParameterPayload
 from firstfix.commands.schemas import CalibratePayload, FirmwareCheckPayload
+from firstfix.commands.template_settings import ReadingSettingsSchema, TemplateSettingsSchema
 from firstfix.schemas import Schema
 
 
@@ -42,9 +42,9 @@ class CalibrateDelivery(DeliveryHeader):
     payload: CalibratePayload
 
 
-class KitSettingsDelivery(DeliveryHeader):
-    kind: Literal["apply_kit_settings"]
-    payload: KitSettingsSchema
+class TemplateSettingsDelivery(DeliveryHeader):
+    kind: Literal["apply_template_settings"]
+    payload: TemplateSettingsSchema
 
 
 class RefreshDelivery(DeliveryHeader):
@@ -68,7 +68,7 @@ Delivery = Annotated[
     SetParamDelivery
     | FirmwareCheckDelivery
     | CalibrateDelivery
-    | KitSettingsDelivery
+    | TemplateSettingsDelivery
     | RefreshDelivery
     | SleepModeDelivery
     | ServerAddressDelivery,

@@ -7,10 +7,10 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from firstfix.clock import get_current_time
-from firstfix.commands.kit_settings import ReadingSettingsSchema
 from firstfix.commands.models import DeviceState
 from firstfix.commands.notifications import Channel, DeviceListener, send_notification
 from firstfix.commands.schemas import DeviceStateSchema
+from firstfix.commands.template_settings import ReadingSettingsSchema
 
 REFRESH_TIMEOUT = timedelta(seconds=15)
 # An offline tracker may be just reconnecting, so a refresh waits briefly for that too.

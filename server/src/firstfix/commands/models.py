@@ -22,7 +22,7 @@ class CommandKind(StrEnum):
     SET_PARAM = "set_param"
     FIRMWARE_CHECK = "firmware_check"
     CALIBRATE = "calibrate"
-    APPLY_KIT_SETTINGS = "apply_kit_settings"
+    APPLY_TEMPLATE_SETTINGS = "apply_template_settings"
 
 
 class CommandStatus(StrEnum):

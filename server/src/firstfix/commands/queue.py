@@ -16,8 +16,8 @@ from firstfix.commands.deliveries import (
     SleepModeDelivery,
     SleepModePayload,
 )
-from firstfix.commands.kit_settings import ReadingSettingsSchema
 from firstfix.commands.models import REFRESH_LIFETIME, ConfigCommand, DeviceState
+from firstfix.commands.template_settings import ReadingSettingsSchema
 from firstfix.devices.models import DeviceLink
 from firstfix.handovers.models import Handover
 from firstfix.handovers.results import select_deliverable_handovers

@@ -24,7 +24,7 @@ class FirmwareCheckPayload(Schema):
     pass
 
 
-class KitSettingsPayload(Schema):
+class TemplateSettingsPayload(Schema):
     """Empty, because the server takes the settings from the order's template."""
 
 
@@ -47,13 +47,13 @@ class CalibrateRequest(TrackerRequest):
     payload: CalibratePayload
 
 
-class KitSettingsRequest(TrackerRequest):
-    kind: Literal[CommandKind.APPLY_KIT_SETTINGS]
-    payload: KitSettingsPayload
+class TemplateSettingsRequest(TrackerRequest):
+    kind: Literal[CommandKind.APPLY_TEMPLATE_SETTINGS]
+    payload: TemplateSettingsPayload
 
 
 CommandRequest = Annotated[
-    SetParamRequest | FirmwareCheckRequest | CalibrateRequest | KitSettingsRequest,
+    SetParamRequest | FirmwareCheckRequest | CalibrateRequest | TemplateSettingsRequest,
     Field(discriminator="kind"),
 ]
 
@@ -79,7 +79,7 @@ class CalibrateCommandSchema(CommandProgressSchema, CalibrateRequest):
     pass
 
 
-class KitSettingsCommandSchema(CommandProgressSchema, KitSettingsRequest):
+class TemplateSettingsCommandSchema(CommandProgressSchema, TemplateSettingsRequest):
     pass
 
 
@@ -87,7 +87,7 @@ CommandVariant = (
     SetParamCommandSchema
     | FirmwareCheckCommandSchema
     | CalibrateCommandSchema
-    | KitSettingsCommandSchema
+    | TemplateSettingsCommandSchema
 )
 
 

@@ -11,11 +11,15 @@ from firstfix.auth.models import User
 from firstfix.auth.service import require_technician
 from firstfix.clock import get_current_time
 from firstfix.commands.access import authorize_request, get_visible_record
-from firstfix.commands.kit_settings import build_kit_settings, get_order_template
 from firstfix.commands.long_poll import reload_until
 from firstfix.commands.models import CommandKind, CommandStatus, ConfigCommand
 from firstfix.commands.notifications import Channel, DeviceListener, send_notification
-from firstfix.commands.schemas import CommandRequest, KitSettingsPayload, KitSettingsRequest
+from firstfix.commands.schemas import (
+    CommandRequest,
+    TemplateSettingsPayload,
+    TemplateSettingsRequest,
+)
+from firstfix.commands.template_settings import build_template_settings, get_order_template
 from firstfix.orders.models import WorkOrder
 from firstfix.sync.changes import record_change
 from firstfix.sync.models import SyncEntity
@@ -27,21 +31,23 @@ async def create_command(
     session: AsyncSession, user: User, request: CommandRequest
 ) -> ConfigCommand:
     if await session.get(ConfigCommand, request.id) is None:
-        if request.kind in (CommandKind.SET_PARAM, CommandKind.APPLY_KIT_SETTINGS):
+        if request.kind in (CommandKind.SET_PARAM, CommandKind.APPLY_TEMPLATE_SETTINGS):
             require_technician(user, "set parameters")
         order, _link = await authorize_request(session, user, request)
         await _insert_command(session, order, request)
     return await get_command(session, user, request.id)
 
 
-async def ensure_kit_settings(session: AsyncSession, order: WorkOrder, device_id: UUID) -> None:
-    """Send the kit settings, unless they are acknowledged or still pending on this order."""
-    request = KitSettingsRequest(
+async def ensure_template_settings(
+    session: AsyncSession, order: WorkOrder, device_id: UUID
+) -> None:
+    """Send the template settings, unless they are acknowledged or still pending on this order."""
+    request = TemplateSettingsRequest(
         id=uuid4(),
         work_order_id=order.id,
         device_id=device_id,
-        kind=CommandKind.APPLY_KIT_SETTINGS,
-        payload=KitSettingsPayload(),
+        kind=CommandKind.APPLY_TEMPLATE_SETTINGS,
+        payload=TemplateSettingsPayload(),
     )
     commands = await session.scalars(
         select(ConfigCommand).filter_by(
@@ -81,8 +87,8 @@ async def _insert_command(session: AsyncSession, order: WorkOrder, request: Comm
     now = get_current_time()
     deadline_at = now + timedelta(seconds=COMMAND_TIMEOUT_SECONDS)
     values = request.model_dump()
-    if request.kind == CommandKind.APPLY_KIT_SETTINGS:
-        settings = build_kit_settings(await get_order_template(session, order))
+    if request.kind == CommandKind.APPLY_TEMPLATE_SETTINGS:
+        settings = build_template_settings(await get_order_template(session, order))
         values["payload"] = settings.model_dump(by_alias=True)
     # A retry can arrive while the first request is still in progress.
     await session.execute(

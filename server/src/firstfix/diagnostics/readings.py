@@ -9,13 +9,13 @@ from firstfix.auth.models import User
 from firstfix.clock import get_current_time
 from firstfix.commands.access import authorize_request
 from firstfix.commands.device_state import refresh_device_state
-from firstfix.commands.kit_settings import (
+from firstfix.commands.models import DeviceState
+from firstfix.commands.notifications import DeviceListener
+from firstfix.commands.template_settings import (
     ReadingSettingsSchema,
     build_reading_settings,
     get_order_template,
 )
-from firstfix.commands.models import DeviceState
-from firstfix.commands.notifications import DeviceListener
 from firstfix.diagnostics.checks import get_missing_report_cause
 from firstfix.diagnostics.schemas import (
     DeviceStatusSchema,

@@ -6,9 +6,9 @@ from firstfix.calibrations.service import list_calibrations
 from firstfix.clock import get_current_time
 from firstfix.commands.access import authorize_request, get_visible_record
 from firstfix.commands.device_state import get_device_state, refresh_device_state
-from firstfix.commands.kit_settings import build_reading_settings, get_order_template
 from firstfix.commands.notifications import DeviceListener
-from firstfix.commands.service import ensure_kit_settings, has_apn_change_since
+from firstfix.commands.service import ensure_template_settings, has_apn_change_since
+from firstfix.commands.template_settings import build_reading_settings, get_order_template
 from firstfix.devices.models import DeviceLink
 from firstfix.diagnostics.checks import evaluate_checks
 from firstfix.diagnostics.input_checks import apply_meter_reading, evaluate_input
@@ -35,7 +35,7 @@ async def run_diagnostics(
         template = await get_order_template(session, order)
         if user.is_self_installer:
             # A self-installer cannot send settings, but their tracker needs the template's too.
-            await ensure_kit_settings(session, order, link.device_id)
+            await ensure_template_settings(session, order, link.device_id)
         await refresh_device_state(
             session, listener, link.device_id, build_reading_settings(template)
         )

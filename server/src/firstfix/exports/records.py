@@ -6,7 +6,7 @@ from sqlalchemy import cast, func, select
 from sqlalchemy.dialects.postgresql import JSONPATH
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from firstfix.commands.kit_settings import get_order_template
+from firstfix.commands.template_settings import get_order_template
 from firstfix.companies.schemas import CompanySchema
 from firstfix.devices.schemas import DeviceSchema
 from firstfix.exports.queries import ExportedOrder

@@ -4,9 +4,9 @@ from collections.abc import Mapping
 from contextlib import suppress
 
 from firstfix.commands.deliveries import Delivery
-from firstfix.commands.kit_settings import KitSettingsSchema, ReadingSettingsSchema
 from firstfix.commands.models import CommandErrorCode
 from firstfix.commands.results import TrackerResult, record_previous_sleep_mode
+from firstfix.commands.template_settings import ReadingSettingsSchema, TemplateSettingsSchema
 from firstfix.gateway.connection import TrackerConnection
 from firstfix.gateway.errors import CommandRejectedError
 from firstfix.gateway.parameter_exchanges import (
@@ -54,8 +54,8 @@ class Exchange:
             case "calibrate":
                 await self._connection.send_command(commands.CALIBRATE_ACCELEROMETER)
                 return TrackerResult()
-            case "apply_kit_settings":
-                return await self._apply_kit_settings(delivery.payload)
+            case "apply_template_settings":
+                return await self._apply_template_settings(delivery.payload)
             case "refresh":
                 return await self._refresh_state(delivery.payload)
             case "restore_sleep_mode":
@@ -74,7 +74,7 @@ class Exchange:
         version, revision = await self._connection.send_command(commands.GET_VERSION)
         return commands.format_firmware(version, revision)
 
-    async def _apply_kit_settings(self, settings: KitSettingsSchema) -> TrackerResult:
+    async def _apply_template_settings(self, settings: TemplateSettingsSchema) -> TrackerResult:
         error_code = await self._apply_reading_settings(settings)
         values_by_id: dict[int, str] = {}
         for payload in settings.parameters:

@@ -8,9 +8,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from firstfix.clock import get_current_time
 from firstfix.commands.errors import DeviceNotLinkedError
-from firstfix.commands.kit_settings import get_order_template
 from firstfix.commands.models import DeviceState
 from firstfix.commands.notifications import Channel, send_notification
+from firstfix.commands.template_settings import get_order_template
 from firstfix.companies.models import Company
 from firstfix.devices.models import DeviceLink
 from firstfix.handovers.errors import FleetPlatformMissingError

@@ -8,10 +8,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from firstfix.auth.models import User
 from firstfix.clock import get_current_time
 from firstfix.commands.access import authorize_request, get_visible_record
-from firstfix.commands.kit_settings import build_reading_settings, get_order_template
 from firstfix.commands.long_poll import reload_until
 from firstfix.commands.models import DeviceState
 from firstfix.commands.notifications import DeviceListener
+from firstfix.commands.template_settings import build_reading_settings, get_order_template
 from firstfix.devices.models import DeviceLink
 from firstfix.diagnostics.readings import request_new_status
 from firstfix.diagnostics.schemas import DeviceStatusSchema, RemediationKey

@@ -56,7 +56,7 @@ async def record_result(
     delivery = DELIVERY_ADAPTER.validate_python(request)
     if payload.error_code != CommandErrorCode.NO_RESPONSE:
         await upsert_state(session, delivery.device_id, integration_seen_at=get_current_time())
-    if payload.previous_sleep_mode and delivery.kind in ("apply_kit_settings", "refresh"):
+    if payload.previous_sleep_mode and delivery.kind in ("apply_template_settings", "refresh"):
         await record_previous_sleep_mode(session, delivery.device_id, payload.previous_sleep_mode)
     result = TrackerResult(payload.firmware, payload.parameters, payload.error_code)
     await record_delivery_result(session, delivery, result)

@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from firstfix.auth.models import User
 from firstfix.auth.service import require_technician
-from firstfix.commands.kit_settings import get_order_template
+from firstfix.commands.template_settings import get_order_template
 from firstfix.devices.models import Device
 from firstfix.documents.models import LibraryDocument
 from firstfix.errors import InvalidRequestError

@@ -11,7 +11,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from firstfix.auth.models import User
 from firstfix.auth.service import require_technician
 from firstfix.clock import get_current_time
-from firstfix.commands.kit_settings import get_order_template
+from firstfix.commands.template_settings import get_order_template
 from firstfix.database import set_columns
 from firstfix.devices.links import update_active_links
 from firstfix.errors import ForbiddenError

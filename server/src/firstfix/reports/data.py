@@ -42,7 +42,7 @@ class CaptionedPhoto:
 
 
 @dataclass(frozen=True)
-class OfficeRecord:
+class ArchiveRecord:
     review_flags: Sequence[ReviewFlag]
     runs: list[DiagnosticRunSchema]
 
@@ -71,7 +71,7 @@ class ReportData:
     signature: Attachment | None
     photos: list[CaptionedPhoto]
     documents: list[Attachment]
-    office_record: OfficeRecord | None
+    archive_record: ArchiveRecord | None
     has_omitted_inputs: bool = False
 
     @property
@@ -86,7 +86,7 @@ class ReportData:
 
     @property
     def is_archive_copy(self) -> bool:
-        return self.office_record is not None
+        return self.archive_record is not None
 
     @property
     def applicable_notes(self) -> list[OrderNote]:

@@ -1,5 +1,5 @@
-from firstfix.commands.kit_settings import KitSettingsSchema
 from firstfix.commands.models import CommandKind, ConfigCommand
+from firstfix.commands.template_settings import TemplateSettingsSchema
 from firstfix.devices.models import Device
 from firstfix.diagnostics.schemas import CheckName
 from firstfix.orders.models import FailureReason
@@ -59,16 +59,16 @@ def describe_command(command: ConfigCommand) -> list[str]:
         return ["Check the firmware"]
     if command.kind == CommandKind.CALIBRATE:
         return [f"Calibrate the {command.payload['sensor']}"]
-    if command.kind == CommandKind.APPLY_KIT_SETTINGS:
+    if command.kind == CommandKind.APPLY_TEMPLATE_SETTINGS:
         return [
             "Kit settings",
-            *_list_kit_settings(KitSettingsSchema.model_validate(command.payload)),
+            *_list_template_settings(TemplateSettingsSchema.model_validate(command.payload)),
         ]
     parameter_format = PARAMETER_FORMATS[str(command.payload["parameter"])]
     return [parameter_format.format(value=command.payload["value"])]
 
 
-def _list_kit_settings(settings: KitSettingsSchema) -> list[str]:
+def _list_template_settings(settings: TemplateSettingsSchema) -> list[str]:
     lines = [
         PARAMETER_FORMATS[item.parameter].format(value=item.value) for item in settings.parameters
     ]

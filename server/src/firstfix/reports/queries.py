@@ -26,9 +26,9 @@ from firstfix.orders.models import (
 )
 from firstfix.removals.models import DeviceRemoval
 from firstfix.reports.data import (
+    ArchiveRecord,
     CaptionedPhoto,
     InstalledDevice,
-    OfficeRecord,
     RemovedDevice,
     ReportData,
 )
@@ -78,7 +78,7 @@ async def load_report_data(
         signature=next((item for item in attachments if item.id == order.signature_media_id), None),
         photos=_list_captioned_photos(steps, attachments),
         documents=[item for item in attachments if item.kind in DOCUMENT_KINDS],
-        office_record=OfficeRecord(
+        archive_record=ArchiveRecord(
             review_flags=await _list_order_records(session, ReviewFlag, order.id),
             runs=sorted(runs, key=lambda run: run.ran_at),
         ),

@@ -14,7 +14,7 @@ def build_archive_data(data: ReportData) -> ReportData:
 
 def build_customer_data(data: ReportData) -> ReportData:
     public_data = _remove_inputs(build_archive_data(data), lambda requirement: requirement.internal)
-    return replace(public_data, notes=_list_customer_notes(data), office_record=None)
+    return replace(public_data, notes=_list_customer_notes(data), archive_record=None)
 
 
 def _list_customer_notes(data: ReportData) -> list[OrderNote]:

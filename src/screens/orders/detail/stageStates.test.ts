@@ -1,21 +1,25 @@
 import { getConfigurationState } from './stageStates';
 
-const APPLIED_KIT = { deviceId: 'first', kind: 'apply_kit_settings', status: 'acknowledged' };
-const SET_PARAMETER = { ...APPLIED_KIT, kind: 'set_param' };
+const APPLIED_TEMPLATE = {
+  deviceId: 'first',
+  kind: 'apply_template_settings',
+  status: 'acknowledged',
+};
+const SET_PARAMETER = { ...APPLIED_TEMPLATE, kind: 'set_param' };
 
 test.each([
   ['only another command', { commands: [SET_PARAMETER] }, 'unsent'],
   ['applied kit settings', {}, 'acknowledged'],
-  ['queued kit settings', { commands: [{ ...APPLIED_KIT, status: 'queued' }] }, 'pending'],
+  ['queued kit settings', { commands: [{ ...APPLIED_TEMPLATE, status: 'queued' }] }, 'pending'],
   [
     'failed kit settings before another command',
-    { commands: [{ ...APPLIED_KIT, status: 'failed' }, SET_PARAMETER] },
+    { commands: [{ ...APPLIED_TEMPLATE, status: 'failed' }, SET_PARAMETER] },
     'failed',
   ],
   ['a second tracker without them', { devices: [{ id: 'first' }, { id: 'second' }] }, 'unsent'],
   ['a closed order without them', { commands: [], isReadOnly: true }, 'skipped'],
 ])('derives the configuration state for %s', (_name, overrides, expected) => {
-  const detail = { devices: [{ id: 'first' }], commands: [APPLIED_KIT], ...overrides };
+  const detail = { devices: [{ id: 'first' }], commands: [APPLIED_TEMPLATE], ...overrides };
 
   expect(getConfigurationState(detail, 'technician')).toBe(expected);
 });

@@ -1,10 +1,10 @@
 import type { User } from '@/api/types';
-import { getKitSettingsState, type KitSettingsState } from '@/domain/commands';
+import { getTemplateSettingsState, type TemplateSettingsState } from '@/domain/commands';
 import type { DiagnosticsState } from '@/domain/diagnosticsState';
 import { getDeviceDiagnosticsState, getPendingCommands } from '@/services/completion/evidence';
 import type { OrderDetail } from '@/services/orders/orderDetail';
 
-export type ConfigurationState = KitSettingsState | 'noDevice' | 'automatic' | 'skipped';
+export type ConfigurationState = TemplateSettingsState | 'noDevice' | 'automatic' | 'skipped';
 
 export function getConfigurationState(detail: OrderDetail, role: User['role']): ConfigurationState {
   const { devices, commands, isReadOnly } = detail;
@@ -14,8 +14,8 @@ export function getConfigurationState(detail: OrderDetail, role: User['role']): 
   // The server sends a self-installer's kit settings with the first run.
   if (role === 'self_installer') return 'automatic';
   const state = devices
-    .map(({ id }) => getKitSettingsState(commands.filter(({ deviceId }) => deviceId === id)))
-    .find((kitState) => kitState !== 'acknowledged');
+    .map(({ id }) => getTemplateSettingsState(commands.filter(({ deviceId }) => deviceId === id)))
+    .find((templateState) => templateState !== 'acknowledged');
   return state === 'unsent' && isReadOnly ? 'skipped' : (state ?? 'acknowledged');
 }
 

@@ -26,7 +26,7 @@ function TemplateRow({ template, trailingIcon, onPress }: TemplateRowProps): Rea
     <ListRow
       icon={isIconName(template.icon) ? template.icon : 'toolbox'}
       title={template.name}
-      subtitle={t('orders.form.kitSummary', {
+      subtitle={t('orders.form.templateSummary', {
         count: template.steps.length,
         minutes: template.estimatedMinutes,
       })}
@@ -86,8 +86,8 @@ export function TemplateField({ templates }: { templates: GuideTemplate[] }): Re
         ) : (
           <ListRow
             icon="toolbox"
-            title={t('orders.form.chooseKit')}
-            subtitle={templates.length === 0 && t('orders.form.noKits')}
+            title={t('orders.form.chooseTemplate')}
+            subtitle={templates.length === 0 && t('orders.form.noTemplates')}
             isDisabled={templates.length === 0}
             onPress={() => setIsSheetVisible(true)}
           />
@@ -95,7 +95,7 @@ export function TemplateField({ templates }: { templates: GuideTemplate[] }): Re
       </ListCard>
       <BottomSheet
         isVisible={isSheetVisible}
-        title={t('orders.form.chooseKit')}
+        title={t('orders.form.chooseTemplate')}
         onClose={() => setIsSheetVisible(false)}
       >
         <ListCard>

@@ -38,7 +38,7 @@ export const orderFormSchema = vehicleFormSchema.extend({
     error: () => i18n.t('orders.form.companyRequired'),
   }),
   carrier: companyChoiceSchema,
-  templateId: z.string().min(1, { error: () => i18n.t('orders.form.kitRequired') }),
+  templateId: z.string().min(1, { error: () => i18n.t('orders.form.templateRequired') }),
   scheduledAt: z.string().nullable(),
   siteAddress: z.string(),
   instructions: z.string(),

@@ -9,8 +9,8 @@ from firstfix.admin.pages import load_record, render_page
 from firstfix.admin.views.fields import load_choices
 from firstfix.admin.views.order_form import select_assignee_names
 from firstfix.audit.models import AuditEvent
-from firstfix.commands.kit_settings import get_order_template
 from firstfix.commands.models import ConfigCommand
+from firstfix.commands.template_settings import get_order_template
 from firstfix.devices.firmware import is_firmware_sufficient
 from firstfix.devices.models import Device
 from firstfix.documents.models import LibraryDocument

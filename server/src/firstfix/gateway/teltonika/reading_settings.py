@@ -1,6 +1,6 @@
 """The parameters that make a tracker report what a template's checks read."""
 
-from firstfix.commands.kit_settings import ReadingSettingsSchema
+from firstfix.commands.template_settings import ReadingSettingsSchema
 from firstfix.templates.schemas import InputName, SensorName
 
 # For each parameter id, the values that are sufficient. The first is the one that is written.

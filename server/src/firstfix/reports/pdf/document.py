@@ -7,8 +7,8 @@ from firstfix.orders.models import NoteKind
 from firstfix.reports.data import ReportData
 from firstfix.reports.images import ReportImages
 from firstfix.reports.pdf import page, theme
+from firstfix.reports.pdf.archive_sections import build_archive_sections
 from firstfix.reports.pdf.device_sections import build_device_sections
-from firstfix.reports.pdf.office_sections import build_office_sections
 from firstfix.reports.pdf.order_sections import (
     build_document_section,
     build_note_section,
@@ -46,7 +46,7 @@ def _build_sections(data: ReportData, images: ReportImages) -> list[Flowable]:
         *build_note_section(data, "Notes", {NoteKind.FREE, NoteKind.RELINK}),
         *build_photo_section(data, images),
         *build_document_section(data),
-        *build_office_sections(data),
+        *build_archive_sections(data),
     ]
     # A visit report is short, so its photos follow on the first page.
     separator = [] if data.order.failure_reason else [PageBreak()]

@@ -18,7 +18,7 @@ class ReadingSettingsSchema(Schema):
     wired_ignition: bool = Field(description="Whether ignition must be read from its wired input.")
 
 
-class KitSettingsSchema(ReadingSettingsSchema):
+class TemplateSettingsSchema(ReadingSettingsSchema):
     parameters: list[ParameterPayload]
 
 
@@ -35,9 +35,9 @@ def build_reading_settings(template: GuideTemplateSchema) -> ReadingSettingsSche
     )
 
 
-def build_kit_settings(template: GuideTemplateSchema) -> KitSettingsSchema:
+def build_template_settings(template: GuideTemplateSchema) -> TemplateSettingsSchema:
     values = template.recommended_parameters.model_dump(by_alias=True, exclude_none=True)
     parameters = [{"parameter": name, "value": value} for name, value in values.items()]
-    return KitSettingsSchema.model_validate(
+    return TemplateSettingsSchema.model_validate(
         {**dict(build_reading_settings(template)), "parameters": parameters}
     )

@@ -3,7 +3,7 @@
 from reportlab.platypus import Flowable
 
 from firstfix.diagnostics.schemas import DiagnosticRunSchema
-from firstfix.reports.data import OfficeRecord, ReportData
+from firstfix.reports.data import ArchiveRecord, ReportData
 from firstfix.reports.labels import CHECK_LABELS
 from firstfix.reports.pdf import theme
 from firstfix.reports.pdf.elements import (
@@ -18,8 +18,8 @@ _SIM_COLUMNS = {"Tracker IMEI": 0.25, "Phone number": 0.28, "ICCID": 0.47}
 _RUN_COLUMNS = {"Run": 0.25, "Tracker IMEI": 0.2, "Findings": 0.42, "Result": 0.13}
 
 
-def build_office_sections(data: ReportData) -> list[Flowable]:
-    if data.office_record is None:
+def build_archive_sections(data: ReportData) -> list[Flowable]:
+    if data.archive_record is None:
         return []
     devices = [installed.device for installed in data.devices]
     sim_rows = [
@@ -27,15 +27,15 @@ def build_office_sections(data: ReportData) -> list[Flowable]:
         for device in devices
         if device.sim_phone_number or device.iccid
     ]
-    run_rows = [_build_run_row(data, run) for run in data.office_record.runs]
+    run_rows = [_build_run_row(data, run) for run in data.archive_record.runs]
     return [
-        *_build_order_section(data, data.office_record),
+        *_build_order_section(data, data.archive_record),
         *build_table_section("SIM cards", _SIM_COLUMNS, sim_rows),
         *build_table_section("All diagnostic runs", _RUN_COLUMNS, run_rows),
     ]
 
 
-def _build_order_section(data: ReportData, record: OfficeRecord) -> list[Flowable]:
+def _build_order_section(data: ReportData, record: ArchiveRecord) -> list[Flowable]:
     flag_labels = [flag.kind.replace("_", " ").capitalize() for flag in record.review_flags]
     values_by_label = {
         "Scheduled": format_time(data.order.scheduled_at, data.time_zone),

@@ -2,7 +2,7 @@ import { setTimeout } from 'node:timers/promises';
 
 import type { Device, PullPage, PushItem, Vehicle } from '@/api/types';
 
-import { officeUrl, settings } from './stack';
+import { adminUrl, settings } from './stack';
 import { setScenario } from '../dev/simulatorClient';
 import { getUrl } from '../dev/stack/settings';
 import testData from '../dev/test-data.json';
@@ -18,9 +18,9 @@ export interface ServerState extends Pick<PullPage, 'workOrders' | 'companies'> 
   appliedItems: PushItem[];
 }
 
-/** The endpoints are in server/tests/sync/office_app.py. */
-export async function callOffice(path: string, body?: unknown) {
-  const response = await fetch(`${officeUrl}/${path}`, {
+/** The endpoints are in server/tests/sync/admin_app.py. */
+export async function callAdminApi(path: string, body?: unknown) {
+  const response = await fetch(`${adminUrl}/${path}`, {
     method: 'POST',
     headers: { 'Content-Type': 'application/json' },
     body: JSON.stringify(body),
@@ -31,16 +31,16 @@ export async function callOffice(path: string, body?: unknown) {
 }
 
 export function readServerState(): Promise<ServerState> {
-  return callOffice('read-state');
+  return callAdminApi('read-state');
 }
 
 export async function resetServer() {
-  const fixtures = await callOffice('reset-data', IMEIS.slice(0, 2));
+  const fixtures = await callAdminApi('reset-data', IMEIS.slice(0, 2));
   // The gateway resolves an IMEI to a device id only when the tracker connects.
   for (const imei of IMEIS) await setScenario(getUrl(settings, 'simulator'), imei, 'healthy');
   return fixtures;
 }
 
 export async function waitForReports() {
-  while (await callOffice('has-pending-report')) await setTimeout(REPORT_POLL_INTERVAL_MS);
+  while (await callAdminApi('has-pending-report')) await setTimeout(REPORT_POLL_INTERVAL_MS);
 }

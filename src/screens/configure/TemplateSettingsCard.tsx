@@ -6,7 +6,7 @@ import { Card } from '@/components/Card';
 import { Icon, type IconName } from '@/components/Icon';
 import { Column, Row } from '@/components/Layout';
 import { Text } from '@/components/Text';
-import type { KitSettingsState } from '@/domain/commands';
+import type { TemplateSettingsState } from '@/domain/commands';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { i18n } from '@/i18n';
 import { createThemedStyles, radii, spacing } from '@/theme';
@@ -23,39 +23,43 @@ const PARAMETER_ICONS = [
   ['overspeedThresholdKmh', 'gauge-high'],
 ] as const;
 
-interface KitSetting {
+interface TemplateSetting {
   icon: IconName;
   text: string;
 }
 
-function listKitSettings({ recommendedParameters, wiredIgnition }: GuideTemplate): KitSetting[] {
-  const settings = PARAMETER_ICONS.flatMap<KitSetting>(([parameter, icon]) => {
+function listTemplateSettings({
+  recommendedParameters,
+  wiredIgnition,
+}: GuideTemplate): TemplateSetting[] {
+  const settings = PARAMETER_ICONS.flatMap<TemplateSetting>(([parameter, icon]) => {
     const value = recommendedParameters[parameter];
     if (value === null) return [];
     return { icon, text: i18n.t(`configure.parameter.${parameter}.command`, { value }) };
   });
-  if (wiredIgnition) settings.push({ icon: 'key', text: i18n.t('configure.kit.wiredIgnition') });
+  if (wiredIgnition)
+    settings.push({ icon: 'key', text: i18n.t('configure.templateSettings.wiredIgnition') });
   return [
     ...settings,
-    { icon: 'satellite-dish', text: i18n.t('configure.kit.readings') },
-    { icon: 'moon', text: i18n.t('configure.kit.sleep') },
+    { icon: 'satellite-dish', text: i18n.t('configure.templateSettings.readings') },
+    { icon: 'moon', text: i18n.t('configure.templateSettings.sleep') },
   ];
 }
 
-interface KitSettingsCardProps {
+interface TemplateSettingsCardProps {
   template: GuideTemplate;
-  state: KitSettingsState;
+  state: TemplateSettingsState;
   isExpanded: boolean;
 }
 
-export function KitSettingsCard({
+export function TemplateSettingsCard({
   template,
   state,
   isExpanded,
-}: KitSettingsCardProps): ReactElement {
+}: TemplateSettingsCardProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const title = t(`configure.kit.state.${state}`);
+  const title = t(`configure.templateSettings.state.${state}`);
   useAnnouncement(title);
   return (
     <Card borderTone={state === 'failed' ? 'danger' : undefined}>
@@ -70,7 +74,7 @@ export function KitSettingsCard({
       </Row>
       {isExpanded && (
         <Column gap="sm" style={styles.list}>
-          {listKitSettings(template).map(({ icon, text }) => (
+          {listTemplateSettings(template).map(({ icon, text }) => (
             <Row key={icon} gap="sm">
               <Column align="center" style={styles.icon}>
                 <Icon name={icon} size={13} color="info" />

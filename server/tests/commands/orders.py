@@ -8,7 +8,7 @@ from tests.sync.protocol import build_completion_item, push_successfully
 PLATFORM_ADDRESS = "fleet.example.com:20500"
 
 
-async def create_kit_order(session, assignee):
+async def create_template_order(session, assignee):
     template = await create_template(
         session,
         sensor_ranges=[

@@ -1,10 +1,10 @@
 import pytest
 
 from firstfix.gateway.teltonika.commands import MAX_COMMAND_LENGTH
-from tests.commands.kits import create_kit_order
+from tests.commands.orders import create_template_order
 from tests.commands.requests import (
-    apply_kit_settings,
-    build_kit_settings,
+    apply_template_settings,
+    build_template_settings,
     run_diagnostics,
 )
 from tests.factories import create_link, create_self_installer, save_record
@@ -14,19 +14,19 @@ from tests.sync.protocol import pull_order
 
 @pytest.fixture
 async def order(session, technician):
-    return await create_kit_order(session, technician)
+    return await create_template_order(session, technician)
 
 
 @pytest.fixture
 async def self_installation(session, create_client, device):
     customer = await create_self_installer(session)
     await save_record(session, device, {"company_id": customer.company_id})
-    link = await create_link(session, await create_kit_order(session, customer), device)
+    link = await create_link(session, await create_template_order(session, customer), device)
     return await create_client(customer), link
 
 
-async def test_one_command_writes_every_setting_of_the_kit(client, link, responding_tracker):
-    command = await apply_kit_settings(client, link)
+async def test_one_command_writes_every_setting_of_the_template(client, link, responding_tracker):
+    command = await apply_template_settings(client, link)
 
     assert command["status"] == "acknowledged"
     expected = {
@@ -43,7 +43,7 @@ async def test_one_command_writes_every_setting_of_the_kit(client, link, respond
 
 
 async def test_no_tracker_command_exceeds_the_length_limit(client, link, responding_tracker):
-    await apply_kit_settings(client, link)
+    await apply_template_settings(client, link)
 
     assert max(map(len, responding_tracker.commands)) <= MAX_COMMAND_LENGTH
 
@@ -51,7 +51,7 @@ async def test_no_tracker_command_exceeds_the_length_limit(client, link, respond
 async def test_keeps_a_priority_that_is_already_higher(client, link, responding_tracker):
     responding_tracker.parameters["50310"] = "2"
 
-    await apply_kit_settings(client, link)
+    await apply_template_settings(client, link)
 
     assert responding_tracker.parameters["50310"] == "2"
 
@@ -60,7 +60,7 @@ async def test_keeps_a_priority_that_is_already_higher(client, link, responding_
 async def test_fails_if_one_value_is_not_read_back(client, link, responding_tracker, parameter_id):
     responding_tracker.read_only_ids.add(parameter_id)
 
-    assert (await apply_kit_settings(client, link))["errorCode"] == "not_applied"
+    assert (await apply_template_settings(client, link))["errorCode"] == "not_applied"
 
 
 @pytest.mark.parametrize(
@@ -71,16 +71,16 @@ async def test_needs_every_element_except_the_vin(
 ):
     responding_tracker.unknown_ids.add(parameter_id)
 
-    assert (await apply_kit_settings(client, link))["errorCode"] == expected
+    assert (await apply_template_settings(client, link))["errorCode"] == expected
 
 
-async def test_self_installer_cannot_send_kit_settings(self_installation):
+async def test_self_installer_cannot_send_template_settings(self_installation):
     client, link = self_installation
 
-    assert (await client.post("/commands", json=build_kit_settings(link))).status_code == 403
+    assert (await client.post("/commands", json=build_template_settings(link))).status_code == 403
 
 
-async def test_runs_of_a_self_installer_apply_the_kit_settings_once(
+async def test_runs_of_a_self_installer_apply_the_template_settings_once(
     self_installation, responding_tracker
 ):
     client, link = self_installation
@@ -89,7 +89,7 @@ async def test_runs_of_a_self_installer_apply_the_kit_settings_once(
     await run_diagnostics(client, link)
 
     [command] = (await pull_order(client))["commands"]
-    assert (command["kind"], command["status"]) == ("apply_kit_settings", "acknowledged")
+    assert (command["kind"], command["status"]) == ("apply_template_settings", "acknowledged")
 
 
 async def test_run_of_a_technician_enables_elements_but_keeps_parameters(

@@ -14,7 +14,7 @@ import {
 import { readOpenedPdfText } from './support';
 import testData from '../dev/test-data.json';
 
-test('main job', async ({ page }) => {
+test('an installation, from sign-in to report', async ({ page }) => {
   const [imei] = testData.spareImeis;
   const login = await signInAsNewTechnician(page);
   await createOrder(page, 'AB-123-CD');
