@@ -35,7 +35,7 @@ async function openFirstOrder(adminPage: Page, query: string) {
 
 async function previewGuide(adminPage: Page, buffer: Buffer) {
   await followLinks(adminPage, 'Guides', 'Upload a guide');
-  await office
+  await adminPage
     .getByLabel('Guide file')
     .setInputFiles({ name: 'own.yaml', mimeType: 'text/yaml', buffer });
   await getButton(adminPage, 'Preview').click();
