@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 
 import { getDeviceState } from '@/database/queries/trackerState';
 import type { DeviceState } from '@/database/schema/tracker';
-import { refreshDeviceState } from '@/services/commands/refreshDeviceState';
+import { cacheDeviceState, refreshDeviceState } from '@/services/commands/refreshDeviceState';
 import type { LinkedDevice, OrderDetail } from '@/services/orders/orderDetail';
 import { useSyncStatusStore } from '@/store/syncStatusStore';
 
@@ -37,6 +37,16 @@ export function useDeviceState(detail: OrderDetail, device: LinkedDevice): LiveD
     enabled: isFocused && !detail.isReadOnly,
     refetchInterval: ({ state }) =>
       state.data?.connection === 'online' ? false : CONNECTION_POLL_INTERVAL_MS,
+    gcTime: 0,
+  });
+  // A pull can deliver an acknowledgement without the new state, and a refresh can predate it.
+  const acknowledgedCount = detail.commands.filter(
+    ({ deviceId, status }) => deviceId === device.id && status === 'acknowledged',
+  ).length;
+  useQuery({
+    queryKey: ['deviceStateAfterCommand', device.id, acknowledgedCount],
+    queryFn: () => cacheDeviceState(context, device.id, { refresh: false }),
+    enabled: isFocused && !detail.isReadOnly && acknowledgedCount > 0 && !refresh.isFetching,
     gcTime: 0,
   });
   return {

@@ -2,6 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { useSyncStatusStore } from '@/store/syncStatusStore';
 import { COMMAND_TIMEOUT_MS, createTrackerFixture } from '@/testing/createTrackerFixture';
+import { insertCommand } from '@/testing/insertRecords';
 import { fillField, pressButton } from '@/testing/interactions';
 import { renderApp } from '@/testing/renderApp';
 
@@ -48,6 +49,17 @@ describe('parameters', () => {
 
     await screen.findByDisplayValue('m2m.example');
     expect(screen.getByLabelText('Reporting interval')).toHaveDisplayValue('30');
+  });
+
+  test('shows the new value of a command whose acknowledgement a pull delivered', async () => {
+    const { context, device, tracker } = await renderConfigure();
+    await screen.findByDisplayValue('300');
+    await act(() => context.clock.advanceTime(0));
+    tracker.state.parameters.reportingIntervalSeconds = 30;
+
+    await act(() => insertCommand(context, device, { status: 'acknowledged' }));
+
+    expect(await screen.findByDisplayValue('30')).toBeOnTheScreen();
   });
 
   test('refuses a value outside the limits', async () => {

@@ -5,7 +5,7 @@ import { saveDeviceState } from '@/database/queries/trackerState';
 import type { ServiceContext } from '../context';
 import { type DeviceLinkReference, pushDeviceLink } from './deviceLink';
 
-async function cacheDeviceState(
+export async function cacheDeviceState(
   { api, database }: ServiceContext,
   deviceId: string,
   query: { refresh: boolean },
