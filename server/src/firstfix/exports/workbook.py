@@ -2,14 +2,13 @@ import asyncio
 import re
 from collections.abc import AsyncIterable, AsyncIterator, Callable
 from datetime import datetime
-from tempfile import TemporaryFile
+from pathlib import Path
+from tempfile import TemporaryDirectory
 from typing import NamedTuple
 from zoneinfo import ZoneInfo
 
-from openpyxl import Workbook
-from openpyxl.cell import Cell, WriteOnlyCell
-from openpyxl.styles import Font
-from openpyxl.utils import get_column_letter
+import anyio
+from xlsxwriter import Workbook
 
 from firstfix.admin.labels import REVIEW_FLAG_TEXTS, STATUS_BADGES
 from firstfix.exports.queries import ExportedOrder
@@ -79,48 +78,50 @@ COLUMNS = (
 
 
 class OrderSheet:
-    """openpyxl's write-only mode keeps the rows in a temporary file."""
+    """Keeps the rows in a temporary file beside `path`, until `workbook` is closed."""
 
-    def __init__(self, time_zone: ZoneInfo) -> None:
-        self.workbook = Workbook(write_only=True)
+    def __init__(self, path: Path, time_zone: ZoneInfo) -> None:
+        self.workbook = Workbook(path, {"constant_memory": True, "tmpdir": path.parent})
         self._time_zone = time_zone
-        self._sheet = self.workbook.create_sheet("Orders")
-        self._sheet.freeze_panes = "B2"
-        for number, column in enumerate(COLUMNS, start=1):
-            self._sheet.column_dimensions[get_column_letter(number)].width = column.width
-        header_cells = [WriteOnlyCell(self._sheet, column.title) for column in COLUMNS]
-        for cell in header_cells:
-            cell.font = Font(bold=True)
-        self._sheet.append(header_cells)
+        self._text_format = self.workbook.add_format({"num_format": "@"})
+        self._time_format = self.workbook.add_format({"num_format": "yyyy-mm-dd hh:mm"})
+        self._sheet = self.workbook.add_worksheet("Orders")
+        self._sheet.freeze_panes(1, 1)
+        header_format = self.workbook.add_format({"bold": True})
+        for index, column in enumerate(COLUMNS):
+            self._sheet.set_column(index, index, column.width)
+            self._sheet.write_string(0, index, column.title, header_format)
+        self._row_index = 0
 
     def append_orders(self, items: list[ExportedOrder]) -> None:
         for item in items:
-            self._sheet.append([self._build_cell(column.get_value(item)) for column in COLUMNS])
+            self._row_index += 1
+            for column_index, column in enumerate(COLUMNS):
+                self._write_cell(column_index, column.get_value(item))
 
-    def _build_cell(self, value: CellValue) -> Cell | float | None:
+    def _write_cell(self, column_index: int, value: CellValue) -> None:
+        if value is None or value == "":
+            return
+        # `Worksheet.write` would turn some text into a formula or a link.
         if isinstance(value, str):
-            cell = WriteOnlyCell(self._sheet, _NON_XML_PATTERN.sub(" ", value))
-            # openpyxl stores text that starts with = as a formula.
-            cell.data_type = "s"
-            cell.number_format = "@"
-            return cell
-        if isinstance(value, datetime):
-            cell = WriteOnlyCell(
-                self._sheet, value.astimezone(self._time_zone).replace(tzinfo=None)
-            )
-            cell.number_format = "yyyy-mm-dd hh:mm"
-            return cell
-        return value
+            text = _NON_XML_PATTERN.sub(" ", value)
+            self._sheet.write_string(self._row_index, column_index, text, self._text_format)
+        elif isinstance(value, datetime):
+            local_time = value.astimezone(self._time_zone).replace(tzinfo=None)
+            self._sheet.write_datetime(self._row_index, column_index, local_time, self._time_format)
+        else:
+            self._sheet.write_number(self._row_index, column_index, value)
 
 
 async def stream_workbook(
     batches: AsyncIterable[list[ExportedOrder]], time_zone: ZoneInfo
 ) -> AsyncIterator[bytes]:
-    sheet = OrderSheet(time_zone)
-    async for batch in batches:
-        await asyncio.to_thread(sheet.append_orders, batch)
-    with TemporaryFile() as file:
-        await asyncio.to_thread(sheet.workbook.save, file)
-        file.seek(0)
-        while chunk := file.read(_CHUNK_BYTES):
-            yield chunk
+    with TemporaryDirectory() as directory:
+        path = Path(directory, "orders.xlsx")
+        sheet = OrderSheet(path, time_zone)
+        async for batch in batches:
+            await asyncio.to_thread(sheet.append_orders, batch)
+        await asyncio.to_thread(sheet.workbook.close)
+        async with await anyio.open_file(path, "rb") as file:
+            while chunk := await file.read(_CHUNK_BYTES):
+                yield chunk

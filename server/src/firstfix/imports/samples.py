@@ -3,10 +3,7 @@
 from collections.abc import Sequence
 from io import BytesIO
 
-from openpyxl import Workbook
-from openpyxl.styles import Font
-from openpyxl.styles.numbers import FORMAT_TEXT
-from openpyxl.utils import get_column_letter
+from xlsxwriter import Workbook
 
 from firstfix.imports.columns import Column
 from firstfix.imports.csv_files import build_csv
@@ -20,15 +17,13 @@ def build_sample_csv(columns: Sequence[Column]) -> bytes:
 
 def build_sample_workbook(columns: Sequence[Column]) -> bytes:
     """Its columns have the text format, so Excel keeps long numbers as they are typed."""
-    workbook = Workbook()
-    sheet = workbook.worksheets[0]
-    sheet.freeze_panes = "A2"
-    for number, column in enumerate(columns, start=1):
-        dimension = sheet.column_dimensions[get_column_letter(number)]
-        dimension.width = _SAMPLE_COLUMN_WIDTH
-        dimension.number_format = FORMAT_TEXT
-        sheet.cell(1, number, column.name).font = Font(bold=True)
-        sheet.cell(2, number, column.example or None).number_format = FORMAT_TEXT
     output = BytesIO()
-    workbook.save(output)
+    with Workbook(output, {"in_memory": True}) as workbook:
+        sheet = workbook.add_worksheet()
+        sheet.freeze_panes(1, 0)
+        text_format = workbook.add_format({"num_format": "@"})
+        header_format = workbook.add_format({"bold": True})
+        sheet.set_column(0, len(columns) - 1, _SAMPLE_COLUMN_WIDTH, text_format)
+        sheet.write_row(0, 0, [column.name for column in columns], header_format)
+        sheet.write_row(1, 0, [column.example for column in columns], text_format)
     return output.getvalue()
