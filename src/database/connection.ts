@@ -36,13 +36,13 @@ export interface Database {
 }
 
 // A large pull changes most pages of the fleet's indexes. With the default 2 MB cache and 4 MB
-// checkpoint interval, SQLite would write each of them several times. 16 KB pages save system calls.
+// checkpoint interval, SQLite would write each of them several times. 8 KB pages save system calls.
 const CONNECTION_PRAGMAS = `
   PRAGMA busy_timeout = 5000;
-  PRAGMA page_size = 16384;
+  PRAGMA page_size = 8192;
   PRAGMA journal_mode = WAL;
   PRAGMA cache_size = -32000;
-  PRAGMA wal_autocheckpoint = 2000;
+  PRAGMA wal_autocheckpoint = 4000;
   PRAGMA journal_size_limit = 32000000`;
 
 function createExecutor(executeStatement: SqliteConnection['executeStatement']): Executor {
