@@ -29,7 +29,7 @@ async function listOrders({ reader }: Phone) {
   return orders.sort((first, second) => first.siteAddress.localeCompare(second.siteAddress));
 }
 
-/** Two phones and the office on one simulated clock. */
+/** Two phones and an admin on one simulated clock. */
 export class Simulation {
   readonly clock = createFakeClock(new Date().toISOString());
   readonly startMs = this.clock.now().getTime();

@@ -12,7 +12,7 @@ interface FieldWrite {
 }
 
 /**
- * What the users and the office did, recorded outside the app. A write is confirmed when its use
+ * What the users and the admin did, recorded outside the app. A write is confirmed when its use
  * case resolves. One that a crash interrupted may or may not have committed.
  */
 export class WriteLog {

@@ -105,7 +105,7 @@ export const handovers = sqliteTable(
   (table) => [index('handovers_work_order_id_index').on(table.workOrderId)],
 );
 
-/** Where the latest job left a tracker, for each vehicle of the user's orders. */
+/** Where the latest order left a tracker, for each vehicle of the user's orders. */
 export const mountings = sqliteTable(
   'mountings',
   {

@@ -61,7 +61,7 @@ async function buildPushItem(transaction: Transaction, item: OutboxItem): Promis
     .select({ id: outboxItems.entityId })
     .from(outboxItems)
     .where(and(eq(outboxItems.entity, 'file'), inArray(outboxItems.entityId, attachmentIds)));
-  // Another phone may never upload its file, and a restore can lose one from the office.
+  // Another phone may never upload its file, and a restore can lose an admin's file.
   const nonLocalAttachmentIds = rows
     .filter((row) => row.localUri === null || !uploads.some(({ id }) => id === row.id))
     .map((row) => row.id);

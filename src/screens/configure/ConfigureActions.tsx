@@ -13,7 +13,7 @@ interface ConfigureActionsProps extends SendButtonProps {
   onOpenDiagnostics: () => void;
 }
 
-/** The primary action is the first that applies: typed changes, kit settings, Diagnostics. */
+/** The primary action is the first that applies: typed changes, template settings, Diagnostics. */
 export function ConfigureActions({
   needsTemplateSettings,
   onApplyTemplateSettings,

@@ -78,7 +78,7 @@ function DeviceConfiguration(selection: DeviceSelection): ReactElement {
   function sendChanges(changes: ParameterChange[]): void {
     const actions = changes.map((payload) => ({ kind: 'set_param' as const, payload }));
     Keyboard.dismiss();
-    // Applied later, the kit's parameters would replace those copied from the old tracker.
+    // Applied later, the template's parameters would replace those copied from the old tracker.
     const templateActions = isSwap && needsTemplateSettings ? [TEMPLATE_SETTINGS_ACTION] : [];
     enqueueActions([...templateActions, ...actions], form.markAsSent);
   }

@@ -38,7 +38,7 @@ function MountingDetails({ mounting }: { mounting: Mounting }): ReactElement {
   );
 }
 
-/** The trackers that were on the vehicle before this order, and where the last job left them. */
+/** The trackers that were on the vehicle before this order, and where the last order left them. */
 export function MountingSection({ detail }: { detail: OrderDetail }): ReactElement | null {
   const { t } = useTranslation();
   const { order, template, devices, removedDevices, isReadOnly } = detail;

@@ -13,7 +13,7 @@ import { requireText } from '../recordError';
 export type CompanyInput =
   { id: string } | { name: string; contactName?: string; contactPhone?: string };
 
-/** Typing the name of an existing company selects it, so that the office gets no duplicate. */
+/** Typing the name of an existing company selects it, so that the server gets no duplicate. */
 export async function resolveCompanyId(
   context: ServiceContext,
   transaction: Transaction,

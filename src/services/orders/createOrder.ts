@@ -27,7 +27,7 @@ export interface NewOrderOptions {
   customers: Company[];
   carriers: Company[];
   templates: GuideTemplate[];
-  /** The latest company and installed kit, which the next one usually repeats. */
+  /** The latest company and installation template, which the next one usually repeats. */
   lastCompanyId: string | null;
   lastTemplateId: string | null;
   /** Set only for the next vehicle after a given order. */

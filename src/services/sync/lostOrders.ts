@@ -12,7 +12,7 @@ import { enqueueVehicleItem } from '../orders/vehicles';
 const MISSING_RECORD_CODES = ['not_found', 'unknown_reference'];
 
 /**
- * A restore loses what the office created after the backup, and no replayed item brings that back.
+ * A restore loses what an admin created after the backup, and no replayed item brings that back.
  * Queues the order and its fleet records ahead of `failedItem`, once. False leaves the item to reject.
  */
 export async function resendLostOrder(

@@ -1,4 +1,4 @@
-"""Turns the errors of services and payloads into sentences for office staff."""
+"""Turns the errors of services and payloads into messages for admins."""
 
 from pydantic import ValidationError
 from pydantic.alias_generators import to_snake

@@ -114,5 +114,5 @@ async def _check_email_is_free(session: AsyncSession, model: type[Account], emai
 
 
 def _get_account_key(model: type[Account], email: str) -> str:
-    """An app sign-in must not clear the attempts on an office account with the same email."""
+    """An app sign-in must not clear the attempts on an admin account with the same email."""
     return f"{model.__tablename__} {email}"

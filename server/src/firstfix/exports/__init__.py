@@ -1,1 +1,1 @@
-"""The office's downloads of many orders: a workbook, and an archive with every file."""
+"""Exports of many orders: a workbook, and an archive with every file."""

@@ -1,4 +1,4 @@
-"""Office staff read these messages, on the page and on the command line."""
+"""Admins read these messages, on the page and on the command line."""
 
 from typing import NamedTuple
 

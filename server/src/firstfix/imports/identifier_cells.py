@@ -1,4 +1,4 @@
-"""Applies the rules of `firstfix.identifiers` to cells, with messages for office staff."""
+"""Applies the rules of `firstfix.identifiers` to cells, with messages for admins."""
 
 from collections.abc import Callable
 

@@ -1,1 +1,1 @@
-"""Where the latest job left each tracker, for the swap, removal or repair that follows."""
+"""Where the latest order left each tracker, for the swap, removal or repair that follows."""

@@ -46,7 +46,7 @@ async def record_mountings(
     aggregate: WorkOrderAggregateSchema,
     template: GuideTemplateSchema,
 ) -> None:
-    """What a swap or a repair does not record again carries over from the previous job."""
+    """What a swap or a repair does not record again carries over from the previous order."""
     inputs = [
         item
         for step in template.steps

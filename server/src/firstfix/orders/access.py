@@ -32,7 +32,7 @@ async def get_visible_order(session: AsyncSession, user: User, order_id: UUID) -
 
 
 async def lock_order(session: AsyncSession, order_id: UUID) -> WorkOrder:
-    """Lock an order for a write by the office or the server, with no check of a caller."""
+    """Lock an order for a write by an admin or the server, with no check of a caller."""
     [order] = await lock_orders(session, [order_id])
     return order
 

@@ -1,4 +1,4 @@
-"""The office's queries on all orders, which its lists, search and exports share."""
+"""The admin site's queries on all orders, which its lists, search and exports share."""
 
 from datetime import date, datetime, time, timedelta
 from typing import Annotated

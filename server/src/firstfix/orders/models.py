@@ -24,7 +24,7 @@ class OrderProgress(StrEnum):
 
 
 class OrderStatus(StrEnum):
-    """An order's state as the office sees it."""
+    """An order's state as the admin site shows it."""
 
     OPEN = "open"
     IN_PROGRESS = "in_progress"
@@ -112,7 +112,7 @@ class WorkOrder(Base):
     reviewed_by_id: Mapped[UUID | None] = mapped_column(ForeignKey("admin_users.id"))
 
     status: Mapped[OrderStatus] = mapped_column(Computed(_STATUS_EXPRESSION, persisted=True))
-    # The time by which the office's lists sort and filter.
+    # The time by which the admin site's lists sort and filter.
     listed_at: Mapped[datetime] = mapped_column(
         Computed("coalesce(completed_at, scheduled_at, started_at, created_at)", persisted=True)
     )

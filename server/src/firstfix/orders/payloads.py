@@ -1,4 +1,4 @@
-"""What a phone or the office sends to change an order."""
+"""What a phone or the admin site sends to change an order."""
 
 from typing import Annotated, Literal, Self
 from uuid import UUID

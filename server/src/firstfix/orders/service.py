@@ -68,7 +68,7 @@ async def create_orders(session: AsyncSession, new_orders: Sequence[NewOrder]) -
 async def update_order_header(
     session: AsyncSession, order_id: UUID, **changes: object
 ) -> WorkOrder:
-    """Apply an office edit. `changes` are fields of WorkOrderPayload; `assignee_id` reassigns."""
+    """Apply an admin's edit. `changes` are fields of WorkOrderPayload; `assignee_id` reassigns."""
     [order] = await update_order_headers(session, {order_id: changes})
     return order
 
@@ -93,7 +93,7 @@ async def _prepare_edit(
     previous_header = WorkOrderPayload.model_validate(order)
     header = WorkOrderPayload.model_validate(previous_header.model_dump() | changes, extra="forbid")
     if order.started_at and header.vehicle_id != previous_header.vehicle_id:
-        # The other job types work on the first vehicle's own tracker, which must not move.
+        # The other order types work on the first vehicle's own tracker, which must not move.
         if (await get_order_template(session, order)).work_order_type != "install":
             raise VehicleFixedError(f"work order {order.id} has started on its vehicle's device")
         await add_review_flag(session, order.id, ReviewFlagKind.VEHICLE_CHANGED)

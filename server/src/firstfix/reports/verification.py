@@ -1,4 +1,4 @@
-"""The code on every page of a report, which leads the office to the stored copies."""
+"""The code on every page of a report, by which an admin finds the stored copies."""
 
 import secrets
 from dataclasses import dataclass

@@ -81,7 +81,7 @@ async def save_pushed_vehicle(
 
     if vehicle.company_id != payload.company_id:
         raise ForbiddenError(f"the companyId of vehicle {vehicle.id} cannot change")
-    # The plate differs if the office corrected it while the phone was offline.
+    # The plate differs if an admin corrected it while the phone was offline.
     has_same_plate = vehicle.normalized_plate == normalize_identifier(payload.plate)
     set_columns(vehicle, payload.model_dump(exclude=None if has_same_plate else {"plate"}))
     record_change(session, SyncEntity.VEHICLE, vehicle.id)

@@ -11,7 +11,7 @@ export function getConfigurationState(detail: OrderDetail, role: User['role']): 
   if (devices.length === 0) return 'noDevice';
   if (getPendingCommands(detail).length > 0) return 'pending';
   if (commands.at(-1)?.status === 'failed') return 'failed';
-  // The server sends a self-installer's kit settings with the first run.
+  // The server sends a self-installer's template settings with the first run.
   if (role === 'self_installer') return 'automatic';
   const state = devices
     .map(({ id }) => getTemplateSettingsState(commands.filter(({ deviceId }) => deviceId === id)))

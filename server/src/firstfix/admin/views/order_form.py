@@ -1,4 +1,4 @@
-"""The order form, which names the vehicle by its plate and the kit without a revision."""
+"""The order form, which names the vehicle by its plate and the template without a revision."""
 
 from datetime import datetime
 from uuid import UUID

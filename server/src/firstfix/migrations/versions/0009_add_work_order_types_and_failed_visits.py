@@ -1,4 +1,4 @@
-"""Add job types and failed visits"""
+"""Add work order types and failed visits"""
 
 import sqlalchemy as sa
 from alembic import op
