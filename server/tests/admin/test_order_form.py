@@ -72,6 +72,14 @@ async def test_scheduled_time_is_in_the_company_time_zone(session, submit_new_or
     assert (await pull_order(client))["scheduledAt"] == "2027-03-04T00:30:00Z"
 
 
+async def test_time_that_a_clock_change_skips_is_refused(session, submit_new_order):
+    await create_installer_profile(session, "Europe/London")
+
+    response = await submit_new_order(scheduled_at="2027-03-28T01:30")
+
+    assert "clocks go forward" in get_field_error(response, "scheduled_at")
+
+
 async def test_deactivated_user_cannot_be_assigned(session, submit_new_order):
     user = await create_user(session, is_active=False)
 

@@ -6,6 +6,7 @@ from datetime import date, datetime, time
 from enum import Enum, auto
 from zoneinfo import ZoneInfo
 
+from firstfix.clock import describe_skipped_time, format_local_time
 from firstfix.imports.cells import Cell, parse_literal
 from firstfix.imports.errors import InvalidCellError, quote_value
 from firstfix.imports.names import normalize_name
@@ -96,16 +97,12 @@ def parse_time(cell: Cell) -> time:
 def localize_time(value: datetime, time_zone: ZoneInfo) -> datetime:
     if value.tzinfo:
         return value.astimezone(time_zone)
+    if message := describe_skipped_time(value, time_zone):
+        raise InvalidCellError(message)
     first, second = (value.replace(tzinfo=time_zone, fold=fold) for fold in (0, 1))
-    description = f"{value:%H:%M} on {value.day} {value:%B %Y}"
-    if first.timestamp() > second.timestamp():
-        raise InvalidCellError(
-            f"{description} does not exist in {time_zone}, because the clocks go forward."
-            " Choose another time."
-        )
     if first.timestamp() < second.timestamp():
         raise InvalidCellError(
-            f"{description} happens twice in {time_zone}, because the clocks go back."
+            f"{format_local_time(value)} happens twice in {time_zone}, because the clocks go back."
             f" Choose another time, or write {first.isoformat(timespec='minutes')} for the first."
         )
     return first

@@ -12,6 +12,7 @@ from wtforms.validators import Optional
 from firstfix.admin.views import fields
 from firstfix.admin.views.base import FormValues
 from firstfix.auth.models import User, UserRole
+from firstfix.clock import describe_skipped_time
 from firstfix.companies.models import CompanyType
 from firstfix.orders import service
 from firstfix.orders.models import WorkOrder
@@ -108,11 +109,10 @@ async def _build_header(session: AsyncSession, values: FormValues) -> WorkOrderP
     templates = await session.scalars(
         select_current_templates().filter_by(slug=values["template_slug"])
     )
-    local_time = values["scheduled_at"]
     references = {
         "template_id": templates.one().id,
         "vehicle_id": (await _save_vehicle(session, VehiclePayload(**values))).id,
-        "scheduled_at": local_time and local_time.replace(tzinfo=await get_time_zone(session)),
+        "scheduled_at": await _convert_from_form_time(session, values["scheduled_at"]),
     }
     return WorkOrderPayload.model_validate(values | references)
 
@@ -128,6 +128,17 @@ async def _save_vehicle(session: AsyncSession, payload: VehiclePayload) -> Vehic
             )
             raise ModelValidationError(**{field_name: message})
     return vehicle
+
+
+async def _convert_from_form_time(
+    session: AsyncSession, local_time: datetime | None
+) -> datetime | None:
+    if local_time is None:
+        return None
+    time_zone = await get_time_zone(session)
+    if message := describe_skipped_time(local_time, time_zone):
+        raise ModelValidationError(scheduled_at=message)
+    return local_time.replace(tzinfo=time_zone)
 
 
 async def _convert_to_form_time(session: AsyncSession, time: datetime | None) -> datetime | None:
