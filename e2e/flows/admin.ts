@@ -34,9 +34,15 @@ export async function openAdminOrder(adminPage: Page, searchText: string) {
   await followLinks(adminPage, /^WO-/);
 }
 
-export async function previewImport(adminPage: Page, listName: string, lines: string[]) {
+export async function previewImport(
+  adminPage: Page,
+  listName: string,
+  lines: string[],
+  encoding: BufferEncoding = 'utf8',
+) {
   await followLinks(adminPage, listName, 'Import');
-  const file = { name: 'list.csv', mimeType: 'text/csv', buffer: Buffer.from(lines.join('\r\n')) };
+  const buffer = Buffer.from(lines.join('\r\n'), encoding);
+  const file = { name: 'list.csv', mimeType: 'text/csv', buffer };
   await adminPage.getByLabel('File', { exact: true }).setInputFiles(file);
   await getButton(adminPage, 'Preview').click();
 }

@@ -128,5 +128,8 @@ test.describe('the seeded admin site', () => {
       'Acme Haulage,BO-204-FX,Hardwired tracker,technician@example.com',
     ]);
     await capturePage(adminPage, 'import orders preview');
+    const lines = ['imei,serial,model', `${createImei()},11024477,Boîtier`];
+    await previewImport(adminPage, 'Devices', lines, 'latin1');
+    await capturePage(adminPage, 'import warning');
   });
 });

@@ -6,9 +6,9 @@ import { ROOT_DIRECTORY } from '../../dev/stack/settings';
 import { openAdmin, openAdminOrder, signInToAdmin } from '../flows';
 
 const VARIANTS = {
-  'office-390': { colorScheme: 'light', width: 390 },
-  'office-dark': { colorScheme: 'dark', width: 1366 },
-  'office-light': { colorScheme: 'light', width: 1366 },
+  'admin-390': { colorScheme: 'light', width: 390 },
+  'admin-dark': { colorScheme: 'dark', width: 1366 },
+  'admin-light': { colorScheme: 'light', width: 1366 },
 };
 
 export async function capturePage(adminPage: Page, name: string) {

@@ -49,10 +49,10 @@ test('order in progress', async ({ page }) => {
   await captureState(page, 'device-sheet', 'Remove from this order');
   await closeSheet(page);
 
-  await editNextPull(page, ({ workOrders, templates, vehicles }) => {
+  await editNextPull(page, ({ workOrders, templates }) => {
     const order = workOrders.find(({ progress }) => progress === 'in_progress');
     order.templateId = templates.find(({ name }) => name === OBD_TEMPLATE_NAME).id;
-    order.vehicleId = vehicles.find(({ plate }) => plate === 'HA-204-LX').id;
+    order.vehicleId = workOrders.find(({ progress }) => progress === 'open').vehicleId;
   });
   await triggerSync(page);
   await captureState(page, 'overwritten-fields', 'Your office changed this order');
