@@ -2,12 +2,16 @@ import hashlib
 import json
 from datetime import UTC, datetime
 from io import BytesIO
+from pathlib import Path
 from zipfile import ZipFile
+from zoneinfo import ZoneInfo
 
+import anyio
 import pytest
 from openpyxl import load_workbook
 
 from firstfix.exports import queries
+from firstfix.exports.workbook import stream_workbook
 from firstfix.orders.models import ReviewFlagKind
 from firstfix.orders.review_flags import add_review_flag
 from tests.factories import (
@@ -34,6 +38,10 @@ async def export_rows(admin_client, **params):
 
 async def export_archive(admin_client):
     return ZipFile(BytesIO((await admin_client.get("/admin/exports/orders.zip")).content))
+
+
+def count_open_descriptors():
+    return len(list(Path("/dev/fd").iterdir()))
 
 
 def read_record(archive, order):
@@ -101,6 +109,19 @@ async def test_times_are_in_the_company_time_zone(session, admin_client, technic
     [row] = await export_rows(admin_client)
 
     assert row["Scheduled"].value.isoformat() == "2027-03-04T09:30:00"
+
+
+async def test_cancelled_workbook_leaves_no_open_file():
+    async def read_batches():
+        cancel_scope.cancel()
+        yield []
+
+    descriptor_count = count_open_descriptors()
+
+    with anyio.CancelScope() as cancel_scope:
+        await anext(stream_workbook(read_batches(), ZoneInfo("UTC")))
+
+    assert count_open_descriptors() <= descriptor_count
 
 
 async def test_archive_has_both_reports_the_attachments_and_the_record(

@@ -1,4 +1,3 @@
-import asyncio
 import re
 from collections.abc import AsyncIterable, AsyncIterator, Callable
 from datetime import datetime
@@ -119,9 +118,13 @@ async def stream_workbook(
     with TemporaryDirectory() as directory:
         path = Path(directory, "orders.xlsx")
         sheet = OrderSheet(path, time_zone)
-        async for batch in batches:
-            await asyncio.to_thread(sheet.append_orders, batch)
-        await asyncio.to_thread(sheet.workbook.close)
+        # Unlike asyncio's, anyio's thread finishes before a cancellation removes `directory`.
+        try:
+            async for batch in batches:
+                await anyio.to_thread.run_sync(sheet.append_orders, batch)
+        finally:
+            with anyio.CancelScope(shield=True):
+                await anyio.to_thread.run_sync(sheet.workbook.close)
         async with await anyio.open_file(path, "rb") as file:
             while chunk := await file.read(_CHUNK_BYTES):
                 yield chunk
