@@ -6,10 +6,10 @@ from datetime import date, datetime, time
 from enum import Enum, auto
 from zoneinfo import ZoneInfo
 
-from firstfix.clock import describe_skipped_time, format_local_time
 from firstfix.imports.cells import Cell, parse_literal
 from firstfix.imports.errors import InvalidCellError, quote_value
 from firstfix.imports.names import normalize_name
+from firstfix.local_times import describe_skipped_time, format_local_time
 
 _YEARS = range(2000, 2100)
 # English and French, like the app.

@@ -12,8 +12,8 @@ from wtforms.validators import Optional
 from firstfix.admin.views import fields
 from firstfix.admin.views.base import FormValues
 from firstfix.auth.models import User, UserRole
-from firstfix.clock import describe_skipped_time
 from firstfix.companies.models import CompanyType
+from firstfix.local_times import describe_skipped_time
 from firstfix.orders import service
 from firstfix.orders.models import WorkOrder
 from firstfix.orders.payloads import ExternalRefPayload, WorkOrderPayload
