@@ -154,6 +154,10 @@ a:hover {
   margin-top: 0.25rem;
   color: var(--muted);
 }
+/* Tabler's cross would cover the calendar button of a date field. */
+.form-control.is-invalid {
+  background-image: none;
+}
 .invalid-feedback {
   font-size: inherit;
 }
