@@ -48,6 +48,12 @@ async def test_push_returns_409_with_the_header_for_a_stale_version(session, cli
     assert get_ids(body["results"]) == {note["id"]}
 
 
+async def test_edit_of_a_version_that_a_restore_lost_is_applied(client, order):
+    await push_successfully(client, build_header_item(order, version=3, siteAddress="Dock 4"))
+
+    assert (await pull_order(client))["siteAddress"] == "Dock 4"
+
+
 async def test_conflict_sends_the_order_again_in_the_next_pull(client, order):
     page = await pull_page(client)
 

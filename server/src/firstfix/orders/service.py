@@ -126,14 +126,15 @@ async def cancel_order(session: AsyncSession, order_id: UUID) -> WorkOrder:
 async def save_pushed_header(
     session: AsyncSession, user: User, order_id: UUID, header: WorkOrderPayload, version: int | None
 ) -> WorkOrder:
-    """Create a technician's order, or apply their edit if it is based on the current version."""
+    """Create a technician's order, or apply their edit unless the order has a newer version."""
     require_technician(user, "create or edit a work order")
     if await session.get(WorkOrder, order_id) is None:
         _require_self_assignment(user, header)
         return await create_order(session, header, order_id)
 
     order = await lock_writable_order(session, user, order_id)
-    if version != order.version or order.assignee_id != user.id or order.is_completed:
+    # `version` exceeds the stored one if a restore from backup has lost earlier edits.
+    if (version or 0) < order.version or order.assignee_id != user.id or order.is_completed:
         raise VersionConflictError(
             f"work order {order.id} was edited, reassigned or completed after version {version}",
             WorkOrderHeaderSchema.model_validate(order),
