@@ -111,6 +111,7 @@ async def _complete_intervention(intervention: Intervention) -> None:
         customer_contact_phone=company.contact_phone,
         signature_media_id=signature_id,
         pinned_template_id=intervention.template.id,
+        vehicle_id=intervention.order.vehicle_id,
         device_link_ids=[intervention.device_link_id],
         diagnostic_run_ids=[intervention.diagnostic_run_id],
         attachment_ids=intervention.attachment_ids,

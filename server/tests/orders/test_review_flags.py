@@ -80,6 +80,14 @@ async def test_completion_survives_a_vehicle_change(session, client, order, buil
     assert await pull_flag_kinds(client) == {"vehicle_changed"}
 
 
+async def test_completion_on_another_vehicle_is_flagged(session, client, order, build_completion):
+    vehicle = await create_vehicle(session, order.company_id)
+
+    await push_successfully(client, build_completion(vehicleId=vehicle.id))
+
+    assert await pull_flag_kinds(client) == {"vehicle_changed"}
+
+
 async def test_offline_start_on_the_previous_vehicle_is_flagged(session, client, order):
     item = build_intervention_item(order)
     vehicle = await create_vehicle(session, order.company_id)

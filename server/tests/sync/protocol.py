@@ -147,6 +147,7 @@ def build_completion_item(order, **overrides):
         "completedLng": 4.83,
         "customerContactName": "Dana Reyes",
         "pinnedTemplateId": order.template_id,
+        "vehicleId": order.vehicle_id,
         "deviceLinkIds": [],
         "diagnosticRunIds": [],
         "attachmentIds": [],

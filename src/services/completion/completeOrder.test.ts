@@ -53,6 +53,7 @@ test('enqueues the completion with the evidence that it relied on', async () => 
     entity: 'completion',
     payload: {
       signatureMediaId: signature.id,
+      vehicleId: device.vehicleId,
       deviceLinkIds: [device.deviceLinkId],
       diagnosticRunIds: [run.id],
     },

@@ -70,6 +70,7 @@ export async function saveCompletion(
     payload: {
       ...completion,
       pinnedTemplateId: detail.template.id,
+      vehicleId: detail.order.vehicleId,
       deviceLinkIds: detail.devices.map(({ deviceLinkId }) => deviceLinkId),
       diagnosticRunIds: detail.devices.flatMap(({ latestRun }) => latestRun?.id ?? []),
       attachmentIds: detail.attachments.map(({ id }) => id),

@@ -36,6 +36,7 @@ from firstfix.reports.labels import FAILURE_LABELS
 from firstfix.templates.schemas import GuideTemplateSchema
 
 _EVIDENCE_FIELD_NAMES = {
+    "vehicle_id",
     "device_link_ids",
     "diagnostic_run_ids",
     "attachment_ids",
@@ -69,7 +70,7 @@ async def complete_order(
         await check_blockers(session, user, aggregate, payload, evidence)
 
     _set_completion(order, user, payload, evidence)
-    flag_kinds = get_visit_flag_kinds(order, evidence)
+    flag_kinds = get_visit_flag_kinds(order, payload, evidence)
     if payload.failure_reason:
         flag_kinds.append(ReviewFlagKind.NOT_COMPLETED)
         await return_repaired_trackers(session, order)

@@ -15,13 +15,16 @@ from firstfix.templates.schemas import GuideTemplateSchema
 CLOCK_DRIFT_TOLERANCE = timedelta(seconds=5)
 
 
-def get_visit_flag_kinds(order: WorkOrder, evidence: CompletionEvidence) -> list[ReviewFlagKind]:
+def get_visit_flag_kinds(
+    order: WorkOrder, payload: CompletionPayload, evidence: CompletionEvidence
+) -> list[ReviewFlagKind]:
     completed_at = evidence.completed_at
     ran_at = max((run.ran_at for run in evidence.diagnostic_runs), default=completed_at)
     latest_time = get_current_time() + CLOCK_DRIFT_TOLERANCE
     conditions = {
         ReviewFlagKind.CLOCK_MISMATCH: not ran_at <= completed_at <= latest_time,
         ReviewFlagKind.NO_LOCATION: None in (order.completed_lat, order.completed_lng),
+        ReviewFlagKind.VEHICLE_CHANGED: payload.vehicle_id != order.vehicle_id,
     }
     return [kind for kind, applies in conditions.items() if applies]
 

@@ -122,6 +122,7 @@ class CompletionPayload(Schema):
     )
     failure_note: LongText | None = None
     pinned_template_id: UUID
+    vehicle_id: UUID = Field(description="The order's vehicle as the phone knew it at the end.")
     device_link_ids: list[UUID] = Field(max_length=MAX_DEVICE_COUNT)
     diagnostic_run_ids: list[UUID] = Field(max_length=MAX_DEVICE_COUNT)
     attachment_ids: list[UUID] = Field(max_length=MAX_ATTACHMENT_COUNT)
