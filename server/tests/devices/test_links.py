@@ -4,6 +4,7 @@ import pytest
 
 from firstfix.companies.models import CompanyType
 from firstfix.orders.models import OrderProgress
+from firstfix.sync.changes import reset_epoch
 from tests.factories import (
     create_company,
     create_device,
@@ -57,6 +58,50 @@ async def test_later_offline_link_wins_and_flags_both_orders(
 
     assert [await has_active_link(client), await has_active_link(other_client)] == [True, False]
     assert await pull_flag_kinds(client) == await pull_flag_kinds(other_client) == {"link_conflict"}
+
+
+async def replay_links_in_reverse(session, client, other_client, order, other_order, device):
+    first_item = build_link_item(order, device.id)
+    second_item = build_link_item(other_order, device.id, previousVehicleId=order.vehicle_id)
+    await reset_epoch(session)
+    await session.commit()
+    await push_successfully(other_client, second_item)
+    await push_successfully(client, first_item)
+    return second_item
+
+
+async def test_newest_link_stays_active_after_a_restore(
+    session, client, other_client, order, other_order, device
+):
+    await replay_links_in_reverse(session, client, other_client, order, other_order, device)
+
+    assert [await has_active_link(client), await has_active_link(other_client)] == [False, True]
+
+
+async def test_deleting_the_newest_replayed_link_restores_the_earlier_one(
+    session, client, other_client, order, other_order, device
+):
+    item = await replay_links_in_reverse(session, client, other_client, order, other_order, device)
+
+    await push_successfully(
+        other_client, build_delete_item(other_order, "deviceLink", item["entityId"])
+    )
+
+    await session.refresh(device)
+    assert (await has_active_link(client), device.vehicle_id) == (True, order.vehicle_id)
+
+
+async def test_relink_with_a_slow_clock_is_active_after_a_restore(
+    session, client, order, other_order, device
+):
+    await create_link(session, other_order, device)
+    await reset_epoch(session)
+    await session.commit()
+    relink = {"previousVehicleId": other_order.vehicle_id, "linkedAt": "2020-01-01T00:00:00Z"}
+
+    await push_successfully(client, build_link_item(order, device.id, **relink))
+
+    assert await has_active_link(client)
 
 
 async def test_concurrent_links_leave_one_active(client, other_client, order, other_order, device):

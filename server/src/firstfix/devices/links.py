@@ -11,6 +11,7 @@ from firstfix.auth.service import require_technician
 from firstfix.clock import get_current_time
 from firstfix.commands.notifications import Channel, send_notification
 from firstfix.devices.models import Device, DeviceLink
+from firstfix.devices.replayed_links import find_next_replayed_link, insert_link_before
 from firstfix.devices.schemas import DeviceLinkPayload
 from firstfix.orders.children import add_tombstone, is_new_child
 from firstfix.orders.intervention import lock_order_for_work
@@ -54,11 +55,14 @@ async def link_device(
         device_id=device.id,
         linked_at=payload.linked_at,
         created_by_id=user.id,
-        previous_link_id=await _end_active_link(session, order, payload),
-        previous_vehicle_id=device.vehicle_id,
-        previous_company_id=device.company_id,
-        previous_carrier_id=device.carrier_id,
     )
+    if next_link := await find_next_replayed_link(session, payload):
+        await insert_link_before(session, order, link, next_link)
+        return
+    link.previous_link_id = await _end_active_link(session, order, payload)
+    link.previous_vehicle_id = device.vehicle_id
+    link.previous_company_id = device.company_id
+    link.previous_carrier_id = device.carrier_id
     copy_order_references(session, order, link, device)
     session.add(link)
 
