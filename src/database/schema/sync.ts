@@ -73,6 +73,11 @@ export const orderTombstones = sqliteTable('order_tombstones', {
   workOrderId: text().primaryKey(),
 });
 
+/** The ids of the companies and devices that the pull of a new epoch has not delivered yet. */
+export const unconfirmedRecords = sqliteTable('unconfirmed_records', {
+  id: text().primaryKey(),
+});
+
 /** At most one row, written with each pulled page. */
 export const syncState = sqliteTable('sync_state', {
   id: integer().primaryKey(),

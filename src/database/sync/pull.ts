@@ -18,6 +18,7 @@ import { savePulledFleet } from './pullFleet';
 import { savePulledOrders } from './pullOrders';
 import { saveTrackerRecords } from './pullTrackerRecords';
 import { requeueForReplay } from './requeue';
+import { confirmPulledRecords, markRecordsUnconfirmed } from './unconfirmedRecords';
 import {
   createUnsentChangeLookup,
   hasOverlappingPush,
@@ -49,6 +50,7 @@ export interface AppliedPage {
 /** Resolves to the paths of the files to delete after the commit. */
 async function startNewEpoch(transaction: Transaction): Promise<string[]> {
   await requeueForReplay(transaction);
+  await markRecordsUnconfirmed(transaction);
   return deleteServerCreatedRows(transaction);
 }
 
@@ -85,6 +87,7 @@ export async function applyPullPage(
   await savePulledOrders(transaction, page.workOrders, createUnsentChangeLookup(unsentItems));
   await saveTrackerRecords(transaction, page.workOrders, clockOffsetMs);
   await acknowledgeStoredFiles(transaction, page.workOrders, now);
+  await confirmPulledRecords(transaction, page);
   const obsoletePaths = [
     ...reportPaths,
     ...(await applyChildTombstones(transaction, page)),

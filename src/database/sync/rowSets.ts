@@ -1,6 +1,12 @@
-// A row set has thousands of rows, so these functions parse it only if its text contains an id.
 import type { RowSet } from '@/api/types';
 
+export function listRowIds(rowSet: RowSet | null): string[] {
+  if (!rowSet) return [];
+  const idIndex = rowSet.columns.indexOf('id');
+  return (JSON.parse(rowSet.rows) as string[][]).flatMap((row) => row[idIndex] ?? []);
+}
+
+/** A row set has thousands of rows, so it is parsed only if its text contains one of `ids`. */
 export function omitRows(rowSet: RowSet, ids: string[]): RowSet {
   if (!ids.some((id) => rowSet.rows.includes(id))) return rowSet;
   const idIndex = rowSet.columns.indexOf('id');

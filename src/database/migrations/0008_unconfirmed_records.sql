@@ -1,0 +1,3 @@
+CREATE TABLE `unconfirmed_records` (
+	`id` text PRIMARY KEY NOT NULL
+);
