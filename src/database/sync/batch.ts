@@ -15,7 +15,7 @@ const MAX_BATCH_ITEM_COUNT = 100;
 const BATCH_ENDING_ENTITIES = ['vehicle', 'device', 'workOrder'];
 
 /** `items` can be sent as `request`, or must wait for the queue `dependencyId`. */
-export type PushBatch = { items: OutboxItem[] } & (
+export type PushBatch = { items: OutboxItem[]; epoch: string | null } & (
   { request: PushRequest } | { dependencyId: string }
 );
 
@@ -77,16 +77,16 @@ export async function claimPushBatch(
   const candidates = selectBatchItems(await listQueueItems(transaction, queueId));
   if (candidates.length === 0) return null;
 
+  const epoch = (await getSyncState(transaction))?.epoch ?? null;
   const items: OutboxItem[] = [];
   for (const item of candidates) {
     const dependencyId = await findDependencyId(transaction, item);
-    if (dependencyId && items.length === 0) return { items: candidates, dependencyId };
+    if (dependencyId && items.length === 0) return { items: candidates, epoch, dependencyId };
     if (dependencyId) break;
     items.push(item);
   }
 
   await updatePendingItems(transaction, items, { isSent: true });
-  const state = await getSyncState(transaction);
   const pushItems = await Promise.all(items.map((item) => buildPushItem(transaction, item)));
-  return { items, request: { epoch: state?.epoch ?? null, items: pushItems } };
+  return { items, epoch, request: { epoch, items: pushItems } };
 }

@@ -1,15 +1,30 @@
-import { and, eq, gt, inArray, isNull, max, min, ne, notInArray, or, sql } from 'drizzle-orm';
+import {
+  and,
+  eq,
+  getTableColumns,
+  gt,
+  inArray,
+  isNull,
+  max,
+  min,
+  ne,
+  notInArray,
+  or,
+  sql,
+} from 'drizzle-orm';
 
 import { inJsonArray } from '../bulk';
 import type { Executor, Transaction } from '../connection';
 import { isUnacknowledged } from '../outbox';
-import { type OutboxItem, outboxItems } from '../schema/sync';
+import { type OutboxItem, outboxItems, syncState } from '../schema/sync';
 
 /** The unacknowledged items of one order, or of one company, vehicle or device. */
 export interface OutboxQueue {
   id: string;
   nextAttemptAt: string | null;
 }
+
+export type UploadableItem = OutboxItem & { epoch: string | null };
 
 const queueId = sql<string>`coalesce(${outboxItems.workOrderId}, ${outboxItems.entityId})`;
 
@@ -34,14 +49,17 @@ export function listQueueItems(executor: Executor, id: string): Promise<OutboxIt
     .orderBy(outboxItems.sequence);
 }
 
-/** Pending files whose attachment the server already knows. */
-export function listUploadableItems(executor: Executor): Promise<OutboxItem[]> {
+/** Pending files whose attachment the server already knows, as of `epoch`. */
+export function listUploadableItems(executor: Executor): Promise<UploadableItem[]> {
   const unsentAttachmentIds = executor
     .select({ id: outboxItems.entityId })
     .from(outboxItems)
     .where(and(isUnacknowledged, eq(outboxItems.entity, 'attachment')));
   return executor
-    .select()
+    .select({
+      ...getTableColumns(outboxItems),
+      epoch: sql<string | null>`(select epoch from ${syncState})`,
+    })
     .from(outboxItems)
     .where(
       and(

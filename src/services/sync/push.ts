@@ -14,7 +14,7 @@ import { acknowledgeItems } from '@/database/sync/queues';
 import { requeueFiles } from '@/database/sync/requeue';
 
 import type { SyncContext } from '../context';
-import { resendLostOrder } from './lostOrders';
+import { resendLostRecords } from './lostRecords';
 import { postponeItems } from './retry';
 
 /** After these, the server holds something new: a header, a review flag or `syncedAt`. */
@@ -30,7 +30,7 @@ async function applyFailure(
   if (failure.code === 'completion_refused') return reopenOrder(transaction, item);
   if (failure.code === 'files_missing')
     return requeueFiles(transaction, failure.missingAttachmentIds);
-  if (await resendLostOrder(context, transaction, item, failure.code)) return;
+  if (await resendLostRecords(context, transaction, item, failure.code)) return;
   return rejectItem(transaction, item, failure.code);
 }
 
@@ -82,7 +82,7 @@ export async function pushQueue(
           requestPull();
       }
     } catch (error) {
-      await postponeItems(context, batch.items, error);
+      await postponeItems(context, batch, error);
       if (getErrorCode(error) === 'stale_epoch') requestPull();
       throw error;
     }

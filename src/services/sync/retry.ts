@@ -1,5 +1,7 @@
 import { getErrorCode, getErrorStatus } from '@/api/errors';
-import type { OutboxItem } from '@/database/schema/sync';
+import type { Transaction } from '@/database/connection';
+import { getSyncState } from '@/database/queries/syncState';
+import type { PushBatch } from '@/database/sync/batch';
 import { updatePendingItems } from '@/database/sync/queues';
 import { getRetryDelayMs } from '@/domain/backoff';
 
@@ -16,11 +18,24 @@ export function isRejection(error: unknown): boolean {
   return !PAUSE_CODES.includes(getErrorCode(error));
 }
 
+/** Skips the failure of a request from an earlier epoch, since the new one has requeued its items. */
+export function saveFailure(
+  { database }: SyncContext,
+  requestEpoch: string | null,
+  writeFailure: (transaction: Transaction) => Promise<void>,
+): Promise<void> {
+  return database.runTransaction(async (transaction) => {
+    const state = await getSyncState(transaction);
+    if (requestEpoch === null || requestEpoch === state?.epoch) await writeFailure(transaction);
+  });
+}
+
 export async function postponeItems(
-  { database, platform, clock }: SyncContext,
-  items: OutboxItem[],
+  context: SyncContext,
+  { items, epoch }: Pick<PushBatch, 'items' | 'epoch'>,
   error: unknown,
 ): Promise<void> {
+  const { platform, clock } = context;
   const lastError = getErrorCode(error);
   if (lastError === 'unexpected') console.error('An outbox item failed unexpectedly', error);
 
@@ -28,7 +43,7 @@ export async function postponeItems(
   const isCounted = !isOffline && !PAUSE_CODES.includes(lastError);
   const attempts = Math.max(...items.map((item) => item.attempts)) + (isCounted ? 1 : 0);
   const nextAttemptAt = new Date(clock.now().getTime() + getRetryDelayMs(attempts)).toISOString();
-  await database.runTransaction((transaction) =>
+  await saveFailure(context, epoch, (transaction) =>
     updatePendingItems(transaction, items, { attempts, lastError, nextAttemptAt }),
   );
 }

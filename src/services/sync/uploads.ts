@@ -6,20 +6,16 @@ import { uploadMedia } from '@/api/media';
 import { attachments } from '@/database/schema/evidence';
 import type { FilePayload, OutboxItem } from '@/database/schema/sync';
 import { rejectItem } from '@/database/sync/pushResults';
-import { acknowledgeItems } from '@/database/sync/queues';
+import { acknowledgeItems, type UploadableItem } from '@/database/sync/queues';
 
 import type { SyncContext } from '../context';
-import { isRejection, postponeItems } from './retry';
+import { isRejection, postponeItems, saveFailure } from './retry';
 import type { UpdateSyncStatus } from './status';
 
 const MAX_CONCURRENT_UPLOAD_COUNT = 3;
 
-function rejectFile(
-  { database, clock }: SyncContext,
-  item: OutboxItem,
-  errorCode: string,
-): Promise<void> {
-  return database.runTransaction(async (transaction) => {
+function rejectFile(context: SyncContext, item: UploadableItem, errorCode: string): Promise<void> {
+  return saveFailure(context, item.epoch, async (transaction) => {
     const [attachment] = await transaction
       .update(attachments)
       .set({ uploadState: 'failed' })
@@ -27,13 +23,13 @@ function rejectFile(
       .returning();
     if (attachment) await rejectItem(transaction, item, errorCode);
     // A replayed file of an order that has left this phone, so the user could not replace it.
-    else await acknowledgeItems(transaction, [item], clock.now());
+    else await acknowledgeItems(transaction, [item], context.clock.now());
   });
 }
 
 async function uploadFile(
   context: SyncContext,
-  item: OutboxItem,
+  item: UploadableItem,
   onProgress: (sentFraction: number) => void,
 ): Promise<void> {
   const { api, database, platform, clock } = context;
@@ -57,13 +53,13 @@ async function uploadFile(
     });
   } catch (error) {
     if (isRejection(error)) await rejectFile(context, item, getErrorCode(error));
-    else await postponeItems(context, [item], error);
+    else await postponeItems(context, { items: [item], epoch: item.epoch }, error);
   }
 }
 
 export async function uploadFiles(
   context: SyncContext,
-  items: OutboxItem[],
+  items: UploadableItem[],
   updateStatus: UpdateSyncStatus,
 ): Promise<void> {
   const semaphore = new Semaphore(MAX_CONCURRENT_UPLOAD_COUNT);

@@ -14,6 +14,10 @@ interface OrderRecords {
   devices: Device[];
 }
 
+export function findCompany(transaction: Transaction, id: string): Promise<Company | undefined> {
+  return transaction.select().from(companies).where(eq(companies.id, id)).get();
+}
+
 /** Resolves to the order and the fleet records that it or its outbox items refer to. */
 export async function findOrderRecords(
   transaction: Transaction,

@@ -1,11 +1,12 @@
 import { listPendingItems } from '@/database/queries/syncState';
 import { workOrders } from '@/database/schema/workOrders';
-import { addExtraPhoto, createSyncFixture } from '@/testing/createSyncFixture';
+import { addExtraPhoto, buildVehicleInput, createSyncFixture } from '@/testing/createSyncFixture';
 import { buildErrorResponse, DEFAULT_HANDLERS, refusePushOf } from '@/testing/fakeServer';
 import { insertDevice } from '@/testing/insertRecords';
 
 import { pushQueue } from './push';
 import { linkDevice } from '../devices/deviceLinks';
+import { correctOrderVehicle } from '../orders/correctVehicle';
 import { addNote } from '../orders/notes';
 
 function refuseFirstPush(server, refusePush) {
@@ -43,6 +44,16 @@ test('sends a tracker that the server has lost', async () => {
   await context.sync.pushOrder(workOrderId);
 
   expect(listPushedEntities(server).slice(-2)).toEqual(['device', 'deviceLink']);
+});
+
+test('sends the lost company of a corrected vehicle', async () => {
+  const { server, context, workOrderId } = await createSyncFixture();
+  await correctOrderVehicle(context, { workOrderId, vehicle: buildVehicleInput('XY-987-ZT') });
+  refuseFirstPush(server, refusePushOf('vehicle', 422, 'unknown_reference'));
+
+  await context.sync.pushOrder(workOrderId);
+
+  expect(listPushedEntities(server).slice(1)).toEqual(['company', 'vehicle', 'workOrder']);
 });
 
 test('rejects an item that is still refused after its order was sent', async () => {
