@@ -73,7 +73,7 @@ export const orderTombstones = sqliteTable('order_tombstones', {
   workOrderId: text().primaryKey(),
 });
 
-/** The ids of the companies and devices that the pull of a new epoch has not delivered yet. */
+/** The ids of the fleet records that the pull of a new epoch has not delivered yet. */
 export const unconfirmedRecords = sqliteTable('unconfirmed_records', {
   id: text().primaryKey(),
 });

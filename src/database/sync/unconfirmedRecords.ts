@@ -1,5 +1,5 @@
-// A restore leaves no tombstones. Once an admin adds a lost company or device again, under a new id,
-// the phone would list both. A lost vehicle is never listed, and merges by plate when it is sent.
+// A restore leaves no tombstones. Once an admin adds a lost company, vehicle or device again, under
+// a new id, the phone would hold both.
 import { and, eq, exists, inArray, isNotNull, not, notInArray, type SQL, sql } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
@@ -9,14 +9,14 @@ import { inJsonArray } from '../bulk';
 import type { Transaction } from '../connection';
 import { listRowIds } from './rowSets';
 import { deviceLinks, deviceRemovals } from '../schema/evidence';
-import { companies, devices } from '../schema/fleet';
-import { outboxItems, unconfirmedRecords } from '../schema/sync';
+import { companies, devices, vehicles } from '../schema/fleet';
+import { outboxItems, syncConflicts, unconfirmedRecords } from '../schema/sync';
 import { workOrders } from '../schema/workOrders';
 
 export async function markRecordsUnconfirmed(transaction: Transaction): Promise<void> {
   await transaction.run(sql`
     insert or ignore into ${unconfirmedRecords} (id)
-    select id from ${companies} union all select id from ${devices}`);
+    select id from ${companies} union all select id from ${vehicles} union all select id from ${devices}`);
 }
 
 async function deleteUnconfirmedRecords(transaction: Transaction): Promise<void> {
@@ -46,6 +46,14 @@ async function deleteUnconfirmedRecords(transaction: Transaction): Promise<void>
   await transaction
     .delete(devices)
     .where(isDeletable(devices.id, deviceLinks.deviceId, deviceRemovals.deviceId));
+  const vehicleReferences = [
+    workOrders.vehicleId,
+    devices.vehicleId,
+    deviceLinks.vehicleId,
+    deviceRemovals.previousVehicleId,
+    syncConflicts.oldValue,
+  ];
+  await transaction.delete(vehicles).where(isDeletable(vehicles.id, ...vehicleReferences));
   await transaction.delete(unconfirmedRecords);
 }
 
@@ -55,7 +63,11 @@ export async function confirmPulledRecords(
   page: PullPage,
 ): Promise<void> {
   if (!(await transaction.select().from(unconfirmedRecords).limit(1).get())) return;
-  const ids = [...page.companies.map(({ id }) => id), ...listRowIds(page.devices)];
+  const ids = [
+    ...page.companies.map(({ id }) => id),
+    ...listRowIds(page.vehicles),
+    ...listRowIds(page.devices),
+  ];
   await transaction.delete(unconfirmedRecords).where(inJsonArray(unconfirmedRecords.id, ids));
   if (!page.hasMore) await deleteUnconfirmedRecords(transaction);
 }

@@ -1,9 +1,14 @@
 import { searchLocalDevices } from '@/database/queries/deviceSearch';
 import { listPendingItems } from '@/database/queries/syncState';
-import { companies } from '@/database/schema/fleet';
+import { companies, vehicles } from '@/database/schema/fleet';
 import { addExtraPhoto, createSyncFixture } from '@/testing/createSyncFixture';
 import { buildErrorResponse, buildPullPage, DEFAULT_HANDLERS } from '@/testing/fakeServer';
-import { insertCompany, insertDevice, insertLinkedDevice } from '@/testing/insertRecords';
+import {
+  insertCompany,
+  insertDevice,
+  insertLinkedDevice,
+  insertVehicle,
+} from '@/testing/insertRecords';
 
 import { pullChanges } from './pull';
 import { pushQueue } from './push';
@@ -105,5 +110,16 @@ test('keeps only the lost company that an order names', async () => {
 
   expect(await fixture.context.database.reader.select().from(companies)).toMatchObject([
     { id: fixture.order.companyId },
+  ]);
+});
+
+test('keeps only the lost vehicle that an order names', async () => {
+  const fixture = await createSyncedFixture();
+  await insertVehicle(fixture.context, { companyId: fixture.order.companyId, plate: 'XY-987-ZT' });
+
+  await pullNewEpoch(fixture);
+
+  expect(await fixture.context.database.reader.select().from(vehicles)).toMatchObject([
+    { id: fixture.order.vehicleId },
   ]);
 });
