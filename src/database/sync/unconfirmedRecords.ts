@@ -1,6 +1,6 @@
 // A restore leaves no tombstones. Once an admin adds a lost company, vehicle or device again, under
 // a new id, the phone would hold both.
-import { and, eq, exists, inArray, isNotNull, not, notInArray, type SQL, sql } from 'drizzle-orm';
+import { and, inArray, isNotNull, notInArray, sql } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
 import type { PullPage } from '@/api/types';
@@ -13,6 +13,20 @@ import { companies, devices, vehicles } from '../schema/fleet';
 import { outboxItems, syncConflicts, unconfirmedRecords } from '../schema/sync';
 import { workOrders } from '../schema/workOrders';
 
+/** Each table's id, and the columns that refer to it. Devices go first, since they keep a vehicle. */
+const REFERENCE_COLUMNS: [SQLiteColumn, ...SQLiteColumn[]][] = [
+  [companies.id, workOrders.companyId, workOrders.carrierId],
+  [devices.id, deviceLinks.deviceId, deviceRemovals.deviceId],
+  [
+    vehicles.id,
+    workOrders.vehicleId,
+    devices.vehicleId,
+    deviceLinks.vehicleId,
+    deviceRemovals.previousVehicleId,
+    syncConflicts.oldValue,
+  ],
+];
+
 export async function markRecordsUnconfirmed(transaction: Transaction): Promise<void> {
   await transaction.run(sql`
     insert or ignore into ${unconfirmedRecords} (id)
@@ -20,40 +34,19 @@ export async function markRecordsUnconfirmed(transaction: Transaction): Promise<
 }
 
 async function deleteUnconfirmedRecords(transaction: Transaction): Promise<void> {
+  // A replayed item needs every record that it names, even one that its order no longer has.
+  await transaction.run(sql`
+    delete from ${unconfirmedRecords} where id in (
+      select entity_id from ${outboxItems}
+      union all select field.value from ${outboxItems}, json_each(payload) as field)`);
   const unconfirmedIds = transaction.select().from(unconfirmedRecords);
 
-  function isDeletable(id: SQLiteColumn, ...references: SQLiteColumn[]): SQL | undefined {
-    const conditions = [outboxItems.entityId, ...references].map((column) =>
+  for (const [id, ...references] of REFERENCE_COLUMNS) {
+    const conditions = references.map((column) =>
       notInArray(id, transaction.select({ column }).from(column.table).where(isNotNull(column))),
     );
-    return and(inArray(id, unconfirmedIds), ...conditions);
+    await transaction.delete(id.table).where(and(inArray(id, unconfirmedIds), ...conditions));
   }
-
-  const isInOutboxPayload = exists(
-    transaction
-      .select()
-      .from(outboxItems)
-      .where(eq(sql`${outboxItems.payload} ->> 'companyId'`, companies.id)),
-  );
-  await transaction
-    .delete(companies)
-    .where(
-      and(
-        isDeletable(companies.id, workOrders.companyId, workOrders.carrierId),
-        not(isInOutboxPayload),
-      ),
-    );
-  await transaction
-    .delete(devices)
-    .where(isDeletable(devices.id, deviceLinks.deviceId, deviceRemovals.deviceId));
-  const vehicleReferences = [
-    workOrders.vehicleId,
-    devices.vehicleId,
-    deviceLinks.vehicleId,
-    deviceRemovals.previousVehicleId,
-    syncConflicts.oldValue,
-  ];
-  await transaction.delete(vehicles).where(isDeletable(vehicles.id, ...vehicleReferences));
   await transaction.delete(unconfirmedRecords);
 }
 

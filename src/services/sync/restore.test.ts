@@ -12,6 +12,7 @@ import {
 
 import { pullChanges } from './pull';
 import { pushQueue } from './push';
+import { linkDevice, unlinkDevice } from '../devices/deviceLinks';
 import { addNote } from '../orders/notes';
 
 async function createSyncedFixture() {
@@ -35,7 +36,7 @@ function listDevices({ context }) {
   return searchLocalDevices(context.database.reader, '');
 }
 
-test('uploads a file again if it overtook the replay of its attachment', async () => {
+test('uploads a file again if it was sent before the replay of its attachment', async () => {
   const fixture = await createSyncedFixture();
   const { server, context, workOrderId } = fixture;
   await addExtraPhoto(context, workOrderId);
@@ -100,6 +101,18 @@ test('keeps a lost device that an order links', async () => {
   await pullNewEpoch(fixture);
 
   expect(await listDevices(fixture)).toMatchObject([{ id }]);
+});
+
+test('keeps a lost device that only a replayed item names', async () => {
+  const fixture = await createSyncedFixture();
+  const { context, workOrderId } = fixture;
+  const { id: deviceId } = await insertDevice(context);
+  await linkDevice(context, { workOrderId, deviceId });
+  await unlinkDevice(context, { workOrderId, deviceId });
+
+  await pullNewEpoch(fixture);
+
+  expect(await listDevices(fixture)).toMatchObject([{ id: deviceId }]);
 });
 
 test('keeps only the lost company that an order names', async () => {
