@@ -6,6 +6,7 @@ from firstfix.errors import InvalidRequestError
 from firstfix.orders.errors import OrderCompletedError
 from firstfix.orders.models import OrderProgress
 from firstfix.orders.service import cancel_order, update_order_header
+from firstfix.sync.changes import reset_epoch
 from tests.factories import create_order, create_self_installer, create_template
 from tests.sync.protocol import (
     build_header_item,
@@ -48,10 +49,23 @@ async def test_push_returns_409_with_the_header_for_a_stale_version(session, cli
     assert get_ids(body["results"]) == {note["id"]}
 
 
-async def test_edit_of_a_version_that_a_restore_lost_is_applied(client, order):
+async def test_edit_of_a_version_that_a_restore_lost_is_applied(session, client, order):
+    await reset_epoch(session)
+    await session.commit()
+
     await push_successfully(client, build_header_item(order, version=3, siteAddress="Dock 4"))
 
     assert (await pull_order(client))["siteAddress"] == "Dock 4"
+
+
+async def test_admin_edit_after_a_restore_wins_over_a_lost_version(session, client, order):
+    await reset_epoch(session)
+    await update_order_header(session, order.id, site_address="Gate B")
+    await session.commit()
+
+    response = await push_items(client, build_header_item(order, version=3, siteAddress="Dock 4"))
+
+    assert get_error(response) == (409, "version_conflict")
 
 
 async def test_conflict_sends_the_order_again_in_the_next_pull(client, order):

@@ -28,6 +28,7 @@ from firstfix.orders.models import ORDER_NUMBER_SEQUENCE, OrderAssignment, Revie
 from firstfix.orders.payloads import ExternalRefPayload, WorkOrderPayload
 from firstfix.orders.review_flags import add_review_flag, flag_template_change
 from firstfix.orders.schemas import WorkOrderHeaderSchema
+from firstfix.orders.versions import is_version_outdated
 from firstfix.sync.changes import record_change
 from firstfix.sync.models import SyncEntity
 
@@ -133,8 +134,8 @@ async def save_pushed_header(
         return await create_order(session, header, order_id)
 
     order = await lock_writable_order(session, user, order_id)
-    # `version` exceeds the stored one if a restore from backup has lost earlier edits.
-    if (version or 0) < order.version or order.assignee_id != user.id or order.is_completed:
+    is_outdated = await is_version_outdated(session, order, version)
+    if is_outdated or order.assignee_id != user.id or order.is_completed:
         raise VersionConflictError(
             f"work order {order.id} was edited, reassigned or completed after version {version}",
             WorkOrderHeaderSchema.model_validate(order),
