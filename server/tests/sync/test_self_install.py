@@ -2,6 +2,7 @@ from uuid import uuid4
 
 import pytest
 
+from firstfix.sync.changes import reset_epoch
 from firstfix.sync.models import SyncEntity
 from firstfix.vehicles.models import Vehicle
 from tests.factories import (
@@ -161,6 +162,21 @@ async def test_link_to_a_forbidden_device_is_refused(client, order, forbidden_de
     response = await push_items(client, build_link_item(order, forbidden_device.id))
 
     assert get_error(response) == (403, "forbidden")
+
+
+async def test_replayed_link_is_accepted_after_a_technician_moved_the_device(
+    session, client, other_client, other_technician, order
+):
+    device = await create_device(session, company_id=order.company_id)
+    item = build_link_item(order, device.id)
+    other_order = await create_order(session, other_technician)
+    await reset_epoch(session)
+    await session.commit()
+    await push_successfully(other_client, build_link_item(other_order, device.id))
+
+    response = await push_items(client, item)
+
+    assert response.status_code == 200
 
 
 async def test_only_visible_steps_count_for_completion(session, client, order):

@@ -62,6 +62,12 @@ export function getSyncState(executor: Executor): Promise<SyncState | undefined>
   return prepareSyncStateQuery(executor).get();
 }
 
+/** For times that the server compares with other phones', whose clocks can be wrong. */
+export async function convertToServerTime(executor: Executor, phoneTime: Date): Promise<string> {
+  const state = await getSyncState(executor);
+  return new Date(phoneTime.getTime() + (state?.clockOffsetMs ?? 0)).toISOString();
+}
+
 export async function getSyncSummary(executor: Executor): Promise<SyncSummary> {
   const queues = await executor
     .select({

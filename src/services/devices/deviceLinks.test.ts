@@ -1,3 +1,4 @@
+import { syncState } from '@/database/schema/sync';
 import { createTestContext } from '@/testing/createTestContext';
 import {
   insertCommand,
@@ -5,6 +6,7 @@ import {
   insertDevice,
   insertLinkedDevice,
   insertOrder,
+  insertRow,
   listOutboxItems,
 } from '@/testing/insertRecords';
 
@@ -103,4 +105,15 @@ describe('for a self-installer', () => {
       code: 'device_not_available',
     });
   });
+});
+
+test("dates a link by the server's clock", async () => {
+  context.clock.setTime('2026-03-02T07:00:00Z');
+  await insertRow(context, syncState, { id: 1, cursor: '', epoch: '', clockOffsetMs: 7_200_000 });
+
+  await linkAndReadOrder(await insertDevice(context));
+
+  expect(await listOutboxItems(context)).toMatchObject([
+    { payload: { linkedAt: '2026-03-02T09:00:00.000Z' } },
+  ]);
 });

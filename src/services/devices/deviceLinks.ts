@@ -4,6 +4,7 @@ import type { Device } from '@/api/types';
 import type { Transaction } from '@/database/connection';
 import { type DeviceSummary, findDevice } from '@/database/queries/deviceSearch';
 import { listOrderDevices } from '@/database/queries/orderRecords';
+import { convertToServerTime } from '@/database/queries/syncState';
 import { findRemoval } from '@/database/queries/vehicleDevices';
 import { deviceLinks } from '@/database/schema/evidence';
 import { devices } from '@/database/schema/fleet';
@@ -44,7 +45,7 @@ export async function insertDeviceLink(change: OrderChange, device: Device): Pro
   const link = {
     workOrderId: order.id,
     deviceId: device.id,
-    linkedAt: context.clock.now().toISOString(),
+    linkedAt: await convertToServerTime(transaction, context.clock.now()),
   };
 
   await endActiveLinks(transaction, device.id, link.linkedAt);

@@ -2,6 +2,7 @@ import { and, eq, isNull } from 'drizzle-orm';
 
 import type { Disposition } from '@/api/types';
 import { findDevice } from '@/database/queries/deviceSearch';
+import { convertToServerTime } from '@/database/queries/syncState';
 import { findRemoval } from '@/database/queries/vehicleDevices';
 import { deviceRemovals } from '@/database/schema/evidence';
 import { devices } from '@/database/schema/fleet';
@@ -30,7 +31,7 @@ export async function saveRemoval(
     id: context.platform.createUuid(),
     workOrderId: order.id,
     deviceId,
-    removedAt: context.clock.now().toISOString(),
+    removedAt: await convertToServerTime(transaction, context.clock.now()),
     previousVehicleId: device.vehicleId,
     ...storedRemoval,
     disposition,

@@ -31,8 +31,11 @@ async def link_device(
     if not await is_new_child(session, order, DeviceLink, link_id):
         return
     device = await get_referenced_record(session, Device, payload.device_id, lock=True)
-    is_own_device = user.company_id is not None and device.company_id == user.company_id
-    if not is_own_device or device.vehicle_id not in (None, order.vehicle_id):
+    next_link = await find_next_replayed_link(session, payload)
+    company_id = next_link.previous_company_id if next_link else device.company_id
+    vehicle_id = next_link.previous_vehicle_id if next_link else device.vehicle_id
+    is_own_device = user.company_id is not None and company_id == user.company_id
+    if not is_own_device or vehicle_id not in (None, order.vehicle_id):
         require_technician(user, "link a device of another company or vehicle")
 
     duplicate_link = await session.scalar(
@@ -56,7 +59,7 @@ async def link_device(
         linked_at=payload.linked_at,
         created_by_id=user.id,
     )
-    if next_link := await find_next_replayed_link(session, payload):
+    if next_link is not None:
         await insert_link_before(session, order, link, next_link)
         return
     link.previous_link_id = await _end_active_link(session, order, payload)

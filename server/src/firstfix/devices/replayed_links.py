@@ -15,26 +15,23 @@ async def find_next_replayed_link(
     session: AsyncSession, payload: DeviceLinkPayload
 ) -> DeviceLink | None:
     """Return the device's next link by `linked_at`, if `payload` predates the last restore."""
-    next_link = await session.scalar(
+    return await session.scalar(
         select(DeviceLink)
         .where(
             DeviceLink.device_id == payload.device_id,
+            DeviceLink.work_order_id != payload.work_order_id,
             DeviceLink.linked_at > payload.linked_at,
             select(SyncCounter.epoch_reset_at).scalar_subquery() > payload.linked_at,
         )
         .order_by(DeviceLink.linked_at)
         .limit(1)
     )
-    # A phone that knew of that link made its own later, whatever its clock says.
-    if next_link is None or next_link.vehicle_id == payload.previous_vehicle_id:
-        return None
-    return next_link
 
 
 async def insert_link_before(
     session: AsyncSession, order: WorkOrder, link: DeviceLink, next_link: DeviceLink
 ) -> None:
-    """Store `link` as ended. Both orders are flagged, since two phones' clocks gave the order."""
+    """Store `link` as ended. Both orders are flagged, since `linked_at` comes from two clocks."""
     link.vehicle_id = order.vehicle_id
     link.unlinked_at = next_link.linked_at
     link.previous_link_id = next_link.previous_link_id
