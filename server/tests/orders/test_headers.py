@@ -58,12 +58,13 @@ async def test_edit_of_a_version_that_a_restore_lost_is_applied(session, client,
     assert (await pull_order(client))["siteAddress"] == "Dock 4"
 
 
-async def test_admin_edit_after_a_restore_wins_over_a_lost_version(session, client, order):
+@pytest.mark.parametrize("lost_version", [2, 3])
+async def test_admin_edit_after_a_restore_wins(session, client, order, lost_version):
     await reset_epoch(session)
     await update_order_header(session, order.id, site_address="Gate B")
     await session.commit()
 
-    response = await push_items(client, build_header_item(order, version=3, siteAddress="Dock 4"))
+    response = await push_items(client, build_header_item(order, version=lost_version))
 
     assert get_error(response) == (409, "version_conflict")
 

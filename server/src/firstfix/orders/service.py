@@ -28,7 +28,7 @@ from firstfix.orders.models import ORDER_NUMBER_SEQUENCE, OrderAssignment, Revie
 from firstfix.orders.payloads import ExternalRefPayload, WorkOrderPayload
 from firstfix.orders.review_flags import add_review_flag, flag_template_change
 from firstfix.orders.schemas import WorkOrderHeaderSchema
-from firstfix.orders.versions import is_version_outdated
+from firstfix.orders.versions import get_min_admin_version
 from firstfix.sync.changes import record_change
 from firstfix.sync.models import SyncEntity
 
@@ -82,7 +82,7 @@ async def update_order_headers(
         order: await _prepare_edit(session, order, changes_by_order_id[order.id])
         for order in orders
     }
-    await _set_headers(session, headers_by_order)
+    await _set_headers(session, headers_by_order, await get_min_admin_version(session))
     return orders
 
 
@@ -134,8 +134,8 @@ async def save_pushed_header(
         return await create_order(session, header, order_id)
 
     order = await lock_writable_order(session, user, order_id)
-    is_outdated = await is_version_outdated(session, order, version)
-    if is_outdated or order.assignee_id != user.id or order.is_completed:
+    # `version` exceeds the stored one if a restore from backup has lost earlier edits.
+    if (version or 0) < order.version or order.assignee_id != user.id or order.is_completed:
         raise VersionConflictError(
             f"work order {order.id} was edited, reassigned or completed after version {version}",
             WorkOrderHeaderSchema.model_validate(order),
@@ -146,7 +146,9 @@ async def save_pushed_header(
 
 
 async def _set_headers(
-    session: AsyncSession, headers_by_order: Mapping[WorkOrder, WorkOrderPayload]
+    session: AsyncSession,
+    headers_by_order: Mapping[WorkOrder, WorkOrderPayload],
+    min_version: int = 0,
 ) -> None:
     changed_headers = {
         order: header
@@ -158,7 +160,7 @@ async def _set_headers(
     await check_headers(session, changed_headers.values())
     for order, header in changed_headers.items():
         set_columns(order, dict(header))
-        order.version += 1
+        order.version = max(order.version + 1, min_version)
     await _record_headers(session, changed_headers.keys())
     await update_active_links(session, changed_headers.keys())
     for order in changed_headers:

@@ -1,22 +1,17 @@
-"""Decides whether a phone's edit of a header conflicts with the stored version."""
+"""A restore from backup loses header versions that phones still base their edits on."""
 
-from sqlalchemy import exists, select
+from datetime import UTC, datetime
+
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from firstfix.audit.models import ActorType, AuditEvent
-from firstfix.orders.models import WorkOrder
 from firstfix.sync.models import SyncCounter
 
+# The seconds since this time fit the 32-bit column until 2093.
+_VERSION_ORIGIN = datetime(2025, 1, 1, tzinfo=UTC)
 
-async def is_version_outdated(session: AsyncSession, order: WorkOrder, version: int | None) -> bool:
-    """A `version` above the stored one was lost by a restore, so only a later edit outdates it."""
-    if version is None or version <= order.version:
-        return version != order.version
-    has_later_edit = exists().where(
-        AuditEvent.work_order_id == order.id,
-        AuditEvent.table_name == WorkOrder.__tablename__,
-        AuditEvent.new_values.has_key("version"),
-        AuditEvent.actor_type != ActorType.USER,
-        AuditEvent.occurred_at > select(SyncCounter.epoch_reset_at).scalar_subquery(),
-    )
-    return bool(await session.scalar(select(has_later_edit)))
+
+async def get_min_admin_version(session: AsyncSession) -> int:
+    """Return a version above every lost one, so that no replayed edit overwrites an admin's."""
+    epoch_reset_at = await session.scalar(select(SyncCounter.epoch_reset_at))
+    return int((epoch_reset_at - _VERSION_ORIGIN).total_seconds()) if epoch_reset_at else 0
