@@ -13,7 +13,7 @@ import { companies, devices, vehicles } from '../schema/fleet';
 import { outboxItems, syncConflicts, unconfirmedRecords } from '../schema/sync';
 import { workOrders } from '../schema/workOrders';
 
-/** Each table's id, and the columns that refer to it. Devices go first, since they keep a vehicle. */
+/** Each table's id and the columns that refer to it. Devices refer to vehicles, so they precede them. */
 const REFERENCE_COLUMNS: [SQLiteColumn, ...SQLiteColumn[]][] = [
   [companies.id, workOrders.companyId, workOrders.carrierId],
   [devices.id, deviceLinks.deviceId, deviceRemovals.deviceId],

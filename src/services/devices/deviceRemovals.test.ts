@@ -1,10 +1,12 @@
 import { findDevice } from '@/database/queries/deviceSearch';
+import { syncState } from '@/database/schema/sync';
 import { findDependencyId } from '@/database/sync/dependencies';
 import { createTestContext } from '@/testing/createTestContext';
 import {
   insertDevice,
   insertLinkedDevice,
   insertOrder,
+  insertRow,
   listOutboxItems,
 } from '@/testing/insertRecords';
 
@@ -26,6 +28,18 @@ async function readVehicleId() {
 
 test('takes the device off its vehicle', async () => {
   expect(await readVehicleId()).toBeNull();
+});
+
+test("dates a removal by the server's clock", async () => {
+  context.clock.setTime('2026-03-02T07:00:00Z');
+  await insertRow(context, syncState, { id: 1, cursor: '', epoch: '', clockOffsetMs: 7_200_000 });
+  const { id: deviceId } = await insertDevice(context, { vehicleId: order.vehicleId });
+
+  await removeDevice(context, { workOrderId: order.id, deviceId, disposition: 'van_stock' });
+
+  expect((await listOutboxItems(context)).at(-1)).toMatchObject({
+    payload: { removedAt: '2026-03-02T09:00:00.000Z' },
+  });
 });
 
 test('an undo restores the vehicle after a change of disposition', async () => {

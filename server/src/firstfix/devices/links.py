@@ -26,7 +26,10 @@ from firstfix.sync.models import SyncEntity, TombstoneEntity
 async def link_device(
     session: AsyncSession, user: User, link_id: UUID, payload: DeviceLinkPayload
 ) -> None:
-    """Make this link the device's active one. The link that it replaces stays on its order."""
+    """Make this link the device's active one, unless a restore replays it after a newer link.
+
+    The link that it replaces stays on its order.
+    """
     order = await lock_order_for_work(session, user, payload.work_order_id)
     if not await is_new_child(session, order, DeviceLink, link_id):
         return
